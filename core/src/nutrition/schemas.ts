@@ -1,0 +1,61 @@
+import { z } from 'zod';
+import { createTextSchema, localDateSchema, timestampSchema, uuidSchema } from '../common/field-schemas';
+
+export const MIN_GRAMS = 1;
+export const MAX_GRAMS = 5000;
+
+export const gramsSchema = z.number().min(MIN_GRAMS).max(MAX_GRAMS);
+const foodIdSchema = z.string().regex(/^[a-z0-9-]{1,40}$/);
+const foodNameSchema = createTextSchema(1, 200);
+const gramsPer100gSchema = z.number().min(0).max(100);
+const nutrientGramsSchema = z.number().min(0).max(MAX_GRAMS);
+
+export const portionSchema = z.object({ label: createTextSchema(1, 120), grams: z.number().positive().max(MAX_GRAMS) });
+export type Portion = z.infer<typeof portionSchema>;
+
+/** Nutrient values are per 100 g. */
+export const foodSchema = z.object({
+  id: foodIdSchema,
+  name: foodNameSchema,
+  kcalPer100g: z.number().min(0).max(950),
+  proteinG: gramsPer100gSchema,
+  carbsG: gramsPer100gSchema,
+  fatG: gramsPer100gSchema,
+  portions: z.array(portionSchema).max(20).default([]),
+  /** Null for a catalog food. */
+  ownerId: uuidSchema.nullable(),
+});
+export type Food = z.infer<typeof foodSchema>;
+
+export const customFoodSchema = foodSchema
+  .omit({ ownerId: true })
+  .extend({ id: uuidSchema, updatedAt: timestampSchema });
+export type CustomFood = z.infer<typeof customFoodSchema>;
+
+export const macrosSchema = z.object({
+  kcal: z.number().min(0).max(50_000),
+  proteinG: nutrientGramsSchema,
+  carbsG: nutrientGramsSchema,
+  fatG: nutrientGramsSchema,
+});
+export type Macros = z.infer<typeof macrosSchema>;
+
+export const mealTypeSchema = z.enum(['breakfast', 'lunch', 'dinner', 'snack']);
+export type MealType = z.infer<typeof mealTypeSchema>;
+
+/** `label` and the macros are a snapshot: a later change to the food does not alter the entry. */
+export const mealEntrySchema = macrosSchema.extend({
+  id: uuidSchema,
+  date: localDateSchema,
+  meal: mealTypeSchema,
+  foodId: foodIdSchema.nullish(),
+  label: foodNameSchema,
+  grams: gramsSchema,
+  source: z.enum(['catalog', 'custom', 'scan']),
+  photoUrl: createTextSchema(1, 300).nullish(),
+  updatedAt: timestampSchema,
+});
+export type MealEntry = z.infer<typeof mealEntrySchema>;
+
+export const nutritionTargetsSchema = macrosSchema.extend({ updatedAt: timestampSchema });
+export type NutritionTargets = z.infer<typeof nutritionTargetsSchema>;

@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import { nameSchema, notesSchema, timestampSchema, uuidSchema } from '../common/field-schemas';
+import { exerciseIdSchema } from '../exercises/schemas';
+import { MAX_DURATION_SEC, MAX_REPS, supersetIdSchema } from '../sessions/schemas';
+import { weightKgSchema } from '../units/weight';
+
+export const MAX_ROUTINE_ITEMS = 50;
+export const MAX_TARGET_SETS = 20;
+export const MAX_REST_SEC = 3600;
+
+export const restSecSchema = z.int().min(0).max(MAX_REST_SEC);
+
+export const routineItemSchema = z.object({
+  exerciseId: exerciseIdSchema,
+  order: z.int().min(0).max(1000),
+  targetSets: z.int().min(1).max(MAX_TARGET_SETS),
+  targetReps: z.int().min(0).max(MAX_REPS),
+  /** Upper bound of a repetition range that starts at `targetReps`. */
+  targetRepsMax: z.int().min(0).max(MAX_REPS).nullish(),
+  targetWeightKg: weightKgSchema.nullish(),
+  targetDurationSec: z.int().min(0).max(MAX_DURATION_SEC).nullish(),
+  /** When a target was last edited. A row is prefilled from the last performance unless this is later. */
+  targetEditedAt: timestampSchema.nullish(),
+  restSec: restSecSchema,
+  supersetId: supersetIdSchema.nullish(),
+  notes: notesSchema.nullish(),
+});
+export type RoutineItem = z.infer<typeof routineItemSchema>;
+
+export const routineSchema = z.object({
+  id: uuidSchema,
+  name: nameSchema,
+  items: z.array(routineItemSchema).max(MAX_ROUTINE_ITEMS),
+  /** Set by the server only. */
+  assignedByCoachId: uuidSchema.nullish(),
+  updatedAt: timestampSchema,
+});
+export type Routine = z.infer<typeof routineSchema>;
