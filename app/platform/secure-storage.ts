@@ -1,0 +1,6 @@
+/** Encrypted storage for tokens. Keys match `/^[\w.-]+$/`, and values stay under 2 KB. */
+export interface SecureStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
