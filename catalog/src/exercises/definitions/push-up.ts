@@ -1,0 +1,107 @@
+import type { ExerciseDefinition } from '../catalog-exercise';
+
+const pushUp: ExerciseDefinition = {
+  id: 'push-up',
+  name: 'Push-up',
+  aliases: ['Press-up'],
+  primaryMuscles: ['chest'],
+  secondaryMuscles: ['triceps', 'front_deltoids', 'abdominals'],
+  equipment: [],
+  loadType: 'bodyweight',
+  stressedBodyAreas: ['shoulder', 'chest', 'elbow', 'wrist'],
+  movementPattern: 'horizontal_push',
+  difficulty: 'beginner',
+  isCompound: true,
+  tempo: 'eccentric_first',
+  cues: {
+    Lower: 'Body in one line, elbows angled back',
+    Pause: 'Chest close to your hands',
+    Press: 'Push away with both palms',
+    Lockout: 'Arms straight, glutes tight',
+  },
+  setupSteps: [
+    'Place your hands on the floor a little wider than your shoulders.',
+    'Step your feet back into a straight line from head to heels.',
+  ],
+  mistakes: {
+    'Hips sag': 'Squeeze your glutes and brace your stomach.',
+    'Elbows flare straight out': 'Keep them about 45 degrees from your sides.',
+  },
+};
+
+export const PUSH_UP_DEFINITIONS: ExerciseDefinition[] = [
+  pushUp,
+  {
+    ...pushUp,
+    id: 'knee-push-up',
+    name: 'Knee push-up',
+    aliases: ['Kneeling push-up'],
+    setupSteps: [
+      'Kneel and place your hands a little wider than your shoulders.',
+      'Move your knees back into a straight line from head to knees.',
+    ],
+  },
+  {
+    ...pushUp,
+    id: 'diamond-push-up',
+    name: 'Diamond push-up',
+    aliases: ['Close-grip push-up', 'Triangle push-up'],
+    primaryMuscles: ['triceps', 'chest'],
+    secondaryMuscles: ['front_deltoids', 'abdominals'],
+    difficulty: 'intermediate',
+    setupSteps: [
+      'Place your hands under your chest, thumbs and index fingers almost touching.',
+      ...pushUp.setupSteps.slice(1),
+    ],
+    mistakes: { ...pushUp.mistakes, 'Elbows flare straight out': 'Keep them close to your ribs.' },
+  },
+  {
+    ...pushUp,
+    id: 'incline-push-up',
+    name: 'Incline push-up',
+    aliases: ['Hands-elevated push-up'],
+    equipment: ['bench'],
+    setupSteps: ['Place your hands on the edge of a bench that cannot slide.', ...pushUp.setupSteps.slice(1)],
+  },
+  {
+    ...pushUp,
+    id: 'decline-push-up',
+    name: 'Decline push-up',
+    aliases: ['Feet-elevated push-up'],
+    primaryMuscles: ['chest', 'front_deltoids'],
+    secondaryMuscles: ['triceps', 'abdominals'],
+    equipment: ['bench'],
+    movementPattern: 'incline_push',
+    difficulty: 'intermediate',
+    setupSteps: [...pushUp.setupSteps.slice(0, 1), 'Put your toes on a bench and straighten your body.'],
+  },
+  {
+    ...pushUp,
+    id: 'pike-push-up',
+    name: 'Pike push-up',
+    aliases: ['Pike press'],
+    primaryMuscles: ['front_deltoids'],
+    secondaryMuscles: ['triceps', 'side_deltoids', 'chest'],
+    stressedBodyAreas: ['shoulder', 'elbow', 'wrist', 'neck'],
+    movementPattern: 'vertical_push',
+    difficulty: 'intermediate',
+    cues: {
+      Lower: 'Head goes down in front of your hands',
+      Pause: 'Stop just above the floor',
+      Press: 'Push up and back',
+      Lockout: 'Arms beside your ears',
+    },
+    setupSteps: ['Start in a push-up position.', 'Walk your feet in and lift your hips into an upside-down V.'],
+    mistakes: {
+      'Hips drop': 'Keep them high, bending your knees a little if needed.',
+      'Head rests on the floor': 'Turn around before it touches.',
+    },
+  },
+  {
+    ...pushUp,
+    id: 'wall-push-up',
+    name: 'Wall push-up',
+    aliases: [],
+    setupSteps: ['Stand a little more than an arm’s length from a wall.', 'Place your palms on it at chest height.'],
+  },
+];
