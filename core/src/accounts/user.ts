@@ -23,6 +23,7 @@ export const userSchema = z.object({
   trainingDaysPerWeek: z.int().min(1).max(7),
   timeZone: z.string(),
   disclaimerAcceptedAt: timestampSchema,
+  onboardingCompleted: z.boolean(),
   premium: z.boolean(),
   createdAt: timestampSchema,
   status: z.enum(['active', 'suspended', 'deleting']),
@@ -31,7 +32,15 @@ export type User = z.infer<typeof userSchema>;
 
 /** The body of `PATCH /me`. */
 export const profileUpdateSchema = userSchema
-  .pick({ displayName: true, units: true, goal: true, level: true, equipment: true, trainingDaysPerWeek: true })
+  .pick({
+    displayName: true,
+    units: true,
+    goal: true,
+    level: true,
+    equipment: true,
+    trainingDaysPerWeek: true,
+    onboardingCompleted: true,
+  })
   .extend({ timeZone: timeZoneSchema, avatarUrl: createTextSchema(1, 300).nullable() })
   .partial();
 export type ProfileUpdate = z.infer<typeof profileUpdateSchema>;

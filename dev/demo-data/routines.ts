@@ -1,0 +1,3 @@
+import type { DemoDataLoader } from './demo-context';
+
+export const loadRoutinesDemoData: DemoDataLoader = async () => {};

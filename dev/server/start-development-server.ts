@@ -1,0 +1,57 @@
+import { fileURLToPath } from 'node:url';
+import { buildServer } from '@ironweek/server/build-server';
+import { parseConfig, type Environment } from '@ironweek/server/config/config';
+import { prepareDatabase } from '@ironweek/server/database/prepare-database';
+import type { ServerAdapters } from '@ironweek/server/server-context';
+import { loadDemoDataOnce } from '../demo-data/load-demo-data';
+import { developmentEnvironment } from './development-environment';
+import { createDatabaseIfMissing, getDatabaseName, getDatabaseUrl } from './local-databases';
+
+export interface DevelopmentServerOptions {
+  /** 0 selects a free port. */
+  port: number;
+  host?: string;
+  databaseUrl?: string;
+  mediaDirectory?: string;
+  /** Whether to load the demo data. Defaults to true. */
+  demoData?: boolean;
+  environment?: Environment;
+  /** Replaces individual development adapters. */
+  adapters?: ServerAdapters;
+}
+
+export interface DevelopmentServer {
+  url: string;
+  close(): Promise<void>;
+}
+
+function getDefaultMediaDirectory(databaseUrl: string): string {
+  return fileURLToPath(new URL(`../.data/media/${getDatabaseName(databaseUrl)}`, import.meta.url).href);
+}
+
+/**
+ * Creates the database if it is missing, migrates it, starts the API with the development adapters, and loads the demo
+ * data once. Rejects with `PostgresUnavailableError` when PostgreSQL does not answer.
+ */
+export async function startDevelopmentServer(options: DevelopmentServerOptions): Promise<DevelopmentServer> {
+  const { port, host, databaseUrl = getDatabaseUrl(), demoData = true } = options;
+  const config = parseConfig({
+    ...developmentEnvironment,
+    ...process.env,
+    DATABASE_URL: databaseUrl,
+    MEDIA_DIRECTORY: options.mediaDirectory ?? getDefaultMediaDirectory(databaseUrl),
+    ...options.environment,
+  });
+  await createDatabaseIfMissing(databaseUrl);
+  await prepareDatabase(databaseUrl);
+
+  const app = await buildServer({ config, adapters: { ...options.adapters } });
+  try {
+    const url = await app.listen({ host: host ?? config.HOST, port });
+    if (demoData) await loadDemoDataOnce(url, app.context.database);
+    return { url, close: () => app.close() };
+  } catch (error) {
+    await app.close();
+    throw error;
+  }
+}

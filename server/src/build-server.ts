@@ -1,0 +1,64 @@
+import Fastify, { LogController } from 'fastify';
+import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { Config } from './config/config';
+import { connectDatabase } from './database/database';
+import { createJobQueue } from './jobs/job-queue';
+import { registerAuthentication } from './middleware/authentication';
+import { handleError, handleUnknownRoute } from './middleware/error-handler';
+import { registerRequestLogging, serializeError } from './middleware/logging';
+import { registerOpenApi } from './middleware/openapi';
+import { registerSecurityHeaders } from './middleware/security-headers';
+import { serverModules } from './modules/registry';
+import type { ServerAdapters, ServerContext } from './server-context';
+import type { ApiServer } from './server-module';
+
+const MAX_JSON_BODY_BYTES = 1024 * 1024;
+const REQUEST_TIMEOUT_MS = 300_000;
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    context: ServerContext;
+  }
+}
+
+export interface ServerOptions {
+  config: Config;
+  adapters: ServerAdapters;
+  /** Receives the log's lines instead of standard output. */
+  logStream?: { write(line: string): void };
+}
+
+/** Builds the API on a database that `prepareDatabase` has migrated. `close()` drains requests, jobs and the pool. */
+export async function buildServer({ config, adapters, logStream }: ServerOptions): Promise<ApiServer> {
+  const app: ApiServer = Fastify({
+    logger: { level: config.LOG_LEVEL, serializers: { err: serializeError }, stream: logStream },
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: config.TRUSTED_PROXIES,
+    bodyLimit: MAX_JSON_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    // A request that arrives during shutdown is served, and its connection is then closed.
+    return503OnClosing: false,
+    frameworkErrors: handleError,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  const database = connectDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE);
+  const jobQueue = createJobQueue(database, config.RUN_JOBS);
+  const context: ServerContext = { config, adapters, database, jobQueue, logger: app.log, modules: serverModules };
+  app.decorate('context', context);
+  app.addHook('onReady', () => jobQueue.start(context));
+  app.addHook('onClose', () => jobQueue.stop().finally(() => database.$client.end()));
+
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(handleUnknownRoute);
+  registerRequestLogging(app);
+  await registerSecurityHeaders(app, config);
+  registerAuthentication(app, context);
+  await registerOpenApi(app);
+
+  for (const serverModule of serverModules) {
+    void app.register(async (scope: ApiServer) => serverModule.registerRoutes?.(scope, context));
+  }
+  return app;
+}

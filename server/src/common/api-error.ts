@@ -1,0 +1,15 @@
+import { errorStatuses, type ErrorCode } from '@ironweek/core/errors/error-codes';
+
+/** An expected failure of a request. `message` is technical English; the app words `code` for the user. */
+export class ApiError extends Error {
+  readonly statusCode: number;
+
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+    readonly headers: Record<string, string> = {},
+  ) {
+    super(message);
+    this.statusCode = errorStatuses[code];
+  }
+}

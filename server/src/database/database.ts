@@ -1,0 +1,67 @@
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import { noop } from 'es-toolkit/function';
+import pg from 'pg';
+import { memoizeByInstance } from '../common/memoize-by-instance';
+
+const CONNECTION_TIMEOUT_MS = 5_000;
+
+/** Runs queries, on the pool or inside a transaction. */
+export type Executor = Omit<NodePgDatabase, 'transaction'>;
+
+export interface Database extends Executor {
+  $client: pg.Pool;
+  /** Commits when `run` resolves, and rolls back when it rejects. */
+  transaction<Result>(run: (transaction: Executor) => Promise<Result>): Promise<Result>;
+}
+
+// One executor per connection lets `definePreparedQuery` reuse its queries across transactions.
+const getConnectionExecutor = memoizeByInstance((client: pg.PoolClient) => drizzle({ client, casing: 'snake_case' }));
+
+// Drizzle's own `transaction` does not release the connection when BEGIN fails, so cut connections exhaust the pool.
+async function runTransaction<Result>(pool: pg.Pool, run: (transaction: Executor) => Promise<Result>) {
+  const client = await pool.connect();
+  try {
+    await client.query('begin');
+    const result = await run(getConnectionExecutor(client));
+    await client.query('commit');
+    client.release();
+    return result;
+  } catch (error) {
+    await client.query('rollback').then(
+      () => client.release(),
+      (rollbackError: Error) => client.release(rollbackError),
+    );
+    throw error;
+  }
+}
+
+/** Connections open on demand. Close them with `database.$client.end()`. */
+export function connectDatabase(databaseUrl: string, poolSize?: number): Database {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: poolSize,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+  });
+  // An unhandled `error` event ends the process. The pool discards a cut connection, and its pending query rejects.
+  pool.on('error', noop);
+  pool.on('connect', (client) => client.on('error', noop));
+
+  const transaction: Database['transaction'] = (run) => runTransaction(pool, run);
+  return Object.assign(drizzle({ client: pool, casing: 'snake_case' }), { transaction });
+}
+
+/**
+ * Builds a query once per executor instead of once per request. Use it on hot paths, with `sql.placeholder` for
+ * parameters and a unique name in `.prepare()`.
+ */
+export function definePreparedQuery<Query>(buildQuery: (executor: Executor) => Query): (executor: Executor) => Query {
+  return memoizeByInstance(buildQuery);
+}
+
+/** Returns the row of a statement that always yields exactly one, such as `INSERT … RETURNING`. */
+export function getSingleRow<Row>(rows: Row[]): Row {
+  const [row] = rows;
+  if (row === undefined || rows.length > 1) throw new Error(`expected 1 row, received ${rows.length}`);
+  return row;
+}

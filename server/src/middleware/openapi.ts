@@ -1,0 +1,24 @@
+import swagger from '@fastify/swagger';
+import { errorResponseSchema } from '@ironweek/core/errors/error-codes';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import packageManifest from '../../package.json' with { type: 'json' };
+import type { ApiServer } from '../server-module';
+import { publicRoutes } from './authentication';
+
+/** Serves `GET /openapi.json`, generated from the schemas of the routes registered afterwards. */
+export async function registerOpenApi(app: ApiServer): Promise<void> {
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Ironweek API', version: packageManifest.version },
+      components: { securitySchemes: { accessToken: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: (document) => {
+      const { schema = {}, route, url } = document;
+      const security = publicRoutes.has(`${String(route.method)} ${url}`) ? [] : [{ accessToken: [] }];
+      const response = Object.assign({ default: errorResponseSchema }, schema.response);
+      return jsonSchemaTransform({ ...document, schema: { ...schema, security, response } });
+    },
+  });
+  app.get('/openapi.json', { schema: { summary: 'Get this document' } }, () => app.swagger());
+}

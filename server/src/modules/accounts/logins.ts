@@ -1,0 +1,98 @@
+import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import type { TokenPair } from '@ironweek/core/accounts/credentials';
+import { and, eq, inArray, isNotNull, ne, notExists, sql } from 'drizzle-orm';
+import { ApiError } from '../../common/api-error';
+import type { Config } from '../../config/config';
+import type { Executor } from '../../database/database';
+import type { ServerContext } from '../../server-context';
+import { signAccessToken } from './access-tokens';
+import { logins, refreshTokens, users } from './tables';
+
+const isTokenExpired = sql<boolean>`${refreshTokens.createdAt} < now() - interval '180 days'`;
+
+function generateRefreshToken(): string {
+  return randomBytes(32).toString('base64url');
+}
+
+function hashRefreshToken(refreshToken: string): string {
+  return createHash('sha256').update(refreshToken).digest('base64url');
+}
+
+export async function createLogin(transaction: Executor, config: Config, userId: string): Promise<TokenPair> {
+  const loginId = randomUUID();
+  const refreshToken = generateRefreshToken();
+  const tokenHash = hashRefreshToken(refreshToken);
+  await transaction.insert(logins).values({ id: loginId, userId, currentTokenHash: tokenHash });
+  await transaction.insert(refreshTokens).values({ tokenHash, loginId });
+  return { accessToken: await signAccessToken(config, loginId), refreshToken };
+}
+
+async function lockLoginByToken(transaction: Executor, tokenHash: string) {
+  const [login] = await transaction
+    .select({
+      id: logins.id,
+      currentTokenHash: logins.currentTokenHash,
+      predecessorHash: refreshTokens.predecessorHash,
+      isTokenExpired,
+      userStatus: users.status,
+    })
+    .from(refreshTokens)
+    .innerJoin(logins, eq(logins.id, refreshTokens.loginId))
+    .leftJoin(users, eq(users.id, logins.userId))
+    .where(eq(refreshTokens.tokenHash, tokenHash))
+    .for('update', { of: logins });
+  return login;
+}
+
+/**
+ * Issues a successor of `refreshToken`. A token and its successors stay valid until one successor is presented, so a
+ * lost response signs nobody out. Presenting any of the others after that revokes the login.
+ */
+export async function refreshLogin({ config, database }: ServerContext, refreshToken: string): Promise<TokenPair> {
+  const tokenHash = hashRefreshToken(refreshToken);
+  const tokenPair = await database.transaction(async (transaction) => {
+    const login = await lockLoginByToken(transaction, tokenHash);
+    if (!login) return undefined;
+    if (login.userStatus === null || login.userStatus === 'deleting') {
+      throw new ApiError('account_deleted', 'the account of refreshToken was deleted');
+    }
+    if (login.isTokenExpired) return undefined;
+    if (login.currentTokenHash !== tokenHash && login.currentTokenHash !== login.predecessorHash) {
+      await transaction.delete(logins).where(eq(logins.id, login.id));
+      return undefined;
+    }
+    const successor = generateRefreshToken();
+    await transaction.update(logins).set({ currentTokenHash: tokenHash }).where(eq(logins.id, login.id));
+    await transaction
+      .insert(refreshTokens)
+      .values({ tokenHash: hashRefreshToken(successor), loginId: login.id, predecessorHash: tokenHash });
+    return { accessToken: await signAccessToken(config, login.id), refreshToken: successor };
+  });
+  // Thrown after the commit, because a rollback would undo the revocation.
+  if (!tokenPair) throw new ApiError('invalid_refresh_token', 'refreshToken is unknown, expired or revoked');
+  return tokenPair;
+}
+
+export async function revokeLogin(executor: Executor, refreshToken: string): Promise<void> {
+  const loginIds = executor
+    .select({ id: refreshTokens.loginId })
+    .from(refreshTokens)
+    .where(eq(refreshTokens.tokenHash, hashRefreshToken(refreshToken)));
+  await executor.delete(logins).where(inArray(logins.id, loginIds));
+}
+
+/** Signs out every device of the user except `retainedLoginId`. */
+export async function revokeUserLogins(executor: Executor, userId: string, retainedLoginId?: string): Promise<void> {
+  await executor
+    .delete(logins)
+    .where(and(eq(logins.userId, userId), retainedLoginId ? ne(logins.id, retainedLoginId) : undefined));
+}
+
+/** Keeps the tokens of purged accounts, so that a phone learns of the deletion however long it was offline. */
+export async function deleteExpiredLogins({ database }: ServerContext): Promise<void> {
+  const ownedLoginIds = database.select({ id: logins.id }).from(logins).where(isNotNull(logins.userId));
+  await database.delete(refreshTokens).where(and(isTokenExpired, inArray(refreshTokens.loginId, ownedLoginIds)));
+  await database
+    .delete(logins)
+    .where(notExists(database.select().from(refreshTokens).where(eq(refreshTokens.loginId, logins.id))));
+}

@@ -1,0 +1,38 @@
+import type { ServerModule } from '../server-module';
+import { accountsModule } from './accounts/routes';
+import { coachModule } from './coach/routes';
+import { communityModule } from './community/routes';
+import { exercisesModule } from './exercises/routes';
+import { exportsModule } from './exports/routes';
+import { foodsModule } from './foods/routes';
+import { healthModule } from './health/routes';
+import { importsModule } from './imports/routes';
+import { mealsModule } from './meals/routes';
+import { moderationModule } from './moderation/routes';
+import { notificationsModule } from './notifications/routes';
+import { progressModule } from './progress/routes';
+import { rateLimitsModule } from './rate-limits/routes';
+import { routinesModule } from './routines/routes';
+import { scansModule } from './scans/routes';
+import { sessionsModule } from './sessions/routes';
+import { syncModule } from './sync/routes';
+
+export const serverModules: ServerModule[] = [
+  accountsModule,
+  coachModule,
+  communityModule,
+  exercisesModule,
+  exportsModule,
+  foodsModule,
+  healthModule,
+  importsModule,
+  mealsModule,
+  moderationModule,
+  notificationsModule,
+  progressModule,
+  rateLimitsModule,
+  routinesModule,
+  scansModule,
+  sessionsModule,
+  syncModule,
+];

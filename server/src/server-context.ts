@@ -1,0 +1,21 @@
+import type { FastifyBaseLogger } from 'fastify';
+import type { Config } from './config/config';
+import type { Database } from './database/database';
+import type { JobQueue } from './jobs/job-queue';
+import type { Mailer } from './mail/mailer';
+import type { ServerModule } from './server-module';
+
+/** External systems, handed in by the entry point. A feature whose adapter is absent reports that it is unavailable. */
+export interface ServerAdapters {
+  mailer?: Mailer;
+}
+
+/** The dependencies of routes, services and jobs. */
+export interface ServerContext {
+  config: Config;
+  adapters: ServerAdapters;
+  database: Database;
+  jobQueue: JobQueue;
+  logger: FastifyBaseLogger;
+  modules: ServerModule[];
+}
