@@ -22,6 +22,29 @@ export function indexCurrentRecords(records: readonly PersonalRecord[]): Map<str
   return currentRecords;
 }
 
+/** Returns the records that `session` sets against `priorRecords`, the current records of all earlier sessions. */
+export function deriveSessionRecords(session: RecordSource, priorRecords: CurrentRecords): PersonalRecord[] {
+  const records: PersonalRecord[] = [];
+  for (const exercise of session.exercises) {
+    const exerciseRecords = priorRecords.get(exercise.exerciseId);
+    for (const kind of RECORD_KINDS_BY_LOAD_TYPE[exercise.loadType]) {
+      const previousValue = exerciseRecords?.[kind]?.value;
+      const best = getExerciseBest(exercise, kind);
+      if (!best || !beatsBest(kind, best.value, previousValue)) continue;
+      records.push({
+        exerciseId: exercise.exerciseId,
+        kind,
+        ...best,
+        previousValue: previousValue ?? null,
+        sessionId: session.id,
+        date: session.date,
+        achievedAt: session.startedAt,
+      });
+    }
+  }
+  return records;
+}
+
 /**
  * Returns every record that `sessions` set, oldest first, whatever their order in the array. To derive incrementally,
  * pass as `priorRecords` the current records of all sessions that started earlier.
@@ -33,25 +56,9 @@ export function derivePersonalRecords(
   const currentRecords = new Map(priorRecords);
   const records: PersonalRecord[] = [];
   for (const session of [...sessions].sort(compareSessions)) {
-    for (const exercise of session.exercises) {
-      for (const kind of RECORD_KINDS_BY_LOAD_TYPE[exercise.loadType]) {
-        const exerciseRecords = currentRecords.get(exercise.exerciseId);
-        const previousValue = exerciseRecords?.[kind]?.value;
-        const best = getExerciseBest(exercise, kind);
-        if (!best || !beatsBest(kind, best.value, previousValue)) continue;
-
-        const record: PersonalRecord = {
-          exerciseId: exercise.exerciseId,
-          kind,
-          ...best,
-          previousValue: previousValue ?? null,
-          sessionId: session.id,
-          date: session.date,
-          achievedAt: session.startedAt,
-        };
-        records.push(record);
-        currentRecords.set(exercise.exerciseId, { ...exerciseRecords, [kind]: record });
-      }
+    for (const record of deriveSessionRecords(session, currentRecords)) {
+      records.push(record);
+      currentRecords.set(record.exerciseId, { ...currentRecords.get(record.exerciseId), [record.kind]: record });
     }
   }
   return records;

@@ -1,0 +1,103 @@
+import { sortBy } from 'es-toolkit/array';
+import type { Routine } from '../routines/schemas';
+import type { Session, SessionExercise } from '../sessions/schemas';
+import { listPerformedExercises, type PerformedExercise } from '../sessions/session-exercises';
+import { createEmptyDraft, type DraftIdentity, type WorkoutDraft } from './draft';
+import { appendExercises, expandFirstGroup } from './exercise-edits';
+import {
+  convertToPlannedSet,
+  extractPerformance,
+  planExercise,
+  planRoutineItem,
+  type LoggableExercise,
+  type Performance,
+  type PlannedExercise,
+} from './prefill';
+
+export interface PrefillSource {
+  lookupExercise: (exerciseId: string) => LoggableExercise | undefined;
+  /** The last session that contains each exercise, by exercise id. */
+  lastSessions: ReadonlyMap<string, Session | undefined>;
+  defaultRestSec: number;
+}
+
+type ExerciseReference = Pick<SessionExercise, 'exerciseId' | 'name' | 'loadType'>;
+
+/** Calls `planItem` for each item with its exercise and the matching occurrence of its last performance. */
+function planEach<Item extends ExerciseReference>(
+  items: readonly Item[],
+  source: PrefillSource,
+  planItem: (item: Item, exercise: LoggableExercise, performance: Performance | undefined) => PlannedExercise,
+): PlannedExercise[] {
+  return items.map((item, itemIndex) => {
+    const { exerciseId } = item;
+    const knownExercise = source.lookupExercise(exerciseId);
+    const exercise: LoggableExercise = {
+      id: exerciseId,
+      equipment: [],
+      ...knownExercise,
+      name: item.name ?? knownExercise?.name ?? exerciseId,
+      loadType: item.loadType ?? knownExercise?.loadType ?? 'external',
+    };
+    const occurrenceIndex = items.slice(0, itemIndex).filter((other) => other.exerciseId === exerciseId).length;
+    return planItem(
+      item,
+      exercise,
+      extractPerformance(source.lastSessions.get(exerciseId), exerciseId, occurrenceIndex),
+    );
+  });
+}
+
+export function planExercises(exerciseIds: readonly string[], source: PrefillSource): PlannedExercise[] {
+  const items = exerciseIds.map((exerciseId) => ({ exerciseId }));
+  return planEach(items, source, (_item, exercise, performance) =>
+    planExercise(exercise, performance, source.defaultRestSec),
+  );
+}
+
+/** Omits the items whose custom exercise was deleted. */
+export function planRoutine(routine: Pick<Routine, 'items'>, source: PrefillSource): PlannedExercise[] {
+  const items = sortBy(routine.items, ['order']).filter((item) => source.lookupExercise(item.exerciseId));
+  return planEach(items, source, planRoutineItem);
+}
+
+export function createRoutineDraft(
+  identity: DraftIdentity,
+  routine: Pick<Routine, 'id' | 'name' | 'items'>,
+  source: PrefillSource,
+): WorkoutDraft {
+  const draft = { ...createEmptyDraft(identity), routineId: routine.id, name: routine.name };
+  return expandFirstGroup(appendExercises(draft, planRoutine(routine, source)));
+}
+
+function copySession(
+  identity: DraftIdentity,
+  session: Session,
+  source: PrefillSource,
+  copyExercise: (performed: PerformedExercise) => Partial<PlannedExercise>,
+): WorkoutDraft {
+  const exercises = planEach(listPerformedExercises(session), source, (performed, exercise, performance) => ({
+    ...planExercise(exercise, performance, source.defaultRestSec),
+    supersetId: performed.sets[0]?.supersetId ?? null,
+    ...copyExercise(performed),
+  }));
+  const draft = { ...createEmptyDraft(identity), routineId: session.routineId ?? null, name: session.name ?? '' };
+  return appendExercises(draft, exercises);
+}
+
+/** Creates a new workout with the exercises and sets of `session`, unticked. */
+export function createRepeatDraft(identity: DraftIdentity, session: Session, source: PrefillSource): WorkoutDraft {
+  return expandFirstGroup(
+    copySession(identity, session, source, ({ sets }) => ({ sets: sets.map(convertToPlannedSet) })),
+  );
+}
+
+/** Creates a draft that saves over `session`. */
+export function createEditDraft(session: Session, source: PrefillSource): WorkoutDraft {
+  const identity = { sessionId: session.id, date: session.date, startedAt: session.startedAt };
+  const draft = copySession(identity, session, source, ({ sets, notes }) => ({
+    notes: notes ?? '',
+    sets: sets.map((set) => ({ ...convertToPlannedSet(set), done: set.done, rpe: set.rpe ?? null })),
+  }));
+  return { ...draft, notes: session.notes ?? '' };
+}
