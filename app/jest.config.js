@@ -1,0 +1,44 @@
+const path = require('node:path');
+
+/** Prefixes of the packages that ship untranspiled source or only ES modules. */
+const TRANSFORMED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  'expo',
+  '@expo',
+  '@gorhom',
+  '@notifee',
+  '@sentry',
+  '@shopify/flash-list',
+  'd3-',
+  'internmap',
+];
+
+const lucideDirectory = path.dirname(require.resolve('lucide-react-native'));
+
+function createProject(platform, testMatch) {
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    testMatch,
+    setupFilesAfterEnv: ['<rootDir>/../test/app/mock-native-modules.js'],
+    transform: { '\\.lottie$': 'jest-expo/src/preset/assetFileTransformer.js' },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    moduleNameMapper: { '^lucide-react-native/icons/(.*)$': `${lucideDirectory}/icons/$1.js` },
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    createProject('ios', ['<rootDir>/**/*.test.{ts,tsx}']),
+    // Only components and adapters can differ by platform.
+    createProject('android', ['<rootDir>/**/*.test.tsx', '<rootDir>/platform/native/*.test.ts']),
+  ],
+};
