@@ -1,0 +1,62 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import { View } from 'react-native';
+import { createStyles } from '../../theme/create-styles';
+import { radii, spacing } from '../../theme/tokens';
+import { Icon } from './Icon';
+import { IconTile } from './IconTile';
+import { ListRow } from './ListRow';
+
+interface OptionCardProps {
+  title: string;
+  description?: string;
+  icon?: LucideIcon;
+  role?: 'radio' | 'checkbox';
+  isSelected: boolean;
+  disabled?: boolean;
+  onPress: () => void;
+}
+
+export function OptionCard({ title, description, icon, role = 'radio', isSelected, ...props }: OptionCardProps) {
+  const styles = useStyles();
+  return (
+    <ListRow
+      role={role}
+      aria-label={title}
+      aria-checked={isSelected}
+      accessibilityHint={description}
+      title={title}
+      subtitle={description}
+      leading={icon && <IconTile icon={icon} tone={isSelected ? 'accent' : undefined} size={44} />}
+      trailing={
+        <View style={[styles.indicator, role === 'checkbox' && styles.square, isSelected && styles.selectedIndicator]}>
+          {isSelected && <Icon icon={Check} color="onAccent" size={14} strokeWidth={3} />}
+        </View>
+      }
+      style={[styles.card, isSelected && styles.selectedCard]}
+      {...props}
+    />
+  );
+}
+
+const useStyles = createStyles(({ colors, tints }) => ({
+  card: {
+    paddingVertical: spacing.md + spacing.xxs,
+    borderRadius: radii.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  selectedCard: { borderColor: colors.accent, backgroundColor: tints.accent },
+  indicator: {
+    width: 22,
+    height: 22,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    borderWidth: 1.5,
+    borderColor: colors.borderStrong,
+  },
+  square: { borderRadius: 6 },
+  selectedIndicator: { borderColor: colors.accent, backgroundColor: colors.accent },
+}));

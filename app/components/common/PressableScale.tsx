@@ -1,0 +1,50 @@
+import { type ReactNode, useState } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { durationsMs } from '../../theme/tokens';
+
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+
+export interface PressableScaleProps extends Omit<PressableProps, 'style' | 'children'> {
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** The base of every control. It scales to 0.97 while pressed; with reduced motion it only dims. */
+export function PressableScale({
+  role = 'button',
+  disabled,
+  style,
+  onPressIn,
+  onPressOut,
+  ...props
+}: PressableScaleProps) {
+  const [isPressed, setIsPressed] = useState(false);
+  const isMotionReduced = useReducedMotion();
+  const isActive = isPressed && !disabled;
+  return (
+    <AnimatedPressable
+      role={role}
+      disabled={disabled}
+      onPressIn={(event) => {
+        setIsPressed(true);
+        onPressIn?.(event);
+      }}
+      onPressOut={(event) => {
+        setIsPressed(false);
+        onPressOut?.(event);
+      }}
+      style={[
+        {
+          transform: [{ scale: isActive && !isMotionReduced ? 0.97 : 1 }],
+          transitionProperty: 'transform',
+          transitionDuration: durationsMs.fast,
+        },
+        disabled && { opacity: 0.45 },
+        style,
+        isActive && { opacity: 0.8 },
+      ]}
+      {...props}
+    />
+  );
+}

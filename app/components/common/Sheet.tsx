@@ -1,0 +1,25 @@
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
+import { useContext, useId, useLayoutEffect } from 'react';
+import { closeSheet, openSheet, type SheetContent } from './overlays/sheet-store';
+
+export interface SheetProps extends SheetContent {
+  isOpen: boolean;
+}
+
+/**
+ * A modal bottom sheet. Its children mount when it opens and render in `SheetHost`, where they have the app's providers
+ * and the screen's navigation, but no context that the screen itself provides. It keeps its last content while closing.
+ */
+export function Sheet({ isOpen, ...content }: SheetProps) {
+  const ownerId = useId();
+  const navigation = useContext(NavigationContext);
+  const route = useContext(NavigationRouteContext);
+
+  // A layout effect updates the host before paint. A passive effect would move the caret of a controlled input.
+  useLayoutEffect(() => {
+    if (isOpen) openSheet({ ownerId, content, navigation, route });
+  });
+  useLayoutEffect(() => (isOpen ? () => closeSheet(ownerId) : undefined), [isOpen, ownerId]);
+
+  return null;
+}

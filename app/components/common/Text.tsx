@@ -1,0 +1,45 @@
+import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+import type { ColorName } from '../../theme/themes';
+import { FIXED_LAYOUT_FONT_SCALE, fontFamilies, type FontWeight } from '../../theme/tokens';
+import { type TextVariant, typography } from '../../theme/typography';
+import { useTheme } from '../../theme/use-theme';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  weight?: FontWeight;
+  align?: 'left' | 'center' | 'right';
+  /** Caps system text scaling, for text in a box that cannot grow. */
+  isFixedLayout?: boolean;
+}
+
+const MAX_FONT_SCALE = 2;
+
+export function Text({
+  variant = 'body',
+  color = 'textPrimary',
+  weight,
+  align,
+  isFixedLayout = false,
+  style,
+  ...props
+}: TextProps) {
+  const { colors } = useTheme();
+  const isCapped = isFixedLayout || typography[variant].fontSize >= typography.title.fontSize;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={isCapped ? FIXED_LAYOUT_FONT_SCALE : MAX_FONT_SCALE}
+      style={[
+        styles.tabular,
+        typography[variant],
+        { color: colors[color] },
+        weight && { fontFamily: fontFamilies[weight] },
+        align && { textAlign: align },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });

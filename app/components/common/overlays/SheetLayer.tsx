@@ -1,0 +1,60 @@
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
+import { memo, useEffect, useEffectEvent } from 'react';
+import { BackHandler, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { durationsMs } from '../../../theme/tokens';
+import { removeSheet, setSheetSuspended, type SheetEntry } from './sheet-store';
+import { SheetPanel } from './SheetPanel';
+
+interface SheetLayerProps {
+  entry: SheetEntry;
+  isTopmost: boolean;
+}
+
+/** Connects one sheet to its screen's navigation, the back button and the keyboard. */
+export const SheetLayer = memo(function SheetLayer({ entry, isTopmost }: SheetLayerProps) {
+  const { key, ownerId, status, content, navigation, route } = entry;
+
+  useEffect(() => navigation?.addListener('blur', () => setSheetSuspended(ownerId, true)), [navigation, ownerId]);
+  useEffect(() => navigation?.addListener('focus', () => setSheetSuspended(ownerId, false)), [navigation, ownerId]);
+
+  const handleBackPress = useEffectEvent(() => {
+    content.onClose();
+    return true;
+  });
+  useEffect(() => {
+    if (!isTopmost || process.env.EXPO_OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', handleBackPress);
+    return () => subscription.remove();
+  }, [isTopmost]);
+
+  useEffect(() => {
+    if (status !== 'closing') return;
+    // BottomSheet reports no end of the animation when it is closed before its first layout.
+    const timer = setTimeout(() => removeSheet(key), durationsMs.slow);
+    return () => clearTimeout(timer);
+  }, [status, key]);
+
+  return (
+    <View
+      aria-hidden={!isTopmost}
+      style={[StyleSheet.absoluteFill, !isTopmost && styles.inactive, status === 'suspended' && styles.suspended]}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={styles.fill}>
+          <NavigationContext value={navigation}>
+            <NavigationRouteContext value={route}>
+              <SheetPanel {...content} isClosing={status === 'closing'} />
+            </NavigationRouteContext>
+          </NavigationContext>
+        </View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  inactive: { pointerEvents: 'none' },
+  suspended: { opacity: 0, transform: [{ translateY: '100%' }] },
+});

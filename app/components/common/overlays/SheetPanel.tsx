@@ -1,0 +1,143 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View, type ViewProps } from 'react-native';
+import Animated, { Easing, interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyles } from '../../../theme/create-styles';
+import { radii, spacing } from '../../../theme/tokens';
+import { IconButton } from '../IconButton';
+import { Column, Row } from '../Stack';
+import { Text } from '../Text';
+import type { SheetContent } from './sheet-store';
+
+const FULL_SNAP_POINTS = ['100%'];
+const ANIMATION_CONFIG = { duration: 250, easing: Easing.out(Easing.cubic) };
+
+// The library's own background and handle are announced as sliders named "Bottom Sheet".
+function SheetBackground({ style }: Pick<ViewProps, 'style'>) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function SheetHandle() {
+  return <View style={useStyles().handle} />;
+}
+
+export function SheetPanel({
+  title,
+  subtitle,
+  onClose,
+  layout = 'content',
+  headerAction,
+  footer,
+  children,
+  isClosing,
+}: SheetContent & { isClosing: boolean }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheet>(null);
+  const [swipeCount, setSwipeCount] = useState(0);
+  const animatedIndex = useSharedValue(-1);
+  const backdropStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(animatedIndex.get(), [-1, 0], [0, 1], 'clamp'),
+  }));
+  const isFull = layout === 'full';
+
+  useEffect(() => {
+    if (isClosing) sheetRef.current?.forceClose();
+    // The owner kept the sheet open after a swipe, for example to confirm discarding its input.
+    else if (swipeCount > 0) sheetRef.current?.snapToIndex(0);
+  }, [isClosing, swipeCount]);
+
+  function handleSwipeClosed() {
+    if (isClosing) return;
+    onClose();
+    setSwipeCount((count) => count + 1);
+  }
+
+  const dialog = (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      style={[isFull && styles.fill, { paddingBottom: insets.bottom }]}
+    >
+      <Row gap="xs" style={styles.header}>
+        <Column flex={1}>
+          <Text role="heading" variant="value" numberOfLines={3}>
+            {title}
+          </Text>
+          {subtitle ? <Text color="textSecondary">{subtitle}</Text> : null}
+        </Column>
+        {headerAction}
+        <IconButton
+          icon={X}
+          iconSize={18}
+          size={32}
+          variant="raised"
+          color="textSecondary"
+          label={t('common.close')}
+          onPress={() => onClose()}
+        />
+      </Row>
+      <View style={isFull ? styles.fill : styles.body}>{children}</View>
+      {footer ? <View style={[styles.footer, isFull && styles.fullFooter]}>{footer}</View> : null}
+    </View>
+  );
+
+  return (
+    <>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]}>
+        <Pressable aria-hidden tabIndex={-1} disabled={isClosing} onPress={() => onClose()} style={styles.fill} />
+      </Animated.View>
+      <BottomSheet
+        ref={sheetRef}
+        animatedIndex={animatedIndex}
+        animationConfigs={ANIMATION_CONFIG}
+        snapPoints={isFull ? FULL_SNAP_POINTS : undefined}
+        enableDynamicSizing={!isFull}
+        enableContentPanningGesture={!isFull}
+        enablePanDownToClose
+        enableBlurKeyboardOnGesture
+        topInset={insets.top + spacing.md}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        onClose={handleSwipeClosed}
+      >
+        {isFull ? dialog : <BottomSheetScrollView keyboardShouldPersistTaps="handled">{dialog}</BottomSheetScrollView>}
+      </BottomSheet>
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  fill: { flex: 1 },
+  backdrop: { backgroundColor: colors.backdrop },
+  background: {
+    pointerEvents: 'none',
+    borderTopLeftRadius: radii.xl,
+    borderTopRightRadius: radii.xl,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginVertical: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.borderStrong,
+  },
+  header: { paddingLeft: spacing.lg, paddingRight: 10, paddingBottom: spacing.sm },
+  body: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  fullFooter: { paddingTop: spacing.md },
+}));

@@ -1,0 +1,90 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyles } from '../../../theme/create-styles';
+import { durationsMs, radii, sizes, spacing } from '../../../theme/tokens';
+import { Button } from '../Button';
+import { Icon } from '../Icon';
+import { Row } from '../Stack';
+import { Text } from '../Text';
+import { dismissToast, type Toast, useToastStore } from '../toast';
+
+const MESSAGE_TIMEOUT_MS = 3500;
+const ACTION_TIMEOUT_MS = 7000;
+// Clears the tab bar or a footer with one button.
+const BOTTOM_OFFSET = 84;
+const ENTER_ANIMATION = {
+  animationName: { from: { opacity: 0, transform: [{ translateY: spacing.md }] } },
+  animationDuration: durationsMs.normal,
+} satisfies CSSAnimationProperties;
+
+function ToastView({ toast }: { toast: Toast }) {
+  const {
+    message,
+    tone,
+    icon = tone && (tone === 'error' || tone === 'warning' ? CircleAlert : CircleCheck),
+    action,
+  } = toast;
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => state.height);
+  const isMotionReduced = useReducedMotion();
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(
+      dismissToast,
+      toast.action || toast.tone === 'error' ? ACTION_TIMEOUT_MS : MESSAGE_TIMEOUT_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  function handleActionPress() {
+    dismissToast();
+    action?.onPress();
+  }
+
+  return (
+    <View style={[styles.layer, { bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET }]}>
+      <Animated.View role="status" style={[styles.toast, !isMotionReduced && ENTER_ANIMATION]}>
+        <Row gap="sm" style={styles.content}>
+          {icon && <Icon icon={icon} color={tone} size={18} />}
+          <Text weight="medium" style={styles.message}>
+            {message}
+          </Text>
+        </Row>
+        {action && (
+          <Button variant="ghost" tone="accent" size="medium" label={action.label} onPress={handleActionPress} />
+        )}
+      </Animated.View>
+    </View>
+  );
+}
+
+export function ToastHost() {
+  const toast = useToastStore((state) => state.toast);
+  return toast && <ToastView toast={toast} />;
+}
+
+// Only the action receives touches, so a toast never blocks the control below it.
+const useStyles = createStyles(({ colors, shadow }) => ({
+  layer: { position: 'absolute', left: spacing.lg, right: spacing.lg, alignItems: 'center', pointerEvents: 'box-none' },
+  toast: {
+    maxWidth: '100%',
+    minHeight: sizes.field,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radii.lg,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.raised,
+    boxShadow: shadow,
+    pointerEvents: 'box-none',
+  },
+  content: { flexShrink: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, pointerEvents: 'none' },
+  message: { flexShrink: 1 },
+}));

@@ -1,0 +1,38 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { create } from 'zustand';
+import { i18n } from '../../locales/i18n';
+import type { Tone } from '../../theme/themes';
+
+export interface Toast {
+  message: string;
+  tone?: Tone;
+  icon?: LucideIcon;
+  action?: { label: string; onPress: () => void };
+}
+
+export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+
+/** Shows `toast`, replacing the current one. Callable outside React. */
+export function showToast(toast: Toast): void {
+  useToastStore.setState({ toast });
+}
+
+export function showErrorToast(message: string = i18n.t('common.saveFailed')): void {
+  showToast({ message, tone: 'error' });
+}
+
+/** Shows `message` with an Undo button. If `onUndo` throws or rejects, an error toast follows. */
+export function showUndoToast(message: string, onUndo: () => unknown): void {
+  async function runUndo() {
+    try {
+      await onUndo();
+    } catch {
+      showErrorToast();
+    }
+  }
+  showToast({ message, action: { label: i18n.t('common.undo'), onPress: () => void runUndo() } });
+}
+
+export function dismissToast(): void {
+  useToastStore.setState({ toast: null });
+}

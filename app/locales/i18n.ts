@@ -1,0 +1,22 @@
+// Hermes has no Intl.PluralRules.
+import 'intl-pluralrules';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { englishMessages } from './english-messages';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof englishMessages };
+  }
+}
+
+/** Components call `useTranslation()`; code outside React calls `i18n.t`. */
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  lng: 'en',
+  fallbackLng: 'en',
+  resources: { en: { translation: englishMessages } },
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});

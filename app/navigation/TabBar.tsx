@@ -1,0 +1,80 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import House from 'lucide-react-native/icons/house';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import Utensils from 'lucide-react-native/icons/utensils';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '../components/common/Icon';
+import { PressableScale } from '../components/common/PressableScale';
+import { Text } from '../components/common/Text';
+import { createStyles } from '../theme/create-styles';
+import { spacing } from '../theme/tokens';
+import { FeatureSlot } from './FeatureSlots';
+import type { TabParamList } from './param-lists';
+
+const TABS = {
+  Today: { icon: House, labelKey: 'common.tabs.today' },
+  Train: { icon: Dumbbell, labelKey: 'common.tabs.train' },
+  Nutrition: { icon: Utensils, labelKey: 'common.tabs.nutrition' },
+  Community: { icon: UsersRound, labelKey: 'common.tabs.community' },
+  Profile: { icon: CircleUserRound, labelKey: 'common.tabs.profile' },
+} as const;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View>
+      <FeatureSlot name="StatusStrip" />
+      <FeatureSlot name="TabBarAccessory" />
+      <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+        {state.routes.map((route, index) => {
+          const { icon, labelKey } = TABS[route.name as keyof TabParamList];
+          const isSelected = index === state.index;
+          const color = isSelected ? 'accent' : 'textMuted';
+
+          function handlePress() {
+            const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+            if (!isSelected && !event.defaultPrevented) navigation.navigate(route.name, route.params);
+          }
+
+          return (
+            <PressableScale
+              key={route.key}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={handlePress}
+              style={styles.tab}
+            >
+              <Icon icon={icon} color={color} size={24} strokeWidth={isSelected ? 2 : 1.75} />
+              <Text
+                variant="caption"
+                color={color}
+                weight={isSelected ? 'semibold' : 'medium'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.1}
+                style={styles.label}
+              >
+                {t(labelKey)}
+              </Text>
+            </PressableScale>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  bar: {
+    flexDirection: 'row',
+    paddingHorizontal: spacing.xs,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  tab: { flex: 1, height: 54, alignItems: 'center', justifyContent: 'center', gap: spacing.xxs },
+  label: { fontSize: 11.5 },
+}));

@@ -1,0 +1,5 @@
+import type { Feature } from '../feature';
+
+export type ExercisesParamList = Record<never, never>;
+
+export const exercisesFeature: Feature<ExercisesParamList> = { screens: {} };

@@ -1,0 +1,3 @@
+export function LibrarySection() {
+  return null;
+}

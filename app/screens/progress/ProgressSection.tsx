@@ -1,0 +1,3 @@
+export function ProgressSection() {
+  return null;
+}
