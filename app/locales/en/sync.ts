@@ -1,1 +1,26 @@
-export const sync = {} as const;
+export const sync = {
+  errors: {
+    network_error: "You're offline",
+    timeout: 'The connection is too slow. Please try again.',
+    storage_full: "Couldn't save: your phone's storage is full. Free up some space and try again.",
+    server_error: "Ironweek isn't responding right now. Please try again in a moment.",
+    unknown: 'Something went wrong. Please try again.',
+    invalid_request: "Some of these details aren't valid. Check them and try again.",
+    unauthorized: 'Please sign in again.',
+    invalid_refresh_token: 'Please sign in again.',
+    forbidden: "You don't have access to this.",
+    not_found: "This isn't available any more.",
+    conflict: 'This clashes with something already saved in your account.',
+    payload_too_large: 'This is too large to send.',
+    rate_limited: 'Too many attempts. Wait a few minutes and try again.',
+    invalid_credentials: "That email and password don't match.",
+    incorrect_password: "That password isn't right.",
+    email_taken: 'There is already an account with this email.',
+    password_too_common: 'That password is too easy to guess. Choose another.',
+    account_deleted: 'This account has been deleted.',
+    invalid_image: "That file isn't a photo we can read.",
+    image_too_large: 'That photo is too large.',
+    invalid_media_url: "That photo isn't available any more.",
+    load_type_locked: "You've already logged this exercise, so how it's measured can't change.",
+  },
+} as const;

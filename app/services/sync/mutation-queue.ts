@@ -1,0 +1,114 @@
+import type { ProfileUpdate } from '@ironweek/core/accounts/user';
+import type { EntityChange } from '@ironweek/core/sync/changes';
+import { getEntityDefinition } from '@ironweek/core/sync/registry';
+import { compact, sortBy } from 'es-toolkit/array';
+
+import { parseStoredJson, type ScopedStorage } from '../storage/scoped-storage';
+import { createSerialExecutor } from '../storage/serial-executor';
+
+export type Mutation = EntityChange | { type: 'profile'; key: string; patch: ProfileUpdate };
+export type MutationType = Mutation['type'];
+
+/** The server's reason for refusing a mutation. */
+export interface SyncFailure {
+  code: string;
+  status: number | null;
+  message: string;
+}
+
+export interface QueueEntry {
+  sequence: number;
+  mutation: Mutation;
+  failure: SyncFailure | null;
+}
+
+export function getEntryName({ type, key }: { type: string; key: string }): string {
+  return `${type}/${key}`;
+}
+
+/**
+ * The writes that the server has not confirmed: the latest one per entity, each in its own stored value. Memory changes
+ * only after storage has, so nothing is shown that a kill could lose.
+ */
+export class MutationQueue {
+  /** In sequence order. */
+  private readonly entries = new Map<string, QueueEntry>();
+  private readonly runSerially = createSerialExecutor();
+  private entryList: readonly QueueEntry[] | null = null;
+  private nextSequence = 0;
+
+  constructor(
+    private readonly storage: ScopedStorage,
+    private readonly onChange: (type: MutationType) => void,
+  ) {}
+
+  async load(): Promise<void> {
+    const texts = await this.storage.read('queue');
+    const entries = compact(Array.from(texts.values(), (text) => parseStoredJson(text) as QueueEntry | undefined));
+    for (const entry of sortBy(entries, ['sequence'])) {
+      this.entries.set(getEntryName(entry.mutation), entry);
+      this.nextSequence = entry.sequence + 1;
+    }
+    this.entryList = null;
+  }
+
+  listEntries(): readonly QueueEntry[] {
+    return (this.entryList ??= [...this.entries.values()]);
+  }
+
+  getEntry(type: string, key: string): QueueEntry | undefined {
+    return this.entries.get(getEntryName({ type, key }));
+  }
+
+  /** Returns the earliest entry that has not failed and refers to no entity whose own save is queued. */
+  findSendableEntry(): QueueEntry | undefined {
+    for (const entry of this.entries.values()) {
+      if (!entry.failure && !this.hasQueuedDependency(entry.mutation)) return entry;
+    }
+    return undefined;
+  }
+
+  /** Replaces a queued mutation of the same entity, and takes over its position. */
+  enqueue(mutation: Mutation): Promise<void> {
+    return this.runSerially(() => {
+      const sequence = this.getEntry(mutation.type, mutation.key)?.sequence ?? this.nextSequence++;
+      return this.writeEntry(mutation, { sequence, mutation, failure: null });
+    });
+  }
+
+  /** Does nothing when a later mutation has replaced `entry`. */
+  dequeue(entry: QueueEntry): Promise<void> {
+    return this.replaceEntry(entry, null);
+  }
+
+  /** Does nothing when a later mutation has replaced `entry`. A null `failure` makes the entry pending again. */
+  setFailure(entry: QueueEntry, failure: SyncFailure | null): Promise<void> {
+    return this.replaceEntry(entry, { ...entry, failure });
+  }
+
+  private hasQueuedDependency(mutation: Mutation): boolean {
+    if (mutation.type === 'profile' || !mutation.entity) return false;
+    const references = getEntityDefinition(mutation.type).getReferences?.(mutation.entity) ?? {};
+    return Object.entries(references).some(([type, keys]) =>
+      compact(keys).some((key) => {
+        const dependency = this.getEntry(type, key)?.mutation;
+        return dependency && 'entity' in dependency && dependency.entity !== null;
+      }),
+    );
+  }
+
+  private replaceEntry({ mutation }: QueueEntry, nextEntry: QueueEntry | null): Promise<void> {
+    return this.runSerially(async () => {
+      if (this.getEntry(mutation.type, mutation.key)?.mutation === mutation) await this.writeEntry(mutation, nextEntry);
+    });
+  }
+
+  private async writeEntry(mutation: Mutation, entry: QueueEntry | null): Promise<void> {
+    const name = getEntryName(mutation);
+    await this.storage.write('queue', name, entry && JSON.stringify(entry));
+    if (entry) this.entries.set(name, entry);
+    else this.entries.delete(name);
+    this.entryList = null;
+    this.onChange(mutation.type);
+  }
+}

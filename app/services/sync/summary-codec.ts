@@ -1,0 +1,68 @@
+import type { LoadType } from '@ironweek/core/exercises/taxonomy';
+import type { BestSet, ExerciseSummary, SessionSummary } from '@ironweek/core/sessions/session-summary';
+
+import type { RowCodec } from '../storage/partitioned-map';
+
+type ExerciseRow = [
+  exerciseId: string,
+  loadType: LoadType,
+  setCount: number,
+  volumeKg: number,
+  bestSets: BestSet[],
+  name: string | null,
+];
+
+export type SummaryRow = [
+  id: string,
+  date: string,
+  startedAt: string,
+  endedAt: string | null,
+  updatedAt: string,
+  name: string | null,
+  routineId: string | null,
+  setCount: number,
+  volumeKg: number,
+  exercises: ExerciseRow[],
+];
+
+function encodeExercise({ exerciseId, loadType, setCount, volumeKg, bestSets, name }: ExerciseSummary): ExerciseRow {
+  return [exerciseId, loadType, setCount, volumeKg, bestSets, name ?? null];
+}
+
+// The decoders index their rows: Babel compiles array destructuring to a helper that is slow over a long history.
+function decodeExercise(row: ExerciseRow): ExerciseSummary {
+  const summary = { exerciseId: row[0], loadType: row[1], setCount: row[2], volumeKg: row[3], bestSets: row[4] };
+  return row[5] === null ? summary : { ...summary, name: row[5] };
+}
+
+/** Stores the summary of a completed session as a tuple, because every launch parses all of them. */
+export const summaryCodec: RowCodec<SessionSummary, SummaryRow> = {
+  encode: (id, summary) => [
+    id,
+    summary.date,
+    summary.startedAt,
+    summary.endedAt,
+    summary.updatedAt,
+    summary.name,
+    summary.routineId,
+    summary.setCount,
+    summary.volumeKg,
+    summary.exercises.map(encodeExercise),
+  ],
+  decode: (row) => [
+    row[0],
+    {
+      id: row[0],
+      date: row[1],
+      startedAt: row[2],
+      endedAt: row[3],
+      state: 'completed',
+      name: row[5],
+      routineId: row[6],
+      setCount: row[7],
+      volumeKg: row[8],
+      exercises: row[9].map(decodeExercise),
+      updatedAt: row[4],
+    },
+  ],
+};

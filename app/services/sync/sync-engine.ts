@@ -1,0 +1,193 @@
+import type { User } from '@ironweek/core/accounts/user';
+import type { LoadTypeLookup } from '@ironweek/core/sessions/session-summary';
+import { ENTITY_TYPES } from '@ironweek/core/sync/registry';
+import { isEqual } from 'es-toolkit/predicate';
+
+import { isConnectionError, isPermanentError } from '../api/api-error';
+import type { SendRequest } from '../api/http-client';
+import type { ScopedStorage } from '../storage/scoped-storage';
+import { EntityStore } from './entity-store';
+import type { QueueEntry } from './mutation-queue';
+import { ProfileStore } from './profile-store';
+import { fetchChanges, sendChange, sendProfileUpdate } from './sync-requests';
+import { SyncScheduler } from './sync-scheduler';
+
+/** How far the phone has read the change feed. */
+export interface SyncCheckpoint {
+  cursor: string | null;
+  syncEpoch: string | null;
+  /** The types known when `cursor` was saved. A release with more types pulls from zero. */
+  entityTypes: readonly string[];
+  isFirstSyncComplete: boolean;
+}
+
+export const INITIAL_CHECKPOINT: SyncCheckpoint = {
+  cursor: null,
+  syncEpoch: null,
+  entityTypes: [],
+  isFirstSyncComplete: false,
+};
+
+export interface SyncStatus {
+  isSyncing: boolean;
+  /** Why the last pass failed; null when it succeeded. */
+  error: unknown;
+  lastSyncedAtMs: number | null;
+  /** Null once the account's history has been downloaded. `totalCount` is 0 until the first page arrives. */
+  firstSync: { loadedCount: number; totalCount: number } | null;
+}
+
+interface SyncEngineOptions {
+  storage: ScopedStorage;
+  request: SendRequest;
+  user: User;
+  checkpoint: SyncCheckpoint;
+  lookupCatalogExercise: LoadTypeLookup;
+  getNowMs(): number;
+  /** Entities, the user, the queue or the status may have changed. */
+  onChange(): void;
+}
+
+/** Keeps one account's local data and the server's equal. Requests never overlap, so responses apply in order. */
+export class SyncEngine {
+  readonly entities: EntityStore;
+  readonly profile: ProfileStore;
+  status: SyncStatus;
+  private readonly scheduler = new SyncScheduler(() => this.runPass());
+  private checkpoint: SyncCheckpoint;
+  private isPullRequested = false;
+  private isFullPullRequested: boolean;
+  private isClosed = false;
+
+  constructor(private readonly options: SyncEngineOptions) {
+    const { checkpoint } = options;
+    const onEnqueue = () => this.scheduler.requestPass();
+    const onCorruption = () => (this.isFullPullRequested = true);
+    this.entities = new EntityStore({ ...options, onEnqueue, onCorruption });
+    this.profile = new ProfileStore(options.user, { ...options, queue: this.entities.queue, onEnqueue });
+    this.checkpoint = checkpoint;
+    this.isFullPullRequested = ENTITY_TYPES.some((type) => !checkpoint.entityTypes.includes(type));
+    const firstSync = checkpoint.isFirstSyncComplete ? null : { loadedCount: 0, totalCount: 0 };
+    this.status = { isSyncing: false, error: null, lastSyncedAtMs: null, firstSync };
+  }
+
+  /** From now on, a write is sent without a call to `syncNow`, and a failed pass is repeated. */
+  startAutomaticSync(): void {
+    this.scheduler.start();
+  }
+
+  close(): void {
+    this.isClosed = true;
+    this.scheduler.stop();
+  }
+
+  /** Sends the queue and pulls. Never rejects: `status.error` holds a failure. */
+  syncNow(): Promise<void> {
+    this.isPullRequested = true;
+    return this.scheduler.runNow();
+  }
+
+  async retryEntry(entry: QueueEntry): Promise<void> {
+    await this.entities.queue.setFailure(entry, null);
+    await this.syncNow();
+  }
+
+  /** Reverts the entity to the version that the server confirmed, if there is one. */
+  async discardEntry(entry: QueueEntry): Promise<void> {
+    await this.entities.queue.dequeue(entry);
+    this.scheduler.requestPass();
+  }
+
+  private async runPass(): Promise<boolean> {
+    this.updateStatus({ isSyncing: true });
+    try {
+      await this.exchangeChanges();
+      this.updateStatus({ isSyncing: false, error: null, lastSyncedAtMs: this.options.getNowMs() });
+      return true;
+    } catch (error) {
+      this.updateStatus({ isSyncing: false, error });
+      return false;
+    }
+  }
+
+  private async exchangeChanges(): Promise<void> {
+    let pushError: unknown = null;
+    while (!this.isClosed) {
+      // Nothing is sent before the epoch is known, or a restore that loses the write could go unnoticed.
+      const canPush = this.checkpoint.syncEpoch !== null && pushError === null;
+      const entry = canPush ? this.entities.queue.findSendableEntry() : undefined;
+      if (entry) {
+        // A write that the server keeps failing must not keep the phone from pulling.
+        await this.pushEntry(entry).catch((error: unknown) => (pushError = error));
+        if (isConnectionError(pushError)) break;
+      } else if (this.isPullRequested || this.isFullPullRequested) {
+        await this.pullPage();
+      } else {
+        break;
+      }
+    }
+    if (pushError !== null) throw pushError;
+  }
+
+  private async pushEntry(entry: QueueEntry): Promise<void> {
+    const { mutation } = entry;
+    const { request } = this.options;
+    try {
+      if (mutation.type === 'profile')
+        await this.profile.setConfirmedUser(await sendProfileUpdate(request, mutation.patch));
+      else await this.entities.applyConfirmedChanges([await sendChange(request, mutation)]);
+      await this.entities.queue.dequeue(entry);
+    } catch (error) {
+      if (!isPermanentError(error)) throw error;
+      await this.entities.queue.setFailure(entry, { code: error.code, status: error.status, message: error.message });
+    }
+  }
+
+  private async pullPage(): Promise<void> {
+    if (this.isFullPullRequested) {
+      await this.saveCheckpoint({ cursor: null, entityTypes: ENTITY_TYPES });
+      this.isFullPullRequested = false;
+    }
+    // Cleared before the request, so that a pull requested while it is in flight is not lost.
+    this.isPullRequested = false;
+    let isComplete = false;
+    try {
+      isComplete = await this.fetchAndApplyPage();
+    } finally {
+      this.isPullRequested ||= !isComplete;
+    }
+  }
+
+  /** Returns whether the feed has been read to its end. */
+  private async fetchAndApplyPage(): Promise<boolean> {
+    const { changes, syncEpoch, ...page } = await fetchChanges(this.options.request, this.checkpoint.cursor);
+    if (this.checkpoint.syncEpoch !== null && syncEpoch !== this.checkpoint.syncEpoch) {
+      await this.entities.enqueueConfirmedVersions();
+      await this.saveCheckpoint({ cursor: null, syncEpoch });
+      return false;
+    }
+
+    await this.profile.setConfirmedUser(page.user);
+    await this.entities.applyConfirmedChanges(changes);
+    const isLastPage = page.nextCursor === null;
+    const isFirstSyncComplete = this.checkpoint.isFirstSyncComplete || isLastPage;
+    await this.saveCheckpoint({ cursor: page.syncCursor, syncEpoch, isFirstSyncComplete });
+
+    const loadedCount = (this.status.firstSync?.loadedCount ?? 0) + changes.length;
+    const totalCount = loadedCount + page.remainingCount;
+    this.updateStatus({ firstSync: isFirstSyncComplete ? null : { loadedCount, totalCount } });
+    return isLastPage;
+  }
+
+  private async saveCheckpoint(changes: Partial<SyncCheckpoint>): Promise<void> {
+    const checkpoint = { ...this.checkpoint, ...changes };
+    if (isEqual(checkpoint, this.checkpoint)) return;
+    await this.options.storage.write('state', 'checkpoint', JSON.stringify(checkpoint));
+    this.checkpoint = checkpoint;
+  }
+
+  private updateStatus(changes: Partial<SyncStatus>): void {
+    this.status = { ...this.status, ...changes };
+    this.options.onChange();
+  }
+}
