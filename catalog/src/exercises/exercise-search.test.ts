@@ -1,0 +1,88 @@
+import { describe, expect, test } from 'vitest';
+import { CATALOG_EXERCISES, getCatalogExercise } from './exercise-catalog';
+import { catalogSearch, createExerciseSearch } from './exercise-search';
+
+function findIds(query: string): string[] {
+  return catalogSearch.findMatches(query).map(({ id }) => id);
+}
+
+describe('exercise search', () => {
+  test.each([
+    ['rdl', 'barbell-romanian-deadlift'],
+    ['db rdl', 'dumbbell-romanian-deadlift'],
+    ['ohp', 'barbell-overhead-press'],
+    ['db bench', 'dumbbell-bench-press'],
+    ['benhc', 'barbell-bench-press'],
+    ['sqat', 'barbell-back-squat'],
+    ['dealdift', 'barbell-deadlift'],
+    ['dead lift', 'barbell-deadlift'],
+    ['pull ups', 'pull-up'],
+    ['pullups', 'pull-up'],
+    ['pull u', 'pull-up'],
+    ['lat pull down', 'lat-pulldown'],
+    ['kb swing', 'kettlebell-swing'],
+    ['tricep push', 'triceps-pushdown'],
+    ['skullcrushers', 'barbell-skull-crusher'],
+    ["farmer's", 'farmers-carry'],
+    ['  PLÄNK ', 'plank'],
+    ['incline db', 'dumbbell-incline-bench-press'],
+    ['dumbell flyes', 'dumbbell-fly'],
+  ])('puts the expected exercise first for %j', (query, expectedId) => {
+    expect(findIds(query)[0]).toBe(expectedId);
+  });
+
+  test('puts every exercise first for its name and each alias', () => {
+    const misses = CATALOG_EXERCISES.flatMap(({ id, name, aliases }) =>
+      [name, ...aliases].filter((query) => findIds(query)[0] !== id),
+    );
+    expect(misses).toEqual([]);
+  });
+
+  test.each([
+    'Smith machine squat',
+    'Lat pull down',
+    'EZ-bar curl',
+    'Single arm cable row',
+    'T-bar row',
+    'Pull-ups',
+    'Resistance band curl',
+  ])('keeps the exercise in the results while %j is typed', (name) => {
+    const [expectedId] = findIds(name);
+    const prefixes = Array.from(name, (_, index) => name.slice(0, index + 1));
+    expect(prefixes.filter((prefix) => !findIds(prefix).includes(expectedId!))).toEqual([]);
+  });
+
+  test('lists name matches before muscle matches, and no near-miss of a correct word', () => {
+    const exercises = catalogSearch.findMatches('wrist');
+    expect(exercises.slice(0, 2).map(({ name }) => name)).toEqual(['Wrist curl', 'Reverse wrist curl']);
+    expect(exercises.filter(({ primaryMuscles }) => !primaryMuscles.includes('forearms'))).toEqual([]);
+  });
+
+  test('ignores punctuation', () => {
+    expect(findIds('press (')).toEqual(findIds('press'));
+    expect(findIds('press (').slice(0, 2)).toEqual(['barbell-bench-press', 'barbell-overhead-press']);
+  });
+
+  test('combines muscle and equipment terms', () => {
+    expect(findIds('cable abs')).toContain('cable-crunch');
+    expect(findIds('kettlebell legs')).toContain('kettlebell-goblet-squat');
+  });
+
+  test.each(['', '  ', '(*[\\'])('returns the whole catalog for %j', (query) => {
+    expect(catalogSearch.findMatches(query)).toBe(CATALOG_EXERCISES);
+  });
+
+  test.each(['zzzzqq', 'constructor', '深蹲', 'x'.repeat(10_000)])(
+    'returns nothing for unrelated query %#',
+    (query) => {
+      expect(findIds(query)).toEqual([]);
+    },
+  );
+
+  test('finds custom exercises in any script', () => {
+    const customExercise = { ...getCatalogExercise('plank')!, id: 'custom', name: 'Жим лёжа', aliases: [] };
+    expect(createExerciseSearch([...CATALOG_EXERCISES, customExercise]).findMatches('жим ле')).toEqual([
+      customExercise,
+    ]);
+  });
+});

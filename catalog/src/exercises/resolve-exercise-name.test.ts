@@ -1,0 +1,70 @@
+import { describe, expect, test } from 'vitest';
+import { CATALOG_EXERCISES } from './exercise-catalog';
+import { PORTUGUESE_NAMES } from './portuguese-names';
+import { resolveExerciseName, suggestExercisesForName } from './resolve-exercise-name';
+
+describe('resolveExerciseName', () => {
+  test('resolves every declared name to its own exercise', () => {
+    const namesById = [
+      ...CATALOG_EXERCISES.map(({ id, name, aliases }) => [id, [name, ...aliases]] as const),
+      ...Object.entries(PORTUGUESE_NAMES),
+    ];
+    expect(namesById.flatMap(([id, names]) => names.filter((name) => resolveExerciseName(name)?.id !== id))).toEqual(
+      [],
+    );
+  });
+
+  test.each([
+    ['Bench Press (Barbell)', 'barbell-bench-press'],
+    ['Bench Press (Dumbbell)', 'dumbbell-bench-press'],
+    ['Bench Press (Smith Machine)', 'smith-machine-bench-press'],
+    ['Bench Press - Close Grip (Barbell)', 'close-grip-bench-press'],
+    ['Squat (Barbell)', 'barbell-back-squat'],
+    ['Squat (Bodyweight)', 'bodyweight-squat'],
+    ['Pull Up (Weighted)', 'pull-up'],
+    ['Pull Up (Assisted)', 'assisted-pull-up'],
+    ['Back Extension', 'back-extension'],
+    ['Back Extension (Machine)', 'machine-back-extension'],
+    ['Rowing (Machine)', 'rowing-machine'],
+    ['Seated Row (Machine)', 'machine-row'],
+    ['Cable fly, low to high', 'low-cable-fly'],
+    ['Cable fly, high to low', 'cable-crossover'],
+    ['  PUSHUPS ', 'push-up'],
+    ['Face Pull (Custom)', 'face-pull'],
+    ['Elevacao Lateral (Halter)', 'dumbbell-lateral-raise'],
+  ])('resolves %j to %s', (name, expectedId) => {
+    expect(resolveExerciseName(name)?.id).toBe(expectedId);
+  });
+
+  test.each([
+    'Bench Press (Cable)',
+    'Hack Squat (Barbell)',
+    'Pull Up (Band)',
+    'Paused Bench Press',
+    'Snatch (Barbell)',
+    'Leg Curl',
+    'Chest Fly',
+    'Triceps Extension',
+    'Benhc press',
+    'Barbell',
+    'constructor',
+    '',
+  ])('leaves the different, ambiguous or misspelt name %j unresolved', (name) => {
+    expect(resolveExerciseName(name)).toBeUndefined();
+  });
+});
+
+describe('suggestExercisesForName', () => {
+  test.each([
+    ['Leg Curl', 'seated-leg-curl'],
+    ['Snatch (Barbell)', 'power-snatch'],
+    ['Paused Bench Press', 'barbell-bench-press'],
+    ['Cross Body Hammer Curl', 'hammer-curl'],
+  ])('offers a candidate for %j', (name, expectedId) => {
+    expect(suggestExercisesForName(name).map(({ id }) => id)).toContain(expectedId);
+  });
+
+  test.each(['', 'Zzzzqq'])('offers nothing for %j', (name) => {
+    expect(suggestExercisesForName(name)).toEqual([]);
+  });
+});
