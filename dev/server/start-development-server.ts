@@ -3,6 +3,8 @@ import { buildServer } from '@ironweek/server/build-server';
 import { parseConfig, type Environment } from '@ironweek/server/config/config';
 import { prepareDatabase } from '@ironweek/server/database/prepare-database';
 import type { ServerAdapters } from '@ironweek/server/server-context';
+import { FakeMailer } from '@ironweek/test/fakes/fake-mailer';
+import { verifyFakeReceipt } from '@ironweek/test/fakes/fake-receipts';
 import { loadDemoDataOnce } from '../demo-data/load-demo-data';
 import { developmentEnvironment } from './development-environment';
 import { createDatabaseIfMissing, getDatabaseName, getDatabaseUrl } from './local-databases';
@@ -45,7 +47,13 @@ export async function startDevelopmentServer(options: DevelopmentServerOptions):
   await createDatabaseIfMissing(databaseUrl);
   await prepareDatabase(databaseUrl);
 
-  const app = await buildServer({ config, adapters: { ...options.adapters } });
+  const mailer = new FakeMailer(({ to, subject, text }) => console.log(`\nMail to ${to}: ${subject}\n${text}\n`));
+  const adapters = { mailer, receiptVerifiers: { app_store: verifyFakeReceipt }, ...options.adapters };
+  const app = await buildServer({ config, adapters });
+  // Browser tests read the mail here. Like every route outside `publicRoutes`, it needs an access token.
+  app.get<{ Params: { recipient: string } }>('/development/mail/:recipient', { schema: { hide: true } }, (request) =>
+    mailer.listMessages(request.params.recipient),
+  );
   try {
     const url = await app.listen({ host: host ?? config.HOST, port });
     if (demoData) await loadDemoDataOnce(url, app.context.database);

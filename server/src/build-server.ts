@@ -4,6 +4,7 @@ import type { Config } from './config/config';
 import { connectDatabase } from './database/database';
 import { createJobQueue } from './jobs/job-queue';
 import { registerAuthentication } from './middleware/authentication';
+import { registerBodyParsers } from './middleware/body-parsers';
 import { handleError, handleUnknownRoute } from './middleware/error-handler';
 import { registerRequestLogging, serializeError } from './middleware/logging';
 import { registerOpenApi } from './middleware/openapi';
@@ -55,6 +56,7 @@ export async function buildServer({ config, adapters, logStream }: ServerOptions
   registerRequestLogging(app);
   await registerSecurityHeaders(app, config);
   registerAuthentication(app, context);
+  await registerBodyParsers(app);
   await registerOpenApi(app);
 
   for (const serverModule of serverModules) {

@@ -1,22 +1,26 @@
+import { access, constants, mkdir } from 'node:fs/promises';
 import closeWithGrace from 'close-with-grace';
 import { buildServer } from './build-server';
-import { ConfigError, parseConfig } from './config/config';
+import { runEntryPoint } from './common/entry-point';
+import { applySetting, parseConfig } from './config/config';
+import { createProductionAdapters } from './config/production-adapters';
 import { prepareDatabase } from './database/prepare-database';
 
-const SHUTDOWN_TIMEOUT_MS = 25_000;
+const SHUTDOWN_TIMEOUT_MS = 30_000;
 
-async function startServer(): Promise<void> {
+runEntryPoint(async () => {
   const config = parseConfig(process.env);
+  const adapters = await createProductionAdapters(config);
+  await applySetting('MEDIA_DIRECTORY', async () => {
+    await mkdir(config.MEDIA_DIRECTORY, { recursive: true });
+    await access(config.MEDIA_DIRECTORY, constants.W_OK);
+  });
   await prepareDatabase(config.DATABASE_URL);
-  const app = await buildServer({ config, adapters: {} });
+
+  const app = await buildServer({ config, adapters });
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: app.log }, async ({ err }) => {
     if (err) app.log.error({ err }, 'uncaught error');
     await app.close();
   });
   await app.listen({ host: config.HOST, port: config.PORT });
-}
-
-startServer().catch((error: unknown) => {
-  console.error(error instanceof ConfigError ? error.message : error);
-  process.exit(1);
 });

@@ -3,11 +3,13 @@ import type { Config } from './config/config';
 import type { Database } from './database/database';
 import type { JobQueue } from './jobs/job-queue';
 import type { Mailer } from './mail/mailer';
+import type { ReceiptVerifiers } from './modules/premium/receipt-verifier';
 import type { ServerModule } from './server-module';
 
 /** External systems, handed in by the entry point. A feature whose adapter is absent reports that it is unavailable. */
 export interface ServerAdapters {
   mailer?: Mailer;
+  receiptVerifiers?: ReceiptVerifiers;
 }
 
 /** The dependencies of routes, services and jobs. */

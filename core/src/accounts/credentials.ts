@@ -29,3 +29,12 @@ export type TokenPair = z.infer<typeof tokenPairSchema>;
 
 export const authResponseSchema = tokenPairSchema.extend({ user: userSchema });
 export type AuthResponse = z.infer<typeof authResponseSchema>;
+
+export const passwordChangeSchema = z.object({
+  currentPassword: signInRequestSchema.shape.password,
+  newPassword: passwordSchema,
+});
+export type PasswordChange = z.infer<typeof passwordChangeSchema>;
+
+export const DELETION_CONFIRMATION = 'DELETE';
+export const accountDeletionSchema = z.object({ confirmation: z.literal(DELETION_CONFIRMATION) });

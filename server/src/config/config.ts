@@ -1,5 +1,7 @@
+import { partition } from 'es-toolkit/array';
 import { omitBy } from 'es-toolkit/object';
 import { z } from 'zod';
+import { OperatorError } from '../common/entry-point';
 
 const MIN_SECRET_LENGTH = 32;
 const MIN_SECRET_DISTINCT_CHARACTERS = 10;
@@ -29,19 +31,49 @@ const configSchema = z.object({
   CORS_ORIGINS: listSchema.default([]),
   RATE_LIMIT_MULTIPLIER: z.coerce.number().positive().default(1),
   RUN_JOBS: z.stringbool().default(true),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }).optional(),
+  MAIL_FROM: z.string().optional(),
+  APP_STORE_ROOT_CERTIFICATES: listSchema.optional(),
+  APP_STORE_BUNDLE_ID: z.string().optional(),
+  APP_STORE_APP_ID: z.coerce.number().int().positive().optional(),
+  APP_STORE_ACCEPT_SANDBOX: z.stringbool().default(false),
+  GOOGLE_PLAY_PACKAGE_NAME: z.string().optional(),
+  GOOGLE_PLAY_PUBLIC_KEY: z.string().optional(),
 });
 export type Config = z.infer<typeof configSchema>;
 export type Environment = Partial<Record<keyof Config, string>>;
 
-export class ConfigError extends Error {}
+/** The variables of a group are set together or not at all. */
+const variableGroups: (keyof Config)[][] = [
+  ['APP_STORE_ROOT_CERTIFICATES', 'APP_STORE_BUNDLE_ID', 'APP_STORE_APP_ID'],
+  ['GOOGLE_PLAY_PACKAGE_NAME', 'GOOGLE_PLAY_PUBLIC_KEY'],
+];
 
-/** Throws a `ConfigError` that names every missing or invalid variable. An empty variable counts as missing. */
+function createConfigError(problems: string[]): OperatorError {
+  return new OperatorError(['Invalid configuration:', ...problems].join('\n  '));
+}
+
+/** Throws an error that names every missing or invalid variable. An empty variable counts as missing. */
 export function parseConfig(environment: Record<string, string | undefined>): Config {
   const result = configSchema.safeParse(
     omitBy(environment, (value) => value === ''),
     { error: (issue) => (issue.input === undefined ? 'is required' : undefined) },
   );
-  if (result.success) return result.data;
-  const problems = result.error.issues.map((issue) => `  ${String(issue.path[0])}: ${issue.message}`);
-  throw new ConfigError(['Invalid configuration:', ...problems].join('\n'));
+  const problems = result.error?.issues.map((issue) => `${String(issue.path[0])}: ${issue.message}`) ?? [];
+  for (const group of variableGroups) {
+    const [[setName], missingNames] = partition(group, (name) => Boolean(environment[name]));
+    if (setName) problems.push(...missingNames.map((name) => `${name}: is required with ${setName}`));
+  }
+  if (!result.success || problems.length > 0) throw createConfigError(problems);
+  return result.data;
+}
+
+/** Runs the first use of the variable `name`, and reports a failure as a problem of that variable. */
+export async function applySetting<Result>(name: keyof Config, apply: () => Result | Promise<Result>): Promise<Result> {
+  try {
+    return await apply();
+  } catch (error) {
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw createConfigError([`${name}: ${message || code}`]);
+  }
 }

@@ -1,5 +1,6 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import { applySetting } from '../config/config';
 import { installJobQueues } from '../jobs/job-queue';
 import { serverModules } from '../modules/registry';
 import { resourceDirectories } from '../resource-directories';
@@ -8,7 +9,7 @@ import { connectDatabase } from './database';
 /** Migrates, installs the job queues and loads the catalogs. Concurrent callers run one after another. */
 export async function prepareDatabase(databaseUrl: string): Promise<void> {
   const database = connectDatabase(databaseUrl);
-  const lockClient = await database.$client.connect();
+  const lockClient = await applySetting('DATABASE_URL', () => database.$client.connect());
   try {
     await lockClient.query(`select pg_advisory_lock(hashtext('ironweek.prepare_database'))`);
     await migrate(drizzle({ client: lockClient }), { migrationsFolder: resourceDirectories.migrations });

@@ -17,6 +17,9 @@ export const publicRoutes: ReadonlySet<string> = new Set([
   'POST /auth/login',
   'POST /auth/refresh',
   'POST /auth/logout',
+  'GET /auth/password-reset',
+  'POST /auth/password-reset',
+  'POST /auth/password-reset/codes',
 ]);
 
 /** Authenticates before the body is read, so an anonymous caller cannot make the server parse one. */

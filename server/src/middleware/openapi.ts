@@ -1,6 +1,7 @@
 import swagger from '@fastify/swagger';
 import { errorResponseSchema } from '@ironweek/core/errors/error-codes';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 import packageManifest from '../../package.json' with { type: 'json' };
 import type { ApiServer } from '../server-module';
 import { publicRoutes } from './authentication';
@@ -17,7 +18,8 @@ export async function registerOpenApi(app: ApiServer): Promise<void> {
       const { schema = {}, route, url } = document;
       const security = publicRoutes.has(`${String(route.method)} ${url}`) ? [] : [{ accessToken: [] }];
       const response = Object.assign({ default: errorResponseSchema }, schema.response);
-      return jsonSchemaTransform({ ...document, schema: { ...schema, security, response } });
+      const body = schema.consumes?.includes('multipart/form-data') ? z.object({ file: z.file() }) : schema.body;
+      return jsonSchemaTransform({ ...document, schema: { ...schema, body, security, response } });
     },
   });
   app.get('/openapi.json', { schema: { summary: 'Get this document' } }, () => app.swagger());

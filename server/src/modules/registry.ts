@@ -8,8 +8,11 @@ import { foodsModule } from './foods/routes';
 import { healthModule } from './health/routes';
 import { importsModule } from './imports/routes';
 import { mealsModule } from './meals/routes';
+import { mediaModule } from './media/routes';
 import { moderationModule } from './moderation/routes';
 import { notificationsModule } from './notifications/routes';
+import { passwordsModule } from './passwords/routes';
+import { premiumModule } from './premium/routes';
 import { progressModule } from './progress/routes';
 import { rateLimitsModule } from './rate-limits/routes';
 import { routinesModule } from './routines/routes';
@@ -27,8 +30,11 @@ export const serverModules: ServerModule[] = [
   healthModule,
   importsModule,
   mealsModule,
+  mediaModule,
   moderationModule,
   notificationsModule,
+  passwordsModule,
+  premiumModule,
   progressModule,
   rateLimitsModule,
   routinesModule,

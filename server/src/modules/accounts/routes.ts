@@ -1,4 +1,5 @@
 import {
+  accountDeletionSchema,
   authResponseSchema,
   refreshRequestSchema,
   signInRequestSchema,
@@ -8,12 +9,15 @@ import {
 import { profileUpdateSchema, userSchema } from '@ironweek/core/accounts/user';
 import { noContentResponse } from '../../common/route-schemas';
 import type { ServerModule } from '../../server-module';
-import { deleteExpiredLogins, refreshLogin, revokeLogin } from './logins';
+import { getClientAddress } from '../rate-limits/client-address';
+import { deleteAccount, purgeJob } from './deletion';
+import { deleteExpiredLogins, refreshLogin, revokeLogin, revokeUserLogins } from './logins';
+import { updateProfile } from './profile';
 import { signIn, signUp } from './service';
-import { getUser, updateUser } from './users';
+import { getUser } from './users';
 
 export const accountsModule: ServerModule = {
-  jobs: [{ name: 'delete-expired-logins', schedule: '20 3 * * *', run: deleteExpiredLogins }],
+  jobs: [purgeJob, { name: 'delete-expired-logins', schedule: '20 3 * * *', run: deleteExpiredLogins }],
 
   registerRoutes(app, context) {
     const { database } = context;
@@ -21,13 +25,13 @@ export const accountsModule: ServerModule = {
     app.post(
       '/auth/signup',
       { schema: { summary: 'Create an account', body: signUpRequestSchema, response: { 200: authResponseSchema } } },
-      (request) => signUp(context, request.body, request.ip),
+      (request) => signUp(context, request.body, getClientAddress(request)),
     );
 
     app.post(
       '/auth/login',
       { schema: { summary: 'Sign in', body: signInRequestSchema, response: { 200: authResponseSchema } } },
-      (request) => signIn(context, request.body, request.ip),
+      (request) => signIn(context, request.body, getClientAddress(request)),
     );
 
     app.post(
@@ -51,14 +55,26 @@ export const accountsModule: ServerModule = {
 
     app.patch(
       '/me',
-      {
-        schema: {
-          summary: 'Update the profile',
-          body: profileUpdateSchema.omit({ avatarUrl: true }),
-          response: { 200: userSchema },
-        },
+      { schema: { summary: 'Update the profile', body: profileUpdateSchema, response: { 200: userSchema } } },
+      (request) => updateProfile(database, request.user.id, request.body),
+    );
+
+    app.delete(
+      '/me/other-logins',
+      { schema: { summary: 'Sign out every other device', response: noContentResponse } },
+      async (request, reply) => {
+        await revokeUserLogins(database, request.user.id, request.user.loginId);
+        return reply.code(204).send();
       },
-      (request) => updateUser(database, request.user.id, request.body),
+    );
+
+    app.delete(
+      '/me',
+      { schema: { summary: 'Delete the account', body: accountDeletionSchema, response: noContentResponse } },
+      async (request, reply) => {
+        await deleteAccount(context, request.user.id);
+        return reply.code(204).send();
+      },
     );
   },
 };

@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { ApiError } from '../../common/api-error';
 import type { Executor } from '../../database/database';
 import { users } from './tables';
@@ -28,11 +28,17 @@ export async function updateUser(executor: Executor, userId: string, changes: Pa
   return requireUser(await executor.update(users).set(changes).where(eq(users.id, userId)).returning(), userId);
 }
 
-/** `email` must be normalised by `emailSchema`. */
-export async function findUserByEmail(executor: Executor, email: string): Promise<UserRow | undefined> {
-  const [user] = await executor
-    .select()
-    .from(users)
-    .where(and(eq(users.email, email), isNotDeleted));
+async function findUndeletedUser(executor: Executor, condition: SQL): Promise<UserRow | undefined> {
+  const [user] = await executor.select().from(users).where(and(condition, isNotDeleted));
   return user;
+}
+
+/** Returns undefined for an unknown or deleted account. */
+export function findUser(executor: Executor, userId: string): Promise<UserRow | undefined> {
+  return findUndeletedUser(executor, eq(users.id, userId));
+}
+
+/** `email` must be normalised by `emailSchema`. */
+export function findUserByEmail(executor: Executor, email: string): Promise<UserRow | undefined> {
+  return findUndeletedUser(executor, eq(users.email, email));
 }
