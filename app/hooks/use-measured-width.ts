@@ -4,6 +4,9 @@ import type { LayoutChangeEvent } from 'react-native';
 /** Returns a view's width, 0 until it is measured, and the `onLayout` handler that measures it. */
 export function useMeasuredWidth(): [number, (event: LayoutChangeEvent) => void] {
   const [width, setWidth] = useState(0);
-  const measureWidth = useCallback((event: LayoutChangeEvent) => setWidth(event.nativeEvent.layout.width), []);
+  const measureWidth = useCallback(({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+    // A view on a hidden screen measures 0.
+    if (layout.width > 0) setWidth(layout.width);
+  }, []);
   return [width, measureWidth];
 }

@@ -38,7 +38,6 @@ export const common = {
     hidePassword: 'Hide password',
     increase: 'Increase {{label}}',
     decrease: 'Decrease {{label}}',
-    labelWithValue: '{{label}}, {{value}}',
   },
   validation: {
     required: 'Fill this in',
@@ -78,9 +77,10 @@ export const common = {
   yesterday: 'Yesterday',
   tomorrow: 'Tomorrow',
   chart: {
-    singlePoint: '{{label}}: {{value}}, {{date}}',
-    summary:
-      '{{label}}: from {{firstValue}} ({{firstDate}}) to {{lastValue}} ({{lastDate}}). Lowest {{minimum}}, highest {{maximum}}.',
+    thousands: '{{value}}k',
+    point: '{{value}} on {{date}}',
+    singlePoint: '{{label}}: {{point}}',
+    summary: '{{label}}: from {{first}} to {{last}}. Lowest {{minimum}}, highest {{maximum}}.',
     empty: 'Nothing logged in this period',
   },
 } as const;

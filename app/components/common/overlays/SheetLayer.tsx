@@ -1,7 +1,8 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import { memo, useEffect, useEffectEvent } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { memo, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useAndroidBackButton } from '../../../hooks/use-android-back-button';
 import { durationsMs } from '../../../theme/tokens';
 import { removeSheet, setSheetSuspended, type SheetEntry } from './sheet-store';
 import { SheetPanel } from './SheetPanel';
@@ -18,15 +19,7 @@ export const SheetLayer = memo(function SheetLayer({ entry, isTopmost }: SheetLa
   useEffect(() => navigation?.addListener('blur', () => setSheetSuspended(ownerId, true)), [navigation, ownerId]);
   useEffect(() => navigation?.addListener('focus', () => setSheetSuspended(ownerId, false)), [navigation, ownerId]);
 
-  const handleBackPress = useEffectEvent(() => {
-    content.onClose();
-    return true;
-  });
-  useEffect(() => {
-    if (!isTopmost || process.env.EXPO_OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', handleBackPress);
-    return () => subscription.remove();
-  }, [isTopmost]);
+  useAndroidBackButton(isTopmost, content.onClose);
 
   useEffect(() => {
     if (status !== 'closing') return;

@@ -1,0 +1,24 @@
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { type ReactNode, useEffect } from 'react';
+import { useColorScheme } from 'react-native';
+import { useThemePreference } from './theme-preference';
+import { darkTheme, lightTheme } from './themes';
+import { ThemeContext } from './use-theme';
+
+export function ThemeProvider({ children }: { children: ReactNode }) {
+  const preference = useThemePreference();
+  const systemScheme = useColorScheme();
+  const theme = (preference === 'system' ? systemScheme : preference) === 'light' ? lightTheme : darkTheme;
+
+  useEffect(() => {
+    void setBackgroundColorAsync(theme.colors.page);
+  }, [theme]);
+
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
+      {children}
+    </ThemeContext>
+  );
+}
