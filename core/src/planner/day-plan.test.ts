@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { resolveDayPlan } from './day-plan';
-import { buildPlan, buildVersion } from './test-plans';
+import { buildPlan, buildVersion } from '@ironweek/test/fixtures/plans';
 
 const plan = buildPlan({
   versions: [buildVersion('2027-01-13', 'pull - legs - - - ?'), buildVersion('2027-01-04', 'push - push - - - -')],

@@ -27,6 +27,15 @@ export const routineItemSchema = z.object({
 });
 export type RoutineItem = z.infer<typeof routineItemSchema>;
 
+/** What the editor's form changes in one item. */
+export const itemTargetsSchema = routineItemSchema
+  .omit({ exerciseId: true, order: true, targetEditedAt: true, supersetId: true })
+  .refine(({ targetReps, targetRepsMax }) => targetRepsMax == null || targetRepsMax > targetReps, {
+    path: ['targetRepsMax'],
+    message: 'targetRepsMax must exceed targetReps',
+  });
+export type ItemTargets = z.infer<typeof itemTargetsSchema>;
+
 export const routineSchema = z.object({
   id: uuidSchema,
   name: nameSchema,
@@ -36,3 +45,4 @@ export const routineSchema = z.object({
   updatedAt: timestampSchema,
 });
 export type Routine = z.infer<typeof routineSchema>;
+export type RoutineFields = Omit<Routine, 'updatedAt'>;

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { listDates } from '../dates/local-date';
 import { getDateInTimeZone } from '../dates/time-zone';
-import { buildPlan, buildVersion } from '../planner/test-plans';
+import { buildPlan, buildVersion } from '@ironweek/test/fixtures/plans';
 import { computeStreak, type StreakInput } from './compute-streak';
 
 const MONDAY = '2027-01-04';

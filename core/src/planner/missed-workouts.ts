@@ -1,0 +1,46 @@
+import { addDays, countDaysBetween, getWeekStart } from '../dates/local-date';
+import { resolveWeeklyDayPlan } from './day-plan';
+import type { PlannerContext } from './planner-context';
+import { buildDayViews, isFreeDay, type DayView } from './week-view';
+
+/** A missed workout is offered for this many days; after that, its weekday comes round again. */
+const OFFER_DAY_COUNT = 6;
+
+export interface RescheduleOffer {
+  missedDay: DayView;
+  freeDay: DayView;
+}
+
+/** Whether the routine is done or planned as often as the weekly plan has it, from its week to a week from today. */
+function isMadeUp(context: PlannerContext, missedDay: DayView): boolean {
+  const { routineId } = missedDay.dayPlan;
+  const weekStart = getWeekStart(missedDay.date, context.firstWeekday);
+  const days = buildDayViews(context, weekStart, countDaysBetween(weekStart, context.today) + 7);
+  const weeklyDays = days.filter(
+    (day) => day.state !== 'time_off' && resolveWeeklyDayPlan(context.plan, day.date).routineId === routineId,
+  );
+  const actualDays = days.filter((day) =>
+    day.state === 'planned'
+      ? day.dayPlan.routineId === routineId
+      : day.state === 'done' && isDoneInPlaceOf(day, routineId),
+  );
+  return actualDays.length >= Math.max(1, weeklyDays.length);
+}
+
+function isDoneInPlaceOf(day: DayView, routineId: string | undefined): boolean {
+  return day.dayPlan.routineId === routineId || day.sessions.some((session) => session.routineId === routineId);
+}
+
+/** Returns the first day without a workout in the seven days from today. */
+export function findNextFreeDay(context: PlannerContext): DayView | undefined {
+  return buildDayViews(context, context.today, 7).find(isFreeDay);
+}
+
+/** Pairs the latest missed workout that has not been made up with the next free day. */
+export function findRescheduleOffer(context: PlannerContext): RescheduleOffer | undefined {
+  const missedDay = buildDayViews(context, addDays(context.today, -OFFER_DAY_COUNT), OFFER_DAY_COUNT)
+    .reverse()
+    .find((day) => day.state === 'missed' && day.routine && !isMadeUp(context, day));
+  const freeDay = missedDay && findNextFreeDay(context);
+  return missedDay && freeDay && { missedDay, freeDay };
+}

@@ -1,0 +1,146 @@
+import { buildContext, buildRoutineSession, printWeek, type TestContext } from '@ironweek/test/fixtures/plans';
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { getDeviceInstant } from '../dates/local-date';
+import type { InjuryState } from '../injuries/injury-warning';
+import { totalSetsByRegion } from './muscle-sets';
+import { applyPlanChanges } from './plan-changes';
+import { assignDays } from './plan-edits';
+import { findPlanWarnings } from './plan-warnings';
+import { listTrainingReminders } from './training-reminders';
+import { findWarningFix } from './warning-fixes';
+import { buildWeekView, countWorkouts, findNextWorkout } from './week-view';
+
+const TODAY = '2027-01-07';
+const NEXT_WEEK = '2027-01-14';
+const context = buildContext('legs pull - upper push - ?', {
+  sessions: [buildRoutineSession('2027-01-05', 'pull')],
+  appOpenDates: new Set(['2027-01-06']),
+});
+
+function fixFirstWarning(source: TestContext, date: string, injuries: InjuryState[] = []): TestContext {
+  return applyPlanChanges(source, findWarningFix(source, findPlanWarnings(source, date, injuries)[0]!)!.changes);
+}
+
+describe('the week view', () => {
+  test('gives each day a state', () => {
+    const days = buildWeekView(context, TODAY);
+    expect(days.map((day) => day.state)).toEqual(['missed', 'done', 'rest', 'planned', 'planned', 'rest', 'unplanned']);
+    expect(days.filter((day) => day.countsForStreak).map((day) => day.date)).toEqual(['2027-01-05', '2027-01-06']);
+    expect(countWorkouts(days)).toEqual({ doneCount: 1, totalCount: 4 });
+    expect(findNextWorkout(context)?.date).toBe('2027-01-08');
+  });
+
+  test('starts on the chosen weekday, and never shows the sign-up day as missed', () => {
+    const days = buildWeekView({ ...context, firstWeekday: 0, signUpDate: '2027-01-04' }, TODAY);
+    expect(days.slice(0, 2)).toMatchObject([{ date: '2027-01-03' }, { state: 'skipped' }]);
+  });
+
+  test('counts a set once per region', () => {
+    const totals = totalSetsByRegion(buildWeekView(context, TODAY), context.lookupExercise);
+    expect(totals.map((total) => `${total.group} ${total.completedSetCount}/${total.plannedSetCount}`)).toEqual([
+      'chest 0/12',
+      'back 6/9',
+      'legs 0/9',
+      'arms 3/6',
+    ]);
+    expect(totals[2]?.muscles.map((total) => `${total.group} ${total.plannedSetCount}`)).toEqual([
+      'glutes 9',
+      'quadriceps 6',
+      'hamstrings 3',
+    ]);
+  });
+
+  test('reminders fall on workouts that are still ahead', () => {
+    const reminders = listTrainingReminders(context, '08:00', getDeviceInstant(TODAY, '09:00'));
+    expect(reminders.slice(0, 2)).toMatchObject([
+      { fireAt: getDeviceInstant('2027-01-08', '08:00'), routine: { id: 'push' } },
+      { fireAt: getDeviceInstant('2027-01-11', '08:00'), routine: { id: 'legs' } },
+    ]);
+    const finished = buildContext('- - - upper - - -', { sessions: [buildRoutineSession(TODAY, 'upper')] });
+    expect(listTrainingReminders(finished, '18:00', getDeviceInstant(TODAY, '09:00'))).toMatchObject([
+      { date: NEXT_WEEK },
+    ]);
+  });
+});
+
+describe('warnings', () => {
+  test('six sets of a muscle on consecutive days are fixed by a move in the weekly plan', () => {
+    expect(findPlanWarnings(context, TODAY, [])).toMatchObject([{ kind: 'recovery', muscles: ['chest'] }]);
+    expect(printWeek(fixFirstWarning(context, TODAY), NEXT_WEEK)).toBe('legs pull - upper - push ?');
+  });
+
+  test('a conflict that an override causes is fixed for that week only', () => {
+    const weekly = buildContext('- - - upper - - -');
+    const source = applyPlanChanges(
+      weekly,
+      assignDays(weekly, [{ date: '2027-01-08', routineId: 'push' }], 'this_week'),
+    );
+    const fixed = fixFirstWarning(source, TODAY);
+    expect([printWeek(fixed, TODAY), printWeek(fixed, NEXT_WEEK)]).toEqual([
+      '- - - upper - push -',
+      '- - - upper - - -',
+    ]);
+  });
+
+  test.each([
+    ['fewer than six sets on one of the days', '- - - arms push - -', TODAY, 0],
+    ['a first day that was missed', '- - upper push - - -', TODAY, 0],
+    ['a week that is over', '- - - upper push - -', '2026-12-31', 0],
+    ["the week's boundary", 'push - - - - - upper', TODAY, 1],
+    ['both boundaries', 'push - - - - - upper', NEXT_WEEK, 2],
+  ])('counts recovery warnings for %s', (_description, layout, date, expectedCount) => {
+    expect(findPlanWarnings(buildContext(layout), date, [])).toHaveLength(expectedCount);
+  });
+
+  test('a finished day counts with the sets that were done', () => {
+    const source = buildContext('- - - push - - -', { sessions: [buildRoutineSession('2027-01-06', 'upper')] });
+    expect(findWarningFix(source, findPlanWarnings(source, TODAY, [])[0]!)).toMatchObject({
+      kind: 'move',
+      scope: 'this_week',
+    });
+  });
+
+  test('a week without rest is fixed by resting on its lightest day', () => {
+    const source = buildContext('push pull legs push arms pull legs');
+    expect(findPlanWarnings(source, NEXT_WEEK, [])).toMatchObject([{ kind: 'no_rest' }]);
+    expect(printWeek(fixFirstWarning(source, NEXT_WEEK), NEXT_WEEK)).toBe('push pull legs push - pull legs');
+  });
+
+  test.each(['active', 'recovering'] as const)(
+    'a routine that loads a knee with status %s gets other exercises',
+    (status) => {
+      const source = buildContext('- - - legs - - legs');
+      const injuries: InjuryState[] = [
+        { bodyArea: 'knee', status },
+        { bodyArea: 'hip', status: 'resolved' },
+      ];
+      expect(findPlanWarnings(source, TODAY, injuries)).toMatchObject([
+        { kind: 'injury', status, bodyAreas: ['knee'] },
+      ]);
+      const items = fixFirstWarning(source, TODAY, injuries).routinesById.get('legs')!.items;
+      expect(items.map((item) => item.exerciseId)).toEqual(['barbell-hip-thrust', 'barbell-romanian-deadlift']);
+    },
+  );
+
+  test('a routine with no alternative gives way to rest', () => {
+    const injuries: InjuryState[] = [{ bodyArea: 'shoulder', status: 'active' }];
+    expect(printWeek(fixFirstWarning(buildContext('- - - upper - - -'), TODAY, injuries), TODAY)).toBe('- - - - - - -');
+  });
+
+  test('applying the fixes in turn clears any week', () => {
+    const layout = fc.array(fc.constantFrom('push', 'pull', 'legs', 'upper', '-'), { minLength: 7, maxLength: 7 });
+    const injuredAreas = fc.subarray(['knee', 'shoulder'] as const satisfies string[]);
+    fc.assert(
+      fc.property(layout, fc.constantFrom(TODAY, NEXT_WEEK), injuredAreas, (routineIds, date, bodyAreas) => {
+        const injuries = bodyAreas.map((bodyArea): InjuryState => ({ bodyArea, status: 'active' }));
+        let source = buildContext(routineIds.join(' '));
+        for (let fixCount = 0; fixCount < 14 && findPlanWarnings(source, date, injuries).length > 0; fixCount++) {
+          source = fixFirstWarning(source, date, injuries);
+        }
+        expect(findPlanWarnings(source, date, injuries)).toEqual([]);
+      }),
+      { seed: 1, numRuns: 100 },
+    );
+  });
+});

@@ -1,0 +1,94 @@
+import { minBy, sortBy } from 'es-toolkit/array';
+import { addDays, countDaysBetween, getWeekStart, type LocalDate } from '../dates/local-date';
+import { countRoutineSets } from '../routines/routine-duration';
+import { spareBodyAreas, type SubstitutionContext } from '../suggestions/substitution';
+import { applyPlanChanges, type PlanChange } from './plan-changes';
+import { assignDays, canMoveWorkout, hasOverride, moveWorkout, type EditScope } from './plan-edits';
+import {
+  findRecoveryWarnings,
+  type PlanWarning,
+  type RecoveryWarning,
+  type RoutineInjuryWarning,
+} from './plan-warnings';
+import type { PlannerContext } from './planner-context';
+import { buildDayViews, buildWeekView, isFreeDay, type DayView } from './week-view';
+
+export type WarningFix = { changes: PlanChange[] } & (
+  | { kind: 'move'; source: DayView; target: DayView; scope: EditScope }
+  | { kind: 'rest'; day: DayView; scope: EditScope }
+  | { kind: 'substitute' }
+);
+
+/** A fix changes the weekly plan when the problem lies there, and otherwise only its week. */
+function selectScope(context: PlannerContext, days: readonly DayView[]): EditScope {
+  const followsWeeklyPlan = (day: DayView) =>
+    !hasOverride(context, day.date) && day.sessions.every((session) => session.routineId === day.dayPlan.routineId);
+  return days.every(followsWeeklyPlan) ? 'every_week' : 'this_week';
+}
+
+/** Lists the recovery warnings that remain after `changes`, in the week of `date` and the next. */
+function listRemainingWarnings(
+  context: PlannerContext,
+  date: LocalDate,
+  changes: readonly PlanChange[],
+): RecoveryWarning[] {
+  const startDate = addDays(getWeekStart(date, context.firstWeekday), -1);
+  return findRecoveryWarnings(buildDayViews(applyPlanChanges(context, changes), startDate, 16), context.lookupExercise);
+}
+
+/** Of the moves that reduce the number of warnings, returns the one that leaves the fewest, with the least disruption. */
+function findMoveFix(
+  context: PlannerContext,
+  { days: [firstDay, secondDay] }: RecoveryWarning,
+): WarningFix | undefined {
+  const warningCount = listRemainingWarnings(context, firstDay.date, []).length;
+  const moves = [secondDay, firstDay].flatMap((source) =>
+    buildWeekView(context, source.date)
+      .filter((target) => canMoveWorkout(source, target))
+      .map((target) => {
+        const scope = selectScope(context, [firstDay, secondDay, target]);
+        const changes = moveWorkout(context, source.date, target.date, scope);
+        const fix = { kind: 'move', source, target, scope, changes } as const;
+        return { fix, remaining: listRemainingWarnings(context, firstDay.date, changes) };
+      }),
+  );
+  const improvingMoves = moves.filter(
+    ({ remaining }) => remaining.length < warningCount && remaining.every(({ days }) => days[0].date !== firstDay.date),
+  );
+  return sortBy(improvingMoves, [
+    ({ remaining }) => remaining.length,
+    ({ fix }) => (isFreeDay(fix.target) ? 0 : 1),
+    ({ fix }) => Math.abs(countDaysBetween(fix.source.date, fix.target.date)),
+  ])[0]?.fix;
+}
+
+function createRestFix(context: PlannerContext, day: DayView, scope: EditScope): WarningFix {
+  return { kind: 'rest', day, scope, changes: assignDays(context, [{ date: day.date, routineId: null }], scope) };
+}
+
+function findSubstitutionFix(
+  context: SubstitutionContext,
+  { routine, bodyAreas }: RoutineInjuryWarning,
+): WarningFix | undefined {
+  const items = spareBodyAreas(routine.items, bodyAreas, context);
+  if (items.length === 0) return undefined;
+  return { kind: 'substitute', changes: [{ type: 'routine', key: routine.id, value: { ...routine, items } }] };
+}
+
+/** Returns the one-tap fix for `warning`. Where nothing better exists, it rests on the lightest of the days concerned. */
+export function findWarningFix(
+  context: PlannerContext & SubstitutionContext,
+  warning: PlanWarning,
+): WarningFix | undefined {
+  const preferredFix =
+    (warning.kind === 'recovery' && findMoveFix(context, warning)) ||
+    (warning.kind === 'injury' && findSubstitutionFix(context, warning));
+  if (preferredFix) return preferredFix;
+
+  const plannedDays = warning.days.filter((day) => day.state === 'planned').reverse();
+  const lightestDay = minBy(plannedDays, (day) => countRoutineSets(day.routine?.items ?? []));
+  if (!lightestDay) return undefined;
+  const scope =
+    warning.kind === 'no_rest' ? selectScope(context, buildWeekView(context, lightestDay.date)) : 'this_week';
+  return createRestFix(context, lightestDay, scope);
+}
