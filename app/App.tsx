@@ -1,33 +1,54 @@
-import { useFonts } from 'expo-font';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorBoundary } from './components/common/ErrorBoundary';
 import { OverlayHost } from './components/common/overlays/OverlayHost';
 import { i18n } from './locales/i18n';
+import { FeatureGates } from './navigation/FeatureSlots';
 import { RootNavigator } from './navigation/RootNavigator';
+import { StartupGate } from './navigation/StartupGate';
 import { ThemedNavigationContainer } from './navigation/ThemedNavigationContainer';
 import type { PlatformAdapters } from './platform/platform-adapters';
 import { PlatformProvider } from './platform/PlatformProvider';
-import { fontAssets } from './theme/fonts';
+import { DataProvider } from './store/DataProvider';
+import { ThemeProvider } from './theme/ThemeProvider';
+
+void preventAutoHideAsync();
+
+function AppContent() {
+  return (
+    <StartupGate>
+      <ErrorBoundary>
+        <ThemedNavigationContainer>
+          <OverlayHost>
+            <FeatureGates>
+              <RootNavigator />
+            </FeatureGates>
+          </OverlayHost>
+        </ThemedNavigationContainer>
+      </ErrorBoundary>
+    </StartupGate>
+  );
+}
 
 export function App({ adapters }: { adapters: PlatformAdapters }) {
-  useFonts(fontAssets);
   return (
     <PlatformProvider adapters={adapters}>
-      <I18nextProvider i18n={i18n}>
-        <GestureHandlerRootView>
-          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <KeyboardProvider>
-              <ThemedNavigationContainer>
-                <OverlayHost>
-                  <RootNavigator />
-                </OverlayHost>
-              </ThemedNavigationContainer>
-            </KeyboardProvider>
-          </SafeAreaProvider>
-        </GestureHandlerRootView>
-      </I18nextProvider>
+      <DataProvider>
+        <I18nextProvider i18n={i18n}>
+          <ThemeProvider>
+            <GestureHandlerRootView>
+              <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+                <KeyboardProvider>
+                  <AppContent />
+                </KeyboardProvider>
+              </SafeAreaProvider>
+            </GestureHandlerRootView>
+          </ThemeProvider>
+        </I18nextProvider>
+      </DataProvider>
     </PlatformProvider>
   );
 }

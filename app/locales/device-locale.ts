@@ -1,3 +1,4 @@
+import type { WeightUnit } from '@ironweek/core/units/weight';
 import { once } from 'es-toolkit/function';
 import { getLocales } from 'expo-localization';
 
@@ -10,3 +11,9 @@ export const getDeviceLocale = once((): string => {
     return 'en-US';
   }
 });
+
+/** Pounds where the device uses US measurements, otherwise kilograms. */
+export function getDeviceWeightUnit(): WeightUnit {
+  const { measurementSystem, regionCode } = getLocales()[0];
+  return (measurementSystem ?? regionCode?.toLowerCase()) === 'us' ? 'lb' : 'kg';
+}

@@ -2,7 +2,10 @@ import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@
 import type { ComponentType } from 'react';
 import { BackHeader } from '../components/common/BackHeader';
 import { ErrorBoundary } from '../components/common/ErrorBoundary';
+import { useAccountStatus, useExpiredLoginEmail, useNeedsOnboarding } from '../store/account';
 import { features } from './features';
+import { FeatureSlot } from './FeatureSlots';
+import { profileSetupScreens, signedOutScreens } from './routes/onboarding';
 import { TabNavigator } from './TabNavigator';
 
 interface ScreenDefinition {
@@ -13,20 +16,35 @@ interface ScreenDefinition {
 // Untyped here, because `Feature` checks each screen against its route's params.
 const Stack = createNativeStackNavigator();
 
+function renderScreens(screens: Record<never, never>) {
+  return Object.entries<ScreenDefinition>(screens).map(([name, screen]) => (
+    <Stack.Screen key={name} name={name} {...screen} />
+  ));
+}
+
 export function RootNavigator() {
+  const status = useAccountStatus();
+  const needsOnboarding = useNeedsOnboarding();
+  const hasExpiredLogin = useExpiredLoginEmail() !== null;
+  if (status !== 'signedIn' && status !== 'signedOut') return null;
+
+  const isSignedOut = status === 'signedOut';
+  const isOnboarded = !isSignedOut && !needsOnboarding;
   return (
-    <Stack.Navigator
-      screenOptions={{ headerShown: false }}
-      screenLayout={({ navigation, children }) => (
-        <ErrorBoundary header={navigation.canGoBack() && <BackHeader />}>{children}</ErrorBoundary>
-      )}
-    >
-      <Stack.Screen name="Tabs" getComponent={() => TabNavigator} />
-      {features
-        .flatMap((feature) => Object.entries<ScreenDefinition>(feature.screens))
-        .map(([name, screen]) => (
-          <Stack.Screen key={name} name={name} {...screen} />
-        ))}
-    </Stack.Navigator>
+    <>
+      <Stack.Navigator
+        initialRouteName={isSignedOut && hasExpiredLogin ? 'SignIn' : undefined}
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ navigation, children }) => (
+          <ErrorBoundary renderHeader={() => navigation.canGoBack() && <BackHeader />}>{children}</ErrorBoundary>
+        )}
+      >
+        {isSignedOut && renderScreens(signedOutScreens)}
+        {!isSignedOut && needsOnboarding && renderScreens(profileSetupScreens)}
+        {isOnboarded && <Stack.Screen name="Tabs" getComponent={() => TabNavigator} options={{ animation: 'fade' }} />}
+        {isOnboarded && features.flatMap((feature) => renderScreens(feature.screens))}
+      </Stack.Navigator>
+      {isOnboarded && <FeatureSlot name="Effects" />}
+    </>
   );
 }

@@ -11,6 +11,7 @@ import type { MetricsParamList } from './routes/metrics';
 import type { ModerationParamList } from './routes/moderation';
 import type { NotificationsParamList } from './routes/notifications';
 import type { NutritionParamList } from './routes/nutrition';
+import type { OnboardingParamList } from './routes/onboarding';
 import type { PlannerParamList } from './routes/planner';
 import type { ProgressParamList } from './routes/progress';
 import type { RoutinesParamList } from './routes/routines';
@@ -38,6 +39,7 @@ export type RootStackParamList = { Tabs: NavigatorScreenParams<TabParamList> | u
   ModerationParamList &
   NotificationsParamList &
   NutritionParamList &
+  OnboardingParamList &
   PlannerParamList &
   ProgressParamList &
   RoutinesParamList &

@@ -5,8 +5,8 @@ import { ErrorState } from './ErrorState';
 import { Screen } from './Screen';
 
 interface ErrorBoundaryProps {
-  /** The header of the error screen. */
-  header?: ReactNode;
+  /** Renders the header of the error screen. */
+  renderHeader?: () => ReactNode;
   children: ReactNode;
 }
 
@@ -25,7 +25,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boo
   override render() {
     if (!this.state.hasError) return this.props.children;
     return (
-      <Screen header={this.props.header}>
+      <Screen header={this.props.renderHeader?.()}>
         <ErrorState message={i18n.t('common.crash.message')} onRetry={() => this.setState({ hasError: false })} />
       </Screen>
     );

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyles } from '../../theme/create-styles';
 import { radii, spacing } from '../../theme/tokens';
@@ -7,10 +8,15 @@ import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { ListRow } from './ListRow';
 
-interface OptionCardProps {
+export interface OptionContent {
   title: string;
   description?: string;
   icon?: LucideIcon;
+  /** A graphic instead of `icon`. */
+  leading?: ReactNode;
+}
+
+interface OptionCardProps extends OptionContent {
   role?: 'radio' | 'checkbox';
   isSelected: boolean;
   disabled?: boolean;

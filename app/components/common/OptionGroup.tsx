@@ -1,11 +1,10 @@
-import type { LucideIcon } from 'lucide-react-native';
-import { OptionCard } from './OptionCard';
+import { OptionCard, type OptionContent } from './OptionCard';
 import { Column } from './Stack';
 
 interface OptionGroupProps<Value> {
   /** The accessible name of the group. */
   label: string;
-  options: readonly { value: Value; title: string; description?: string; icon?: LucideIcon }[];
+  options: readonly (OptionContent & { value: Value })[];
   value: Value | null | undefined;
   /** Also called when the selected option is pressed again. */
   onChange: (value: Value) => void;

@@ -1,6 +1,8 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
+import { onAccountClosed } from '../../../store/account';
 import { settleConfirmation, useConfirmationStore } from '../confirmation';
 import { ConfirmSheet } from '../ConfirmSheet';
+import { dismissToast } from '../toast';
 import { SheetHost } from './SheetHost';
 import { ToastHost } from './ToastHost';
 
@@ -18,8 +20,15 @@ function RequestedConfirmation() {
   );
 }
 
+// An Undo or a confirmation must not outlive the account that it belongs to.
+function dismissOverlays() {
+  dismissToast();
+  settleConfirmation(false);
+}
+
 /** Renders sheets, confirmations and toasts above `children`. */
 export function OverlayHost({ children }: { children: ReactNode }) {
+  useEffect(() => onAccountClosed(dismissOverlays), []);
   return (
     <>
       <SheetHost>{children}</SheetHost>

@@ -1,0 +1,73 @@
+import { EQUIPMENT_BY_PRESET, EQUIPMENT_PRESETS, findEquipmentPreset } from '@ironweek/core/accounts/equipment-presets';
+import { type Equipment, equipmentSchema } from '@ironweek/core/exercises/taxonomy';
+import { xor } from 'es-toolkit/array';
+import Check from 'lucide-react-native/icons/check';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import House from 'lucide-react-native/icons/house';
+import PersonStanding from 'lucide-react-native/icons/person-standing';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../theme/tokens';
+import { OptionGroup } from '../common/OptionGroup';
+import { Pill } from '../common/Pill';
+import { SegmentedControl } from '../common/SegmentedControl';
+import { Column, Row } from '../common/Stack';
+import type { PickerProps } from './picker-props';
+
+const ICON_BY_PRESET = { gym: Dumbbell, home: House, bodyweight: PersonStanding };
+
+/** Chooses a whole preset with one press. */
+export function EquipmentPresetPicker({ value, onChange }: PickerProps<Equipment[]>) {
+  const { t } = useTranslation();
+  const options = EQUIPMENT_PRESETS.map((preset) => ({
+    value: preset,
+    title: t(`onboarding.equipment.presets.${preset}.title`),
+    description: t(`onboarding.equipment.presets.${preset}.description`),
+    icon: ICON_BY_PRESET[preset],
+  }));
+  return (
+    <OptionGroup
+      label={t('onboarding.equipment.presetsLabel')}
+      options={options}
+      value={value && findEquipmentPreset(value)}
+      onChange={(preset) => onChange(EQUIPMENT_BY_PRESET[preset])}
+    />
+  );
+}
+
+/** Chooses equipment item by item, starting from any preset. */
+export function EquipmentPicker({ value, onChange }: PickerProps<Equipment[]>) {
+  const { t } = useTranslation();
+  const selectedEquipment = value ?? [];
+  return (
+    <Column gap="md">
+      <SegmentedControl
+        label={t('onboarding.equipment.presetsLabel')}
+        options={EQUIPMENT_PRESETS.map((preset) => ({
+          value: preset,
+          label: t(`onboarding.equipment.presets.${preset}.title`),
+        }))}
+        value={findEquipmentPreset(selectedEquipment) ?? null}
+        onChange={(preset) => onChange(EQUIPMENT_BY_PRESET[preset])}
+      />
+      <Row role="group" aria-label={t('onboarding.equipment.label')} wrap style={styles.items}>
+        {equipmentSchema.options.map((equipment) => {
+          const isSelected = selectedEquipment.includes(equipment);
+          return (
+            <Pill
+              key={equipment}
+              role="checkbox"
+              label={t(`taxonomy.equipment.${equipment}`)}
+              icon={isSelected ? Check : Plus}
+              isSelected={isSelected}
+              onPress={() => onChange(xor(selectedEquipment, [equipment]))}
+            />
+          );
+        })}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ items: { columnGap: spacing.sm } });

@@ -1,0 +1,73 @@
+import { signInRequestSchema } from '@ironweek/core/accounts/credentials';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+import { BackHeader } from '../../components/common/BackHeader';
+import { Banner } from '../../components/common/Banner';
+import { createSchemaValidation } from '../../components/common/form/schema-validation';
+import { useAppForm } from '../../components/common/form/use-app-form';
+import { Screen } from '../../components/common/Screen';
+import { EMAIL_INPUT_PROPS, NEXT_FIELD_PROPS } from '../../components/onboarding/credential-inputs';
+import { StepHeading } from '../../components/onboarding/StepHeading';
+import type { ScreenProps } from '../../navigation/param-lists';
+import { getErrorMessage } from '../../services/api/error-message';
+import { signIn, useExpiredLoginEmail } from '../../store/account';
+
+export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
+  const { t } = useTranslation();
+  const expiredLoginEmail = useExpiredLoginEmail();
+  const [initialEmail] = useState(route.params?.email ?? expiredLoginEmail ?? '');
+  const passwordRef = useRef<TextInput>(null);
+  const [requestError, setRequestError] = useState<unknown>(null);
+  const form = useAppForm({
+    defaultValues: { email: initialEmail, password: '' },
+    ...createSchemaValidation(signInRequestSchema),
+    listeners: { onChange: () => setRequestError(null) },
+    onSubmit: ({ value }) => signIn(signInRequestSchema.parse(value)).catch(setRequestError),
+  });
+
+  const footer = (
+    <form.AppForm>
+      {requestError !== null && <Banner tone="error" title={getErrorMessage(requestError)} />}
+      <form.SubmitButton label={t('onboarding.signIn.submit')} />
+    </form.AppForm>
+  );
+
+  return (
+    <Screen
+      header={
+        <BackHeader onBack={() => (navigation.canGoBack() ? navigation.goBack() : navigation.replace('Welcome'))} />
+      }
+      footer={footer}
+    >
+      <StepHeading
+        title={t('onboarding.signIn.title')}
+        subtitle={t(expiredLoginEmail ? 'onboarding.signIn.expired' : 'onboarding.signIn.subtitle')}
+      />
+      <form.AppField name="email">
+        {(field) => (
+          <field.TextField
+            label={t('onboarding.credentials.email')}
+            autoFocus={!initialEmail}
+            {...EMAIL_INPUT_PROPS}
+            {...NEXT_FIELD_PROPS}
+            onSubmitEditing={() => passwordRef.current?.focus()}
+          />
+        )}
+      </form.AppField>
+      <form.AppField name="password">
+        {(field) => (
+          <field.TextField
+            ref={passwordRef}
+            label={t('onboarding.credentials.password')}
+            autoFocus={Boolean(initialEmail)}
+            secureTextEntry
+            autoComplete="current-password"
+            enterKeyHint="go"
+            onSubmitEditing={() => void form.handleSubmit()}
+          />
+        )}
+      </form.AppField>
+    </Screen>
+  );
+}
