@@ -1,1 +1,1 @@
-export const planner = {} as const;
+export const planner = { list: '{{others}} and {{last}}' } as const;

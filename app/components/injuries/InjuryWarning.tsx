@@ -1,0 +1,25 @@
+import type { InjuryWarningDetails } from '@ironweek/core/injuries/injury-warning';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { StyleSheet } from 'react-native';
+import { Icon } from '../common/Icon';
+import { Row } from '../common/Stack';
+import { Text } from '../common/Text';
+import { formatInjuryWarning } from './injury-text';
+
+/** One line such as "Loads injured knee". A recovering injury is shown in a neutral colour. */
+export function InjuryWarning({ warning }: { warning: InjuryWarningDetails | null }) {
+  if (!warning) return null;
+  const isActive = warning.status === 'active';
+  const color = isActive ? 'warning' : 'textSecondary';
+  return (
+    <Row gap="xs">
+      <Icon icon={isActive ? TriangleAlert : Info} color={color} size={14} />
+      <Text variant="caption" weight="medium" color={color} numberOfLines={2} style={styles.text}>
+        {formatInjuryWarning(warning)}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ text: { flexShrink: 1 } });
