@@ -21,6 +21,5 @@ export const sync = {
     invalid_image: "That file isn't a photo we can read.",
     image_too_large: 'That photo is too large.',
     invalid_media_url: "That photo isn't available any more.",
-    load_type_locked: "You've already logged this exercise, so how it's measured can't change.",
   },
 } as const;

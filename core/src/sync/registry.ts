@@ -16,6 +16,10 @@ interface EntityOptions<Value> {
   path: string;
   /** The field that identifies an entity among one user's. Null for a singleton. */
   keyField: (keyof Value & string) | null;
+  /** The server lists entities by this field, latest first; by default, by `updatedAt`. */
+  sortField?: keyof Value & string;
+  /** The response field that names the entity's user; by default, `userId`. */
+  ownerField?: 'ownerId';
   /** The phone stores and loads the type by the month of its `date`, and not at launch. */
   isMonthly?: true;
   /** Returns the keys that `entity` refers to, by entity type. The queue sends those entities first. */
@@ -30,7 +34,11 @@ function defineEntity<Schema extends z.ZodObject, const Options extends EntityOp
 }
 
 const ENTITY_DEFINITIONS = {
-  customExercise: defineEntity(customExerciseSchema, { path: '/custom-exercises', keyField: 'id' }),
+  customExercise: defineEntity(customExerciseSchema, {
+    path: '/custom-exercises',
+    keyField: 'id',
+    ownerField: 'ownerId',
+  }),
   favoriteExercise: defineEntity(favoriteExerciseSchema, {
     path: '/favorite-exercises',
     keyField: 'exerciseId',
@@ -39,40 +47,45 @@ const ENTITY_DEFINITIONS = {
   routine: defineEntity(routineSchema, {
     path: '/routines',
     keyField: 'id',
+    ownerField: 'ownerId',
     getReferences: ({ items }) => ({ customExercise: items.map((item) => item.exerciseId) }),
   }),
   planVersion: defineEntity(planVersionSchema, {
     path: '/plan/versions',
     keyField: 'effectiveDate',
+    sortField: 'effectiveDate',
     getReferences: ({ days }) => ({ routine: days.map((day) => day.routineId) }),
   }),
   planOverride: defineEntity(planOverrideSchema, {
     path: '/plan/overrides',
     keyField: 'date',
+    sortField: 'date',
     getReferences: ({ routineId }) => ({ routine: [routineId] }),
   }),
-  timeOff: defineEntity(timeOffSchema, { path: '/plan/time-off', keyField: 'id' }),
+  timeOff: defineEntity(timeOffSchema, { path: '/plan/time-off', keyField: 'id', sortField: 'startDate' }),
   session: defineEntity(sessionSchema, {
     path: '/sessions',
     keyField: 'id',
+    sortField: 'startedAt',
     isMonthly: true,
     getReferences: ({ routineId, sets }) => ({
       routine: [routineId],
       customExercise: sets.map((set) => set.exerciseId),
     }),
   }),
-  customFood: defineEntity(customFoodSchema, { path: '/custom-foods', keyField: 'id' }),
+  customFood: defineEntity(customFoodSchema, { path: '/custom-foods', keyField: 'id', ownerField: 'ownerId' }),
   meal: defineEntity(mealEntrySchema, {
     path: '/meals',
     keyField: 'id',
+    sortField: 'date',
     isMonthly: true,
     getReferences: ({ foodId }) => ({ customFood: [foodId] }),
   }),
-  water: defineEntity(waterLogSchema, { path: '/water', keyField: 'id', isMonthly: true }),
-  metric: defineEntity(dailyMetricSchema, { path: '/metrics', keyField: 'date', isMonthly: true }),
-  injury: defineEntity(injurySchema, { path: '/injuries', keyField: 'id' }),
-  appOpen: defineEntity(appOpenSchema, { path: '/app-opens', keyField: 'date' }),
-  achievement: defineEntity(achievementSchema, { path: '/achievements', keyField: 'code' }),
+  water: defineEntity(waterLogSchema, { path: '/water', keyField: 'id', sortField: 'at', isMonthly: true }),
+  metric: defineEntity(dailyMetricSchema, { path: '/metrics', keyField: 'date', sortField: 'date', isMonthly: true }),
+  injury: defineEntity(injurySchema, { path: '/injuries', keyField: 'id', sortField: 'startDate' }),
+  appOpen: defineEntity(appOpenSchema, { path: '/app-opens', keyField: 'date', sortField: 'date' }),
+  achievement: defineEntity(achievementSchema, { path: '/achievements', keyField: 'code', sortField: 'unlockedAt' }),
   workoutPreferences: defineEntity(workoutPreferencesSchema, { path: '/me/workout-preferences', keyField: null }),
   plannerPreferences: defineEntity(plannerPreferencesSchema, { path: '/me/planner-preferences', keyField: null }),
   hydrationSettings: defineEntity(hydrationSettingsSchema, { path: '/me/hydration-settings', keyField: null }),
@@ -103,7 +116,7 @@ export function isEntityType(type: string): type is EntityType {
 
 export function getEntityDefinition(
   type: EntityType,
-): Omit<EntityOptions<Entity>, 'keyField'> & { keyField: string | null; schema: z.ZodObject } {
+): EntityOptions<Record<string, unknown>> & { schema: z.ZodObject } {
   return ENTITY_DEFINITIONS[type];
 }
 

@@ -1,0 +1,138 @@
+import { timestampSchema, uuidSchema } from '@ironweek/core/common/field-schemas';
+import type { Page, PageQuery } from '@ironweek/core/common/pagination';
+import { exerciseIdSchema } from '@ironweek/core/exercises/schemas';
+import { derivePersonalRecords, indexCurrentRecords } from '@ironweek/core/records/personal-records';
+import { recordKindSchema } from '@ironweek/core/records/schemas';
+import { and, desc, eq, gte, lt, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import { defineBulkInsert } from '../../database/bulk-insert';
+import { definePreparedQuery, type Executor } from '../../database/database';
+import { buildPage, defineKeyset } from '../../database/pagination';
+import { exerciseSummaries } from '../sessions/tables';
+import { personalRecords } from './tables';
+
+export type RecordRow = typeof personalRecords.$inferSelect;
+
+const userIdParameter = sql.placeholder('userId');
+const exerciseIdsParameter = sql`${sql.placeholder('exerciseIds')}::text[]`;
+const startedAtParameter = sql.placeholder('startedAt');
+
+const keyset = defineKeyset(
+  'desc',
+  [personalRecords.achievedAt, personalRecords.sessionId, personalRecords.exerciseId, personalRecords.kind],
+  z.tuple([timestampSchema, uuidSchema, exerciseIdSchema, recordKindSchema]),
+);
+
+// One index lookup per exercise and kind, however many records precede `startedAt`.
+const getPriorRecordsQuery = definePreparedQuery((executor) => {
+  const priorRecord = executor
+    .select()
+    .from(personalRecords)
+    .where(
+      and(
+        eq(personalRecords.userId, userIdParameter),
+        eq(personalRecords.exerciseId, sql`affected_exercise_id`),
+        eq(personalRecords.kind, sql`record_kind`),
+        lt(personalRecords.achievedAt, startedAtParameter),
+      ),
+    )
+    .orderBy(desc(personalRecords.achievedAt), desc(personalRecords.sessionId))
+    .limit(1)
+    .as('prior_record');
+  const kinds = sql.param(recordKindSchema.options);
+  return executor
+    .select(priorRecord._.selectedFields)
+    .from(
+      sql`unnest(${exerciseIdsParameter}) as affected_exercise_id cross join unnest(${kinds}::text[]) as record_kind`,
+    )
+    .crossJoinLateral(priorRecord)
+    .prepare('select_prior_records');
+});
+
+const getLaterSummariesQuery = definePreparedQuery((executor) => {
+  const { sessionId, date, startedAt, exerciseId, loadType, bestSets, userId } = exerciseSummaries;
+  return executor
+    .select({ id: sessionId, date, startedAt, exercise: { exerciseId, loadType, bestSets } })
+    .from(exerciseSummaries)
+    .where(
+      and(
+        eq(userId, userIdParameter),
+        sql`${exerciseId} = any(${exerciseIdsParameter})`,
+        gte(startedAt, startedAtParameter),
+      ),
+    )
+    .prepare('select_later_summaries');
+});
+
+const getDeleteLaterRecordsQuery = definePreparedQuery((executor) =>
+  executor
+    .delete(personalRecords)
+    .where(
+      and(
+        eq(personalRecords.userId, userIdParameter),
+        sql`${personalRecords.exerciseId} = any(${exerciseIdsParameter})`,
+        gte(personalRecords.achievedAt, startedAtParameter),
+      ),
+    )
+    .prepare('delete_later_records'),
+);
+
+const insertRecords = defineBulkInsert(personalRecords, (executor, selectRows) =>
+  executor.insert(personalRecords).select(selectRows).prepare('insert_records'),
+);
+
+const getSessionRecordsQuery = definePreparedQuery((executor) =>
+  executor
+    .select()
+    .from(personalRecords)
+    .where(eq(personalRecords.sessionId, sql.placeholder('sessionId')))
+    .orderBy(personalRecords.exerciseId, desc(personalRecords.kind))
+    .prepare('select_session_records'),
+);
+
+/**
+ * Derives again the records of `exerciseIds` in the sessions from `startedAt` on. For the user's newest session, the
+ * rows read and written do not depend on the length of the history.
+ */
+export async function replayRecords(
+  transaction: Executor,
+  userId: string,
+  exerciseIds: readonly string[],
+  startedAt: string,
+): Promise<void> {
+  const parameters = { userId, exerciseIds, startedAt };
+  const priorRecords = await getPriorRecordsQuery(transaction).execute(parameters);
+  const summaries = await getLaterSummariesQuery(transaction).execute(parameters);
+  const sources = summaries.map(({ exercise, ...session }) => ({ ...session, exercises: [exercise] }));
+  const records = derivePersonalRecords(sources, indexCurrentRecords(priorRecords));
+  await getDeleteLaterRecordsQuery(transaction).execute(parameters);
+  await insertRecords(
+    transaction,
+    records.map((record) => ({ ...record, userId })),
+  );
+}
+
+export function listSessionRecords(executor: Executor, sessionId: string): Promise<RecordRow[]> {
+  return getSessionRecordsQuery(executor).execute({ sessionId });
+}
+
+/** Lists every record that the user has set, newest first. */
+export async function listRecordPage(
+  executor: Executor,
+  userId: string,
+  { exerciseId, cursor, limit }: PageQuery & { exerciseId?: string },
+): Promise<Page<RecordRow>> {
+  const rows = await executor
+    .select()
+    .from(personalRecords)
+    .where(
+      and(
+        eq(personalRecords.userId, userId),
+        exerciseId ? eq(personalRecords.exerciseId, exerciseId) : undefined,
+        keyset.buildCondition(cursor),
+      ),
+    )
+    .orderBy(...keyset.orderBy)
+    .limit(limit + 1);
+  return buildPage(rows, limit, (row) => [row.achievedAt, row.sessionId, row.exerciseId, row.kind]);
+}

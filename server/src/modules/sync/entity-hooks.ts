@@ -1,0 +1,15 @@
+import type { EntityType } from '@ironweek/core/sync/registry';
+import { mealHooks } from '../meals/entity-hooks';
+import { achievementHooks, appOpenHooks } from '../progress/entity-hooks';
+import { customExerciseHooks, sessionHooks } from '../sessions/entity-hooks';
+import { routineHooks } from './routine-hooks';
+import type { EntityHooks } from './write-context';
+
+export const entityHooks: { [Type in EntityType]?: EntityHooks<Type> } = {
+  achievement: achievementHooks,
+  appOpen: appOpenHooks,
+  customExercise: customExerciseHooks,
+  meal: mealHooks,
+  routine: routineHooks,
+  session: sessionHooks,
+};

@@ -1,0 +1,104 @@
+import { createTextSchema } from '@ironweek/core/common/field-schemas';
+import type { Page, PageQuery } from '@ironweek/core/common/pagination';
+import type { LocalDate } from '@ironweek/core/dates/local-date';
+import type { EntityVersion } from '@ironweek/core/sync/changes';
+import type { Entity, EntityType } from '@ironweek/core/sync/registry';
+import { and, eq, gte, isNotNull, lte, type Placeholder, sql, type SQL } from 'drizzle-orm';
+import { z } from 'zod';
+import { definePreparedQuery, type Executor } from '../../database/database';
+import { buildPage, defineKeyset } from '../../database/pagination';
+import { syncedEntities } from './tables';
+
+/** An inclusive range of the entities' `date` field. */
+export interface DateRange {
+  from?: LocalDate;
+  to?: LocalDate;
+}
+
+const sortKeyPartSchema = createTextSchema(1, 100);
+const keyset = defineKeyset(
+  'desc',
+  [syncedEntities.sortKey, syncedEntities.key],
+  z.tuple([sortKeyPartSchema, sortKeyPartSchema]),
+);
+
+/** Matches the rows of one user's entities of `type`, without tombstones. */
+export function matchEntities(userId: string | Placeholder, type: EntityType): SQL | undefined {
+  return and(eq(syncedEntities.userId, userId), eq(syncedEntities.type, type), isNotNull(syncedEntities.entity));
+}
+
+const getVersionsQuery = definePreparedQuery((executor) =>
+  executor
+    .select({ key: syncedEntities.key, updatedAt: syncedEntities.updatedAt, entity: syncedEntities.entity })
+    .from(syncedEntities)
+    .where(
+      and(
+        eq(syncedEntities.userId, sql.placeholder('userId')),
+        eq(syncedEntities.type, sql.placeholder('type')),
+        sql`${syncedEntities.key} = any(${sql.placeholder('keys')})`,
+      ),
+    )
+    .prepare('select_entity_versions'),
+);
+
+/** Returns the stored versions of `keys`, tombstones included. */
+export async function findVersions<Type extends EntityType>(
+  executor: Executor,
+  userId: string,
+  type: Type,
+  keys: readonly string[],
+): Promise<Map<string, EntityVersion<Type>>> {
+  const rows = keys.length > 0 ? await getVersionsQuery(executor).execute({ userId, type, keys }) : [];
+  return new Map(rows.map(({ key, ...version }) => [key, version as EntityVersion<Type>]));
+}
+
+export async function findEntity<Type extends EntityType>(
+  executor: Executor,
+  userId: string,
+  type: Type,
+  key: string,
+): Promise<Entity<Type> | undefined> {
+  return (await findVersions(executor, userId, type, [key])).get(key)?.entity ?? undefined;
+}
+
+function selectEntities(
+  executor: Executor,
+  userId: string,
+  type: EntityType,
+  { from, to, cursor }: DateRange & { cursor?: string },
+) {
+  return executor
+    .select({ key: syncedEntities.key, sortKey: syncedEntities.sortKey, entity: syncedEntities.entity })
+    .from(syncedEntities)
+    .where(
+      and(
+        matchEntities(userId, type),
+        from ? gte(syncedEntities.date, from) : undefined,
+        to ? lte(syncedEntities.date, to) : undefined,
+        keyset.buildCondition(cursor),
+      ),
+    )
+    .orderBy(...keyset.orderBy);
+}
+
+/** Lists all matching entities, latest first by the type's `sortField`. */
+export async function listEntities<Type extends EntityType>(
+  executor: Executor,
+  userId: string,
+  type: Type,
+  range: DateRange = {},
+): Promise<Entity<Type>[]> {
+  return (await selectEntities(executor, userId, type, range)).map((row) => row.entity as Entity<Type>);
+}
+
+/** Lists one page of entities, latest first by the type's `sortField`. */
+export async function listEntityPage<Type extends EntityType>(
+  executor: Executor,
+  userId: string,
+  type: Type,
+  query: PageQuery & DateRange,
+): Promise<Page<Entity<Type>>> {
+  const rows = await selectEntities(executor, userId, type, query).limit(query.limit + 1);
+  const { items, nextCursor } = buildPage(rows, query.limit, (row) => [row.sortKey, row.key]);
+  return { items: items.map((row) => row.entity as Entity<Type>), nextCursor };
+}
