@@ -11,7 +11,6 @@ import type { AppendFilePart } from './multipart';
 import type { PushGateway } from './push-gateway';
 import type { SecureStorage } from './secure-storage';
 import type { Sharing } from './sharing';
-import type { SheetTextInputProps } from './sheet-text-input';
 
 /** Everything that `App` receives from its entry point. The object is constant while `App` is mounted. */
 export interface PlatformAdapters {
@@ -26,7 +25,6 @@ export interface PlatformAdapters {
   crashReporter: CrashReporter;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   LottiePlayer: ComponentType<LottiePlayerProps>;
-  SheetTextInput: ComponentType<SheetTextInputProps>;
   billing?: Billing;
   pushGateway?: PushGateway;
 }

@@ -2,7 +2,7 @@ import type { DateTimePickerProps } from '@ironweek/app/platform/date-time-picke
 import type { LottiePlayerProps } from '@ironweek/app/platform/lottie-player';
 import type { PlatformAdapters } from '@ironweek/app/platform/platform-adapters';
 import { createElement } from 'react';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 
 import { FakeLocalNotifications } from './fake-local-notifications';
 import { MemoryStorage } from './memory-storage';
@@ -28,7 +28,6 @@ export function createFakeAdapters(overrides: Partial<FakeAdapters> = {}): FakeA
     DateTimePicker: ({ accessibilityLabel, children }: DateTimePickerProps) =>
       createElement(View, { accessibilityLabel }, children),
     LottiePlayer: ({ style }: LottiePlayerProps) => createElement(View, { style, testID: 'lottie-player' }),
-    SheetTextInput: TextInput,
     ...overrides,
   };
 }

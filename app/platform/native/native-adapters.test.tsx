@@ -10,6 +10,11 @@ import { makeMutable } from 'react-native-reanimated';
 
 import { createNativeAdapters } from './native-adapters';
 
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('@sentry/react-native', () => ({}));
 jest.mock('expo-local-authentication');
 jest.mock('expo-secure-store', () => ({ AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1, setItemAsync: jest.fn() }));
@@ -91,7 +96,7 @@ it('appends a file to a multipart body by its URI', async () => {
 });
 
 it("opens the platform's date picker and reports the selected date", () => {
-  const openDialog = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => undefined);
+  const openDialog = jest.mocked(DateTimePickerAndroid.open);
   const onChange = jest.fn();
   const selectedDate = new Date(2027, 2, 5);
   render(

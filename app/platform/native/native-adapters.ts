@@ -1,5 +1,3 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-
 import type { PlatformAdapters } from '../platform-adapters';
 import { appendNativeFilePart } from './append-native-file-part';
 import { asyncKeyValueStorage } from './async-key-value-storage';
@@ -29,7 +27,5 @@ export function createNativeAdapters({ apiBaseUrl, sentryDsn }: NativeSettings):
     appendFilePart: appendNativeFilePart,
     DateTimePicker: NativeDateTimePicker,
     LottiePlayer: NativeLottiePlayer,
-    // The library types the same ref as gesture-handler's TextInput.
-    SheetTextInput: BottomSheetTextInput as PlatformAdapters['SheetTextInput'],
   };
 }

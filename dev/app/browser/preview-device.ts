@@ -1,0 +1,57 @@
+import type { NotificationPermission } from '@ironweek/app/platform/local-notifications';
+import type { PushMessage } from '@ironweek/app/platform/push-gateway';
+import { signIn } from '@ironweek/app/store/account';
+import { accountManagerStore } from '@ironweek/app/services/account/current-account';
+
+import { formatApiBaseUrl } from '../api-address';
+import { fakeProviders } from '../fake-providers';
+import { type BiometricSensor, BrowserBiometrics } from './browser-biometrics';
+import { BrowserNotifications } from './browser-notifications';
+import { createIndexedDbStorage } from './indexed-db-storage';
+import { persistStore } from './persist-store';
+import { showNotificationBanner } from './system-ui';
+
+/** Initial values that a browser test sets before the bundle loads. */
+export interface PreviewSettings {
+  apiBaseUrl?: string;
+  notificationPermission?: NotificationPermission;
+  biometricSensor?: BiometricSensor;
+}
+
+export type PreviewDevice = ReturnType<typeof createPreviewDevice>;
+
+declare global {
+  interface Window {
+    previewSettings?: PreviewSettings;
+    previewDevice: PreviewDevice;
+  }
+}
+
+/** Creates the simulated phone, which the app, the preview panel and the browser tests share. */
+export function createPreviewDevice({
+  apiBaseUrl = formatApiBaseUrl(window.location.hostname),
+  notificationPermission = 'undetermined',
+  biometricSensor = 'face',
+}: PreviewSettings = {}) {
+  const biometrics = new BrowserBiometrics();
+  const notifications = new BrowserNotifications();
+  persistStore('biometrics', biometrics.store, { sensor: biometricSensor });
+  persistStore('notifications', notifications.store, { permission: notificationPermission });
+  notifications.store.setState({ delivered: [] });
+
+  return {
+    ...fakeProviders,
+    apiBaseUrl,
+    biometrics,
+    notifications,
+    storage: createIndexedDbStorage('ironweek'),
+    secureStorage: createIndexedDbStorage('ironweek-secure'),
+    signIn,
+    getAccountStatus: () => accountManagerStore.getState().manager?.state.status ?? 'starting',
+    /** Delivers `message` to the app and shows its banner. */
+    receivePush(message: PushMessage) {
+      fakeProviders.pushGateway.deliver(message);
+      showNotificationBanner(message, () => fakeProviders.pushGateway.press(message));
+    },
+  };
+}

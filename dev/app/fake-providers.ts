@@ -1,0 +1,4 @@
+import { FakePushGateway } from './fake-push-gateway';
+
+/** The optional adapters, which the browser preview and the development build both pass. */
+export const fakeProviders = { pushGateway: new FakePushGateway() };

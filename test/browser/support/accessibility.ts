@@ -1,0 +1,23 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+/** Returns one line for each element with a serious or critical axe violation. */
+export async function findSeriousViolations(page: Page): Promise<string[]> {
+  // Legacy mode analyses in the page itself instead of opening a second one. The app has no frames.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, help, nodes }) =>
+      nodes.map((node) => {
+        const element = node.html.replaceAll(/ (class|style)="[^"]*"/g, '').slice(0, 160);
+        return `${id}: ${node.any[0]?.message ?? help}: ${element}`;
+      }),
+    );
+}
+
+export async function expectAccessible(page: Page): Promise<void> {
+  expect(await findSeriousViolations(page), 'serious accessibility violations').toEqual([]);
+}

@@ -1,0 +1,74 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import type { PreviewSettings } from '@ironweek/dev/app/browser/preview-device';
+import { DEMO_PASSWORD, demoAccounts } from '@ironweek/dev/demo-data/demo-accounts';
+import type { Page } from '@playwright/test';
+
+import { findSeriousViolations } from '../../browser/support/accessibility';
+import { type AppFixtures, expect, test } from '../../browser/support/fixtures';
+import { REPOSITORY_ROOT } from '../../support/expo-cli';
+import { findHorizontalOverflow } from './horizontal-overflow';
+import { isAuditEnabled, themes, viewports } from './screenshot-options';
+
+const OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, 'output/screenshots');
+const MAXIMUM_CAPTURE_COUNT = 6;
+
+interface StepContext extends Pick<AppFixtures, 'phone' | 'createUser'> {
+  page: Page;
+  /** Saves an intermediate screen under `name`, which is quicker than another launch. */
+  capture: (name: string) => Promise<void>;
+}
+
+export interface ScreenDefinition {
+  name: string;
+  /** A demo account (`trainee` by default), a `new` user without data, or `none` for a signed-out launch. */
+  login?: keyof typeof demoAccounts | 'new' | 'none';
+  settings?: PreviewSettings;
+  /** Turns off reduced motion. */
+  hasMotion?: boolean;
+  /** Navigates from Today, and waits for the screen's content. */
+  steps?: (context: StepContext) => Promise<unknown>;
+}
+
+/** Captures until two consecutive images are equal, or returns the last one of a screen that keeps moving. */
+async function captureStableImage(page: Page): Promise<Buffer> {
+  let previousImage: Buffer = Buffer.alloc(0);
+  for (let captureCount = 0; captureCount < MAXIMUM_CAPTURE_COUNT; captureCount++) {
+    const image = await page.screenshot({ animations: 'disabled' });
+    if (image.equals(previousImage)) break;
+    previousImage = image;
+  }
+  return previousImage;
+}
+
+async function captureScreen(page: Page, name: string): Promise<void> {
+  await page.mouse.move(0, 0);
+  for (const viewport of viewports) {
+    const directory = path.join(OUTPUT_DIRECTORY, viewport.name);
+    await mkdir(directory, { recursive: true });
+    await page.setViewportSize(viewport);
+    for (const theme of themes) {
+      await page.emulateMedia({ colorScheme: theme });
+      await writeFile(path.join(directory, `${name}-${theme}.png`), await captureStableImage(page));
+      if (!isAuditEnabled) continue;
+      const findings = [...(await findSeriousViolations(page)), ...(await findHorizontalOverflow(page))];
+      expect.soft(findings, `${name}, ${theme}, ${viewport.name}`).toEqual([]);
+    }
+  }
+}
+
+/** Registers `screens`, which are saved as `output/screenshots/<viewport>/<feature>-<name>-<theme>.png`. */
+export function defineScreens(feature: string, screens: ScreenDefinition[]): void {
+  for (const { name, login = 'trainee', settings, hasMotion, steps } of screens) {
+    test(`${feature}-${name}`, async ({ page, phone, createUser }) => {
+      const capture = (screenName: string) => captureScreen(page, `${feature}-${screenName}`);
+      if (hasMotion) await page.emulateMedia({ reducedMotion: 'no-preference' });
+      if (login === 'none') await phone.launch(settings);
+      else if (login === 'new') await phone.open(await createUser(), settings);
+      else await phone.open({ email: demoAccounts[login].email, password: DEMO_PASSWORD }, settings);
+      await steps?.({ page, phone, createUser, capture });
+      await capture(name);
+    });
+  }
+}
