@@ -13,6 +13,7 @@ declare module 'fastify' {
 export const publicRoutes: ReadonlySet<string> = new Set([
   'GET /health',
   'GET /openapi.json',
+  'GET /exercises/:exerciseId/animation.json',
   'POST /auth/signup',
   'POST /auth/login',
   'POST /auth/refresh',
