@@ -1,5 +1,8 @@
+import { ExerciseDetailScreen } from '../../screens/exercises/ExerciseDetailScreen';
 import type { Feature } from '../feature';
 
-export type ExercisesParamList = Record<never, never>;
+export type ExercisesParamList = { ExerciseDetail: { exerciseId: string } };
 
-export const exercisesFeature: Feature<ExercisesParamList> = { screens: {} };
+export const exercisesFeature: Feature<ExercisesParamList> = {
+  screens: { ExerciseDetail: { getComponent: () => ExerciseDetailScreen } },
+};

@@ -1,0 +1,49 @@
+import { getExerciseAssets } from '@ironweek/catalog/assets';
+import { Image } from 'expo-image';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import { memo } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+
+import { useDemonstratedExercise } from '../../hooks/use-exercise-lookup';
+import { createStyles } from '../../theme/create-styles';
+import { radii, spacing } from '../../theme/tokens';
+import { Icon } from '../common/Icon';
+
+interface ExerciseThumbnailProps {
+  exerciseId: string;
+  /** The side of the square. `style` can override it and the background. */
+  size?: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A decorative still of the exercise, or an icon for a custom exercise without a base. */
+export const ExerciseThumbnail = memo(function ExerciseThumbnail({
+  exerciseId,
+  size = 48,
+  style,
+}: ExerciseThumbnailProps) {
+  const styles = useStyles();
+  const demonstratedExercise = useDemonstratedExercise(exerciseId);
+  const source = demonstratedExercise && getExerciseAssets(demonstratedExercise.id)?.thumbnail;
+
+  return (
+    <View aria-hidden style={[styles.tile, { width: size, height: size }, style]}>
+      {source ? (
+        <Image source={source} accessibilityLabel="" contentFit="contain" style={styles.image} />
+      ) : (
+        <Icon icon={Dumbbell} color="textMuted" size={size * 0.4} strokeWidth={1.5} />
+      )}
+    </View>
+  );
+});
+
+const useStyles = createStyles(({ colors }) => ({
+  tile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.xs,
+    borderRadius: radii.md,
+    backgroundColor: colors.raised,
+  },
+  image: { width: '100%', height: '100%' },
+}));

@@ -1,0 +1,120 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+
+import type { Exercise } from '../../../hooks/use-exercise-lookup';
+import { spacing } from '../../../theme/tokens';
+import { Button } from '../../common/Button';
+import { EmptyState } from '../../common/EmptyState';
+import { SearchField } from '../../common/SearchField';
+import { Column } from '../../common/Stack';
+import { FilterBar } from './FilterBar';
+import { type ExerciseResultsOptions, useExerciseResults } from './use-exercise-results';
+import { EMPTY_LIBRARY_FILTER, useLibraryFilter } from './use-library-filter';
+
+// By default the list follows a visible item when the data changes, which would scroll the best match out of view.
+const NO_SCROLL_ANCHORING = { disabled: true };
+
+interface ExerciseBrowserProps extends ExerciseResultsOptions {
+  /** In a grid, each item brings half of the card gap on either side. */
+  columnCount?: number;
+  renderExercise: (exercise: Exercise, isFavorite: boolean) => ReactElement;
+  /** Offers to create a custom exercise named after the query. */
+  onCreate?: (name: string) => void;
+}
+
+function getExerciseKey(exercise: Exercise): string {
+  return exercise.id;
+}
+
+/** The search field, filters and results that the library and the picker share. */
+export function ExerciseBrowser({ columnCount = 1, renderExercise, onCreate, ...options }: ExerciseBrowserProps) {
+  const { t } = useTranslation();
+  const listRef = useRef<FlashListRef<Exercise>>(null);
+  const [query, setQuery] = useState('');
+  const [filter, updateFilter] = useLibraryFilter();
+  const { exercises, hiddenCount, isCollectionEmpty, favoriteIds, prepareIndex } = useExerciseResults(
+    query,
+    filter,
+    options,
+  );
+  const name = query.trim();
+  const emptyKey = isCollectionEmpty ? filter.collection : 'all';
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query, filter]);
+
+  const renderItem = useCallback(
+    ({ item }: { item: Exercise }) => renderExercise(item, favoriteIds.has(item.id)),
+    [renderExercise, favoriteIds],
+  );
+
+  return (
+    <Column flex={1}>
+      <SearchField
+        label={t('exercises.search')}
+        value={query}
+        onChangeText={setQuery}
+        onFocus={prepareIndex}
+        style={styles.search}
+      />
+      <FilterBar
+        filter={filter}
+        hasCustomCollection={options.scope !== 'catalog'}
+        resultCount={exercises.length}
+        onChange={updateFilter}
+      />
+      <FlashList
+        ref={listRef}
+        data={exercises}
+        numColumns={columnCount}
+        keyExtractor={getExerciseKey}
+        renderItem={renderItem}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+        keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={Keyboard.dismiss}
+        contentContainerStyle={columnCount > 1 ? styles.grid : undefined}
+        ListEmptyComponent={
+          <EmptyState
+            icon={SearchX}
+            title={t(`exercises.empty.${emptyKey}.title`)}
+            message={t(`exercises.empty.${emptyKey}.message`)}
+          />
+        }
+        ListFooterComponent={
+          <Column gap="sm" align="center" style={styles.footer}>
+            {hiddenCount > 0 && (
+              <Button
+                variant="secondary"
+                size="medium"
+                label={t('exercises.filter.showHidden', { count: hiddenCount })}
+                onPress={() => updateFilter(EMPTY_LIBRARY_FILTER)}
+              />
+            )}
+            {onCreate && (
+              <Button
+                variant="tinted"
+                size="medium"
+                icon={Plus}
+                label={name ? t('exercises.createNamed', { name }) : t('exercises.addOwn')}
+                onPress={() => onCreate(name)}
+                style={styles.createButton}
+              />
+            )}
+          </Column>
+        }
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: spacing.lg },
+  grid: { paddingHorizontal: spacing.lg - spacing.md / 2 },
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.xl },
+  createButton: { maxWidth: '100%' },
+});

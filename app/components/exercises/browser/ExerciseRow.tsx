@@ -1,0 +1,75 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import Star from 'lucide-react-native/icons/star';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Exercise } from '../../../hooks/use-exercise-lookup';
+import { useInjuryWarning } from '../../../hooks/use-injury-warning';
+import { createStyles } from '../../../theme/create-styles';
+import { sizes } from '../../../theme/tokens';
+import { Icon } from '../../common/Icon';
+import { IconButton } from '../../common/IconButton';
+import { ListRow } from '../../common/ListRow';
+import { ExerciseThumbnail } from '../ExerciseThumbnail';
+import { ExerciseCaption } from './ExerciseCaption';
+
+interface ExerciseRowProps {
+  exercise: Exercise;
+  isFavorite: boolean;
+  /** Makes the row a checkbox when set. */
+  isSelected?: boolean;
+  onPress: (exerciseId: string) => void;
+  onPreview?: (exercise: Exercise) => void;
+}
+
+export const ExerciseRow = memo(function ExerciseRow({
+  exercise,
+  isFavorite,
+  isSelected,
+  onPress,
+  onPreview,
+}: ExerciseRowProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const warning = useInjuryWarning(exercise);
+  const isCheckbox = isSelected !== undefined;
+
+  return (
+    <View style={isSelected && styles.selected}>
+      <ListRow
+        role={isCheckbox ? 'checkbox' : 'button'}
+        aria-checked={isSelected}
+        title={exercise.name}
+        subtitle={<ExerciseCaption exercise={exercise} warning={warning} />}
+        leading={<ExerciseThumbnail exerciseId={exercise.id} size={60} />}
+        trailing={
+          <>
+            {isFavorite && <Icon icon={Star} color="accent" size={sizes.iconSmall} isFilled />}
+            {isCheckbox && (
+              <Icon icon={isSelected ? CircleCheck : Circle} color={isSelected ? 'accent' : 'textMuted'} size={24} />
+            )}
+          </>
+        }
+        action={
+          onPreview && (
+            <IconButton
+              icon={Info}
+              label={t('exercises.picker.preview', { name: exercise.name })}
+              onPress={() => onPreview(exercise)}
+            />
+          )
+        }
+        onPress={() => onPress(exercise.id)}
+        style={styles.row}
+      />
+    </View>
+  );
+});
+
+const useStyles = createStyles(({ tints }) => ({
+  row: { paddingVertical: 6 },
+  selected: { backgroundColor: tints.accent },
+}));
