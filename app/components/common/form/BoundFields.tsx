@@ -1,10 +1,12 @@
 import type { LocalDate } from '@ironweek/core/dates/local-date';
 import { useStore } from '@tanstack/react-form';
+import { getErrorMessage } from '../../../services/api/error-message';
 import { Button, type ButtonProps } from '../Button';
 import { DateField, type DateFieldProps } from '../DateField';
 import { NumberField, type NumberFieldProps } from '../NumberField';
 import { TextField, type TextFieldProps } from '../TextField';
 import { TimeField, type TimeFieldProps } from '../TimeField';
+import { showErrorToast } from '../toast';
 import { ToggleRow, type ToggleRowProps } from '../ToggleRow';
 import { WeightField, type WeightFieldProps } from '../WeightField';
 import { useFieldContext, useFormContext } from './form-context';
@@ -54,5 +56,6 @@ export function BoundToggleRow(props: UnboundProps<ToggleRowProps>) {
 export function SubmitButton(props: Omit<ButtonProps, 'onPress' | 'isLoading'>) {
   const form = useFormContext();
   const isSubmitting = useStore(form.store, (state) => state.isSubmitting);
-  return <Button {...props} isLoading={isSubmitting} onPress={() => void form.handleSubmit()} />;
+  const submitForm = () => form.handleSubmit().catch((error: unknown) => showErrorToast(getErrorMessage(error)));
+  return <Button {...props} isLoading={isSubmitting} onPress={submitForm} />;
 }
