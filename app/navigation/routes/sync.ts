@@ -1,5 +1,12 @@
+import { FirstSyncGate } from '../../components/sync/FirstSyncGate';
+import { SyncStrip } from '../../components/sync/SyncStrip';
+import { SyncStatusScreen } from '../../screens/sync/SyncStatusScreen';
 import type { Feature } from '../feature';
 
-export type SyncParamList = Record<never, never>;
+export type SyncParamList = { SyncStatus: undefined };
 
-export const syncFeature: Feature<SyncParamList> = { screens: {} };
+export const syncFeature: Feature<SyncParamList> = {
+  screens: { SyncStatus: { getComponent: () => SyncStatusScreen } },
+  Gate: FirstSyncGate,
+  StatusStrip: SyncStrip,
+};

@@ -175,7 +175,10 @@ export class SyncEngine {
 
     const loadedCount = (this.status.firstSync?.loadedCount ?? 0) + changes.length;
     const totalCount = loadedCount + page.remainingCount;
-    this.updateStatus({ firstSync: isFirstSyncComplete ? null : { loadedCount, totalCount } });
+    // A resumed download is no longer paused, although its pass has not ended.
+    this.updateStatus(
+      isFirstSyncComplete ? { firstSync: null } : { firstSync: { loadedCount, totalCount }, error: null },
+    );
     return isLastPage;
   }
 

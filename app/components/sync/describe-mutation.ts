@@ -1,0 +1,56 @@
+import type { Entity } from '@ironweek/core/sync/registry';
+import { compact } from 'es-toolkit/array';
+import type { LucideIcon } from 'lucide-react-native';
+import Activity from 'lucide-react-native/icons/activity';
+import Bandage from 'lucide-react-native/icons/bandage';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Droplet from 'lucide-react-native/icons/droplet';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import Utensils from 'lucide-react-native/icons/utensils';
+import { formatDate } from '../../locales/date-formats';
+import { i18n } from '../../locales/i18n';
+import { formatNumber } from '../../locales/number-formats';
+import type { Mutation, MutationType } from '../../services/sync/mutation-queue';
+
+const ICONS: Partial<Record<MutationType, LucideIcon>> = {
+  customExercise: Dumbbell,
+  favoriteExercise: Dumbbell,
+  session: Dumbbell,
+  routine: ClipboardList,
+  planVersion: CalendarDays,
+  planOverride: CalendarDays,
+  timeOff: CalendarDays,
+  customFood: Utensils,
+  meal: Utensils,
+  water: Droplet,
+  metric: Activity,
+  injury: Bandage,
+};
+
+function getEntityName(entity: Entity): string | null | undefined {
+  if ('name' in entity) return entity.name;
+  if ('label' in entity) return entity.label;
+  return 'ml' in entity ? i18n.t('sync.waterAmount', { amount: formatNumber(entity.ml) }) : undefined;
+}
+
+export function describeMutation(mutation: Mutation): {
+  icon: LucideIcon;
+  title: string;
+  subtitle: string | undefined;
+} {
+  const entity = mutation.type === 'profile' ? undefined : mutation.entity;
+  const typeLabel = i18n.t(`sync.types.${mutation.type}`);
+  const name = entity && getEntityName(entity);
+  const details = compact([
+    name && typeLabel,
+    entity && 'date' in entity && formatDate(entity.date),
+    entity === null && i18n.t('sync.deleted'),
+  ]);
+  return {
+    icon: ICONS[mutation.type] ?? SlidersHorizontal,
+    title: name ?? typeLabel,
+    subtitle: details.join(' · ') || undefined,
+  };
+}

@@ -1,0 +1,32 @@
+import type { Entity, EntityType } from '@ironweek/core/sync/registry';
+import type { RootNavigation, TrainSection } from '../../navigation/param-lists';
+
+type OpenEditor<Type extends EntityType> = (navigation: RootNavigation, entity: Entity<Type>) => void;
+
+function openTrainSection(section: TrainSection) {
+  return (navigation: RootNavigation) => navigation.popTo('Tabs', { screen: 'Train', params: { section } });
+}
+
+function openNutrition(navigation: RootNavigation): void {
+  navigation.popTo('Tabs', { screen: 'Nutrition' });
+}
+
+/** Where the user corrects an entity that the server refused. Saving it there replaces the failed queue entry. */
+const ENTITY_EDITORS: { [Type in EntityType]?: OpenEditor<Type> } = {
+  session: openTrainSection('progress'),
+  routine: openTrainSection('routines'),
+  customExercise: openTrainSection('library'),
+  planVersion: openTrainSection('plan'),
+  planOverride: openTrainSection('plan'),
+  timeOff: openTrainSection('plan'),
+  meal: openNutrition,
+  water: openNutrition,
+};
+
+export function findEntityEditor<Type extends EntityType>(
+  type: Type,
+  entity: Entity<Type> | null,
+): ((navigation: RootNavigation) => void) | undefined {
+  const openEditor = ENTITY_EDITORS[type];
+  return entity && openEditor ? (navigation) => openEditor(navigation, entity) : undefined;
+}

@@ -1,0 +1,42 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import { useHasStorageError, useIsOnline, useQueueCounts, useSyncStatus } from '../../store/sync-status';
+import type { Tone } from '../../theme/themes';
+
+export type SyncCondition = 'storageFull' | 'failed' | 'offline' | 'delayed' | 'downloading' | 'syncing' | 'synced';
+
+export const CONDITION_APPEARANCES: Record<SyncCondition, { icon: LucideIcon; tone: Tone }> = {
+  storageFull: { icon: HardDrive, tone: 'error' },
+  failed: { icon: CloudAlert, tone: 'error' },
+  offline: { icon: CloudOff, tone: 'warning' },
+  delayed: { icon: CloudOff, tone: 'warning' },
+  downloading: { icon: CloudDownload, tone: 'accent' },
+  syncing: { icon: CloudUpload, tone: 'accent' },
+  synced: { icon: CloudCheck, tone: 'success' },
+};
+
+/** Returns the most urgent condition that applies. */
+export function useSyncCondition(): SyncCondition {
+  const hasStorageError = useHasStorageError();
+  const isOnline = useIsOnline();
+  const { pendingCount, failedCount } = useQueueCounts();
+  return useSyncStatus(({ error, firstSync }) => {
+    if (hasStorageError) return 'storageFull';
+    if (failedCount > 0) return 'failed';
+    if (!isOnline) return 'offline';
+    if (error !== null) return 'delayed';
+    if (firstSync) return 'downloading';
+    return pendingCount > 0 ? 'syncing' : 'synced';
+  });
+}
+
+export function useFirstSyncPercent(): number {
+  return useSyncStatus(({ firstSync }) =>
+    firstSync?.totalCount ? Math.floor((100 * firstSync.loadedCount) / firstSync.totalCount) : 0,
+  );
+}
