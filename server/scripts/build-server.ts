@@ -6,13 +6,11 @@ import { existsSync } from 'node:fs';
 import { cp, readFile, rm, writeFile } from 'node:fs/promises';
 import { isBuiltin } from 'node:module';
 import { join, relative, resolve } from 'node:path';
-import { mapKeys, pickBy } from 'es-toolkit/object';
 import { build, type Metafile } from 'esbuild';
 import rootManifest from '../../package.json' with { type: 'json' };
 import serverManifest from '../package.json' with { type: 'json' };
 import { resourceDirectories } from '../src/resource-directories';
-
-type LockedPackages = Record<string, { version?: string; link?: boolean } | undefined>;
+import { selectLockedPackages, type LockedPackages } from './locked-packages';
 
 const repositoryDirectory = resolve(import.meta.dirname, '../..');
 const defaultOutputDirectory = join(repositoryDirectory, 'server/dist');
@@ -22,15 +20,6 @@ function listImportedPackages({ outputs }: Metafile): string[] {
   const imports = Object.values(outputs).flatMap((output) => output.imports);
   const specifiers = imports.filter(({ external, path }) => external && !isBuiltin(path)).map(({ path }) => path);
   return specifiers.map((specifier) => specifier.split('/', specifier.startsWith('@') ? 2 : 1).join('/')).sort();
-}
-
-/** Returns the lock file's packages as the server workspace resolves them. `npm ci` skips those that nothing needs. */
-async function readLockedPackages(): Promise<LockedPackages> {
-  const lockFile = await readFile(join(repositoryDirectory, 'package-lock.json'), 'utf8');
-  const { packages } = JSON.parse(lockFile) as { packages: LockedPackages };
-  const hoistedPackages = pickBy(packages, (entry, path) => path.startsWith('node_modules/') && !entry?.link);
-  const nestedPackages = pickBy(packages, (_entry, path) => path.startsWith('server/node_modules/'));
-  return { ...hoistedPackages, ...mapKeys(nestedPackages, (_entry, path) => path.slice('server/'.length)) };
 }
 
 async function writeJsonFile(fileName: string, value: object): Promise<void> {
@@ -48,8 +37,6 @@ const { metafile } = await build({
   format: 'esm',
   target: 'node20',
   external: Object.keys(serverManifest.dependencies).filter((name) => !name.startsWith('@ironweek/')),
-  sourcemap: true,
-  sourcesContent: false,
   metafile: true,
 });
 
@@ -57,17 +44,18 @@ for (const directory of Object.values(resourceDirectories).filter(existsSync)) {
   await cp(directory, join(outputDirectory, relative(repositoryDirectory, directory)), { recursive: true });
 }
 
-const lockedPackages = await readLockedPackages();
+const lockFile = await readFile(join(repositoryDirectory, 'package-lock.json'), 'utf8');
+const { packages } = JSON.parse(lockFile) as { packages: LockedPackages };
+const packageNames = listImportedPackages(metafile);
+const lockedPackages = selectLockedPackages(packages, 'server', packageNames);
 const manifest = {
   name: 'ironweek-server',
   version: serverManifest.version,
   private: true,
   type: 'module',
   engines: rootManifest.engines,
-  scripts: { start: 'node --enable-source-maps server/bin/main.js', admin: 'node server/bin/admin.js' },
-  dependencies: Object.fromEntries(
-    listImportedPackages(metafile).map((name) => [name, lockedPackages[`node_modules/${name}`]?.version]),
-  ),
+  scripts: { start: 'node server/bin/main.js', admin: 'node server/bin/admin.js' },
+  dependencies: Object.fromEntries(packageNames.map((name) => [name, lockedPackages[`node_modules/${name}`]?.version])),
 };
 await writeJsonFile('package.json', manifest);
 await writeJsonFile('package-lock.json', {

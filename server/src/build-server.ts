@@ -47,6 +47,10 @@ export async function buildServer({ config, adapters, logStream }: ServerOptions
   const context: ServerContext = { config, adapters, database, jobQueue, logger: app.log, modules: serverModules };
   app.decorate('context', context);
   app.addHook('onReady', () => jobQueue.start(context));
+  app.addHook('preClose', async () => {
+    // A connection that is busy now would otherwise stay open after its response, and delay the shutdown.
+    app.server.keepAliveTimeout = 1;
+  });
   app.addHook('onClose', () => jobQueue.stop().finally(() => database.$client.end()));
 
   app.setValidatorCompiler(validatorCompiler);
@@ -60,7 +64,7 @@ export async function buildServer({ config, adapters, logStream }: ServerOptions
   await registerOpenApi(app);
 
   for (const serverModule of serverModules) {
-    void app.register(async (scope: ApiServer) => serverModule.registerRoutes?.(scope, context));
+    await app.register(async (scope: ApiServer) => serverModule.registerRoutes?.(scope, context));
   }
   return app;
 }

@@ -33,22 +33,22 @@ export interface Deployment {
   remove(): Promise<void>;
 }
 
-/** Stands in for `npm ci` without a network: only the packages in the built manifest can be resolved. */
+/** Stands in for `npm ci`, without a network. Under `NODE_PRESERVE_SYMLINKS`, only the locked packages resolve. */
 async function linkDependencies(directory: string): Promise<void> {
-  const manifest = JSON.parse(await readFile(join(directory, 'package.json'), 'utf8')) as { dependencies: object };
-  for (const name of Object.keys(manifest.dependencies)) {
-    const nestedPath = join(serverDirectory, 'node_modules', name);
-    const linkPath = join(directory, 'node_modules', name);
-    await mkdir(dirname(linkPath), { recursive: true });
-    await symlink(existsSync(nestedPath) ? nestedPath : join(serverDirectory, '../node_modules', name), linkPath);
+  const { packages } = JSON.parse(await readFile(join(directory, 'package-lock.json'), 'utf8')) as { packages: object };
+  for (const path of Object.keys(packages).filter((path) => path.lastIndexOf('node_modules/') === 0)) {
+    const installedPath = [join(serverDirectory, path), join(serverDirectory, '..', path)].find(existsSync);
+    await mkdir(dirname(join(directory, path)), { recursive: true });
+    if (installedPath) await symlink(installedPath, join(directory, path));
   }
 }
 
+function buildProcessOptions(directory: string, environment: Environment) {
+  return { cwd: directory, env: { ...environment, NODE_ENV: 'production' as const, NODE_PRESERVE_SYMLINKS: '1' } };
+}
+
 async function startProcess(directory: string, environment: Environment): Promise<ServerProcess> {
-  const child = spawn(process.execPath, ['--enable-source-maps', 'server/bin/main.js'], {
-    cwd: directory,
-    env: { ...environment, NODE_ENV: 'production' },
-  });
+  const child = spawn(process.execPath, ['server/bin/main.js'], buildProcessOptions(directory, environment));
   const exited = once(child, 'exit');
   const errorOutput = text(child.stderr);
   async function stop() {
@@ -91,8 +91,8 @@ export async function createDeployment(): Promise<Deployment> {
       return startup;
     },
     async runAdminCommand(...commandLine) {
-      const env = { ...environment, NODE_ENV: 'production' as const };
-      return (await runFile(process.execPath, ['server/bin/admin.js', ...commandLine], { cwd: directory, env })).stdout;
+      const options = buildProcessOptions(directory, environment);
+      return (await runFile(process.execPath, ['server/bin/admin.js', ...commandLine], options)).stdout;
     },
     async remove() {
       await Promise.allSettled(startups.map(async (startup) => (await startup).stop()));

@@ -15,7 +15,7 @@ import { deriveUniqueDatabaseUrl } from './temporary-databases';
 interface TestServerOptions extends Partial<Omit<ServerOptions, 'config'>> {
   /** Overrides settings. Another test server's `DATABASE_URL` makes the two share a database. */
   environment?: Environment;
-  /** Runs before the modules register their routes. */
+  /** Runs before the server listens, to add routes or hooks. */
   configureApp?(app: ApiServer): void;
 }
 

@@ -8,12 +8,13 @@ const TRANSIENT_MESSAGE = /^(Connection terminated|timeout exceeded when trying 
 const INVALID_VALUE_CODE = /^(22|23514)/;
 const CONFLICT_CODE = /^2350[35]/;
 
+type DriverError = NodeJS.ErrnoException & { severity?: string };
+
 /** Returns the response for a database failure that a retry or another input can avoid, or undefined for any other. */
 export function translateDatabaseError(error: Error): ApiError | undefined {
-  const driverError = error instanceof DrizzleQueryError && error.cause ? error.cause : error;
-  const code = 'code' in driverError ? String(driverError.code) : '';
-  const isConnectFailure = 'syscall' in driverError && driverError.syscall === 'connect';
-  if (isConnectFailure || TRANSIENT_CODE.test(code) || TRANSIENT_MESSAGE.test(driverError.message)) {
+  const driverError: DriverError = error instanceof DrizzleQueryError && error.cause ? error.cause : error;
+  const { code = '', message, severity, syscall } = driverError;
+  if (syscall === 'connect' || severity === 'FATAL' || TRANSIENT_CODE.test(code) || TRANSIENT_MESSAGE.test(message)) {
     return new ApiError('service_unavailable', 'the database is unavailable', { 'retry-after': '1' });
   }
   if (INVALID_VALUE_CODE.test(code)) return new ApiError('invalid_request', 'a value cannot be stored');

@@ -4,6 +4,15 @@ import { memoizeByInstance } from '../../common/memoize-by-instance';
 import type { Config } from '../../config/config';
 
 const ALGORITHM = 'HS256';
+const MAX_CACHED_TOKENS = 10_000;
+
+interface Claims {
+  sid: string;
+  exp: number;
+}
+
+// Web Crypto verifies on libuv's thread pool, where a request would wait behind password hashes and image decoding.
+const getClaimsCache = memoizeByInstance((_config: Config) => new Map<string, Claims>());
 
 const getSigningKey = memoizeByInstance((config: Config) =>
   subtle.importKey('raw', Buffer.from(config.TOKEN_SECRET), { name: 'HMAC', hash: 'SHA-256' }, false, [
@@ -20,14 +29,21 @@ export async function signAccessToken(config: Config, loginId: string): Promise<
     .sign(await getSigningKey(config));
 }
 
-/** Returns the login id of `accessToken`, or undefined when it is malformed, forged or expired. */
-export async function verifyAccessToken(config: Config, accessToken: string): Promise<string | undefined> {
+async function verifyAndCacheClaims(config: Config, accessToken: string): Promise<Claims | undefined> {
   try {
-    const key = await getSigningKey(config);
-    const { payload } = await jwtVerify<{ sid: string }>(accessToken, key, { algorithms: [ALGORITHM] });
-    return payload.sid;
+    const { payload } = await jwtVerify<Claims>(accessToken, await getSigningKey(config), { algorithms: [ALGORITHM] });
+    const claimsCache = getClaimsCache(config);
+    if (claimsCache.size >= MAX_CACHED_TOKENS) claimsCache.clear();
+    claimsCache.set(accessToken, payload);
+    return payload;
   } catch (error) {
     if (error instanceof errors.JOSEError) return undefined;
     throw error;
   }
+}
+
+/** Returns the login id of `accessToken`, or undefined when it is malformed, forged or expired. */
+export async function verifyAccessToken(config: Config, accessToken: string): Promise<string | undefined> {
+  const claims = getClaimsCache(config).get(accessToken) ?? (await verifyAndCacheClaims(config, accessToken));
+  return claims && claims.exp * 1000 > Date.now() ? claims.sid : undefined;
 }
