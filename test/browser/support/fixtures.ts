@@ -42,7 +42,6 @@ function readVariable(name: string): string {
 
 const removeRoutes = (page: Page) => page.unrouteAll({ behavior: 'ignoreErrors' });
 
- 
 export const test = baseTest.extend<AppFixtures, WorkerFixtures>({
   addresses: [
     ({}, provide) => provide({ apiUrl: readVariable('TEST_API_URL'), previewUrl: readVariable('TEST_PREVIEW_URL') }),

@@ -50,6 +50,12 @@ export class Phone {
   /** Airplane mode. The bundle and its assets stay available, as they do on a phone. */
   async goOffline(): Promise<void> {
     await this.page.route(`${this.addresses.previewUrl}/**`, fulfillFromServer);
+    // A fulfilled document has no loopback address, so it needs this permission to call the API. Chromium versions
+    // without the restriction reject the permission's name.
+    await this.page
+      .context()
+      .grantPermissions(['local-network-access'])
+      .catch(() => undefined);
     await this.page.context().setOffline(true);
   }
 
