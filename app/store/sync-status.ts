@@ -65,7 +65,8 @@ export function useHasStorageError(): boolean {
 
 /** Sends the queue and pulls, for example after an import. Never rejects. */
 export async function syncNow(): Promise<void> {
-  await findAccount()?.engine.syncNow();
+  const account = findAccount();
+  await Promise.allSettled([account?.stores.flush(), account?.engine.syncNow()]);
 }
 
 export async function retryQueueEntry(entry: QueueEntry): Promise<void> {

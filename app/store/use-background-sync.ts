@@ -22,9 +22,9 @@ async function updateTimeZone({ engine, client }: Account): Promise<void> {
   await engine.profile.setConfirmedUser(await sendProfileUpdate(client.request, { timeZone }));
 }
 
-/** Both optional steps are repeated on the next activation, so their errors are dropped. */
+/** The steps around the sync are repeated on the next activation, so their errors are dropped. */
 async function syncOnActivation(account: Account): Promise<void> {
-  await recordAppOpen(account).catch(noop);
+  await Promise.allSettled([recordAppOpen(account), account.stores.flush()]);
   await account.engine.syncNow();
   if (account.engine.status.error === null) await updateTimeZone(account).catch(noop);
 }

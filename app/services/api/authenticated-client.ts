@@ -1,6 +1,6 @@
 import { type TokenPair, tokenPairSchema } from '@ironweek/core/accounts/credentials';
 
-import { ApiError } from './api-error';
+import { ApiError, isPermanentError } from './api-error';
 import type { ApiRequest, SendRequest } from './http-client';
 
 /** Slightly less than the access token's lifetime. Refreshing first saves the request that a 401 would waste. */
@@ -43,7 +43,8 @@ export function createAuthenticatedClient(options: AuthenticatedClientOptions): 
       return tokens.accessToken;
     } catch (error) {
       if (error instanceof ApiError && error.status === 401) options.onLoginRejected(error.code);
-      throw error;
+      // The caller's own request was not refused, so the queue must not mark it failed.
+      throw isPermanentError(error) ? new ApiError('service_unavailable', 503, error.message) : error;
     } finally {
       activeRefresh = null;
     }

@@ -1,3 +1,5 @@
+import { noop } from 'es-toolkit/function';
+
 import type { ScopedStorage } from './scoped-storage';
 import { createSerialExecutor } from './serial-executor';
 
@@ -10,7 +12,7 @@ export interface SynchronousStorage {
   flush(): Promise<void>;
 }
 
-/** `onWriteSettled` receives the error of a background write, or null after a successful one. */
+/** `onWriteSettled` receives the error of a write, or null after a successful one. */
 export async function openSynchronousStorage(
   storage: ScopedStorage,
   onWriteSettled: (error: unknown) => void,
@@ -30,14 +32,16 @@ export async function openSynchronousStorage(
   }
 
   async function flush(): Promise<void> {
-    await runSerially(() => Promise.all([...dirtyNames].map(writeValue)));
+    const writes = runSerially(() => Promise.all([...dirtyNames].map(writeValue)));
+    writes.then(() => onWriteSettled(null), onWriteSettled);
+    await writes;
   }
 
   function setItem(name: string, text: string | null): void {
     if (text === (texts.get(name) ?? null)) return;
     texts.set(name, text);
     dirtyNames.add(name);
-    flush().then(() => onWriteSettled(null), onWriteSettled);
+    flush().catch(noop);
   }
 
   return { getItem: (name) => texts.get(name) ?? null, setItem, removeItem: (name) => setItem(name, null), flush };

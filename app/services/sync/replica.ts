@@ -35,6 +35,7 @@ export class Replica {
   readonly partitions: PartitionedMap<EntityVersion, VersionRow>;
   /** The month of each id, partitioned by the id's first character. Null when the key implies the partition. */
   private readonly monthIndex: PartitionedMap<string, MonthRow> | null;
+  private readonly loadedKeys = new Set<string>();
 
   constructor(
     private readonly type: EntityType,
@@ -57,8 +58,9 @@ export class Replica {
     return (await this.monthIndex.read(indexName)).get(key);
   }
 
-  /** Loads the partition of `key` into memory. */
+  /** Keeps the partition of `key` in memory, also after the entity is first confirmed or moves to another month. */
   async loadVersion(key: string): Promise<EntityVersion | undefined> {
+    this.loadedKeys.add(key);
     const name = await this.findPartitionName(key);
     if (name === undefined) return undefined;
     await this.partitions.load(name, name);
@@ -90,6 +92,7 @@ export class Replica {
       );
     }
     for (const [name, group] of Object.entries(groupBy(writes, ({ targetName }) => targetName))) {
+      if (group.some(({ key }) => this.loadedKeys.has(key))) await this.partitions.load(name, name);
       await this.updatePartition(
         name,
         group.map(({ key, version }) => [key, version]),

@@ -9,7 +9,13 @@ import { noContentResponse } from '../../common/route-schemas';
 import type { Database } from '../../database/database';
 import type { ApiServer } from '../../server-module';
 import { findEntity, listEntityPage } from './queries';
-import { buildEntitySchemas, dateRangeQuerySchema, presentEntity, presentVersion } from './route-schemas';
+import {
+  buildEntitySchemas,
+  compilePlainSerializer,
+  dateRangeQuerySchema,
+  presentEntity,
+  presentVersion,
+} from './route-schemas';
 import { applyClientChange } from './service';
 
 const datedPageQuerySchema = pageQuerySchema.extend({
@@ -82,7 +88,7 @@ export function registerListRoute(app: ApiServer, type: EntityType): void {
     querystring,
     response: { 200: createPageSchema(buildEntitySchemas(type).entityResponse) },
   };
-  app.get(definition.path, { schema }, async ({ user, query }) => {
+  app.get(definition.path, { schema, serializerCompiler: compilePlainSerializer }, async ({ user, query }) => {
     const range = { from: query.date ?? query.from, to: query.date ?? query.to };
     const { items, nextCursor } = await listEntityPage(app.context.database, user.id, type, { ...query, ...range });
     return { items: items.map((entity) => presentEntity(type, user.id, entity)), nextCursor };

@@ -9,6 +9,11 @@ const tombstoneSchema = z
   .object({ deleted: z.literal(true), updatedAt: timestampSchema })
   .describe('The entity was deleted after the `updatedAt` of the request');
 
+/** Skips response validation, which is most of the cost of a long list of the caller's own, already validated rows. */
+export function compilePlainSerializer(): (body: unknown) => string {
+  return (body) => JSON.stringify(body);
+}
+
 /** Derives the path and the request and response schemas of one entity of `type` from the registry. */
 export function buildEntitySchemas(type: EntityType) {
   const { schema, path, keyField, ownerField = 'userId' } = getEntityDefinition(type);
