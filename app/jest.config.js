@@ -24,7 +24,10 @@ function createProject(platform, testMatch) {
     displayName: platform,
     testMatch,
     setupFilesAfterEnv: ['<rootDir>/../test/app/mock-native-modules.js'],
-    transform: { '\\.lottie$': 'jest-expo/src/preset/assetFileTransformer.js' },
+    transform: {
+      '\\.mjs$': ['babel-jest', { caller: { name: 'metro', bundler: 'jest', platform } }],
+      '\\.lottie$': 'jest-expo/src/preset/assetFileTransformer.js',
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
       '/node_modules/react-native-reanimated/plugin/',
