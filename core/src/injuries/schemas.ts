@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { createTextSchema, localDateSchema, notesSchema, timestampSchema, uuidSchema } from '../common/field-schemas';
 import { bodyAreaSchema } from '../exercises/taxonomy';
 
+export const MAX_TREATMENTS = 200;
+
 export const injuryStatusSchema = z.enum(['active', 'recovering', 'resolved']);
 export type InjuryStatus = z.infer<typeof injuryStatusSchema>;
 
@@ -14,7 +16,7 @@ export const injurySchema = z.object({
   description: notesSchema,
   startDate: localDateSchema,
   status: injuryStatusSchema,
-  treatments: z.array(treatmentSchema).max(200).default([]),
+  treatments: z.array(treatmentSchema).max(MAX_TREATMENTS).default([]),
   updatedAt: timestampSchema,
 });
 export type Injury = z.infer<typeof injurySchema>;

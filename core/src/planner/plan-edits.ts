@@ -1,5 +1,5 @@
 import { sortBy, unionBy } from 'es-toolkit/array';
-import { getWeekday, type LocalDate } from '../dates/local-date';
+import { addDays, countDaysBetween, getWeekday, getWeekStart, type LocalDate } from '../dates/local-date';
 import {
   convertToDayPlan,
   findVersionInForce,
@@ -10,7 +10,7 @@ import {
 import type { PlanChange } from './plan-changes';
 import type { PlannerContext } from './planner-context';
 import type { DayAssignment, PlanDay } from './schemas';
-import { buildDayView, buildWeekView, isFreeDay, type DayView } from './week-view';
+import { buildDayView, buildDayViews, buildWeekView, isFreeDay, type DayView } from './week-view';
 
 export type EditScope = 'this_week' | 'every_week';
 
@@ -41,7 +41,7 @@ export function deleteOverrides(context: PlannerContext, dates: readonly LocalDa
 }
 
 /** Returns the version in force, redated to today, and every later version. */
-export function listUpcomingVersions({ plan, today }: PlannerContext): PlanVersionFields[] {
+export function listUpcomingVersions({ plan, today }: Pick<PlannerContext, 'plan' | 'today'>): PlanVersionFields[] {
   const laterVersions = plan.versions.filter((version) => version.effectiveDate > today);
   return [{ effectiveDate: today, days: findVersionInForce(plan, today)?.days ?? [] }, ...laterVersions];
 }
@@ -91,6 +91,14 @@ export function isMovable(day: DayView): boolean {
 export function canMoveWorkout(source: DayView, target: DayView): boolean {
   if (!isMovable(source) || source.dayPlan.routineId === target.dayPlan.routineId) return false;
   return source.state === 'missed' ? isFreeDay(target) : target.isEditable;
+}
+
+/** Lists the days that can take the workout of `source`: those of its week, and up to six days after it or today. */
+export function listMoveTargets(context: PlannerContext, source: DayView): DayView[] {
+  const anchorDate = source.date > context.today ? source.date : context.today;
+  const weekStart = getWeekStart(anchorDate, context.firstWeekday);
+  const days = buildDayViews(context, weekStart, countDaysBetween(weekStart, addDays(anchorDate, 7)));
+  return days.filter((target) => canMoveWorkout(source, target));
 }
 
 /** Moves the workout on `sourceDate` to `targetDate`, swapping it with any workout there. A missed day stays missed. */

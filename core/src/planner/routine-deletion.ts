@@ -1,8 +1,10 @@
-import { uniq } from 'es-toolkit/array';
 import type { LocalDate } from '../dates/local-date';
+import { listWeekdays } from '../suggestions/training-weekdays';
 import type { PlanChange } from './plan-changes';
 import { createDayAssignment, listUpcomingVersions } from './plan-edits';
 import type { PlannerContext } from './planner-context';
+
+type DatedPlan = Pick<PlannerContext, 'today' | 'plan'>;
 
 export interface RoutineSchedule {
   /** Weekdays of the weekly plan, in display order. */
@@ -11,37 +13,40 @@ export interface RoutineSchedule {
   dates: LocalDate[];
 }
 
+function listOverrideDates({ plan, today }: DatedPlan, routineId: string): LocalDate[] {
+  const overrides = plan.overrides.filter((override) => override.date >= today && override.routineId === routineId);
+  return overrides.map(({ date }) => date).sort();
+}
+
 /** Returns the upcoming plan days of a routine, which are the days that deleting it turns into rest. */
 export function getRoutineSchedule(context: PlannerContext, routineId: string): RoutineSchedule {
-  const getDisplayIndex = (weekday: number) => (weekday - context.firstWeekday + 7) % 7;
   const planDays = listUpcomingVersions(context).flatMap(({ days }) =>
     days.filter((day) => day.routineId === routineId),
   );
   return {
-    weekdays: uniq(planDays.map((day) => day.weekday)).sort(
-      (left, right) => getDisplayIndex(left) - getDisplayIndex(right),
-    ),
-    dates: context.plan.overrides
-      .filter((override) => override.date >= context.today && override.routineId === routineId)
-      .map((override) => override.date)
-      .sort(),
+    weekdays: listWeekdays(context.firstWeekday).filter((weekday) => planDays.some((day) => day.weekday === weekday)),
+    dates: listOverrideDates(context, routineId),
   };
 }
 
-/** Deletes a routine and turns its days from today onward into rest. */
-export function deleteRoutine(context: PlannerContext, routineId: string): PlanChange[] {
+/** Turns a routine's days from today onward into rest. */
+export function restRoutineDays(datedPlan: DatedPlan, routineId: string): PlanChange[] {
   const rest = createDayAssignment(null);
-  const versionChanges = listUpcomingVersions(context)
+  const versionChanges = listUpcomingVersions(datedPlan)
     .filter(({ days }) => days.some((day) => day.routineId === routineId))
     .map(({ effectiveDate, days }): PlanChange => ({
       type: 'planVersion',
       key: effectiveDate,
       value: { effectiveDate, days: days.map((day) => (day.routineId === routineId ? { ...day, ...rest } : day)) },
     }));
-  const overrideChanges = getRoutineSchedule(context, routineId).dates.map((date): PlanChange => ({
+  const overrideChanges = listOverrideDates(datedPlan, routineId).map((date): PlanChange => ({
     type: 'planOverride',
     key: date,
     value: { date, ...rest },
   }));
-  return [...versionChanges, ...overrideChanges, { type: 'routine', key: routineId, value: null }];
+  return [...versionChanges, ...overrideChanges];
+}
+
+export function deleteRoutine(context: PlannerContext, routineId: string): PlanChange[] {
+  return [...restRoutineDays(context, routineId), { type: 'routine', key: routineId, value: null }];
 }

@@ -29,7 +29,9 @@ export function addTimeOff(context: PlannerContext, range: TimeOffFields): PlanC
   }
   return [
     { type: 'timeOff', key: range.id, value },
-    ...mergedRanges.map(({ id }): PlanChange => ({ type: 'timeOff', key: id, value: null })),
+    ...mergedRanges
+      .filter(({ id }) => id !== range.id)
+      .map(({ id }): PlanChange => ({ type: 'timeOff', key: id, value: null })),
   ];
 }
 

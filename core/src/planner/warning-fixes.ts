@@ -1,6 +1,8 @@
 import { minBy, sortBy } from 'es-toolkit/array';
 import { addDays, countDaysBetween, getWeekStart, type LocalDate } from '../dates/local-date';
+import type { BodyArea } from '../exercises/taxonomy';
 import { countRoutineSets } from '../routines/routine-duration';
+import type { RoutineFields } from '../routines/schemas';
 import { spareBodyAreas, type SubstitutionContext } from '../suggestions/substitution';
 import { applyPlanChanges, type PlanChange } from './plan-changes';
 import { assignDays, canMoveWorkout, hasOverride, moveWorkout, type EditScope } from './plan-edits';
@@ -16,7 +18,7 @@ import { buildDayViews, buildWeekView, isFreeDay, type DayView } from './week-vi
 export type WarningFix = { changes: PlanChange[] } & (
   | { kind: 'move'; source: DayView; target: DayView; scope: EditScope }
   | { kind: 'rest'; day: DayView; scope: EditScope }
-  | { kind: 'substitute' }
+  | { kind: 'substitute'; routine: RoutineFields; bodyAreas: BodyArea[] }
 );
 
 /** A fix changes the weekly plan when the problem lies there, and otherwise only its week. */
@@ -72,7 +74,8 @@ function findSubstitutionFix(
 ): WarningFix | undefined {
   const items = spareBodyAreas(routine.items, bodyAreas, context);
   if (items.length === 0) return undefined;
-  return { kind: 'substitute', changes: [{ type: 'routine', key: routine.id, value: { ...routine, items } }] };
+  const value = { ...routine, items };
+  return { kind: 'substitute', routine: value, bodyAreas, changes: [{ type: 'routine', key: routine.id, value }] };
 }
 
 /** Returns the one-tap fix for `warning`. Where nothing better exists, it rests on the lightest of the days concerned. */

@@ -1,6 +1,8 @@
+import { sumBy } from 'es-toolkit/math';
 import { addDays, getWeekStart, listDates, type LocalDate } from '../dates/local-date';
+import { estimateDurationMin } from '../routines/routine-duration';
 import type { RoutineFields } from '../routines/schemas';
-import type { SessionSummary } from '../sessions/session-summary';
+import { getSessionDurationSec, type SessionSummary } from '../sessions/session-summary';
 import { resolveDayPlan, type DayPlan } from './day-plan';
 import type { PlannerContext } from './planner-context';
 
@@ -69,4 +71,10 @@ export function findNextWorkout(context: PlannerContext): DayView | undefined {
     if (day.state === 'planned') return day;
   }
   return undefined;
+}
+
+/** Returns the minutes that were trained on `day`, or the estimate for a workout that is still to do. */
+export function getDayDurationMin({ state, routine, sessions }: DayView): number {
+  if (state === 'planned') return estimateDurationMin(routine?.items ?? []);
+  return Math.round(sumBy(sessions, (session) => getSessionDurationSec(session) ?? 0) / 60);
 }

@@ -5,7 +5,7 @@ import { normalizeItems } from './routine-items';
 import { MAX_ROUTINE_ITEMS, MAX_TARGET_SETS, type RoutineItem } from './schemas';
 
 /** Takes each exercise's number of main sets, and the targets from its heaviest one. A session stores no rest times. */
-export function createItemsFromSession(session: Session, getRestSec: (exerciseId: string) => number): RoutineItem[] {
+export function createItemsFromSession(session: Session, restSec: number): RoutineItem[] {
   const items = listPerformedExercises(session).flatMap(({ exerciseId, sets }, order): RoutineItem[] => {
     const mainSets = sets.filter((set) => set.done && set.type !== 'warmup' && set.type !== 'drop');
     const topSet = maxBy(mainSets, (set) => set.weightKg);
@@ -18,7 +18,7 @@ export function createItemsFromSession(session: Session, getRestSec: (exerciseId
         targetReps: topSet.reps,
         targetWeightKg: topSet.weightKg || null,
         targetDurationSec: topSet.durationSec || null,
-        restSec: getRestSec(exerciseId),
+        restSec,
         supersetId: topSet.supersetId,
       },
     ];

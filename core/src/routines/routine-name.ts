@@ -12,3 +12,7 @@ export function createUniqueName(name: string, routines: readonly { name: string
   }
   return uniqueName;
 }
+
+export function sortRoutines<Named extends { name: string }>(routines: Iterable<Named>): Named[] {
+  return [...routines].sort((left, right) => left.name.localeCompare(right.name));
+}

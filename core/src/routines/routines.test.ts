@@ -89,7 +89,7 @@ test('a session becomes a routine of its main sets', () => {
     buildSet(0, 0, { exerciseId: 'plank', durationSec: 45 }),
     buildSet(0, 10, { exerciseId: 'push-up', done: false }),
   ]);
-  expect(createItemsFromSession(session, () => 120)).toMatchObject([
+  expect(createItemsFromSession(session, 120)).toMatchObject([
     { exerciseId: 'barbell-bench-press', targetSets: 2, targetReps: 6, targetWeightKg: 65, restSec: 120 },
     { exerciseId: 'plank', order: 1, targetSets: 1, targetWeightKg: null, targetDurationSec: 45 },
   ]);

@@ -46,3 +46,8 @@ export const routineSchema = z.object({
 });
 export type Routine = z.infer<typeof routineSchema>;
 export type RoutineFields = Omit<Routine, 'updatedAt'>;
+
+/** The editor also requires an exercise. */
+export const routineFormSchema = routineSchema
+  .omit({ updatedAt: true })
+  .extend({ items: routineSchema.shape.items.min(1) });

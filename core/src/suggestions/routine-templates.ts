@@ -3,6 +3,16 @@ import type { MovementPattern, Muscle } from '../exercises/taxonomy';
 export const ROUTINE_FOCUSES = ['full_body', 'upper', 'lower', 'push', 'pull', 'legs', 'core'] as const;
 export type RoutineFocus = (typeof ROUTINE_FOCUSES)[number];
 
+export const ENGLISH_FOCUS_NAMES = {
+  full_body: 'Full body',
+  upper: 'Upper body',
+  lower: 'Lower body',
+  push: 'Push',
+  pull: 'Pull',
+  legs: 'Legs',
+  core: 'Core',
+} as const satisfies Record<RoutineFocus, string>;
+
 /** A movement pattern, optionally narrowed to the exercises whose first primary muscle follows the colon. */
 export type Movement = MovementPattern | `${MovementPattern}:${Muscle}`;
 

@@ -12,6 +12,10 @@ const SPACED_OFFSETS = [
   [0, 1, 2, 3, 4, 5, 6],
 ];
 
+export function listWeekdays(firstWeekday: number): number[] {
+  return spaceWeekdays(7, firstWeekday);
+}
+
 export function areAdjacentWeekdays(first: number, second: number): boolean {
   return (first + 1) % 7 === second || (second + 1) % 7 === first;
 }
@@ -23,7 +27,7 @@ export function spaceWeekdays(dayCount: number, startWeekday: number): number[] 
 
 /** Orders `weekdays` from the first one, counting from `startWeekday`, that follows a rest day. */
 export function orderWeekdays(weekdays: readonly number[], startWeekday: number): number[] {
-  const listFrom = (weekday: number) => spaceWeekdays(7, weekday).filter((candidate) => weekdays.includes(candidate));
+  const listFrom = (weekday: number) => listWeekdays(weekday).filter((candidate) => weekdays.includes(candidate));
   return listFrom(listFrom(startWeekday).find((weekday) => !weekdays.includes((weekday + 6) % 7)) ?? startWeekday);
 }
 

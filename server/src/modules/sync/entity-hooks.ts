@@ -1,6 +1,8 @@
 import type { EntityType } from '@ironweek/core/sync/registry';
 import { mealHooks } from '../meals/entity-hooks';
 import { achievementHooks, appOpenHooks } from '../progress/entity-hooks';
+import { restDaysOfDeletedRoutines } from '../routines/plan-days';
+import { timeOffHooks } from '../routines/time-off-hooks';
 import { customExerciseHooks, sessionHooks } from '../sessions/entity-hooks';
 import { routineHooks } from './routine-hooks';
 import type { EntityHooks } from './write-context';
@@ -10,6 +12,7 @@ export const entityHooks: { [Type in EntityType]?: EntityHooks<Type> } = {
   appOpen: appOpenHooks,
   customExercise: customExerciseHooks,
   meal: mealHooks,
-  routine: routineHooks,
+  routine: { ...routineHooks, handleChanges: restDaysOfDeletedRoutines },
   session: sessionHooks,
+  timeOff: timeOffHooks,
 };
