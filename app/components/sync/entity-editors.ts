@@ -13,7 +13,7 @@ function openNutrition(navigation: RootNavigation): void {
 
 /** Where the user corrects an entity that the server refused. Saving it there replaces the failed queue entry. */
 const ENTITY_EDITORS: { [Type in EntityType]?: OpenEditor<Type> } = {
-  session: openTrainSection('progress'),
+  session: (navigation, { id }) => navigation.navigate('SessionEditor', { sessionId: id }),
   routine: openTrainSection('routines'),
   customExercise: openTrainSection('library'),
   planVersion: openTrainSection('plan'),

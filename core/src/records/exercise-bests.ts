@@ -39,7 +39,10 @@ function measureSet(kind: RecordKind, weightKg: number, amount: number): number 
 export function getExerciseBest(exercise: ExercisePerformance, kind: RecordKind): ExerciseBest | null {
   if (!RECORD_KINDS_BY_LOAD_TYPE[exercise.loadType].includes(kind)) return null;
   let best: ExerciseBest | null = null;
-  for (const [weightKg, amount] of exercise.bestSets) {
+  for (const bestSet of exercise.bestSets) {
+    // Babel compiles array destructuring to a helper call, and this loop runs over the whole history.
+    const weightKg = bestSet[0];
+    const amount = bestSet[1];
     const value = measureSet(kind, weightKg, amount);
     if (value !== null && (!best || computeImprovement(kind, value, best.value) > 0)) {
       best = { value, weightKg, reps: kind === 'max_duration' ? 0 : amount };

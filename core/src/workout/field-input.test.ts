@@ -1,12 +1,13 @@
 import { buildLoadingSetup, buildRoutineDraft } from '@ironweek/test/fixtures/workout-drafts';
 import { describe, expect, it } from 'vitest';
 import { convertToKg } from '../units/weight';
-import { applyPadKey, formatTypedDuration, offsetFieldValue, parseFieldText, type PadKey } from './field-input';
+import { formatTypedDuration, normalizeFieldText, offsetFieldValue, parseFieldText } from './field-input';
 import { findNextSet } from './set-sequence';
 
 describe('number pad input', () => {
   it.each([
     ['93.', 'weightKg', '93.', 93],
+    [' 65,5 ', 'weightKg', '65.5', 65.5],
     ['.5', 'weightKg', '0.5', 0.5],
     ['61..259', 'weightKg', '61.25', 61.25],
     ['008.', 'reps', '8', 8],
@@ -15,7 +16,7 @@ describe('number pad input', () => {
     ['10205', 'durationSec', '10205', 3725],
     ['', 'reps', '', null],
   ] as const)('reads the keys "%s" in %s as "%s"', (keys, field, expectedText, expectedValue) => {
-    const text = [...keys].reduce((current, key) => applyPadKey(current, key as PadKey, field), '');
+    const text = normalizeFieldText(keys, field);
     expect([text, parseFieldText(text, field, 'kg')]).toEqual([expectedText, expectedValue]);
   });
 

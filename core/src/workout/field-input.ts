@@ -1,3 +1,4 @@
+import type { Equipment } from '../exercises/taxonomy';
 import { MAX_DISTANCE_M, MAX_DURATION_SEC, MAX_REPS } from '../sessions/schemas';
 import { parseNumberInput } from '../units/parse-number';
 import { convertFromKg, convertToKg, MAX_WEIGHT_KG, type WeightUnit } from '../units/weight';
@@ -28,6 +29,12 @@ export function applyPadKey(text: string, key: PadKey, field: SetField): string 
   return text === '0' ? key : text + key;
 }
 
+/** Reduces text from a hardware keyboard to what the pad could have typed. */
+export function normalizeFieldText(input: string, field: SetField): string {
+  const keys = (input.replace(',', '.').match(/[\d.]/g) ?? []) as PadKey[];
+  return keys.reduce((text, key) => applyPadKey(text, key, field), '');
+}
+
 /** Converts typed `text` to the stored value, or to null when it is empty. A duration is typed as `hmmss`. */
 export function parseFieldText(text: string, field: SetField, unit: WeightUnit): number | null {
   const value = parseNumberInput(text, acceptsDecimals(field) ? 'decimal' : 'integer');
@@ -43,9 +50,15 @@ export function formatTypedDuration(text: string): string {
 }
 
 /** Returns the step of the pad's plus and minus keys, in the displayed unit. */
-export function getFieldStep({ exercise, set }: SetLocation, field: SetField, setup: LoadingSetup): number {
-  if (field !== 'weightKg') return FIXED_STEPS[field];
-  return getWeightStep(convertFromKg(set.weightKg ?? 0, setup.unit), exercise.implement, setup);
+export function getFieldStep(
+  field: SetField,
+  value: number | null,
+  implement: Equipment | null,
+  setup: LoadingSetup,
+): number {
+  return field === 'weightKg'
+    ? getWeightStep(convertFromKg(value ?? 0, setup.unit), implement, setup)
+    : FIXED_STEPS[field];
 }
 
 /** Adds `offset`, in the displayed unit, to a field's stored value. An empty barbell weight starts at the bar. */

@@ -1,0 +1,210 @@
+import { findSet, getPreviousSet, getSetOrdinal, type DraftSet, type PlannedSet } from '@ironweek/core/workout/draft';
+import type { LoadType } from '@ironweek/core/exercises/taxonomy';
+import type { WeightUnit } from '@ironweek/core/units/weight';
+import Check from 'lucide-react-native/icons/check';
+import Trophy from 'lucide-react-native/icons/trophy';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { i18n } from '../../../locales/i18n';
+import { formatNumber } from '../../../locales/number-formats';
+import { formatSet } from '../../../locales/set-formats';
+import { createStyles } from '../../../theme/create-styles';
+import { lightTheme } from '../../../theme/themes';
+import { radii, sizes, spacing } from '../../../theme/tokens';
+import { Icon } from '../../common/Icon';
+import { Text } from '../../common/Text';
+import { formatFieldName } from '../set-labels';
+import { openSheet } from './field-actions';
+import { FlatPressable } from './FlatPressable';
+import { useDraftSelector, type Logger } from './logger';
+import { columnStyles, SET_ROW_HEIGHT } from './logger-layout';
+import { copyPreviousSet, toggleSet } from './set-actions';
+import { ValueCell } from './ValueCell';
+
+interface SetProps {
+  logger: Logger;
+  setKey: number;
+}
+
+const SetNumber = memo(function SetNumber({
+  logger,
+  setKey,
+  setName,
+  type,
+  ordinal,
+}: SetProps & { setName: string; type: DraftSet['type']; ordinal: number }) {
+  const styles = useStyles();
+  return (
+    <FlatPressable
+      aria-label={i18n.t('workout.set.options', { set: setName })}
+      onPress={() => void openSheet(logger, { name: 'set', setKey })}
+      style={[styles.target, columnStyles.setNumber]}
+    >
+      <Text variant="label" align="center" color={SET_TYPE_COLORS[type]} isFixedLayout>
+        {type === 'working' ? ordinal : i18n.t(`workout.set.letter.${type}`)}
+      </Text>
+    </FlatPressable>
+  );
+});
+
+const SET_TYPE_COLORS = { working: 'textPrimary', warmup: 'textSecondary', drop: 'water', failure: 'error' } as const;
+
+interface PreviousValuesProps extends SetProps {
+  setName: string;
+  previousSet: PlannedSet | undefined;
+  loadType: LoadType;
+  unit: WeightUnit;
+}
+
+const PreviousValues = memo(function PreviousValues({
+  logger,
+  setKey,
+  setName,
+  previousSet,
+  loadType,
+  unit,
+}: PreviousValuesProps) {
+  const styles = useStyles();
+  if (!previousSet)
+    return (
+      <Text aria-hidden color="textSecondary" isFixedLayout style={columnStyles.previous}>
+        –
+      </Text>
+    );
+  const values = formatSet(previousSet, loadType, unit, 'compact');
+  return (
+    <FlatPressable
+      aria-label={i18n.t('workout.set.usePrevious', { set: setName, values })}
+      onPress={() => void copyPreviousSet(logger, setKey)}
+      style={[styles.target, columnStyles.previous]}
+    >
+      <Text color="textSecondary" numberOfLines={2} isFixedLayout style={styles.previousText}>
+        {values}
+      </Text>
+    </FlatPressable>
+  );
+});
+
+/** Renders again only when its own set, or that set's status, changes. */
+export const SetRow = memo(function SetRow({ logger, setKey, unit }: SetProps & { unit: WeightUnit }) {
+  const styles = useStyles();
+  const row = useDraftSelector(logger, (draft) => {
+    const location = findSet(draft, setKey);
+    if (!location) return undefined;
+    const { nextSet, recordsBySetKey } = logger.analyzeDraft(draft);
+    const { fields, loadType, implement } = location.exercise;
+    return {
+      set: location.set,
+      fields,
+      loadType,
+      implement,
+      ordinal: getSetOrdinal(location),
+      previousSet: getPreviousSet(location),
+      isNext: nextSet?.set.key === setKey,
+      isRecord: recordsBySetKey.has(setKey),
+    };
+  });
+  if (!row) return null;
+
+  const { set, ordinal, isNext, isRecord } = row;
+  const setName = i18n.t(`workout.set.name.${set.type}`, { ordinal });
+  const valueColor = isRecord ? 'record' : set.done || isNext ? 'textPrimary' : 'textMuted';
+  return (
+    <View style={[styles.row, set.done && styles.doneRow, isRecord && styles.recordRow]}>
+      <SetNumber logger={logger} setKey={setKey} setName={setName} type={set.type} ordinal={ordinal} />
+      <PreviousValues
+        logger={logger}
+        setKey={setKey}
+        setName={setName}
+        previousSet={row.previousSet}
+        loadType={row.loadType}
+        unit={unit}
+      />
+      {isRecord && (
+        <View accessible role="img" aria-label={i18n.t('workout.set.record', { set: setName })} style={styles.trophy}>
+          <Icon icon={Trophy} color="record" size={18} />
+        </View>
+      )}
+      {row.fields.map((field, fieldIndex) => (
+        <ValueCell
+          key={field}
+          logger={logger}
+          setKey={setKey}
+          field={field}
+          value={set[field]}
+          unit={unit}
+          label={i18n.t('workout.field.label', { set: setName, field: formatFieldName(field, row) })}
+          color={valueColor}
+          isDone={set.done}
+          style={fieldIndex === 0 ? columnStyles.firstField : columnStyles.secondField}
+        />
+      ))}
+      {set.rpe !== null && (
+        <Text
+          color="textSecondary"
+          weight="medium"
+          align="center"
+          allowFontScaling={false}
+          style={[styles.rpe, columnStyles.secondField]}
+        >
+          {i18n.t('workout.pad.rpeValue', { value: formatNumber(set.rpe) })}
+        </Text>
+      )}
+      <FlatPressable
+        role="checkbox"
+        aria-checked={set.done}
+        aria-label={i18n.t('workout.set.done', { set: setName })}
+        hitSlop={spacing.xs}
+        onPress={() => void toggleSet(logger, setKey)}
+        style={[
+          styles.tick,
+          columnStyles.tick,
+          isNext && styles.nextTick,
+          set.done && styles.doneTick,
+          isRecord && styles.recordTick,
+        ]}
+      >
+        <Icon icon={Check} color={isRecord ? 'onAccent' : set.done ? 'thumb' : 'textMuted'} strokeWidth={2.5} />
+      </FlatPressable>
+    </View>
+  );
+});
+
+const useStyles = createStyles(({ colors, tints, tintBorders }) => ({
+  row: {
+    height: SET_ROW_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingRight: 3,
+    borderWidth: 1,
+    borderColor: 'transparent',
+    borderRadius: radii.md,
+  },
+  doneRow: { backgroundColor: tints.success },
+  recordRow: { borderColor: tintBorders.record, backgroundColor: tints.record },
+  target: { height: sizes.touchTarget, justifyContent: 'center' },
+  previousText: { lineHeight: 16 },
+  trophy: { marginLeft: -spacing.xs, marginRight: -spacing.md },
+  rpe: {
+    position: 'absolute',
+    right: sizes.touchTarget + 7,
+    bottom: 3,
+    fontSize: 10,
+    lineHeight: 12,
+    pointerEvents: 'none',
+  },
+  tick: {
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1.5,
+    borderColor: 'transparent',
+    borderRadius: radii.sm,
+    backgroundColor: colors.raised,
+  },
+  nextTick: { borderColor: colors.accent },
+  // The darker green keeps a column of ticks calmer than one gold record, in both themes.
+  doneTick: { backgroundColor: lightTheme.colors.success },
+  recordTick: { backgroundColor: colors.record },
+}));

@@ -1,0 +1,62 @@
+import { getDeviceDate } from '@ironweek/core/dates/local-date';
+import type { Routine } from '@ironweek/core/routines/schemas';
+import { createRepeatDraft, createRoutineDraft } from '@ironweek/core/workout/create-draft';
+import { createEmptyDraft, type WorkoutDraft } from '@ironweek/core/workout/draft';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { showErrorToast } from '../components/common/toast';
+import { requestChoice } from '../components/workout/choice-request';
+import { i18n } from '../locales/i18n';
+import { getErrorMessage } from '../services/api/error-message';
+import { generateId } from '../store/entities';
+import { loadPrefillSource } from '../store/prefill-source';
+import { loadSession } from '../store/sessions';
+import { getToday } from '../store/today';
+import { workoutDraftStore } from '../store/workout-draft';
+
+/** Without either field, the workout starts empty. */
+export interface WorkoutTemplate {
+  routine?: Pick<Routine, 'id' | 'name' | 'items'>;
+  repeatSessionId?: string;
+}
+
+async function createDraft({ routine, repeatSessionId }: WorkoutTemplate): Promise<WorkoutDraft> {
+  const now = new Date();
+  const identity = { sessionId: generateId(), date: getDeviceDate(now), startedAt: now.toISOString() };
+  if (routine) return createRoutineDraft(identity, routine, await loadPrefillSource(routine.items));
+  const session = repeatSessionId ? await loadSession(repeatSessionId) : undefined;
+  return session
+    ? createRepeatDraft(identity, session, await loadPrefillSource(session.sets))
+    : createEmptyDraft(identity);
+}
+
+/** Resolves to null when the user dismisses the question. */
+async function resolveOpenDraft({ routine }: WorkoutTemplate): Promise<'resume' | 'replace' | null> {
+  const { draft } = workoutDraftStore.getState();
+  if (!draft || (draft.exercises.length === 0 && !draft.notes)) return 'replace';
+  if (routine?.id === draft.routineId && draft.date === getToday()) return 'resume';
+  return requestChoice({
+    title: i18n.t('workout.start.openTitle', { name: draft.name || i18n.t('workout.defaultName') }),
+    message: i18n.t('workout.start.openMessage'),
+    choices: [
+      { value: 'resume', label: i18n.t('workout.start.resume') },
+      { value: 'replace', label: i18n.t('workout.start.replace'), isDestructive: true },
+    ],
+  });
+}
+
+/** Returns a function that starts a workout and opens the logger. It asks before it replaces a workout in progress. */
+export function useStartWorkout(): (template?: WorkoutTemplate) => void {
+  const navigation = useNavigation();
+  return useCallback(
+    (template = {}) => {
+      async function startWorkout() {
+        const decision = await resolveOpenDraft(template);
+        if (decision === 'replace') workoutDraftStore.setState({ draft: await createDraft(template) });
+        if (decision) navigation.navigate('ActiveWorkout', undefined, { pop: true });
+      }
+      startWorkout().catch((error: unknown) => showErrorToast(getErrorMessage(error)));
+    },
+    [navigation],
+  );
+}

@@ -1,0 +1,70 @@
+import type { LoadType } from '@ironweek/core/exercises/taxonomy';
+import { getSessionDurationSec, type BestSet, type SessionSummary } from '@ironweek/core/sessions/session-summary';
+import type { WeightUnit } from '@ironweek/core/units/weight';
+import type { SetField } from '@ironweek/core/workout/draft';
+import { compact } from 'es-toolkit/array';
+import { once } from 'es-toolkit/function';
+import { formatDuration, formatTimer } from './duration-formats';
+import { i18n } from './i18n';
+import { formatNumber, formatNumberInput, formatWeight, formatWeightValue } from './number-formats';
+import { formatRecordValue } from './record-formats';
+
+export const LOAD_SIGNS: Record<LoadType, string> = {
+  external: '',
+  bodyweight: '+',
+  assisted: '−',
+  duration: '+',
+  distance: '',
+};
+
+export const getDecimalSeparator = once(() => formatNumberInput(0.5).charAt(1));
+
+/** `82.5 kg`, `6 reps`, `1:30` or `40 m` */
+export function formatSetField(field: SetField, value: number, unit: WeightUnit): string {
+  switch (field) {
+    case 'weightKg':
+      return formatWeight(value, unit);
+    case 'reps':
+      return formatRecordValue('max_reps', value, unit);
+    case 'durationSec':
+      return formatTimer(value);
+    case 'distanceM':
+      return i18n.t('workout.metres', { value: formatNumber(value) });
+  }
+}
+
+/** `82.5 kg × 6`, `+10 kg × 8`, `12 reps`, `1:30` or `24 kg × 40 m`. The `compact` style omits the weight unit. */
+export function formatSet(
+  set: Partial<Record<SetField, number | null>>,
+  loadType: LoadType,
+  unit: WeightUnit,
+  style: 'full' | 'compact' = 'full',
+): string {
+  const reps = set.reps ?? 0;
+  const measures = compact([
+    set.distanceM && formatSetField('distanceM', set.distanceM, unit),
+    set.durationSec && formatTimer(set.durationSec),
+  ]).join(' · ');
+  const isMeasured = measures !== '' && (reps === 0 || loadType === 'duration' || loadType === 'distance');
+  if (!set.weightKg) return isMeasured ? measures : formatSetField('reps', reps, unit);
+  const weight = (style === 'full' ? formatWeight : formatWeightValue)(set.weightKg, unit);
+  return `${LOAD_SIGNS[loadType]}${weight} × ${isMeasured ? measures : formatNumber(reps)}`;
+}
+
+export function formatBestSet([weightKg, amount]: BestSet, loadType: LoadType, unit: WeightUnit): string {
+  const amountField = loadType === 'duration' ? 'durationSec' : loadType === 'distance' ? 'distanceM' : 'reps';
+  return formatSet({ weightKg, [amountField]: amount }, loadType, unit);
+}
+
+/** `52 min · 14 sets · 4,705 kg` */
+export function formatSessionTotals(
+  summary: Pick<SessionSummary, 'startedAt' | 'endedAt' | 'setCount' | 'volumeKg'>,
+  unit: WeightUnit,
+): string {
+  const durationSec = getSessionDurationSec(summary);
+  return compact([
+    durationSec && formatDuration(durationSec),
+    i18n.t('workout.setCount', { count: summary.setCount }),
+    summary.volumeKg && formatWeight(summary.volumeKg, unit, 0),
+  ]).join(' · ');
+}
