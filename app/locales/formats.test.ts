@@ -1,4 +1,3 @@
-import { expect, it } from '@jest/globals';
 import { formatDate, formatDateRange, formatRelativeDate, formatRelativeTime, formatWeekday } from './date-formats';
 import { formatDuration, formatTimer } from './duration-formats';
 import { formatWeight, formatWeightChange } from './number-formats';

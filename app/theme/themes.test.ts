@@ -1,4 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
 import { blendColors } from './color-math';
 import { darkTheme, lightTheme, type Tone } from './themes';
 

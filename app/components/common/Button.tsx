@@ -63,7 +63,7 @@ export function Button({
     <PressableScale
       aria-busy={isLoading}
       disabled={disabled || isLoading}
-      style={[styles.button, styles[size], isRounded && styles.rounded, surface, style]}
+      style={[styles.button, styles[size], isRounded && styles.rounded, isLoading && styles.loading, surface, style]}
       {...props}
     >
       {isLoading && <ActivityIndicator aria-hidden size="small" color={theme.colors[color]} />}
@@ -99,5 +99,6 @@ const styles = StyleSheet.create({
   large: { minHeight: sizes.button, paddingHorizontal: spacing.lg, gap: spacing.sm },
   medium: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, paddingHorizontal: 14, gap: 6 },
   rounded: { borderRadius: radii.pill },
+  loading: { opacity: 1 },
   label: { flexShrink: 1 },
 });

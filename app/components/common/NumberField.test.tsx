@@ -1,4 +1,3 @@
-import { describe, expect, it, jest } from '@jest/globals';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import '../../locales/i18n';
@@ -82,10 +81,10 @@ describe('WeightField', () => {
     ['61.25', 'kg'],
   ])('shows %s %s again after a save and reload', (text, units) => {
     mockUser.units = units;
-    const onChange = jest.fn<(weightKg: number | null) => void>();
+    const onChange = jest.fn();
     render(<WeightField label="Amount" valueKg={null} onChange={onChange} />);
     typeText(text);
-    render(<WeightField label="Amount" valueKg={onChange.mock.lastCall![0]} onChange={onChange} />);
+    render(<WeightField label="Amount" valueKg={onChange.mock.lastCall[0]} onChange={onChange} />);
     expect(getInput().props.value).toBe(text);
   });
 

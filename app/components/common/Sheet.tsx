@@ -1,5 +1,6 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import { useContext, useId, useLayoutEffect } from 'react';
+import { Keyboard } from 'react-native';
 import { closeSheet, openSheet, type SheetContent } from './overlays/sheet-store';
 
 export interface SheetProps extends SheetContent {
@@ -19,7 +20,11 @@ export function Sheet({ isOpen, ...content }: SheetProps) {
   useLayoutEffect(() => {
     if (isOpen) openSheet({ ownerId, content, navigation, route });
   });
-  useLayoutEffect(() => (isOpen ? () => closeSheet(ownerId) : undefined), [isOpen, ownerId]);
+  useLayoutEffect(() => {
+    if (!isOpen) return;
+    Keyboard.dismiss();
+    return () => closeSheet(ownerId);
+  }, [isOpen, ownerId]);
 
   return null;
 }

@@ -15,6 +15,13 @@ export interface TextProps extends NativeTextProps {
 
 const MAX_FONT_SCALE = 2;
 
+// Inter's tabular feature also widens the hyphen, which splits words such as "Pull-up".
+function containsHyphen(children: unknown): boolean {
+  return Array.isArray(children)
+    ? children.some(containsHyphen)
+    : typeof children === 'string' && children.includes('-');
+}
+
 export function Text({
   variant = 'body',
   color = 'textPrimary',
@@ -30,7 +37,7 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={isCapped ? FIXED_LAYOUT_FONT_SCALE : MAX_FONT_SCALE}
       style={[
-        styles.tabular,
+        !containsHyphen(props.children) && styles.tabular,
         typography[variant],
         { color: colors[color] },
         weight && { fontFamily: fontFamilies[weight] },

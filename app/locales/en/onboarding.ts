@@ -29,7 +29,7 @@ export const onboarding = {
   credentials: { name: 'Name', email: 'Email', password: 'Password' },
   signUp: {
     title: 'Create your account',
-    subtitle: 'It keeps your training safe and brings it to any phone.',
+    subtitle: 'Your training, backed up and on any phone.',
     passwordHint: 'At least {{minimum}} characters',
     submit: 'Create account',
 
@@ -49,7 +49,7 @@ export const onboarding = {
     descriptions: {
       strength: 'Lift more on the big lifts',
       hypertrophy: 'Add size with more volume',
-      fat_loss: 'Keep your muscle while you lean out',
+      fat_loss: 'Lean out and keep your muscle',
       general: 'Feel good and move well',
     },
   },
@@ -58,8 +58,8 @@ export const onboarding = {
     title: 'How long have you lifted?',
     subtitle: 'This sets your exercises, sets and reps.',
     descriptions: {
-      beginner: 'Under a year, or back from a long break',
-      intermediate: 'One to three years of steady training',
+      beginner: 'New, or back after a long break',
+      intermediate: 'One to three steady years',
       advanced: 'More than three years',
     },
   },
@@ -69,8 +69,8 @@ export const onboarding = {
     title: 'What do you train with?',
     subtitle: "We'll only suggest exercises you can do.",
     presets: {
-      gym: { title: 'Full gym', description: 'Barbells, dumbbells, cables and machines' },
-      home: { title: 'Home gym', description: 'Dumbbells, bands, bench and pull-up bar' },
+      gym: { title: 'Full gym', description: 'Barbells, cables and machines' },
+      home: { title: 'Home gym', description: 'Dumbbells, bench, bands, pull-up bar' },
       bodyweight: { title: 'Bodyweight only', description: 'No equipment needed' },
     },
     customize: 'Pick my equipment',
@@ -79,7 +79,7 @@ export const onboarding = {
   days: {
     label: 'Training days per week',
     title: 'How many days a week?',
-    subtitle: 'Pick what you can keep up. Three is a great start.',
+    subtitle: 'Not sure? Three is a great start.',
     option_one: '{{count}} day',
     option_other: '{{count}} days',
   },

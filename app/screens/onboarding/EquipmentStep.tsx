@@ -4,6 +4,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
+import { SectionHeader } from '../../components/common/SectionHeader';
 import { EquipmentPicker, EquipmentPresetPicker } from '../../components/onboarding/EquipmentPicker';
 import { UnitPicker } from '../../components/onboarding/UnitPicker';
 import { getDeviceWeightUnit } from '../../locales/device-locale';
@@ -25,6 +26,7 @@ export function EquipmentStep({ answers, onAnswer }: EquipmentStepProps) {
   return (
     <>
       <UnitPicker value={units} onChange={setUnits} />
+      <SectionHeader title={t('onboarding.equipment.label')} />
       {customEquipment ? (
         <>
           <EquipmentPicker value={customEquipment} onChange={setCustomEquipment} />

@@ -21,13 +21,14 @@ const BENEFITS = [
 ] as const;
 
 function LogoGlow() {
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
+  const opacity = scheme === 'dark' ? 0.2 : 0.08;
   return (
     <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
       <Defs>
         <RadialGradient id="logoGlow">
-          <Stop offset="0" stopColor={colors.accent} stopOpacity={0.2} />
-          <Stop offset="0.55" stopColor={colors.accent} stopOpacity={0.06} />
+          <Stop offset="0" stopColor={colors.accent} stopOpacity={opacity} />
+          <Stop offset="0.55" stopColor={colors.accent} stopOpacity={opacity * 0.3} />
           <Stop offset="1" stopColor={colors.accent} stopOpacity={0} />
         </RadialGradient>
       </Defs>

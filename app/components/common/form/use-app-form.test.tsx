@@ -1,4 +1,3 @@
-import { expect, it, jest } from '@jest/globals';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { z } from 'zod';
 import '../../../locales/i18n';

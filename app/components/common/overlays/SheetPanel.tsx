@@ -38,6 +38,7 @@ export function SheetPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
+  const isClosingRef = useRef(false);
   const [swipeCount, setSwipeCount] = useState(0);
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({
@@ -46,13 +47,15 @@ export function SheetPanel({
   const isFull = layout === 'full';
 
   useEffect(() => {
+    isClosingRef.current = isClosing;
     if (isClosing) sheetRef.current?.forceClose();
     // The owner kept the sheet open after a swipe, for example to confirm discarding its input.
     else if (swipeCount > 0) sheetRef.current?.snapToIndex(0);
   }, [isClosing, swipeCount]);
 
   function handleSwipeClosed() {
-    if (isClosing) return;
+    // BottomSheet can call the handler of an earlier render.
+    if (isClosingRef.current) return;
     onClose();
     setSwipeCount((count) => count + 1);
   }
@@ -63,7 +66,7 @@ export function SheetPanel({
       aria-modal
       aria-label={title}
       onAccessibilityEscape={onClose}
-      style={[isFull && styles.fill, { paddingBottom: insets.bottom }]}
+      style={[isFull && styles.fill, isClosing && styles.closing, { paddingBottom: insets.bottom }]}
     >
       <Row gap="xs" style={styles.header}>
         <Column flex={1}>
@@ -101,6 +104,9 @@ export function SheetPanel({
         enableDynamicSizing={!isFull}
         enableContentPanningGesture={!isFull}
         enablePanDownToClose
+        // Over-drag pads the sheet below the screen, and focusing a field can scroll that padding into view.
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         enableBlurKeyboardOnGesture
         topInset={insets.top + spacing.md}
         backgroundComponent={SheetBackground}
@@ -118,6 +124,7 @@ export function SheetPanel({
 
 const useStyles = createStyles(({ colors }) => ({
   fill: { flex: 1 },
+  closing: { pointerEvents: 'none' },
   backdrop: { backgroundColor: colors.backdrop },
   background: {
     pointerEvents: 'none',

@@ -12,6 +12,7 @@ import { Icon } from '../Icon';
 import { Row } from '../Stack';
 import { Text } from '../Text';
 import { dismissToast, type Toast, useToastStore } from '../toast';
+import { useIsSheetOpen } from './sheet-store';
 
 const MESSAGE_TIMEOUT_MS = 3500;
 const ACTION_TIMEOUT_MS = 7000;
@@ -33,6 +34,9 @@ function ToastView({ toast }: { toast: Toast }) {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
   const isMotionReduced = useReducedMotion();
+  const position = useIsSheetOpen()
+    ? { top: insets.top + sizes.header + spacing.xxl }
+    : { bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET };
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
@@ -49,7 +53,7 @@ function ToastView({ toast }: { toast: Toast }) {
   }
 
   return (
-    <View style={[styles.layer, { bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET }]}>
+    <View style={[styles.layer, position]}>
       <Animated.View role="status" style={[styles.toast, !isMotionReduced && ENTER_ANIMATION]}>
         <Row gap="sm" style={styles.content}>
           {icon && <Icon icon={icon} color={tone} size={18} />}
