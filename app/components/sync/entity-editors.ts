@@ -14,7 +14,8 @@ function openNutrition(navigation: RootNavigation): void {
 /** Where the user corrects an entity that the server refused. Saving it there replaces the failed queue entry. */
 const ENTITY_EDITORS: { [Type in EntityType]?: OpenEditor<Type> } = {
   session: (navigation, { id }) => navigation.navigate('SessionEditor', { sessionId: id }),
-  routine: openTrainSection('routines'),
+  routine: (navigation, { id }) => navigation.navigate('RoutineEditor', { routineId: id }),
+  injury: (navigation, { id }) => navigation.navigate('InjuryEditor', { injuryId: id }),
   customExercise: openTrainSection('library'),
   planVersion: openTrainSection('plan'),
   planOverride: openTrainSection('plan'),

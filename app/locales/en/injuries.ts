@@ -9,8 +9,7 @@ export const injuries = {
     recovering: 'Exercises that load this area get a gentle reminder. Nothing is left out.',
     resolved: 'Kept for your records. No warnings.',
   },
-  current: 'Current',
-  past: 'Past',
+  update: 'Update',
   since: 'Since {{date}}',
   started: 'Started {{date}}',
   privacy: 'Only you, and a coach you allow, can see your injuries.',
@@ -21,6 +20,7 @@ export const injuries = {
   form: {
     bodyArea: 'Where does it hurt?',
     bodyAreaRequired: 'Choose a body area',
+    changeArea: 'Change',
     status: 'Status',
     description: 'Description',
     descriptionPlaceholder: 'What it feels like, and when',

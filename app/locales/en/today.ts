@@ -1,1 +1,48 @@
-export const today = {} as const;
+export const today = {
+  planned: { overline: "Today's workout", start: 'Start workout' },
+  open: {
+    overline: 'Workout in progress',
+    progress_zero: 'No sets yet',
+    progress_one: '{{doneCount}} of {{count}} set done',
+    progress_other: '{{doneCount}} of {{count}} sets done',
+    resume: 'Continue workout',
+  },
+  done: { overline: 'Workout finished', title: 'Done for today', message: 'Eat well, sleep well, come back stronger.' },
+  rest: { overline: "Today's plan", title: 'Rest day', message: "You've checked in, so today counts for your streak." },
+  time_off: {
+    overline: "Today's plan",
+    title: 'Time off',
+    message: 'Your plan and streak are paused through {{endDate}}.',
+  },
+  unplanned: {
+    overline: "Today's plan",
+    title: 'Nothing planned',
+    message: 'Train whenever you like. Every workout counts.',
+  },
+  nextWorkout: 'Next: {{name}}',
+  chooseWorkout: 'Start a workout',
+  trainAnyway: 'Train anyway',
+  moreExercises: 'more',
+  showAllExercises: 'Show all exercises',
+  menu: {
+    title: "Today's options",
+    startOther: 'Start another routine',
+    startEmpty: 'Start empty workout',
+    move: 'Move to another day',
+    changePlan: "Change today's plan",
+  },
+  streak: {
+    label_zero: 'Start a streak',
+    label_one: '{{count}}-day streak',
+    label_other: '{{count}}-day streak',
+    title: 'Your streak',
+    current: 'Days in a row',
+    longest: 'Your best',
+    rules: {
+      workout: 'Every day you finish a workout adds one.',
+      rest: 'A planned rest day adds one if you open the app.',
+      missed: 'Missing a planned workout resets it. Without a plan, so do seven days without a workout.',
+      timeOff: 'Time off pauses it.',
+    },
+  },
+} as const;

@@ -1,3 +1,71 @@
+import { addDays, getWeekStart, type LocalDate } from '@ironweek/core/dates/local-date';
+import { findPlanWarnings } from '@ironweek/core/planner/plan-warnings';
+import { buildWeekView } from '@ironweek/core/planner/week-view';
+import { useNavigation } from '@react-navigation/native';
+import CalendarCog from 'lucide-react-native/icons/calendar-cog';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Banner } from '../../components/common/Banner';
+import { Text } from '../../components/common/Text';
+import { AdjustedWeekCard } from '../../components/planner/AdjustedWeekCard';
+import { commitMove } from '../../components/planner/commit-plan-changes';
+import { DaySheet } from '../../components/planner/DaySheet';
+import { MissedWorkoutBanner } from '../../components/planner/MissedWorkoutBanner';
+import { MuscleSetsCard } from '../../components/planner/MuscleSetsCard';
+import { PlanTools } from '../../components/planner/PlanTools';
+import { PlanWarnings } from '../../components/planner/PlanWarnings';
+import { TrainingTimeCard } from '../../components/planner/TrainingTimeCard';
+import { WeekGrid } from '../../components/planner/WeekGrid';
+import { WeekPager } from '../../components/planner/WeekPager';
+import { usePlannerContext } from '../../hooks/use-planner-context';
+import { useEntities } from '../../store/entities';
+import { spacing } from '../../theme/tokens';
+import { TrainHeaderAction } from '../train/TrainHeaderAction';
+
 export function PlanSection() {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const context = usePlannerContext();
+  const injuries = useEntities('injury');
+  const [weekOffset, setWeekOffset] = useState(0);
+  const [selectedDate, setSelectedDate] = useState<LocalDate | null>(null);
+
+  const weekStart = addDays(getWeekStart(context.today, context.firstWeekday), weekOffset * 7);
+  const days = useMemo(() => buildWeekView(context, weekStart), [context, weekStart]);
+  const warnings = useMemo(() => findPlanWarnings(context, weekStart, injuries), [context, weekStart, injuries]);
+  const openSettings = useCallback(() => navigation.navigate('PlannerSettings'), [navigation]);
+  const needsPlan =
+    weekOffset >= 0 && days.every(({ dayPlan }) => dayPlan.kind === 'unplanned' || dayPlan.kind === 'rest');
+
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <TrainHeaderAction icon={CalendarCog} label={t('planner.settings.title')} onPress={openSettings} />
+      <WeekPager weekStart={weekStart} weekOffset={weekOffset} onChange={setWeekOffset} />
+      <WeekGrid days={days} warnings={warnings} onSelect={(day) => setSelectedDate(day.date)} onMove={commitMove} />
+      {needsPlan && (
+        <Banner
+          icon={Sparkles}
+          title={t('planner.empty.title')}
+          message={t('planner.empty.message')}
+          action={{ label: t('planner.planWeek.title'), onPress: () => navigation.navigate('PlanWeek') }}
+        />
+      )}
+      <PlanWarnings context={context} warnings={warnings} />
+      <AdjustedWeekCard context={context} weekStart={weekStart} />
+      {weekOffset === 0 && <MissedWorkoutBanner context={context} />}
+      <MuscleSetsCard days={days} />
+      <TrainingTimeCard days={days} />
+      <PlanTools />
+      <Text variant="caption" color="textSecondary" align="center">
+        {t('planner.dragHint')}
+      </Text>
+      {selectedDate && <DaySheet date={selectedDate} onClose={() => setSelectedDate(null)} />}
+    </ScrollView>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+});

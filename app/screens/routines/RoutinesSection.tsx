@@ -1,3 +1,153 @@
-export function RoutinesSection() {
-  return null;
+import { findRoutineInjuryWarning } from '@ironweek/core/planner/plan-warnings';
+import { getRoutineSchedule } from '@ironweek/core/planner/routine-deletion';
+import { sortRoutines } from '@ironweek/core/routines/routine-name';
+import type { RoutineFields } from '@ironweek/core/routines/schemas';
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Copy from 'lucide-react-native/icons/copy';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Play from 'lucide-react-native/icons/play';
+import Plus from 'lucide-react-native/icons/plus';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ActionSheet } from '../../components/common/ActionSheet';
+import { Button } from '../../components/common/Button';
+import { Card } from '../../components/common/Card';
+import { EmptyState } from '../../components/common/EmptyState';
+import { IconTile } from '../../components/common/IconTile';
+import { ListRow } from '../../components/common/ListRow';
+import { duplicateRoutine, requestRoutineDeletion } from '../../components/routines/routine-actions';
+import { formatWeekdays } from '../../components/routines/routine-text';
+import { RoutineCard } from '../../components/routines/RoutineCard';
+import { SyncBadge } from '../../components/sync/SyncBadge';
+import { usePlannerContext } from '../../hooks/use-planner-context';
+import { useStartWorkout } from '../../hooks/use-start-workout';
+import { formatRelativeDate } from '../../locales/date-formats';
+import { useEntities } from '../../store/entities';
+import { useSessionSummaries } from '../../store/sessions';
+import { spacing } from '../../theme/tokens';
+import { TrainHeaderAction } from '../train/TrainHeaderAction';
+
+function RowGap() {
+  return <View style={styles.rowGap} />;
 }
+
+export function RoutinesSection() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const context = usePlannerContext();
+  const injuries = useEntities('injury');
+  const sessions = useSessionSummaries();
+  const startWorkout = useStartWorkout();
+  const [menuRoutine, setMenuRoutine] = useState<RoutineFields | null>(null);
+  const routines = useMemo(() => sortRoutines(context.routinesById.values()), [context.routinesById]);
+  const lastDateByRoutineId = useMemo(
+    () => new Map(sessions.map(({ routineId, date }) => [routineId, date])),
+    [sessions],
+  );
+  const openEditor = useCallback(
+    (routineId?: string) => navigation.navigate('RoutineEditor', { routineId }),
+    [navigation],
+  );
+  const openSuggestion = () => navigation.navigate('SuggestRoutine');
+
+  function renderRoutine({ item: routine }: { item: RoutineFields }) {
+    const { weekdays } = getRoutineSchedule(context, routine.id);
+    const lastDate = lastDateByRoutineId.get(routine.id);
+    const captions = [
+      ...(weekdays.length > 0 ? [t('routines.scheduled', { days: formatWeekdays(weekdays) })] : []),
+      lastDate
+        ? t('routines.lastPerformed', { date: formatRelativeDate(lastDate, context.today) })
+        : t('routines.neverPerformed'),
+    ];
+    return (
+      <RoutineCard
+        routine={routine}
+        captions={captions}
+        warning={findRoutineInjuryWarning(routine.items, injuries, context.lookupExercise)}
+        statusBadge={<SyncBadge type="routine" entityKey={routine.id} />}
+        footerAction={
+          <Button
+            variant="tinted"
+            size="medium"
+            icon={Play}
+            isIconFilled
+            label={t('planner.day.start')}
+            aria-label={t('routines.start', { name: routine.name })}
+            onPress={() => startWorkout({ routine })}
+          />
+        }
+        onPress={() => openEditor(routine.id)}
+        onOpenMenu={() => setMenuRoutine(routine)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <TrainHeaderAction icon={Plus} label={t('routines.create')} onPress={openEditor} />
+      {routines.length === 0 ? (
+        <EmptyState
+          icon={ClipboardList}
+          title={t('routines.empty.title')}
+          message={t('routines.empty.message')}
+          action={{
+            label: t('routines.suggestion.title'),
+            icon: Sparkles,
+            variant: 'primary',
+            onPress: openSuggestion,
+          }}
+        >
+          <Button variant="ghost" size="medium" label={t('routines.empty.buildOwn')} onPress={() => openEditor()} />
+        </EmptyState>
+      ) : (
+        <FlashList
+          data={routines}
+          keyExtractor={(routine) => routine.id}
+          renderItem={renderRoutine}
+          ItemSeparatorComponent={RowGap}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={styles.content}
+          ListHeaderComponent={
+            <Card padding="none" style={styles.header}>
+              <ListRow
+                aria-label={t('routines.suggestion.title')}
+                leading={<IconTile icon={Sparkles} tone="accent" />}
+                title={t('routines.suggestion.title')}
+                subtitle={t('routines.suggestion.description')}
+                onPress={openSuggestion}
+              />
+            </Card>
+          }
+        />
+      )}
+      {menuRoutine && (
+        <ActionSheet
+          isOpen
+          title={menuRoutine.name}
+          onClose={() => setMenuRoutine(null)}
+          actions={[
+            { label: t('routines.edit'), icon: Pencil, onPress: () => openEditor(menuRoutine.id) },
+            { label: t('routines.duplicate'), icon: Copy, onPress: () => void duplicateRoutine(menuRoutine) },
+            {
+              label: t('common.delete'),
+              icon: Trash2,
+              isDestructive: true,
+              onPress: () => void requestRoutineDeletion(menuRoutine),
+            },
+          ]}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  header: { marginBottom: spacing.md },
+  rowGap: { height: spacing.md },
+});

@@ -1,0 +1,29 @@
+import type { SessionSummary } from '@ironweek/core/sessions/session-summary';
+import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import { useTranslation } from 'react-i18next';
+import { useWeightFormat } from '../../hooks/use-weight-format';
+import { formatSessionTotals } from '../../locales/set-formats';
+import { Card } from '../common/Card';
+import { IconTile } from '../common/IconTile';
+import { ListRow } from '../common/ListRow';
+
+/** A finished workout in brief, which opens its detail screen. */
+export function SessionLink({ session, onOpen }: { session: SessionSummary; onOpen?: () => void }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { unit } = useWeightFormat();
+  return (
+    <Card tone="raised" padding="none">
+      <ListRow
+        leading={<IconTile icon={Check} tone="success" />}
+        title={session.name ?? t('workout.defaultName')}
+        subtitle={formatSessionTotals(session, unit)}
+        onPress={() => {
+          onOpen?.();
+          navigation.navigate('SessionEditor', { sessionId: session.id });
+        }}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,12 @@
+import { Sheet } from '../common/Sheet';
+import { ExerciseDemonstration } from '../exercises/ExerciseDemonstration';
+import { getExerciseName } from '../workout/exercise-name';
+
+/** The animation and cues of an exercise. It is open while mounted. */
+export function TechniqueSheet({ exerciseId, onClose }: { exerciseId: string; onClose: () => void }) {
+  return (
+    <Sheet isOpen title={getExerciseName({ exerciseId })} onClose={onClose}>
+      <ExerciseDemonstration exerciseId={exerciseId} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,47 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { ColorName } from '../../theme/themes';
+import { spacing } from '../../theme/tokens';
+import { Card } from '../common/Card';
+import { IconButton } from '../common/IconButton';
+import { Column } from '../common/Stack';
+import { Text } from '../common/Text';
+
+interface HeroCardProps {
+  overline: string;
+  overlineColor?: ColorName;
+  title: string;
+  subtitle: string;
+  onOpenMenu?: () => void;
+  children?: ReactNode;
+}
+
+/** The frame of the main card on Today. */
+export function HeroCard({ overline, overlineColor = 'accent', title, subtitle, onOpenMenu, children }: HeroCardProps) {
+  const { t } = useTranslation();
+  return (
+    <Card style={styles.card}>
+      <Column gap="xxs">
+        <Text variant="overline" color={overlineColor} style={styles.overline}>
+          {overline}
+        </Text>
+        <Text role="heading" variant="display" numberOfLines={2}>
+          {title}
+        </Text>
+        <Text color="textSecondary">{subtitle}</Text>
+      </Column>
+      {onOpenMenu && (
+        <IconButton icon={Ellipsis} label={t('today.menu.title')} onPress={onOpenMenu} style={styles.menu} />
+      )}
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 14 },
+  overline: { marginBottom: spacing.xxs, paddingRight: spacing.xxl },
+  menu: { position: 'absolute', top: spacing.xxs, right: 6 },
+});

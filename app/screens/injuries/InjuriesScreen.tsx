@@ -1,0 +1,52 @@
+import { sortInjuries } from '@ironweek/core/injuries/injury-order';
+import Bandage from 'lucide-react-native/icons/bandage';
+import Lock from 'lucide-react-native/icons/lock';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { BackHeader } from '../../components/common/BackHeader';
+import { Button } from '../../components/common/Button';
+import { EmptyState } from '../../components/common/EmptyState';
+import { Icon } from '../../components/common/Icon';
+import { Screen } from '../../components/common/Screen';
+import { Row } from '../../components/common/Stack';
+import { Text } from '../../components/common/Text';
+import { InjuryCard } from '../../components/injuries/InjuryCard';
+import { InjuryMap } from '../../components/injuries/InjuryMap';
+import { MedicalDisclaimerNote } from '../../components/onboarding/MedicalDisclaimer';
+import { SyncBadge } from '../../components/sync/SyncBadge';
+import type { ScreenProps } from '../../navigation/param-lists';
+import { useEntities } from '../../store/entities';
+
+export function InjuriesScreen({ navigation }: ScreenProps<'Injuries'>) {
+  const { t } = useTranslation();
+  const injuries = sortInjuries(useEntities('injury'));
+  return (
+    <Screen
+      header={<BackHeader title={t('injuries.title')} />}
+      footer={<Button icon={Plus} label={t('injuries.add')} onPress={() => navigation.navigate('InjuryEditor')} />}
+    >
+      {injuries.length === 0 && (
+        <EmptyState icon={Bandage} title={t('injuries.empty.title')} message={t('injuries.empty.message')} />
+      )}
+      <InjuryMap injuries={injuries} />
+      <MedicalDisclaimerNote />
+      {injuries.map((injury) => (
+        <InjuryCard
+          key={injury.id}
+          injury={injury}
+          statusBadge={<SyncBadge type="injury" entityKey={injury.id} />}
+          onEdit={() => navigation.navigate('InjuryEditor', { injuryId: injury.id })}
+        />
+      ))}
+      <Row gap="md">
+        <Icon icon={Lock} />
+        <Text variant="caption" color="textSecondary" style={styles.note}>
+          {t('injuries.privacy')}
+        </Text>
+      </Row>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ note: { flex: 1 } });

@@ -1,0 +1,4 @@
+/** The cards below the workout on Today. */
+export function DailyCards() {
+  return null;
+}
