@@ -1,4 +1,5 @@
-import { getAnimationPath, getThumbnailPath, type AnimationVariant } from './output-paths';
+import type { AnimationVariant } from '../scene/clip';
+import { getAnimationPath, getThumbnailPath } from './output-paths';
 
 export interface AssetIndexEntry {
   exerciseId: string;

@@ -1,8 +1,8 @@
 import { fileURLToPath } from 'node:url';
 
-export const GENERATED_DIRECTORY = fileURLToPath(new URL('../../../generated', import.meta.url));
+import type { AnimationVariant } from '../scene/clip';
 
-export type AnimationVariant = 'animation' | 'secondAngleAnimation' | 'mistakeAnimation';
+export const GENERATED_DIRECTORY = fileURLToPath(new URL('../../../generated', import.meta.url));
 
 const SUFFIX_BY_VARIANT: Record<AnimationVariant, string> = {
   animation: '',
@@ -18,4 +18,9 @@ export function getAnimationPath(exerciseId: string, variant: AnimationVariant, 
 /** Relative to `GENERATED_DIRECTORY`. */
 export function getThumbnailPath(exerciseId: string): string {
   return `thumbnails/${exerciseId}.webp`;
+}
+
+/** Relative to `GENERATED_DIRECTORY`. */
+export function getCacheKeyPath(exerciseId: string): string {
+  return `cache-keys/${exerciseId}.txt`;
 }

@@ -1,0 +1,75 @@
+import { parseKnots } from '../geometry/path';
+import { fillPath, type Drawing, type Shape } from '../scene/drawing';
+import { mixColors, PALETTE } from '../scene/palette';
+import type { Side, Skeleton } from '../solver/skeleton';
+import { createBodyDrawing, type BodyStyle } from './body-style';
+import { createBoneVolume, createVolume } from './body-volumes';
+import { drawShoe } from './draw-shoe';
+import { drawMuscles } from './muscle-panels';
+import { PROFILES } from './profiles';
+import { traceSilhouette } from './silhouette';
+import { projectPatch } from './surface-patch';
+import { viewVolume } from './volume-view';
+
+type BoneName = 'thigh' | 'shank' | 'upperArm' | 'forearm' | 'hand';
+
+/** The shaded palm shows the orientation of the grip. */
+const PALM = parseKnots('2.5,-100 5.5,-45* 9.3,-85 6.5,-150*');
+
+interface SegmentOptions {
+  /** Drawn over the skin and under the muscles. */
+  clothing?: Shape[];
+  coveredBy?: string[];
+}
+
+function drawSegment(
+  body: Skeleton,
+  side: Side,
+  style: BodyStyle,
+  boneName: BoneName,
+  { clothing = [], coveredBy }: SegmentOptions = {},
+): Drawing {
+  const { dimming } = style[side];
+  const bone = body[side][boneName];
+  const volume = createVolume(body, boneName, side);
+  const view = viewVolume(volume, style.camera);
+  const { outline, shade } = traceSilhouette(view);
+  const isLeg = boneName === 'thigh' || boneName === 'shank';
+  const [color, shadeColor] = isLeg ? [PALETTE.leg, PALETTE.legShade] : [PALETTE.skin, PALETTE.skinShade];
+  const shadeShape =
+    boneName === 'hand'
+      ? { ...fillPath(projectPatch(view, PALM), shadeColor), minimumArea: 7 }
+      : fillPath(shade, shadeColor);
+  const shapes = [
+    fillPath(outline, mixColors(color, PALETTE.farSkin, dimming)),
+    ...(dimming > 0 ? [] : [shadeShape]),
+    ...clothing,
+    ...drawMuscles(view, boneName, style.highlights, { side, dimming }),
+  ];
+  // Distal segments move with their contact point, so that fitting error accumulates where overlap hides it.
+  const origin = boneName === 'thigh' || boneName === 'upperArm' ? bone.start : bone.end;
+  return createBodyDrawing(`${boneName}-${side}`, style, { volume, origin, axis: bone.axis }, shapes, coveredBy);
+}
+
+export function drawLeg(body: Skeleton, side: Side, style: BodyStyle): Drawing[] {
+  const { dimming, isLegHidden } = style[side];
+  if (isLegHidden) return [];
+  const shorts = traceSilhouette(viewVolume(createBoneVolume(body[side].thigh, PROFILES.shorts), style.camera));
+  const clothing = [fillPath(shorts.outline, mixColors(PALETTE.shorts, PALETTE.farShorts, dimming))];
+  return [
+    drawSegment(body, side, style, 'thigh', { clothing, coveredBy: dimming > 0 ? ['pelvis', 'glutes'] : ['glutes'] }),
+    drawSegment(body, side, style, 'shank', { coveredBy: [`foot-${side}`] }),
+    drawShoe(body, side, style),
+  ];
+}
+
+export function drawArm(body: Skeleton, side: Side, style: BodyStyle): Drawing[] {
+  const { dimming, isArmHidden } = style[side];
+  if (isArmHidden) return [];
+  const upperArm = drawSegment(body, side, style, 'upperArm', { coveredBy: dimming > 0 ? ['torso'] : [] });
+  const forearm = drawSegment(body, side, style, 'forearm');
+  const hand = drawSegment(body, side, style, 'hand', { coveredBy: [forearm.name] });
+  if (body[side].handShape === 'planted') return [upperArm, forearm, hand];
+  const listSpheres = () => [...forearm.listSpheres(), ...hand.listSpheres()];
+  return [upperArm, { ...forearm, shapes: [...hand.shapes, ...forearm.shapes], listSpheres }];
+}

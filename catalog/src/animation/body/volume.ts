@@ -1,0 +1,106 @@
+import { clamp } from 'es-toolkit/math';
+
+import { cosDegrees, getItem, lerp, linspace, sinDegrees } from '../geometry/scalar';
+import { addScaled, dot, measureDistance, subtract, type Sphere, type Vector } from '../geometry/vector';
+import type { Profile } from './profile';
+
+/** The plane of one ring. `medial` is the negated `lateral` unless the ring is sheared. */
+export interface Section {
+  center: Vector;
+  axis: Vector;
+  anterior: Vector;
+  lateral: Vector;
+  medial: Vector;
+}
+
+/** A profile lofted along a bone or the spine. */
+export interface Volume {
+  profile: Profile;
+  getSection(station: number): Section;
+}
+
+export const MESH_AZIMUTHS = linspace(0, 360, 17).slice(1);
+
+/** Azimuth 0 is anterior, 90 lateral and 180 posterior. `margin` is added to the radius. */
+export function locateSurfacePoint(volume: Volume, station: number, azimuth: number, margin = 0): Vector {
+  const section = volume.getSection(station);
+  const [anterior, posterior, lateral, medial] = volume.profile.getRadii(station);
+  const cosine = cosDegrees(azimuth);
+  const sine = sinDegrees(azimuth);
+  const sagittal = addScaled(section.center, section.anterior, cosine * ((cosine > 0 ? anterior : posterior) + margin));
+  return sine > 0
+    ? addScaled(sagittal, section.lateral, sine * (lateral + margin))
+    : addScaled(sagittal, section.medial, -sine * (medial + margin));
+}
+
+/** Returns the largest coordinate along `direction` of the rings at `stations`. */
+export function measureExtent(volume: Volume, direction: Vector, stations = volume.profile.meshStations): number {
+  const extents = stations.map((station) => {
+    const section = volume.getSection(station);
+    const [anterior, posterior, lateral, medial] = volume.profile.getRadii(station);
+    const sagittal = dot(section.anterior, direction);
+    const frontal = Math.max(dot(section.lateral, direction) * lateral, dot(section.medial, direction) * medial, 0);
+    return dot(section.center, direction) + Math.hypot(sagittal * (sagittal > 0 ? anterior : posterior), frontal);
+  });
+  return Math.max(...extents);
+}
+
+export function approximateVolume(volume: Volume): Sphere[] {
+  const { stations, meshStations, getRadii } = volume.profile;
+  const ringStations = meshStations.filter(
+    (station) => station >= getItem(stations, 0) && station <= getItem(stations, -1),
+  );
+  return ringStations.flatMap((station) => {
+    const section = volume.getSection(station);
+    const [anterior, posterior, lateral] = getRadii(station);
+    const radius = (anterior + posterior) / 2;
+    const center = addScaled(section.center, section.anterior, anterior - radius);
+    const offsets = lateral > radius + 2 ? [radius - lateral, 0, lateral - radius] : [0];
+    return offsets.map((offset) => ({ center: addScaled(center, section.lateral, offset), radius }));
+  });
+}
+
+/** No ring is wider than this, so more distant points need no exact distance. */
+const BROAD_PHASE_MARGIN = 22;
+
+/** Returns a function that approximates the gap between a sphere and `volume`; it is negative for an overlap. */
+export function createGapFunction(volume: Volume): (sphere: Sphere) => number {
+  const rings = volume.profile.meshStations.map((station) => ({
+    ...volume.getSection(station),
+    radii: volume.profile.getRadii(station),
+  }));
+  const start = getItem(rings, 0).center;
+  const end = getItem(rings, -1).center;
+  const length = measureDistance(start, end);
+  return ({ center, radius }) => {
+    if (measureDistance(center, start) + measureDistance(center, end) > length + 2 * (BROAD_PHASE_MARGIN + radius))
+      return Infinity;
+    // The surface profile in the half-plane through `center`, with `center` as the origin.
+    const outline = rings.map((ring) => {
+      const offset = subtract(center, ring.center);
+      const sagittal = dot(offset, ring.anterior) || 1e-6;
+      const frontal = dot(offset, ring.lateral);
+      const relative = Math.hypot(
+        sagittal / ring.radii[sagittal > 0 ? 0 : 1],
+        frontal / ring.radii[frontal > 0 ? 2 : 3],
+      );
+      return { axial: dot(offset, ring.axis), radial: Math.hypot(sagittal, frontal) * (1 - 1 / relative) };
+    });
+    let distance = Infinity;
+    let isInside = false;
+    for (let index = 1; index < outline.length; index++) {
+      const from = getItem(outline, index - 1);
+      const to = getItem(outline, index);
+      const axialStep = to.axial - from.axial;
+      const radialStep = to.radial - from.radial;
+      const nearest = clamp(
+        -(from.axial * axialStep + from.radial * radialStep) / (axialStep ** 2 + radialStep ** 2 || 1),
+        0,
+        1,
+      );
+      distance = Math.min(distance, Math.hypot(from.axial + axialStep * nearest, from.radial + radialStep * nearest));
+      isInside ||= from.axial >= 0 && to.axial < 0 && lerp(from.radial, to.radial, -from.axial / axialStep) < 0;
+    }
+    return (isInside ? -distance : distance) - radius;
+  };
+}

@@ -1,0 +1,66 @@
+import { groupBy } from 'es-toolkit/array';
+import { describe, expect, it } from 'vitest';
+
+import { createVolume } from '../body/body-volumes';
+import { createGapFunction } from '../body/volume';
+import { loadPoses } from '../build/load-poses';
+import { BAR_RADIUS, getBarLine, PLATE_RADIUS } from '../equipment/bars';
+import { transformPoint } from '../geometry/frame';
+import { listClips } from '../scene/clip';
+import { solveStages } from '../scene/stage';
+import { SIDES } from '../solver/skeleton';
+import { findViolations } from '../validation/find-violations';
+import { listJointPositions } from '../validation/motion-invariants';
+
+const entries = await loadPoses();
+
+function solveStage(exerciseId: string, progress: number) {
+  const { exercise, pose } = entries.find((entry) => entry.exercise.id === exerciseId)!;
+  return solveStages(pose, exercise.tempo, [progress])[0]!;
+}
+
+describe('every pose', () => {
+  const clips = entries.flatMap(listClips).filter(({ variant }) => variant !== 'secondAngleAnimation');
+
+  it.each(clips)('$exercise.id $variant satisfies the invariants', (clip) => {
+    expect(findViolations(clip)).toEqual([]);
+  });
+
+  it('differs from every other in motion or equipment', () => {
+    const groups = groupBy(entries, ({ exercise, pose }) => {
+      const geometry = solveStages(pose, exercise.tempo, [0, 0.4, 1]).map(({ body, parts }) => [
+        listJointPositions(body),
+        SIDES.map((side) => body[side].handleAxis),
+        parts.map(({ solids }) => solids),
+      ]);
+      return JSON.stringify(geometry, (_key, value: unknown) =>
+        typeof value === 'number' ? Math.round(value) : value,
+      );
+    });
+    const duplicates = Object.values(groups).filter((group) => group.length > 1);
+    expect(duplicates.map((group) => group.map(({ exercise }) => exercise.id))).toEqual([]);
+  });
+});
+
+describe('range of motion', () => {
+  it('squats until the hip is below the knee', () => {
+    const { thigh } = solveStage('barbell-back-squat', 1).body.right;
+    expect(thigh.start[1]).toBeLessThan(thigh.end[1]);
+  });
+
+  it('lowers the bench press to the chest', () => {
+    const stage = solveStage('barbell-bench-press', 1);
+    const measureGap = createGapFunction(createVolume(stage.body, 'torso'));
+    expect(Math.abs(measureGap({ center: getBarLine(stage).origin, radius: BAR_RADIUS }))).toBeLessThan(1);
+  });
+
+  it('starts the deadlift with the plates on the floor', () => {
+    expect(getBarLine(solveStage('barbell-deadlift', 0)).origin[1]).toBeCloseTo(PLATE_RADIUS, 0);
+  });
+
+  it('ends the pull-up with the chin above the bar', () => {
+    const stage = solveStage('pull-up', 1);
+    const chin = transformPoint(stage.body.head, [8, -11, 0]);
+    expect(chin[1]).toBeGreaterThan(getBarLine(stage).origin[1]);
+  });
+});

@@ -1,0 +1,43 @@
+import { transformDirection, type Frame } from '../geometry/frame';
+import {
+  addScaled,
+  cross,
+  normalize,
+  rejectAxis,
+  rotateToward,
+  scale,
+  X_AXIS,
+  Y_AXIS,
+  Z_AXIS,
+  type Vector,
+} from '../geometry/vector';
+import type { ArmMotion } from '../motion/motion';
+import type { LimbInput } from './select-limb';
+import { FOREARM_LENGTH, SIGN_BY_SIDE, WRIST_TO_GRIP, type Arm, type Bone } from './skeleton';
+import { createBone } from './two-bone-chain';
+
+function computeHandleAxis({ side, motion, sampler }: LimbInput<ArmMotion>, forearm: Bone, chest: Frame): Vector {
+  const { thumb } = motion;
+  if (thumb === undefined) return rotateToward(forearm.anterior, forearm.lateral, sampler.getNumber(motion.supination));
+  if (typeof thumb === 'string') return scale(chest.right, SIGN_BY_SIDE[side] * (thumb === 'outward' ? 1 : -1));
+  return normalize(transformDirection(chest, sampler.getVector(thumb)));
+}
+
+/** Completes an arm from its solved chain, whose distal bone may extend past the wrist to the grip. */
+export function attachHand(input: LimbInput<ArmMotion>, [upperArm, distal]: [Bone, Bone], chest: Frame): Arm {
+  const { side, motion, sampler } = input;
+  const sign = SIGN_BY_SIDE[side];
+  const forearm = { ...distal, end: addScaled(distal.start, distal.axis, FOREARM_LENGTH) };
+  if ('palm' in motion) {
+    const axis = rotateToward(X_AXIS, Z_AXIS, sign * sampler.getNumber(motion.fingersOut));
+    const anterior = scale(cross(Y_AXIS, axis), sign);
+    const hand = createBone(side, forearm.end, WRIST_TO_GRIP, { axis, anterior });
+    return { upperArm, forearm, hand, handShape: 'planted', handleAxis: anterior };
+  }
+  const handleAxis = computeHandleAxis(input, forearm, chest);
+  const anterior = normalize(rejectAxis(handleAxis, forearm.axis), forearm.anterior);
+  const palmNormal = scale(cross(anterior, forearm.axis), sign);
+  const axis = rotateToward(forearm.axis, palmNormal, 'elbow' in motion ? sampler.getNumber(motion.wristFlexion) : 0);
+  const hand = createBone(side, forearm.end, WRIST_TO_GRIP, { axis, anterior });
+  return { upperArm, forearm, hand, handShape: motion.isHandOpen ? 'open' : 'fist', handleAxis };
+}

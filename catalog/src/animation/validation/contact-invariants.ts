@@ -1,0 +1,112 @@
+import { minBy, uniq } from 'es-toolkit/array';
+import { isEqual } from 'es-toolkit/predicate';
+
+import { createVolume, getSoleFrame, LIMB_SEGMENTS, TRUNK_SEGMENTS, type Segment } from '../body/body-volumes';
+import { createGapFunction, measureExtent } from '../body/volume';
+import { approximateSolid } from '../equipment/solid-spheres';
+import { getItem, measureRange } from '../geometry/scalar';
+import type { Stage } from '../scene/stage';
+import { FOOT_STATIONS, SIDES, type Side, type Skeleton } from '../solver/skeleton';
+import { checkMaximum, type Invariant } from './motion-invariants';
+
+/** All in centimetres. Flesh compresses, so it may sink further than a sole or a plate. */
+const MAX_OVERLAP_BY_ROLE = { contact: 2, rigid: 3.5, loose: Infinity };
+const MAX_FLESH_PENETRATION = 2;
+const MAX_RIGID_PENETRATION = 0.5;
+const MAX_SUPPORT_GAP = 1.5;
+
+const BODY_PARTS: { name: string; segment: Segment; side: Side }[] = [
+  ...TRUNK_SEGMENTS.map((segment) => ({ name: segment, segment, side: 'right' as const })),
+  ...SIDES.flatMap((side) => LIMB_SEGMENTS.map((segment) => ({ name: `${side} ${segment}`, segment, side }))),
+];
+
+function measureHeight(body: Skeleton, segment: Segment, side: Side): number {
+  const height = -measureExtent(createVolume(body, segment, side), [0, -1, 0]);
+  if (segment !== 'foot') return height;
+  return Math.min(
+    height,
+    ...Object.values(FOOT_STATIONS).map((station) => getSoleFrame(body[side], station).origin[1]),
+  );
+}
+
+function measureContacts({ body, parts }: Stage) {
+  const bodyParts = BODY_PARTS.map((part) => ({
+    ...part,
+    measureGap: createGapFunction(createVolume(body, part.segment, part.side)),
+  }));
+  const props = parts.map(({ solids, role }) => {
+    const spheres = role === 'loose' ? [] : solids.flatMap(approximateSolid);
+    const gaps = bodyParts.map(({ name, segment, measureGap }) => ({
+      name,
+      segment,
+      gap: Math.min(...spheres.map(measureGap)),
+    }));
+    return {
+      height: Math.min(...spheres.map(({ center, radius }) => center[1] - radius)),
+      supportGap: role === 'contact' ? Math.min(...gaps.map(({ gap }) => gap)) : Infinity,
+      // A hand encloses what it holds.
+      nearest: minBy(
+        gaps.filter(({ segment }) => segment !== 'hand'),
+        ({ gap }) => gap,
+      ),
+    };
+  });
+  return { props, heights: BODY_PARTS.map(({ segment, side }) => measureHeight(body, segment, side)) };
+}
+
+/** Checks the floor, overlaps between the body and the equipment, and that something supports the body. */
+export const checkContacts: Invariant = (stages, { shot }) => {
+  const contacts = stages.map(measureContacts);
+  const { parts } = getItem(stages, 0);
+  const getProp = (stageIndex: number, partIndex: number) => getItem(getItem(contacts, stageIndex).props, partIndex);
+
+  const floorViolations = BODY_PARTS.flatMap(({ name, segment }, partIndex) =>
+    checkMaximum(
+      stages,
+      segment === 'foot' ? MAX_RIGID_PENETRATION : MAX_FLESH_PENETRATION,
+      (_stage, index) => -getItem(getItem(contacts, index).heights, partIndex),
+      (depth) => `${name} is ${depth} cm below the floor`,
+    ),
+  );
+
+  const propViolations = parts.flatMap(({ name, role, rigidLength }, partIndex) => {
+    const deepest = minBy(
+      stages.flatMap((_stage, index) => getProp(index, partIndex).nearest ?? []),
+      ({ gap }) => gap,
+    );
+    const lengthChange =
+      rigidLength === undefined
+        ? 0
+        : measureRange(stages.map((stage) => getItem(stage.parts, partIndex).rigidLength ?? 0));
+    return [
+      ...checkMaximum(
+        stages,
+        MAX_RIGID_PENETRATION,
+        (_stage, index) => -getProp(index, partIndex).height,
+        (depth) => `${name} is ${depth} cm below the floor`,
+      ),
+      ...checkMaximum(
+        stages,
+        MAX_OVERLAP_BY_ROLE[role],
+        (_stage, index) => -(getProp(index, partIndex).nearest?.gap ?? Infinity),
+        (depth) => `${name} overlaps ${deepest?.name} by ${depth} cm`,
+      ),
+      ...(lengthChange > 4 ? [`${name} is rigid, but the motion stretches it by ${lengthChange.toFixed(1)} cm`] : []),
+    ];
+  });
+
+  // A part that moves, such as a barbell, cannot be what holds the body up.
+  const fixedPartIndices = parts.flatMap((part, partIndex) =>
+    stages.every((stage) => isEqual(getItem(stage.parts, partIndex).solids, part.solids)) ? [partIndex] : [],
+  );
+  const measureSupportGap = (_stage: Stage, index: number) =>
+    Math.min(
+      ...getItem(contacts, index).heights,
+      ...fixedPartIndices.map((partIndex) => getProp(index, partIndex).supportGap),
+    );
+  const supportViolations = shot.isAirborne
+    ? []
+    : checkMaximum(stages, MAX_SUPPORT_GAP, measureSupportGap, (gap) => `the body floats ${gap} cm from any support`);
+
+  return uniq([...floorViolations, ...propViolations, ...supportViolations]);
+};
