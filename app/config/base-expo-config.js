@@ -24,6 +24,7 @@ const baseExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
       // The share sheet's "Save Image" action requires this key.
       NSPhotoLibraryAddUsageDescription: 'Ironweek saves the workout pictures that you choose to keep.',
     },
@@ -37,7 +38,13 @@ const baseExpoConfig = {
       backgroundColor: DARK_PAGE_COLOR,
     },
     permissions: ['android.permission.POST_NOTIFICATIONS', 'android.permission.SCHEDULE_EXACT_ALARM'],
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.ACCESS_NOTIFICATION_POLICY'],
+    // Added by the project template or by notifee, for features that the app does not use.
+    blockedPermissions: [
+      'android.permission.FOREGROUND_SERVICE_DATA_SYNC',
+      'android.permission.USE_FULL_SCREEN_INTENT',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.ACCESS_NOTIFICATION_POLICY',
+    ],
   },
   plugins: [
     [
