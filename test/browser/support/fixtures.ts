@@ -1,20 +1,12 @@
-import { randomUUID } from 'node:crypto';
-
-import { type User, userSchema } from '@ironweek/core/accounts/user';
-import { equipmentSchema } from '@ironweek/core/exercises/taxonomy';
-import { type ApiClient, createApiClient, signUpAccount } from '@ironweek/dev/server/api-client';
+import type { User } from '@ironweek/core/accounts/user';
 import { connectDatabase, type Database } from '@ironweek/server/database/database';
-import { updateUser } from '@ironweek/server/modules/accounts/users';
 import { test as baseTest, type BrowserContext, expect, type Page } from '@playwright/test';
 
-import { TEST_PASSWORD } from '../../server/test-user';
+import { type BrowserTestUser, createOnboardedUser } from './onboarded-user';
 import { collectPageProblems } from './page-problems';
 import { Phone, type PhoneAddresses } from './phone';
 
-export { expect };
-
-/** A user with an API client, whose methods resolve to `{ status, body }` and reject on a status of 400 or above. */
-export type BrowserTestUser = User & ApiClient & { password: string; accessToken: string };
+export { type BrowserTestUser, expect };
 
 export interface AppFixtures {
   /** The phone that shows `page`. */
@@ -77,18 +69,7 @@ export const test = baseTest.extend<AppFixtures, WorkerFixtures>({
     await Promise.all(contexts.flatMap((context) => context.pages()).map(removeRoutes));
     await Promise.all(contexts.map((context) => context.close()));
   },
-  async createUser({ addresses: { apiUrl }, database }, provide) {
-    await provide(async (overrides) => {
-      const account = { email: `${randomUUID()}@example.com`, password: TEST_PASSWORD, displayName: 'Test Lifter' };
-      const { user, accessToken } = await signUpAccount(apiUrl, account);
-      const profile = { onboardingCompleted: true, equipment: equipmentSchema.options, ...overrides };
-      return {
-        ...userSchema.parse(await updateUser(database, user.id, profile)),
-        ...createApiClient(apiUrl, { accessToken, throwOnError: true }),
-        password: TEST_PASSWORD,
-        accessToken,
-      };
-    });
-  },
+  createUser: ({ addresses, database }, provide) =>
+    provide((overrides) => createOnboardedUser(addresses.apiUrl, database, overrides)),
   user: async ({ createUser }, provide) => provide(await createUser()),
 });
