@@ -1,13 +1,11 @@
+import type { PurchaseReceipt } from '@ironweek/core/accounts/premium';
+
 export interface BillingProduct {
   id: string;
   title: string;
   /** Formatted by the store in the buyer's currency. */
   displayPrice: string;
 }
-
-/** The store's signed proof of a purchase, which the server verifies. */
-export type PurchaseReceipt =
-  { store: 'app_store'; signedTransaction: string } | { store: 'google_play'; purchaseData: string; signature: string };
 
 export type PurchaseResult =
   { status: 'purchased'; receipt: PurchaseReceipt } | { status: 'cancelled' } | { status: 'refused' };

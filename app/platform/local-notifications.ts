@@ -28,6 +28,10 @@ export interface LocalNotifications {
   /** Shows the system prompt if the permission is `undetermined`. */
   requestPermission(): Promise<NotificationPermission>;
   openSystemSettings(): Promise<void>;
+  /** False while Android may deliver the rest timer late, which is the default from Android 14. */
+  canScheduleExactAlarms(): Promise<boolean>;
+  /** Opens Android's "Alarms & reminders" setting. */
+  openExactAlarmSettings(): Promise<void>;
   /** Replaces the pending notifications of `group` with those that `selectSchedulable` keeps. Calls apply in order. */
   replaceGroup(group: NotificationGroup, schedule: NotificationSchedule): Promise<void>;
   /** Removes the pending and delivered notifications of `group`. */

@@ -16,6 +16,7 @@ export interface FakeNotification extends ScheduledNotification {
 
 export interface FakeNotificationState {
   permission: NotificationPermission;
+  hasExactAlarms: boolean;
   /** Earliest first. */
   pending: FakeNotification[];
   delivered: FakeNotification[];
@@ -39,6 +40,7 @@ function findNextOccurrence(notification: FakeNotification, nowMs: number): Fake
 export class FakeLocalNotifications implements LocalNotifications {
   readonly store = createStore<FakeNotificationState>(() => ({
     permission: 'undetermined',
+    hasExactAlarms: true,
     pending: [],
     delivered: [],
   }));
@@ -57,6 +59,14 @@ export class FakeLocalNotifications implements LocalNotifications {
 
   async openSystemSettings() {
     this.store.setState({ permission: (await this.dialogs.promptForPermission()) ? 'granted' : 'denied' });
+  }
+
+  async canScheduleExactAlarms() {
+    return this.store.getState().hasExactAlarms;
+  }
+
+  async openExactAlarmSettings() {
+    this.store.setState({ hasExactAlarms: true });
   }
 
   async replaceGroup(group: NotificationGroup, { notifications }: Pick<NotificationSchedule, 'notifications'>) {

@@ -1,7 +1,6 @@
 import notifee, {
   AlarmType,
   AndroidImportance,
-  AndroidNotificationSetting,
   type Event,
   EventType,
   type Notification,
@@ -19,7 +18,7 @@ import {
   selectSchedulable,
 } from '../local-notifications';
 import { NotificationPresses } from '../notification-presses';
-import { getPermission, openSystemSettings, requestPermission } from './notifee-permission';
+import { canScheduleExactAlarms, getPermission, openSystemSettings, requestPermission } from './notifee-permission';
 
 const REPEAT_FREQUENCIES = { daily: RepeatFrequency.DAILY, weekly: RepeatFrequency.WEEKLY };
 /** notifee rejects a timestamp that is not in the future, and iOS truncates it to whole seconds. */
@@ -35,9 +34,7 @@ function listNotificationIds(group: NotificationGroup): string[] {
 
 /** Only the rest timer needs an exact alarm, and Android drops one that the user has not allowed. */
 async function selectAlarmType(group: NotificationGroup): Promise<AlarmType> {
-  const isExact =
-    group === 'rest_timer' &&
-    (await notifee.getNotificationSettings()).android.alarm !== AndroidNotificationSetting.DISABLED;
+  const isExact = group === 'rest_timer' && (await canScheduleExactAlarms());
   return isExact ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
 }
 
@@ -103,6 +100,8 @@ export function createNotifeeNotifications(): LocalNotifications {
     getPermission,
     requestPermission,
     openSystemSettings,
+    canScheduleExactAlarms,
+    openExactAlarmSettings: () => notifee.openAlarmPermissionSettings(),
     replaceGroup: (group, schedule) => enqueueOperation(() => replaceGroup(group, schedule)),
     cancelGroup: (group) => enqueueOperation(() => notifee.cancelAllNotifications(listNotificationIds(group))),
     cancelAll: () => enqueueOperation(() => notifee.cancelAllNotifications()),

@@ -1,4 +1,4 @@
-import notifee, { AuthorizationStatus } from '@notifee/react-native';
+import notifee, { AndroidNotificationSetting, AuthorizationStatus } from '@notifee/react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Linking, Platform } from 'react-native';
 
@@ -21,6 +21,10 @@ export async function requestPermission(): Promise<NotificationPermission> {
   await notifee.requestPermission();
   await AsyncStorage.setItem(HAS_REQUESTED_KEY, 'true');
   return getPermission();
+}
+
+export async function canScheduleExactAlarms(): Promise<boolean> {
+  return (await notifee.getNotificationSettings()).android.alarm !== AndroidNotificationSetting.DISABLED;
 }
 
 export function openSystemSettings(): Promise<void> {
