@@ -6,7 +6,7 @@ import { HIP_WIDTH_STANCE } from '../motion/presets';
 export const poses: PoseTable = {
   'barbell-deadlift': {
     camera: [0, 0],
-    root: { shank: [13, 2, 0, -1], thigh: [69, 44, 22, 3] },
+    root: { shank: [13, 2, 0, -1], thigh: [69.6, 44, 22, 3] },
     lean: { shoulderX: [13, 13, 10, -2] },
     neck: [-18, -14, 0],
     legs: HIP_WIDTH_STANCE,
