@@ -1,7 +1,11 @@
 import { z } from 'zod';
 import { createPersistedStore } from './persisted-store';
 
-export const ONBOARDING_STEPS = ['goal', 'level', 'equipment', 'days'] as const;
+export const ONBOARDING_QUESTIONS = ['goal', 'level', 'equipment', 'days'] as const;
+export type OnboardingQuestion = (typeof ONBOARDING_QUESTIONS)[number];
+
+/** The questions, then the first plan. */
+export const ONBOARDING_STEP_COUNT = ONBOARDING_QUESTIONS.length + 1;
 
 /** The position in the profile questions. Each answer is saved to the profile as it is given. */
 export const useOnboardingProgress = createPersistedStore({
@@ -11,7 +15,7 @@ export const useOnboardingProgress = createPersistedStore({
     stepIndex: z
       .int()
       .min(0)
-      .max(ONBOARDING_STEPS.length - 1),
+      .max(ONBOARDING_STEP_COUNT - 1),
     answeredCount: z.int().min(0),
   }),
   initialState: { stepIndex: 0, answeredCount: 0 },

@@ -1,7 +1,49 @@
+import { randomUUID } from 'node:crypto';
+
 import { createApiClient } from '@ironweek/dev/server/api-client';
 
+import { TEST_PASSWORD } from '../server/test-user';
 import { expect, test } from './support/fixtures';
 import { openSignUpForm, submitSignUpForm } from './support/onboarding';
+
+test.describe('in the United Kingdom', () => {
+  test.use({ locale: 'en-GB' });
+
+  test('a new user logs a first set in kilograms within 13 taps, typing excluded', async ({ page, phone }) => {
+    let tapCount = 0;
+    async function tapControl(role: 'button' | 'radio' | 'checkbox' | 'textbox', name: string) {
+      await page.getByRole(role, { name }).first().click();
+      tapCount += 1;
+    }
+
+    await phone.launch();
+    await tapControl('button', 'Get started');
+    await expect(page.getByText("doesn't replace professional medical advice")).toBeVisible();
+    await tapControl('button', 'I understand');
+    await expect(page.getByRole('textbox', { name: 'Name' })).toBeFocused();
+    await page.keyboard.insertText('Sam Carter');
+    await tapControl('textbox', 'Email');
+    await page.keyboard.insertText(`${randomUUID()}@example.com`);
+    await tapControl('textbox', 'Password');
+    await page.keyboard.insertText(TEST_PASSWORD);
+    await tapControl('button', 'Create account');
+    await tapControl('radio', 'Get stronger');
+    await tapControl('radio', 'Intermediate');
+    await expect(page.getByRole('radio', { name: 'Kilograms' })).toBeChecked();
+    await tapControl('radio', 'Full gym');
+    await tapControl('radio', '3 days');
+    await tapControl('button', 'Use this plan');
+    await tapControl('button', 'Start workout');
+    await tapControl('button', 'Set 1 weight');
+    const numberPad = page.getByRole('group', { name: 'Number pad' });
+    for (const digit of '60') await numberPad.getByRole('button', { name: digit, exact: true }).click();
+    await tapControl('checkbox', 'Set 1 done');
+
+    await expect(page.getByRole('checkbox', { name: 'Set 1 done' }).first()).toBeChecked();
+    await expect(page.getByRole('button', { name: 'Set 1 weight' }).first()).toHaveAccessibleName(/60/);
+    expect(tapCount).toBeLessThanOrEqual(13);
+  });
+});
 
 test.describe('in the United States', () => {
   test.use({ locale: 'en-US' });
@@ -10,7 +52,7 @@ test.describe('in the United States', () => {
     await phone.launch();
     await openSignUpForm(page);
     const login = await submitSignUpForm(page);
-    await page.getByRole('radio', { name: 'Build muscle' }).dblclick();
+    await page.getByRole('radio', { name: 'Build muscle' }).click();
     await page.getByRole('radio', { name: 'Advanced' }).click();
     await expect(page.getByRole('radio', { name: 'Pounds' })).toBeChecked();
 
@@ -23,6 +65,7 @@ test.describe('in the United States', () => {
     await page.getByRole('checkbox', { name: 'Kettlebell' }).click();
     await page.getByRole('button', { name: 'Continue' }).click();
     await page.getByRole('radio', { name: '4 days' }).click();
+    await page.getByRole('button', { name: "I'll plan it myself" }).click();
     await expect(phone.getTab('Today')).toBeVisible();
 
     await expect

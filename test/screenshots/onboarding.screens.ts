@@ -3,7 +3,7 @@ import { defineScreens } from './support/define-screens';
 
 defineScreens('onboarding', [
   {
-    name: 'days',
+    name: 'plan',
     login: 'none',
     async steps({ page, capture }) {
       async function captureStep(name: string, heading: string) {
@@ -22,14 +22,16 @@ defineScreens('onboarding', [
       await submitSignUpForm(page);
       await captureStep('goal', 'main goal');
       await page.getByRole('radio', { name: 'Get stronger' }).click();
-      await captureStep('level', 'How long');
+      await captureStep('level', 'your level');
       await page.getByRole('radio', { name: 'Intermediate' }).click();
       await captureStep('equipment', 'train with');
       await page.getByRole('button', { name: 'Pick my equipment' }).click();
       await page.getByRole('radio', { name: 'Home gym' }).click();
       await capture('custom-equipment');
       await page.getByRole('button', { name: 'Continue' }).click();
-      await page.getByRole('heading', { name: 'How many days' }).waitFor();
+      await captureStep('days', 'How many days');
+      await page.getByRole('radio', { name: '3 days' }).click();
+      await page.getByRole('button', { name: 'Use this plan' }).waitFor();
     },
   },
 ]);

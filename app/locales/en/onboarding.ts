@@ -55,7 +55,7 @@ export const onboarding = {
   },
   level: {
     label: 'Level',
-    title: 'How long have you lifted?',
+    title: "What's your level?",
     subtitle: 'This sets your exercises, sets and reps.',
     descriptions: {
       beginner: 'New, or back after a long break',
@@ -70,7 +70,7 @@ export const onboarding = {
     subtitle: "We'll only suggest exercises you can do.",
     presets: {
       gym: { title: 'Full gym', description: 'Barbells, cables and machines' },
-      home: { title: 'Home gym', description: 'Dumbbells, bench, bands, pull-up bar' },
+      home: { title: 'Home gym', description: 'Dumbbells, bench, bands and a pull-up bar' },
       bodyweight: { title: 'Bodyweight only', description: 'No equipment needed' },
     },
     customize: 'Pick my equipment',

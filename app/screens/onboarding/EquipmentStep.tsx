@@ -8,6 +8,7 @@ import { SectionHeader } from '../../components/common/SectionHeader';
 import { EquipmentPicker, EquipmentPresetPicker } from '../../components/onboarding/EquipmentPicker';
 import { UnitPicker } from '../../components/onboarding/UnitPicker';
 import { getDeviceWeightUnit } from '../../locales/device-locale';
+import { QuestionStep } from './QuestionStep';
 
 interface EquipmentStepProps {
   /** Null until the step has been answered once. */
@@ -23,19 +24,15 @@ export function EquipmentStep({ answers, onAnswer }: EquipmentStepProps) {
   const [customEquipment, setCustomEquipment] = useState(
     savedEquipment && !findEquipmentPreset(savedEquipment) ? savedEquipment : null,
   );
+  const footer = customEquipment && (
+    <Button label={t('common.continue')} onPress={() => onAnswer({ units, equipment: customEquipment })} />
+  );
   return (
-    <>
+    <QuestionStep question="equipment" footer={footer}>
       <UnitPicker value={units} onChange={setUnits} />
       <SectionHeader title={t('onboarding.equipment.label')} />
       {customEquipment ? (
-        <>
-          <EquipmentPicker value={customEquipment} onChange={setCustomEquipment} />
-          <Button
-            label={t('common.continue')}
-            onPress={() => onAnswer({ units, equipment: customEquipment })}
-            style={{ marginTop: 'auto' }}
-          />
-        </>
+        <EquipmentPicker value={customEquipment} onChange={setCustomEquipment} />
       ) : (
         <>
           <EquipmentPresetPicker value={savedEquipment} onChange={(equipment) => onAnswer({ units, equipment })} />
@@ -49,6 +46,6 @@ export function EquipmentStep({ answers, onAnswer }: EquipmentStepProps) {
           />
         </>
       )}
-    </>
+    </QuestionStep>
   );
 }

@@ -3,11 +3,11 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../../../theme/create-styles';
-import { durationsMs, radii, sizes, spacing } from '../../../theme/tokens';
+import { radii, sizes, spacing } from '../../../theme/tokens';
 import { Button } from '../Button';
+import { FadeInView } from '../FadeInView';
 import { Icon } from '../Icon';
 import { Row } from '../Stack';
 import { Text } from '../Text';
@@ -18,10 +18,6 @@ const MESSAGE_TIMEOUT_MS = 3500;
 const ACTION_TIMEOUT_MS = 7000;
 // Clears the tab bar or a footer with one button.
 const BOTTOM_OFFSET = 84;
-const ENTER_ANIMATION = {
-  animationName: { from: { opacity: 0, transform: [{ translateY: spacing.md }] } },
-  animationDuration: durationsMs.normal,
-} satisfies CSSAnimationProperties;
 
 function ToastView({ toast }: { toast: Toast }) {
   const {
@@ -33,7 +29,7 @@ function ToastView({ toast }: { toast: Toast }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
-  const isMotionReduced = useReducedMotion();
+
   const position = useIsSheetOpen()
     ? { top: insets.top + sizes.header + spacing.xxl }
     : { bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET };
@@ -54,7 +50,7 @@ function ToastView({ toast }: { toast: Toast }) {
 
   return (
     <View style={[styles.layer, position]}>
-      <Animated.View role="status" style={[styles.toast, !isMotionReduced && ENTER_ANIMATION]}>
+      <FadeInView role="status" style={styles.toast}>
         <Row gap="sm" style={styles.content}>
           {icon && <Icon icon={icon} color={tone} size={18} />}
           <Text weight="medium" style={styles.message}>
@@ -64,7 +60,7 @@ function ToastView({ toast }: { toast: Toast }) {
         {action && (
           <Button variant="ghost" tone="accent" size="medium" label={action.label} onPress={handleActionPress} />
         )}
-      </Animated.View>
+      </FadeInView>
     </View>
   );
 }
