@@ -1,10 +1,10 @@
 import type { Entity, EntityType } from '@ironweek/core/sync/registry';
-import type { RootNavigation, TrainSection } from '../../navigation/param-lists';
+import type { RootNavigation } from '../../navigation/param-lists';
 
 type OpenEditor<Type extends EntityType> = (navigation: RootNavigation, entity: Entity<Type>) => void;
 
-function openTrainSection(section: TrainSection) {
-  return (navigation: RootNavigation) => navigation.popTo('Tabs', { screen: 'Train', params: { section } });
+function openPlan(navigation: RootNavigation): void {
+  navigation.popTo('Tabs', { screen: 'Train', params: { section: 'plan' } });
 }
 
 function openNutrition(navigation: RootNavigation): void {
@@ -16,10 +16,10 @@ const ENTITY_EDITORS: { [Type in EntityType]?: OpenEditor<Type> } = {
   session: (navigation, { id }) => navigation.navigate('SessionEditor', { sessionId: id }),
   routine: (navigation, { id }) => navigation.navigate('RoutineEditor', { routineId: id }),
   injury: (navigation, { id }) => navigation.navigate('InjuryEditor', { injuryId: id }),
-  customExercise: openTrainSection('library'),
-  planVersion: openTrainSection('plan'),
-  planOverride: openTrainSection('plan'),
-  timeOff: openTrainSection('plan'),
+  customExercise: (navigation, { id }) => navigation.navigate('ExerciseDetail', { exerciseId: id }),
+  planVersion: openPlan,
+  planOverride: openPlan,
+  timeOff: openPlan,
   meal: openNutrition,
   water: openNutrition,
 };

@@ -1,20 +1,30 @@
+import { compact } from 'es-toolkit/array';
 import { i18n } from '../../locales/i18n';
 import { getErrorMessage } from '../../services/api/error-message';
 import { signOut } from '../../store/account';
 import { getQueueCounts } from '../../store/sync-status';
+import { workoutDraftStore } from '../../store/workout-draft';
 import { requestConfirmation } from '../common/confirmation';
 import { showErrorToast } from '../common/toast';
 
-function confirmSignOut(title: string, message: string): Promise<boolean> {
-  const labels = { confirmLabel: i18n.t('sync.signOut.confirm'), cancelLabel: i18n.t('sync.signOut.cancel') };
-  return requestConfirmation({ title, message, ...labels, isDestructive: true });
-}
-
-/** Signs out, after a confirmation if anything has not synced. Shows its own errors. */
-export async function signOutWithWarning(): Promise<void> {
+async function confirmSignOut(): Promise<boolean> {
   const { pendingCount, failedCount } = getQueueCounts();
   const count = pendingCount + failedCount;
-  if (count > 0 && !(await confirmSignOut(i18n.t('sync.signOut.title', { count }), i18n.t('sync.signOut.message'))))
-    return;
-  await signOut().catch((error: unknown) => showErrorToast(getErrorMessage(error)));
+  const hasDraft = workoutDraftStore.getState().draft !== null;
+  if (count === 0 && !hasDraft) return true;
+  return requestConfirmation({
+    title: hasDraft ? i18n.t('sync.signOut.draftTitle') : i18n.t('sync.signOut.title', { count }),
+    message: compact([
+      hasDraft && i18n.t('sync.signOut.draftMessage'),
+      count > 0 && i18n.t('sync.signOut.message'),
+    ]).join('\n\n'),
+    confirmLabel: i18n.t('sync.signOut.confirm'),
+    cancelLabel: i18n.t('sync.signOut.cancel'),
+    isDestructive: true,
+  });
+}
+
+/** Signs out, after a confirmation if a workout is in progress or anything has not synced. Shows its own errors. */
+export async function signOutWithWarning(): Promise<void> {
+  if (await confirmSignOut()) await signOut().catch((error: unknown) => showErrorToast(getErrorMessage(error)));
 }

@@ -17,11 +17,11 @@ export const sync = {
     storageFull: { title: 'Phone storage is full', message: 'Free up some space so that new entries can be saved.' },
     failed: {
       title: 'Needs your attention',
-      message: "The changes below are on this phone, but aren't in your account yet.",
+      message: 'These changes are saved only on this phone.',
     },
     offline: {
       title: "You're offline",
-      message: 'Everything you log is saved on this phone, and syncs when you reconnect.',
+      message: 'Your entries are safe on this phone and sync when you reconnect.',
     },
     delayed: {
       title: "Can't reach Ironweek",
@@ -38,6 +38,7 @@ export const sync = {
   syncNow: 'Sync now',
   failedSection: "Didn't sync",
   pendingSection: 'Waiting to sync',
+  dependentsNote: 'Anything that uses a change above waits until that one is fixed or discarded.',
   moreEntries_one: 'And {{count}} more change',
   moreEntries_other: 'And {{count}} more changes',
   deleted: 'Deleted',
@@ -72,7 +73,7 @@ export const sync = {
   },
   firstSync: {
     title: 'Getting your training',
-    message: 'Your workouts, routines and meals are downloading, so they work offline on this phone too.',
+    message: 'Your workouts, routines and meals are downloading, so you can use them offline.',
     pausedTitle: 'Download paused',
     pausedMessage: 'Check your connection. The download carries on where it stopped.',
     progressLabel: 'History downloaded',
@@ -85,6 +86,8 @@ export const sync = {
     title_other: "{{count}} changes haven't synced",
     message:
       'Unsynced changes exist only on this phone. If you sign out, they wait here until you sign in to this account again.',
+    draftTitle: 'You have a workout in progress',
+    draftMessage: 'Signing out discards your workout in progress. Finish it first to keep it.',
     confirm: 'Sign out anyway',
     cancel: 'Stay signed in',
   },

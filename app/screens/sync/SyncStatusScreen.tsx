@@ -55,6 +55,7 @@ export function SyncStatusScreen() {
   const entries = useQueueEntries();
   const failedEntries = entries.filter((entry) => entry.failure);
   const pendingEntries = entries.filter(isPendingUserChange);
+  const dependentsNote = failedEntries.length > 0 ? t('sync.dependentsNote') : undefined;
   const unlistedCount = pendingEntries.length - MAX_LISTED_ENTRIES;
   return (
     <Screen
@@ -71,7 +72,7 @@ export function SyncStatusScreen() {
       {pendingEntries.length > 0 && (
         <ListGroup
           title={t('sync.pendingSection')}
-          footnote={unlistedCount > 0 ? t('sync.moreEntries', { count: unlistedCount }) : undefined}
+          footnote={unlistedCount > 0 ? t('sync.moreEntries', { count: unlistedCount }) : dependentsNote}
         >
           {pendingEntries.slice(0, MAX_LISTED_ENTRIES).map(({ mutation }) => (
             <ListRow key={getEntryName(mutation)} {...describeMutation(mutation)} />

@@ -113,6 +113,7 @@ export class SyncEngine {
   private async exchangeChanges(): Promise<void> {
     let pushError: unknown = null;
     while (!this.isClosed) {
+      if (this.isFullPullRequested) await this.resetCursor();
       // Nothing is sent before the epoch is known, or a restore that loses the write could go unnoticed.
       const canPush = this.checkpoint.syncEpoch !== null && pushError === null;
       const entry = canPush ? this.entities.queue.findSendableEntry() : undefined;
@@ -120,7 +121,7 @@ export class SyncEngine {
         // A write that the server keeps failing must not keep the phone from pulling.
         await this.pushEntry(entry).catch((error: unknown) => (pushError = error));
         if (isConnectionError(pushError)) break;
-      } else if (this.isPullRequested || this.isFullPullRequested) {
+      } else if (this.isPullRequested) {
         await this.pullPage();
       } else {
         break;
@@ -143,11 +144,13 @@ export class SyncEngine {
     }
   }
 
+  private async resetCursor(): Promise<void> {
+    await this.saveCheckpoint({ cursor: null, entityTypes: ENTITY_TYPES });
+    this.isFullPullRequested = false;
+    this.isPullRequested = true;
+  }
+
   private async pullPage(): Promise<void> {
-    if (this.isFullPullRequested) {
-      await this.saveCheckpoint({ cursor: null, entityTypes: ENTITY_TYPES });
-      this.isFullPullRequested = false;
-    }
     // Cleared before the request, so that a pull requested while it is in flight is not lost.
     this.isPullRequested = false;
     let isComplete = false;

@@ -12,6 +12,8 @@ export class FaultyNetwork {
   /** Each request consumes the first element. */
   faults: NetworkFault[] = [];
   isOffline = false;
+  /** Replaces the phone's API address for each request, as a load balancer does. */
+  selectBaseUrl: (() => string) | undefined;
   /** Runs once, after the server has handled the next request and before the phone sees the response. */
   runBeforeNextResponse: (() => Promise<unknown>) | undefined;
 
@@ -25,7 +27,7 @@ export class FaultyNetwork {
       throw new AxiosError(`status ${fault}`, undefined, config, null, buildResponse(fault));
     if (fault === 'expired_token') config.headers.set('Authorization', 'Bearer expired');
 
-    const response = await sendOverHttp({ ...config, proxy: false });
+    const response = await sendOverHttp({ ...config, baseURL: this.selectBaseUrl?.() ?? config.baseURL, proxy: false });
     const { runBeforeNextResponse } = this;
     this.runBeforeNextResponse = undefined;
     await runBeforeNextResponse?.();

@@ -2,7 +2,7 @@ import { createPageSchema, pageQuerySchema } from '@ironweek/core/common/paginat
 import { exerciseIdSchema } from '@ironweek/core/exercises/schemas';
 import { z } from 'zod';
 import type { ServerModule } from '../../server-module';
-import { dateRangeQuerySchema } from '../sync/route-schemas';
+import { compilePlainSerializer, dateRangeQuerySchema } from '../sync/route-schemas';
 import { listProgressPoints, progressPointSchema } from './exercise-progress';
 import { listRecordPage } from './records';
 import { recordResponseSchema, streakResponseSchema } from './route-schemas';
@@ -18,6 +18,7 @@ export const progressModule: ServerModule = {
           querystring: pageQuerySchema.extend({ exerciseId: exerciseIdSchema.optional() }),
           response: { 200: createPageSchema(recordResponseSchema) },
         },
+        serializerCompiler: compilePlainSerializer,
       },
       ({ user, query }) => listRecordPage(database, user.id, query),
     );
@@ -31,6 +32,7 @@ export const progressModule: ServerModule = {
           querystring: dateRangeQuerySchema,
           response: { 200: z.object({ points: z.array(progressPointSchema) }) },
         },
+        serializerCompiler: compilePlainSerializer,
       },
       async ({ user, params, query }) => ({
         points: await listProgressPoints(database, user.id, params.exerciseId, query),

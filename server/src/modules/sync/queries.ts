@@ -27,19 +27,21 @@ export function matchEntities(userId: string | Placeholder, type: EntityType): S
   return and(eq(syncedEntities.userId, userId), eq(syncedEntities.type, type), isNotNull(syncedEntities.entity));
 }
 
-const getVersionsQuery = definePreparedQuery((executor) =>
-  executor
-    .select({ key: syncedEntities.key, updatedAt: syncedEntities.updatedAt, entity: syncedEntities.entity })
+// One lookup per key: with stale statistics, as after an import, `key = any(…)` scans all of the user's rows.
+const getVersionsQuery = definePreparedQuery((executor) => {
+  const { userId, type, key, updatedAt, entity } = syncedEntities;
+  const version = executor
+    .select({ key, updatedAt, entity })
     .from(syncedEntities)
-    .where(
-      and(
-        eq(syncedEntities.userId, sql.placeholder('userId')),
-        eq(syncedEntities.type, sql.placeholder('type')),
-        sql`${syncedEntities.key} = any(${sql.placeholder('keys')})`,
-      ),
-    )
-    .prepare('select_entity_versions'),
-);
+    .where(and(eq(userId, sql.placeholder('userId')), eq(type, sql.placeholder('type')), eq(key, sql`requested_key`)))
+    .limit(1)
+    .as('version');
+  return executor
+    .select({ key: version.key, updatedAt: version.updatedAt, entity: version.entity })
+    .from(sql`unnest(${sql.placeholder('keys')}::text[]) as requested_key`)
+    .crossJoinLateral(version)
+    .prepare('select_entity_versions');
+});
 
 /** Returns the stored versions of `keys`, tombstones included. */
 export async function findVersions<Type extends EntityType>(

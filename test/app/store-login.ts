@@ -1,0 +1,40 @@
+import { randomUUID } from 'node:crypto';
+
+import type { PlatformAdapters } from '@ironweek/app/platform/platform-adapters';
+import { AccountManager } from '@ironweek/app/services/account/account-manager';
+import type { SendRequest } from '@ironweek/app/services/api/http-client';
+import type { User } from '@ironweek/core/accounts/user';
+
+/** Leaves `adapters` as a sign-up would, so that the next launch opens signed in without a server. */
+export async function storeLogin(adapters: PlatformAdapters, overrides: Partial<User> = {}): Promise<User> {
+  const createdAt = new Date().toISOString();
+  const user: User = {
+    id: randomUUID(),
+    email: 'lifter@example.com',
+    displayName: 'Test Lifter',
+    avatarUrl: null,
+    role: 'trainee',
+    units: 'kg',
+    goal: 'strength',
+    level: 'beginner',
+    equipment: [],
+    trainingDaysPerWeek: 3,
+    timeZone: 'UTC',
+    onboardingCompleted: true,
+    disclaimerAcceptedAt: createdAt,
+    premium: false,
+    createdAt,
+    status: 'active',
+    ...overrides,
+  };
+  const manager = new AccountManager({
+    ...adapters,
+    sendRequest: (async () => ({ accessToken: 'access', refreshToken: 'refresh', user })) as SendRequest,
+    lookupCatalogExercise: () => undefined,
+    getNowMs: Date.now,
+    onChange: () => undefined,
+  });
+  await manager.signUp({ ...user, password: 'unused', disclaimerAccepted: true });
+  await manager.stop();
+  return user;
+}
