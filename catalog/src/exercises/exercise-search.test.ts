@@ -25,6 +25,12 @@ describe('exercise search', () => {
     ['skullcrushers', 'barbell-skull-crusher'],
     ["farmer's", 'farmers-carry'],
     ['  PLÄNK ', 'plank'],
+    ['chest', 'barbell-bench-press'],
+    ['back', 'lat-pulldown'],
+    ['back s', 'barbell-back-squat'],
+    ['abs', 'machine-crunch'],
+    ['leg', 'leg-extension'],
+    ['plate', 'plate-front-raise'],
     ['incline db', 'dumbbell-incline-bench-press'],
     ['dumbell flyes', 'dumbbell-fly'],
   ])('puts the expected exercise first for %j', (query, expectedId) => {

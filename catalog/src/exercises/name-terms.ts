@@ -54,7 +54,7 @@ const TERM_BY_SYNONYM = new Map([
 const SPELLINGS_BY_TERM = new Map(Object.entries(groupBy([...TERM_BY_PHRASE, ...TERM_BY_SYNONYM], ([, term]) => term)));
 
 /** Returns the lower-case words of `text`, without diacritics and punctuation. */
-function splitWords(text: string): string[] {
+export function splitWords(text: string): string[] {
   return (
     text
       .normalize('NFKD')
@@ -82,11 +82,9 @@ export function extractNameTerms(text: string): string[] {
   return canonicalText === '' ? [] : uniq(canonicalText.split(' '));
 }
 
-/** Returns the canonical terms of `text` and their other spellings, so that a partly typed query matches a prefix. */
-export function extractIndexTerms(text: string): string[] {
-  const terms = extractNameTerms(text);
-  const spellings = terms.flatMap((term) => SPELLINGS_BY_TERM.get(term) ?? []);
-  return uniq([...terms, ...spellings.flatMap(([spelling]) => spelling.split(' ')), ...splitWords(text)]);
+/** Returns the words of the other spellings of a canonical `term`: `pulldown` gives `pull` and `down`. */
+export function listOtherSpellings(term: string): string[] {
+  return SPELLINGS_BY_TERM.get(term)?.flatMap(([spelling]) => spelling.split(' ')) ?? [];
 }
 
 /** Returns a key that is equal for names that differ only in spelling, punctuation, plurals or word order. */

@@ -64,6 +64,10 @@ describe('suggestExercisesForName', () => {
     expect(suggestExercisesForName(name).map(({ id }) => id)).toContain(expectedId);
   });
 
+  test('omits exercises that share only the equipment', () => {
+    expect(suggestExercisesForName('Clean and Jerk (Barbell)').map(({ id }) => id)).toEqual(['power-clean']);
+  });
+
   test.each(['', 'Zzzzqq'])('offers nothing for %j', (name) => {
     expect(suggestExercisesForName(name)).toEqual([]);
   });
