@@ -1,9 +1,14 @@
 import Check from 'lucide-react-native/icons/check';
+import Circle from 'lucide-react-native/icons/circle';
+import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../theme/tokens';
 import { Pill } from '../common/Pill';
 import { Row } from '../common/Stack';
+
+/** An icon in both states keeps the pills from wrapping differently after a press. */
+const UNSELECTED_ICONS = { checkbox: Plus, radio: Circle };
 
 interface ChoicePillsProps<Value> {
   /** The accessible name of the group. */
@@ -31,7 +36,7 @@ export function ChoicePills<Value extends string>({
           role={role}
           label={getLabel(value)}
           isSelected={selected.includes(value)}
-          icon={selected.includes(value) ? Check : undefined}
+          icon={selected.includes(value) ? Check : UNSELECTED_ICONS[role]}
           onPress={() => onPress(value)}
         />
       ))}

@@ -3,10 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '../../services/api/error-message';
 import { deleteEntity, saveEntity, useEntity } from '../../store/entities';
-import { IconButton } from '../common/IconButton';
+import { IconButton, type IconButtonProps } from '../common/IconButton';
 import { showErrorToast } from '../common/toast';
 
-export function FavoriteButton({ exerciseId }: { exerciseId: string }) {
+export function FavoriteButton({
+  exerciseId,
+  ...props
+}: Pick<IconButtonProps, 'variant' | 'size'> & { exerciseId: string }) {
   const { t } = useTranslation();
   const isFavorite = useEntity('favoriteExercise', exerciseId) !== undefined;
 
@@ -26,6 +29,7 @@ export function FavoriteButton({ exerciseId }: { exerciseId: string }) {
       color={isFavorite ? 'accent' : undefined}
       label={t('exercises.favorite')}
       onPress={toggleFavorite}
+      {...props}
     />
   );
 }

@@ -23,7 +23,7 @@ export function MuscleMap({ selected, onChange }: MuscleMapProps) {
   return (
     <Column gap="sm">
       <BodyMap
-        height={310}
+        height={320}
         getPartColor={(part) => (isPartSelected(part) ? colors.accent : undefined)}
         onPressPart={(part) =>
           onChange(isPartSelected(part) ? difference(selected, part.muscles) : union(selected, part.muscles))

@@ -22,7 +22,8 @@ export const exercises = {
     showHidden_other: 'Show {{count}} hidden by filters',
   },
   empty: {
-    all: { title: 'No exercises found', message: 'Try another name or muscle, or add it as your own.' },
+    all: { title: 'No exercises found', message: 'Try another name or a muscle.' },
+    filtered: { title: 'No exercises found', message: 'Nothing matches with these filters on.' },
     recent: { title: 'Nothing recent yet', message: 'Exercises from your last workouts will appear here.' },
     favorites: { title: 'No favourites yet', message: 'Open an exercise and tap the star to keep it here.' },
     custom: { title: 'No exercises of your own yet', message: 'Add anything that the library is missing.' },
@@ -62,7 +63,6 @@ export const exercises = {
     loadFailed: 'The animation didn’t load',
   },
   detail: {
-    addToRoutine: 'Add to routine',
     setup: 'Set-up',
     mistakes: 'Common mistakes',
     about: 'About',

@@ -1,4 +1,5 @@
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BackHeader } from '../../components/common/BackHeader';
@@ -8,10 +9,12 @@ import { Text } from '../../components/common/Text';
 import { ExerciseCaption } from '../../components/exercises/browser/ExerciseCaption';
 import { AlternativeList } from '../../components/exercises/detail/AlternativeList';
 import { ExerciseFacts } from '../../components/exercises/detail/ExerciseFacts';
+import { ExerciseFooter } from '../../components/exercises/detail/ExerciseFooter';
 import { ExerciseMenu } from '../../components/exercises/detail/ExerciseMenu';
 import { TechniqueGuide } from '../../components/exercises/detail/TechniqueGuide';
 import { ExerciseDemonstration } from '../../components/exercises/ExerciseDemonstration';
-import { FavoriteButton } from '../../components/exercises/FavoriteButton';
+import { ExerciseHistoryCard } from '../../components/records/ExerciseHistoryCard';
+import { ExerciseRecordsCard } from '../../components/records/ExerciseRecordsCard';
 import { useDemonstratedExercise, useExerciseLookup } from '../../hooks/use-exercise-lookup';
 import { useInjuryWarning } from '../../hooks/use-injury-warning';
 import type { ScreenProps } from '../../navigation/param-lists';
@@ -22,6 +25,8 @@ export function ExerciseDetailScreen({ route, navigation }: ScreenProps<'Exercis
   const exercise = useExerciseLookup()(exerciseId);
   const demonstratedExercise = useDemonstratedExercise(exerciseId);
   const warning = useInjuryWarning(exercise);
+  // The sections that start outside the viewport render after the first paint.
+  const isFirstRenderDone = useDeferredValue(true, false);
 
   if (!exercise) {
     return (
@@ -42,22 +47,24 @@ export function ExerciseDetailScreen({ route, navigation }: ScreenProps<'Exercis
         <BackHeader
           title={exercise.name}
           subtitle={<ExerciseCaption exercise={exercise} warning={warning} />}
-          actions={
-            <>
-              <FavoriteButton exerciseId={exerciseId} />
-              <ExerciseMenu exercise={exercise} />
-            </>
-          }
+          actions={<ExerciseMenu exercise={exercise} />}
         />
       }
+      footer={<ExerciseFooter exercise={exercise} />}
     >
       <ExerciseDemonstration exerciseId={exerciseId} />
-      {demonstratedExercise && <TechniqueGuide exercise={demonstratedExercise} />}
-      <ExerciseFacts exercise={exercise} />
-      <AlternativeList exercise={exercise} loadsActiveInjury={warning?.status === 'active'} />
-      <Text variant="caption" color="textMuted" align="center">
-        {t('exercises.detail.disclaimer')}
-      </Text>
+      <ExerciseRecordsCard exerciseId={exerciseId} />
+      {isFirstRenderDone && (
+        <>
+          {demonstratedExercise && <TechniqueGuide exercise={demonstratedExercise} />}
+          <ExerciseHistoryCard exerciseId={exerciseId} />
+          <ExerciseFacts exercise={exercise} />
+          <AlternativeList exercise={exercise} loadsActiveInjury={warning?.status === 'active'} />
+          <Text variant="caption" color="textMuted" align="center">
+            {t('exercises.detail.disclaimer')}
+          </Text>
+        </>
+      )}
     </Screen>
   );
 }

@@ -7,6 +7,8 @@ import { BODY_PART_SLUGS, BODY_PARTS, BODY_SIDES, type BodyPart } from './body-p
 
 /** The height of the library's drawing at scale 1. Each side is half as wide as it is high. */
 const DRAWING_HEIGHT = 400;
+/** An invisible stroke makes the gaps between the shapes of a muscle pressable. */
+const HIT_STROKE_WIDTH = 12;
 
 interface BodyMapProps {
   height: number;
@@ -28,6 +30,8 @@ export function BodyMap({ height, getPartColor, onPressPart }: BodyMapProps) {
           side={side}
           scale={height / DRAWING_HEIGHT}
           border="none"
+          defaultStroke="transparent"
+          defaultStrokeWidth={HIT_STROKE_WIDTH}
           data={BODY_PART_SLUGS.map((slug) => ({ slug, color: getPartColor(BODY_PARTS[side][slug]) ?? defaultColor }))}
           onBodyPartPress={({ slug }) => slug && onPressPart?.(BODY_PARTS[side][slug])}
         />

@@ -42,7 +42,8 @@ export function ExerciseBrowser({ columnCount = 1, renderExercise, onCreate, ...
     options,
   );
   const name = query.trim();
-  const emptyKey = isCollectionEmpty ? filter.collection : 'all';
+  const noMatchKey = hiddenCount > 0 ? 'filtered' : 'all';
+  const emptyKey = isCollectionEmpty ? filter.collection : noMatchKey;
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });

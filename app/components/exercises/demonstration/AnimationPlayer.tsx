@@ -75,7 +75,7 @@ export function AnimationPlayer({ exercise, assets }: { exercise: CatalogExercis
         ) : (
           <MuscleLegend muscles={exercise.primaryMuscles} />
         )}
-        <Row gap="md" style={styles.transport}>
+        <Row gap="lg" style={styles.transport}>
           <IconButton
             variant="raised"
             icon={isPlaying ? Pause : Play}
