@@ -9,6 +9,7 @@ import { loadCoachDemoData } from './coach';
 import { loadCommunityDemoData } from './community';
 import { DEMO_PASSWORD, demoAccounts, demoLifterAccounts, type DemoAccount } from './demo-accounts';
 import type { DemoDataLoader, DemoUser } from './demo-context';
+import { loadExercisesDemoData } from './exercises';
 import { loadInjuriesDemoData } from './injuries';
 import { loadNutritionDemoData } from './nutrition';
 import { loadPlannerDemoData } from './planner';
@@ -20,6 +21,7 @@ const HISTORY_DAY_COUNT = 26 * 7;
 
 /** In load order: a loader can read what the earlier ones wrote. */
 const featureLoaders: Record<string, DemoDataLoader> = {
+  exercises: loadExercisesDemoData,
   routines: loadRoutinesDemoData,
   planner: loadPlannerDemoData,
   injuries: loadInjuriesDemoData,
