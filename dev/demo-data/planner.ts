@@ -7,7 +7,7 @@ import { demoRoutines } from './routines';
 /** The demo trainee's plan since sign-up. It is aligned to `today`, so that Today has a workout on any weekday. */
 export function buildDemoPlan({ today, signUpDate }: Pick<DemoContext, 'today' | 'signUpDate'>): Plan {
   const { upper, push, legs, pull } = demoRoutines;
-  const days = [upper, push, null, legs, null, pull, null].map((routine, dayOffset) => ({
+  const days = [upper, pull, null, legs, null, push, null].map((routine, dayOffset) => ({
     weekday: getWeekday(addDays(today, dayOffset)),
     ...createDayAssignment(routine?.id ?? null),
   }));

@@ -41,38 +41,41 @@ export function DayCell({ day, index, drag, isHighlighted, isDimmed, onPress, ch
   const { t } = useTranslation();
   const { position, columnWidth, onStart, onHover, onDrop } = drag;
   const hoverIndex = useSharedValue<number | null>(null);
-  const pointerStartY = useSharedValue(0);
+  const pointerStart = useSharedValue<Point>({ x: 0, y: 0 });
   const origin = getCellOrigin(index, columnWidth);
+
+  // A pan's own translation omits the distance covered before it became active.
+  function followPointer({ absoluteX, absoluteY }: { absoluteX: number; absoluteY: number }): number {
+    'worklet';
+    const start = pointerStart.get();
+    const tileOrigin = { x: origin.x + absoluteX - start.x, y: origin.y + absoluteY - start.y };
+    position.set(tileOrigin);
+    return findCellIndex(tileOrigin, columnWidth);
+  }
 
   function createPanGesture() {
     return Gesture.Pan()
       .enabled(isMovable(day))
-      .onStart(() => {
-        position.set(origin);
+      .onBegin(({ absoluteX, absoluteY }) => pointerStart.set({ x: absoluteX, y: absoluteY }))
+      .onStart((event) => {
+        followPointer(event);
         hoverIndex.set(index);
         scheduleOnRN(onStart, index);
       })
-      .onUpdate(({ translationX, translationY }) => {
-        position.set({ x: origin.x + translationX, y: origin.y + translationY });
-        const targetIndex = findCellIndex(position.get(), columnWidth);
+      .onUpdate((event) => {
+        const targetIndex = followPointer(event);
         if (targetIndex !== hoverIndex.get()) scheduleOnRN(onHover, targetIndex);
         hoverIndex.set(targetIndex);
       })
-      .onEnd((_event, isCompleted) => {
-        scheduleOnRN(onDrop, index, isCompleted ? (hoverIndex.get() ?? -1) : -1);
-      });
+      .onEnd((event, isCompleted) => scheduleOnRN(onDrop, index, isCompleted ? followPointer(event) : -1));
   }
 
   const immediatePan = createPanGesture()
     .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-    .onBegin(({ absoluteY }) => {
-      'worklet';
-      pointerStartY.set(absoluteY);
-    })
     .onTouchesMove(({ pointerType, allTouches: [pointer] }, manager) => {
       'worklet';
       if (pointerType !== PointerType.MOUSE || !pointer) return;
-      if (Math.abs(pointer.absoluteY - pointerStartY.get()) > DRAG_THRESHOLD) manager.activate();
+      if (Math.abs(pointer.absoluteY - pointerStart.get().y) > DRAG_THRESHOLD) manager.activate();
     });
   const gesture = Gesture.Race(createPanGesture().activateAfterLongPress(HOLD_DURATION_MS), immediatePan);
 

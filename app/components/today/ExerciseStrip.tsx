@@ -1,34 +1,35 @@
-import type { RoutineFields } from '@ironweek/core/routines/schemas';
-import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import type { RoutineItem } from '@ironweek/core/routines/schemas';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useOpenExercise } from '../../hooks/use-open-exercise';
-import { formatSignedNumber } from '../../locales/number-formats';
-import { createStyles } from '../../theme/create-styles';
-import { radii, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 import { PressableScale } from '../common/PressableScale';
-import { Row } from '../common/Stack';
 import { Text } from '../common/Text';
 import { ExerciseThumbnail } from '../exercises/ExerciseThumbnail';
 import { formatSetsAndReps } from '../routines/routine-text';
 import { getExerciseName } from '../workout/exercise-name';
 
 const COLUMN_COUNT = 4;
+/** The visible share of a fifth column, which signals that the row scrolls. */
+const PEEK_FRACTION = 0.3;
+const EDGE_PADDING = spacing.lg - spacing.xs;
 
-/** The first exercises of a routine with their targets. With more than four, the last column opens the whole list. */
-export function ExerciseStrip({ routine: { id, items } }: { routine: RoutineFields }) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const navigation = useNavigation();
+/** The exercises of a routine with their targets, in a row that spans its card. */
+export function ExerciseStrip({ items }: { items: readonly RoutineItem[] }) {
   const openExercise = useOpenExercise();
-  const visibleItems = items.length > COLUMN_COUNT ? items.slice(0, COLUMN_COUNT - 1) : items;
-  const hiddenCount = items.length - visibleItems.length;
+  const cardWidth = useWindowDimensions().width - 2 * (spacing.lg + 1);
+  const columnWidth =
+    (cardWidth - 2 * EDGE_PADDING) / (COLUMN_COUNT + (items.length > COLUMN_COUNT ? PEEK_FRACTION : 0));
   return (
-    <Row align="flex-start" style={styles.strip}>
-      {visibleItems.map((item, index) => (
-        <PressableScale key={index} onPress={() => openExercise(item.exerciseId)} style={styles.column}>
-          <ExerciseThumbnail exerciseId={item.exerciseId} size={72} style={styles.tile} />
-          <Text variant="caption" weight="medium" align="center" numberOfLines={2} isFixedLayout>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.content}
+    >
+      {items.map((item, index) => (
+        <PressableScale key={index} onPress={() => openExercise(item.exerciseId)} style={{ width: columnWidth }}>
+          <ExerciseThumbnail exerciseId={item.exerciseId} size={76} style={styles.tile} />
+          <Text variant="caption" weight="medium" align="center" numberOfLines={2} isFixedLayout style={styles.name}>
             {getExerciseName(item)}
           </Text>
           <Text variant="caption" color="textMuted" align="center" numberOfLines={1} isFixedLayout>
@@ -36,29 +37,13 @@ export function ExerciseStrip({ routine: { id, items } }: { routine: RoutineFiel
           </Text>
         </PressableScale>
       ))}
-      {hiddenCount > 0 && (
-        <PressableScale
-          aria-label={t('today.showAllExercises')}
-          onPress={() => navigation.navigate('RoutineEditor', { routineId: id })}
-          style={styles.column}
-        >
-          <View style={[styles.tile, styles.moreTile]}>
-            <Text variant="value" color="textSecondary" isFixedLayout>
-              {formatSignedNumber(hiddenCount)}
-            </Text>
-          </View>
-          <Text variant="caption" weight="medium" color="textSecondary" align="center" isFixedLayout>
-            {t('today.moreExercises')}
-          </Text>
-        </PressableScale>
-      )}
-    </Row>
+    </ScrollView>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  strip: { marginHorizontal: -spacing.xs },
-  column: { width: `${100 / COLUMN_COUNT}%`, paddingHorizontal: spacing.xs },
-  tile: { width: '100%', height: 76, marginBottom: 6 },
-  moreTile: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.md, backgroundColor: colors.raised },
-}));
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, marginHorizontal: -spacing.lg },
+  content: { paddingHorizontal: EDGE_PADDING },
+  tile: { width: 'auto', marginHorizontal: spacing.xs, marginBottom: 6 },
+  name: { paddingHorizontal: 1, letterSpacing: -0.2 },
+});

@@ -6,6 +6,7 @@ import type { ColorName } from '../../theme/themes';
 import { spacing } from '../../theme/tokens';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
+import { PressableScale } from '../common/PressableScale';
 import { Column } from '../common/Stack';
 import { Text } from '../common/Text';
 
@@ -14,24 +15,37 @@ interface HeroCardProps {
   overlineColor?: ColorName;
   title: string;
   subtitle: string;
+  /** Makes the title and subtitle a button. */
+  onPress?: () => void;
   onOpenMenu?: () => void;
   children?: ReactNode;
 }
 
 /** The frame of the main card on Today. */
-export function HeroCard({ overline, overlineColor = 'accent', title, subtitle, onOpenMenu, children }: HeroCardProps) {
+export function HeroCard({
+  overline,
+  overlineColor = 'accent',
+  title,
+  subtitle,
+  onPress,
+  onOpenMenu,
+  children,
+}: HeroCardProps) {
   const { t } = useTranslation();
+  const heading = (
+    <Column gap="xxs">
+      <Text variant="overline" color={overlineColor} style={styles.overline}>
+        {overline}
+      </Text>
+      <Text role="heading" variant="display" numberOfLines={2}>
+        {title}
+      </Text>
+      <Text color="textSecondary">{subtitle}</Text>
+    </Column>
+  );
   return (
     <Card style={styles.card}>
-      <Column gap="xxs">
-        <Text variant="overline" color={overlineColor} style={styles.overline}>
-          {overline}
-        </Text>
-        <Text role="heading" variant="display" numberOfLines={2}>
-          {title}
-        </Text>
-        <Text color="textSecondary">{subtitle}</Text>
-      </Column>
+      {onPress ? <PressableScale onPress={onPress}>{heading}</PressableScale> : heading}
       {onOpenMenu && (
         <IconButton icon={Ellipsis} label={t('today.menu.title')} onPress={onOpenMenu} style={styles.menu} />
       )}

@@ -15,17 +15,19 @@ import { HeroCard } from './HeroCard';
 export function PlannedWorkoutCard({ routine, onOpenMenu }: { routine: RoutineFields; onOpenMenu: () => void }) {
   const { t } = useTranslation();
   const startWorkout = useStartWorkout();
+  const startRoutine = () => startWorkout({ routine });
   const warning = findRoutineInjuryWarning(routine.items, useEntities('injury'), useExerciseLookup());
   return (
     <HeroCard
       overline={t('today.planned.overline')}
       title={routine.name}
       subtitle={formatRoutineTotals(routine.items)}
+      onPress={startRoutine}
       onOpenMenu={onOpenMenu}
     >
-      <ExerciseStrip routine={routine} />
+      <ExerciseStrip items={routine.items} />
       <InjuryWarning warning={warning} />
-      <Button icon={Play} isIconFilled label={t('today.planned.start')} onPress={() => startWorkout({ routine })} />
+      <Button icon={Play} isIconFilled label={t('today.planned.start')} onPress={startRoutine} />
       {/* Below the button, which must not move when this line loads. */}
       <RecordWithinReach routine={routine} />
     </HeroCard>

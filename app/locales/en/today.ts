@@ -8,7 +8,7 @@ export const today = {
     resume: 'Continue workout',
   },
   done: { overline: 'Workout finished', title: 'Done for today', message: 'Eat well, sleep well, come back stronger.' },
-  rest: { overline: "Today's plan", title: 'Rest day', message: "You've checked in, so today counts for your streak." },
+  rest: { overline: "Today's plan", title: 'Rest day', message: 'Recover well. Today counts for your streak.' },
   time_off: {
     overline: "Today's plan",
     title: 'Time off',
@@ -22,8 +22,6 @@ export const today = {
   nextWorkout: 'Next: {{name}}',
   chooseWorkout: 'Start a workout',
   trainAnyway: 'Train anyway',
-  moreExercises: 'more',
-  showAllExercises: 'Show all exercises',
   menu: {
     title: "Today's options",
     startOther: 'Start another routine',

@@ -1,9 +1,11 @@
 import { findRoutineInjuryWarning } from '@ironweek/core/planner/plan-warnings';
+import type { PlannerContext } from '@ironweek/core/planner/planner-context';
 import { getRoutineSchedule } from '@ironweek/core/planner/routine-deletion';
 import { sortRoutines } from '@ironweek/core/routines/routine-name';
 import type { RoutineFields } from '@ironweek/core/routines/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
+import { partition } from 'es-toolkit/array';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -32,6 +34,11 @@ import { useSessionSummaries } from '../../store/sessions';
 import { spacing } from '../../theme/tokens';
 import { TrainHeaderAction } from '../train/TrainHeaderAction';
 
+function listRoutinesPlannedFirst(context: PlannerContext): RoutineFields[] {
+  const isPlanned = ({ id }: RoutineFields) => getRoutineSchedule(context, id).weekdays.length > 0;
+  return partition(sortRoutines(context.routinesById.values()), isPlanned).flat();
+}
+
 function RowGap() {
   return <View style={styles.rowGap} />;
 }
@@ -44,7 +51,7 @@ export function RoutinesSection() {
   const sessions = useSessionSummaries();
   const startWorkout = useStartWorkout();
   const [menuRoutine, setMenuRoutine] = useState<RoutineFields | null>(null);
-  const routines = useMemo(() => sortRoutines(context.routinesById.values()), [context.routinesById]);
+  const routines = useMemo(() => listRoutinesPlannedFirst(context), [context]);
   const lastDateByRoutineId = useMemo(
     () => new Map(sessions.map(({ routineId, date }) => [routineId, date])),
     [sessions],

@@ -1,0 +1,78 @@
+import { randomUUID } from 'node:crypto';
+
+import { addDays, getWeekday, type LocalDate } from '@ironweek/core/dates/local-date';
+import { createDayAssignment } from '@ironweek/core/planner/plan-edits';
+import type { Locator, Page } from '@playwright/test';
+import { mapValues } from 'es-toolkit/object';
+
+import { TEST_ROUTINE_ITEMS, type TestRoutineName } from '../../fixtures/plans';
+import { buildSessionOn, buildSet } from '../../fixtures/training-history';
+import type { BrowserTestUser } from './fixtures';
+import type { Phone } from './phone';
+
+const TODAY = new Date().toISOString().slice(0, 10);
+
+export function getDate(dayOffset: number): LocalDate {
+  return addDays(TODAY, dayOffset);
+}
+
+export function getWeekdayName(dayOffset: number): string {
+  return new Date(getDate(dayOffset)).toLocaleDateString('en-US', { weekday: 'long', timeZone: 'UTC' });
+}
+
+/** A planner tile, a day of Today's week strip, or a row of the move menu. */
+export function getDay(scope: Page | Locator, dayOffset: number): Locator {
+  const date = new Date(getDate(dayOffset)).toLocaleDateString('en-US', {
+    month: 'long',
+    day: 'numeric',
+    timeZone: 'UTC',
+  });
+  return scope.getByRole('button', { name: new RegExp(`^\\w+, ${date}\\b`) });
+}
+
+/**
+ * Saves the test routines, a weekly plan in force since last week and a session on each of `sessionOffsets`, and sets the
+ * phone's clock to 09:00 today. The week starts three days before today, so `layout[3]` is today on any weekday.
+ */
+export async function seedPlan(
+  user: BrowserTestUser,
+  phone: Phone,
+  layout: (TestRoutineName | null)[],
+  sessionOffsets: number[] = [],
+): Promise<void> {
+  const updatedAt = `${getDate(-10)}T00:00:00.000Z`;
+  const routineIds = mapValues(TEST_ROUTINE_ITEMS, () => randomUUID());
+  const days = layout.map((name, index) => ({
+    weekday: getWeekday(getDate(index - 3)),
+    ...createDayAssignment(name && routineIds[name]),
+  }));
+  for (const [name, items] of Object.entries(TEST_ROUTINE_ITEMS)) {
+    await user.put(`/routines/${routineIds[name as TestRoutineName]}`, { name, items, updatedAt });
+  }
+  await user.put('/plan', { effectiveDate: getDate(-10), days, updatedAt });
+  await user.put('/me/planner-preferences', { firstWeekday: getWeekday(getDate(-3)), reminderTime: null, updatedAt });
+  for (const dayOffset of sessionOffsets) {
+    const name = layout[(dayOffset + 17) % 7];
+    const session = buildSessionOn(getDate(dayOffset), [buildSet(60, 10)], {
+      id: randomUUID(),
+      name,
+      routineId: name && routineIds[name],
+    });
+    await user.put(`/sessions/${session.id}`, session);
+  }
+  await phone.setClock(`${TODAY}T09:00:00Z`);
+}
+
+/** Presses the mouse on `source` and moves it to the centre of `target` without releasing it. */
+export async function beginDrag(source: Locator, target: Locator): Promise<void> {
+  const { mouse } = source.page();
+  await source.hover();
+  const box = await target.boundingBox();
+  if (!box) throw new Error(`drag target ${String(target)} is not visible`);
+  await mouse.down();
+  await mouse.move(box.x + box.width / 2, box.y + box.height / 2, { steps: 10 });
+}
+
+export async function pressButtons(scope: Page | Locator, ...names: (string | RegExp)[]): Promise<void> {
+  for (const name of names) await scope.getByRole('button', { name, exact: true }).click();
+}

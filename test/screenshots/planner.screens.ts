@@ -1,0 +1,45 @@
+import { beginDrag } from '../browser/support/planner';
+import { defineScreens } from './support/define-screens';
+
+defineScreens('planner', [
+  {
+    name: 'advice',
+    async steps({ page, phone, capture }) {
+      await phone.getTab('Train').click();
+      await capture('week');
+      await page.getByRole('button', { name: /Today, Upper body/ }).click();
+      await capture('day');
+      await page.getByRole('button', { name: 'Move', exact: true }).click();
+      await capture('move');
+      await page.getByRole('button', { name: 'Close' }).click();
+      await page.getByRole('button', { name: 'Previous week' }).click();
+      await capture('last-week');
+      await page.getByRole('button', { name: 'Next week' }).dblclick();
+      await beginDrag(
+        page.getByRole('button', { name: /Push, Planned/ }),
+        page.getByRole('button', { name: /, Rest$/ }).last(),
+      );
+      await capture('dragging');
+      await page.mouse.up();
+      await page.getByRole('button', { name: 'Previous week' }).click();
+      await page.getByRole('button', { name: /^Injuries/ }).scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'plan-my-week-exercises',
+    login: 'new',
+    async steps({ page, phone, capture }) {
+      await phone.getTab('Train').click();
+      await capture('empty');
+      await page.getByRole('button', { name: 'Plan settings' }).click();
+      await page.getByRole('switch', { name: 'Training day reminder' }).click();
+      await capture('settings');
+      await page.getByRole('button', { name: /^Take time off/ }).click();
+      await capture('time-off');
+      await page.getByRole('button', { name: 'Close' }).click();
+      await page.getByRole('button', { name: /^Plan my week/ }).click();
+      await capture('plan-my-week');
+      await page.getByRole('button', { name: /Full body A/ }).click();
+    },
+  },
+]);
