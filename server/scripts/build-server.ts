@@ -6,6 +6,7 @@ import { existsSync } from 'node:fs';
 import { cp, readFile, rm, writeFile } from 'node:fs/promises';
 import { isBuiltin } from 'node:module';
 import { join, relative, resolve } from 'node:path';
+import { mapValues, pick } from 'es-toolkit/object';
 import { build, type Metafile } from 'esbuild';
 import rootManifest from '../../package.json' with { type: 'json' };
 import serverManifest from '../package.json' with { type: 'json' };
@@ -54,7 +55,7 @@ const manifest = {
   private: true,
   type: 'module',
   engines: rootManifest.engines,
-  scripts: { start: 'node server/bin/main.js', admin: 'node server/bin/admin.js' },
+  scripts: mapValues(pick(serverManifest.scripts, ['start', 'admin']), (script) => script.replace('dist/', '')),
   dependencies: Object.fromEntries(packageNames.map((name) => [name, lockedPackages[`node_modules/${name}`]?.version])),
 };
 await writeJsonFile('package.json', manifest);

@@ -48,7 +48,11 @@ function buildProcessOptions(directory: string, environment: Environment) {
 }
 
 async function startProcess(directory: string, environment: Environment): Promise<ServerProcess> {
-  const child = spawn(process.execPath, ['server/bin/main.js'], buildProcessOptions(directory, environment));
+  const { scripts } = JSON.parse(await readFile(join(directory, 'package.json'), 'utf8')) as {
+    scripts: { start: string };
+  };
+  const nodeArguments = scripts.start.split(' ').slice(1);
+  const child = spawn(process.execPath, nodeArguments, buildProcessOptions(directory, environment));
   const exited = once(child, 'exit');
   const errorOutput = text(child.stderr);
   async function stop() {
