@@ -30,16 +30,17 @@ export function RootNavigator() {
 
   const isSignedOut = status === 'signedOut';
   const isOnboarded = !isSignedOut && !needsOnboarding;
+  // When the screens change, the first one opens. `initialRouteName` is read on mount only.
+  const firstSignedOutScreen = hasExpiredLogin ? { SignIn: signedOutScreens.SignIn } : {};
   return (
     <>
       <Stack.Navigator
-        initialRouteName={isSignedOut && hasExpiredLogin ? 'SignIn' : undefined}
         screenOptions={{ headerShown: false }}
         screenLayout={({ navigation, children }) => (
           <ErrorBoundary renderHeader={() => navigation.canGoBack() && <BackHeader />}>{children}</ErrorBoundary>
         )}
       >
-        {isSignedOut && renderScreens(signedOutScreens)}
+        {isSignedOut && renderScreens({ ...firstSignedOutScreen, ...signedOutScreens })}
         {!isSignedOut && needsOnboarding && renderScreens(profileSetupScreens)}
         {isOnboarded && <Stack.Screen name="Tabs" getComponent={() => TabNavigator} options={{ animation: 'fade' }} />}
         {isOnboarded && features.flatMap((feature) => renderScreens(feature.screens))}

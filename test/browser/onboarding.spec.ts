@@ -110,3 +110,18 @@ test('sign-up explains each refusal, and an existing user signs in without onboa
   await page.getByRole('button', { name: 'Sign in' }).click();
   await expect(phone.getTab('Today')).toBeVisible();
 });
+
+test('an expired login returns to the sign-in form with the email filled in', async ({
+  page,
+  phone,
+  user,
+  database,
+}) => {
+  await phone.open(user);
+  await database.$client.query('DELETE FROM logins WHERE user_id = $1', [user.id]);
+  await phone.relaunch();
+  await expect(page.getByRole('textbox', { name: 'Email' })).toHaveValue(user.email);
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('button', { name: 'Get started' })).toBeVisible();
+});
