@@ -79,6 +79,12 @@ export function DayCell({ day, index, drag, isHighlighted, isDimmed, onPress, ch
     });
   const gesture = Gesture.Race(createPanGesture().activateAfterLongPress(HOLD_DURATION_MS), immediatePan);
 
+  // Releasing a drag over its own tile also reports a press.
+  function handlePress() {
+    if (hoverIndex.get() === null) onPress();
+    hoverIndex.set(null);
+  }
+
   return (
     <View style={isDimmed && styles.dimmed}>
       <Text
@@ -101,7 +107,7 @@ export function DayCell({ day, index, drag, isHighlighted, isDimmed, onPress, ch
             aria-label={describeDay(day)}
             accessibilityHint={isMovable(day) ? t('planner.dayHint') : undefined}
             onPressIn={() => hoverIndex.set(null)}
-            onPress={() => hoverIndex.get() === null && onPress()}
+            onPress={handlePress}
           >
             {children}
           </PressableScale>

@@ -2,9 +2,13 @@ import { CATALOG_EXERCISES } from '@ironweek/catalog/exercises/exercise-catalog'
 import type { PlanWarning } from '@ironweek/core/planner/plan-warnings';
 import type { PlannerContext } from '@ironweek/core/planner/planner-context';
 import { findWarningFix } from '@ironweek/core/planner/warning-fixes';
+import { appendToName, createUniqueName } from '@ironweek/core/routines/routine-name';
+import type { RoutineFields } from '@ironweek/core/routines/schemas';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTrainingProfile } from '../../hooks/use-training-profile';
+import { i18n } from '../../locales/i18n';
+import { generateId, getEntities } from '../../store/entities';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { commitPlanChanges } from './commit-plan-changes';
@@ -17,6 +21,14 @@ interface PlanWarningsProps {
 
 const COLLAPSED_WARNING_COUNT = 2;
 
+function createCopyIdentity({ name }: RoutineFields) {
+  const suffix = ` ${i18n.t('planner.fixes.adaptedSuffix')}`;
+  return {
+    id: generateId(),
+    name: createUniqueName(name.includes(suffix) ? name : appendToName(name, suffix), getEntities('routine')),
+  };
+}
+
 export function PlanWarnings({ context, warnings }: PlanWarningsProps) {
   const { t } = useTranslation();
   const profile = useTrainingProfile();
@@ -25,7 +37,7 @@ export function PlanWarnings({ context, warnings }: PlanWarningsProps) {
     () =>
       warnings.slice(0, isExpanded ? undefined : COLLAPSED_WARNING_COUNT).map((warning) => ({
         warning,
-        fix: findWarningFix({ ...context, exercises: CATALOG_EXERCISES, profile }, warning),
+        fix: findWarningFix({ ...context, exercises: CATALOG_EXERCISES, profile, createCopyIdentity }, warning),
       })),
     [context, profile, warnings, isExpanded],
   );

@@ -7,6 +7,8 @@ import { formatSessionTotals } from '../../locales/set-formats';
 import { Card } from '../common/Card';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
+import { Text } from '../common/Text';
+import { SyncBadge } from '../sync/SyncBadge';
 
 /** A finished workout in brief, which opens its detail screen. */
 export function SessionLink({ session, onOpen }: { session: SessionSummary; onOpen?: () => void }) {
@@ -18,7 +20,12 @@ export function SessionLink({ session, onOpen }: { session: SessionSummary; onOp
       <ListRow
         leading={<IconTile icon={Check} tone="success" />}
         title={session.name ?? t('workout.defaultName')}
-        subtitle={formatSessionTotals(session, unit)}
+        subtitle={
+          <>
+            <Text color="textSecondary">{formatSessionTotals(session, unit)}</Text>
+            <SyncBadge type="session" entityKey={session.id} />
+          </>
+        }
         onPress={() => {
           onOpen?.();
           navigation.navigate('SessionEditor', { sessionId: session.id });

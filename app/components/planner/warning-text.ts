@@ -43,10 +43,7 @@ export function getFixLabel(fix: WarningFix): string {
 
 export function describeAppliedFix(fix: WarningFix): string {
   if (fix.kind === 'rest') return describeAssignment(i18n.t('planner.state.rest'), fix.day.date, fix.scope);
-  if (fix.kind === 'substitute') {
-    const { name, items } = fix.routine;
-    return i18n.t('planner.toast.substituted', { name, count: items.length, areas: formatBodyAreas(fix.bodyAreas) });
-  }
+  if (fix.kind === 'substitute') return i18n.t('planner.toast.substituted', { name: fix.routine.name });
   const change = describeMove(fix.source, fix.target);
   return fix.scope === 'every_week' ? i18n.t('planner.toast.everyWeek', { change }) : change;
 }

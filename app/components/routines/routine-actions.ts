@@ -1,4 +1,4 @@
-import { deleteRoutine, getRoutineSchedule } from '@ironweek/core/planner/routine-deletion';
+import { deleteRoutine, getRoutineSchedule } from '@ironweek/core/planner/routine-schedule';
 import { createUniqueName } from '@ironweek/core/routines/routine-name';
 import type { RoutineFields } from '@ironweek/core/routines/schemas';
 import { getPlannerContext } from '../../hooks/use-planner-context';

@@ -72,6 +72,7 @@ export const planner = {
     swap: 'Swap {{source}} and {{target}}',
     rest: 'Rest on {{day}}',
     substitute: 'Adapt routine',
+    adaptedSuffix: '(adapted)',
   },
   sets: {
     title: 'Sets per muscle',
@@ -144,8 +145,7 @@ export const planner = {
     rescheduled: "{{name}} moved to {{day}}. This doesn't restore your streak.",
     everyWeek: '{{change}}, every week',
     assigned: { this_week: '{{name}} on {{day}}', every_week: '{{name}} every {{day}}' },
-    substituted_one: '{{name}} now has {{count}} exercise that spares your {{areas}}',
-    substituted_other: '{{name}} now has {{count}} exercises that spare your {{areas}}',
+    substituted: '{{name}} is on your plan. The original stays in Routines.',
     weekReset: 'Back to your usual plan',
     weekRepeated: 'This is now your usual week',
     timeOffAdded: 'Time off: {{range}}',

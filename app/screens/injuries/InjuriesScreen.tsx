@@ -1,7 +1,10 @@
+import { addDays } from '@ironweek/core/dates/local-date';
 import { sortInjuries } from '@ironweek/core/injuries/injury-order';
+import { findPlanWarnings } from '@ironweek/core/planner/plan-warnings';
 import Bandage from 'lucide-react-native/icons/bandage';
 import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { BackHeader } from '../../components/common/BackHeader';
@@ -14,13 +17,21 @@ import { Text } from '../../components/common/Text';
 import { InjuryCard } from '../../components/injuries/InjuryCard';
 import { InjuryMap } from '../../components/injuries/InjuryMap';
 import { MedicalDisclaimerNote } from '../../components/onboarding/MedicalDisclaimer';
+import { PlanWarnings } from '../../components/planner/PlanWarnings';
 import { SyncBadge } from '../../components/sync/SyncBadge';
+import { usePlannerContext } from '../../hooks/use-planner-context';
 import type { ScreenProps } from '../../navigation/param-lists';
 import { useEntities } from '../../store/entities';
 
 export function InjuriesScreen({ navigation }: ScreenProps<'Injuries'>) {
   const { t } = useTranslation();
-  const injuries = sortInjuries(useEntities('injury'));
+  const injuries = useEntities('injury');
+  const context = usePlannerContext();
+  // Next week, because all of its workouts are still to do.
+  const warnings = useMemo(
+    () => findPlanWarnings(context, addDays(context.today, 7), injuries).filter(({ kind }) => kind === 'injury'),
+    [context, injuries],
+  );
   return (
     <Screen
       header={<BackHeader title={t('injuries.title')} />}
@@ -31,7 +42,8 @@ export function InjuriesScreen({ navigation }: ScreenProps<'Injuries'>) {
       )}
       <InjuryMap injuries={injuries} />
       <MedicalDisclaimerNote />
-      {injuries.map((injury) => (
+      <PlanWarnings context={context} warnings={warnings} />
+      {sortInjuries(injuries).map((injury) => (
         <InjuryCard
           key={injury.id}
           injury={injury}

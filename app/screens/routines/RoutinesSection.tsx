@@ -1,6 +1,6 @@
 import { findRoutineInjuryWarning } from '@ironweek/core/planner/plan-warnings';
 import type { PlannerContext } from '@ironweek/core/planner/planner-context';
-import { getRoutineSchedule } from '@ironweek/core/planner/routine-deletion';
+import { getRoutineSchedule } from '@ironweek/core/planner/routine-schedule';
 import { sortRoutines } from '@ironweek/core/routines/routine-name';
 import type { RoutineFields } from '@ironweek/core/routines/schemas';
 import { useNavigation } from '@react-navigation/native';

@@ -1,4 +1,4 @@
-import { buildContext, buildRoutineSession, printWeek, type TestContext } from '@ironweek/test/fixtures/plans';
+import { buildContext, buildRoutineSession, printWeek } from '@ironweek/test/fixtures/plans';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { getDeviceInstant } from '../dates/local-date';
@@ -8,7 +8,7 @@ import { applyPlanChanges } from './plan-changes';
 import { assignDays } from './plan-edits';
 import { findPlanWarnings } from './plan-warnings';
 import { listTrainingReminders } from './training-reminders';
-import { findWarningFix } from './warning-fixes';
+import { findWarningFix, type FixContext } from './warning-fixes';
 import { buildWeekView, countWorkouts, findNextWorkout } from './week-view';
 
 const TODAY = '2027-01-07';
@@ -18,7 +18,7 @@ const context = buildContext('legs pull - upper push - ?', {
   appOpenDates: new Set(['2027-01-06']),
 });
 
-function fixFirstWarning(source: TestContext, date: string, injuries: InjuryState[] = []): TestContext {
+function fixFirstWarning(source: FixContext, date: string, injuries: InjuryState[] = []): FixContext {
   return applyPlanChanges(source, findWarningFix(source, findPlanWarnings(source, date, injuries)[0]!)!.changes);
 }
 
@@ -118,7 +118,10 @@ describe('warnings', () => {
       expect(findPlanWarnings(source, TODAY, injuries)).toMatchObject([
         { kind: 'injury', status, bodyAreas: ['knee'] },
       ]);
-      const items = fixFirstWarning(source, TODAY, injuries).routinesById.get('legs')!.items;
+      const fixed = fixFirstWarning(source, TODAY, injuries);
+      const { items } = fixed.routinesById.get('legs-copy')!;
+      expect(printWeek(fixed, NEXT_WEEK)).toBe('- - - legs-copy - - legs-copy');
+      expect(fixed.routinesById.get('legs')).toBe(source.routinesById.get('legs'));
       expect(items.map((item) => item.exerciseId)).toEqual(['barbell-hip-thrust', 'barbell-romanian-deadlift']);
     },
   );

@@ -6,7 +6,6 @@ import {
   buildVersion,
   printWeek,
   TEST_ROUTINE_ITEMS,
-  type TestContext,
 } from '@ironweek/test/fixtures/plans';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
@@ -16,9 +15,10 @@ import { applyWeek } from './apply-week';
 import { findRescheduleOffer } from './missed-workouts';
 import { applyPlanChanges, invertPlanChanges, type PlanChange } from './plan-changes';
 import { assignDays, listAdjustedDates, moveWorkout, repeatWeek } from './plan-edits';
-import { deleteRoutine, getRoutineSchedule } from './routine-deletion';
+import { deleteRoutine, getRoutineSchedule } from './routine-schedule';
 import { findSwapOffer } from './swap-offer';
 import { addTimeOff, endTimeOff, validateTimeOff } from './time-off';
+import type { FixContext } from './warning-fixes';
 
 const [MONDAY, TUESDAY, THURSDAY, FRIDAY, SATURDAY, SUNDAY] = [
   '2027-01-04',
@@ -32,7 +32,7 @@ const LAYOUT = 'legs pull - upper push - arms';
 const context = buildContext(LAYOUT, { sessions: [buildRoutineSession(TUESDAY, 'pull')] });
 
 /** Prints last week, this week and next week. */
-function printWeeks(source: TestContext, changes: PlanChange[] = []): string[] {
+function printWeeks(source: FixContext, changes: PlanChange[] = []): string[] {
   return [-7, 0, 7].map((offset) => printWeek(applyPlanChanges(source, changes), addDays(MONDAY, offset)));
 }
 
@@ -167,8 +167,8 @@ test('no sequence of edits changes a past day or the streak, and each edit can b
   const routineId = fc.constantFrom('push', 'pull', 'legs');
   const scope = fc.constantFrom('this_week', 'every_week');
   const edit = fc.record({ kind: fc.nat(5), date, otherDate: date, routineId, scope, id: fc.uuid() });
-  const printPast = (source: TestContext) => printWeeks(source).join(' ').split(' ').slice(0, 10);
-  const getStreak = (source: TestContext) => computeStreak({ ...source, sessionDates: source.sessionsByDate.keys() });
+  const printPast = (source: FixContext) => printWeeks(source).join(' ').split(' ').slice(0, 10);
+  const getStreak = (source: FixContext) => computeStreak({ ...source, sessionDates: source.sessionsByDate.keys() });
 
   fc.assert(
     fc.property(fc.array(edit, { maxLength: 8 }), (edits) => {

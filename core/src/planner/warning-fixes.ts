@@ -1,6 +1,5 @@
-import { minBy, sortBy } from 'es-toolkit/array';
+import { minBy, sortBy, uniq } from 'es-toolkit/array';
 import { addDays, countDaysBetween, getWeekStart, type LocalDate } from '../dates/local-date';
-import type { BodyArea } from '../exercises/taxonomy';
 import { countRoutineSets } from '../routines/routine-duration';
 import type { RoutineFields } from '../routines/schemas';
 import { spareBodyAreas, type SubstitutionContext } from '../suggestions/substitution';
@@ -13,13 +12,19 @@ import {
   type RoutineInjuryWarning,
 } from './plan-warnings';
 import type { PlannerContext } from './planner-context';
+import { reassignRoutineDays } from './routine-schedule';
 import { buildDayViews, buildWeekView, isFreeDay, type DayView } from './week-view';
 
 export type WarningFix = { changes: PlanChange[] } & (
   | { kind: 'move'; source: DayView; target: DayView; scope: EditScope }
   | { kind: 'rest'; day: DayView; scope: EditScope }
-  | { kind: 'substitute'; routine: RoutineFields; bodyAreas: BodyArea[] }
+  | { kind: 'substitute'; routine: RoutineFields }
 );
+
+export interface FixContext extends PlannerContext, SubstitutionContext {
+  /** Supplies the id and name of a copy of `routine` that spares an injury. */
+  createCopyIdentity: (routine: RoutineFields) => Pick<RoutineFields, 'id' | 'name'>;
+}
 
 /** A fix changes the weekly plan when the problem lies there, and otherwise only its week. */
 function selectScope(context: PlannerContext, days: readonly DayView[]): EditScope {
@@ -28,14 +33,17 @@ function selectScope(context: PlannerContext, days: readonly DayView[]): EditSco
   return days.every(followsWeeklyPlan) ? 'every_week' : 'this_week';
 }
 
-/** Lists the recovery warnings that remain after `changes`, in the week of `date` and the next. */
+/** Lists the recovery warnings that remain after `changes`, in the two weeks from that of `date` and from this one. */
 function listRemainingWarnings(
   context: PlannerContext,
   date: LocalDate,
   changes: readonly PlanChange[],
 ): RecoveryWarning[] {
-  const startDate = addDays(getWeekStart(date, context.firstWeekday), -1);
-  return findRecoveryWarnings(buildDayViews(applyPlanChanges(context, changes), startDate, 16), context.lookupExercise);
+  const changedContext = applyPlanChanges(context, changes);
+  const weekStarts = uniq([context.today, date].map((anchorDate) => getWeekStart(anchorDate, context.firstWeekday)));
+  return weekStarts.flatMap((weekStart) =>
+    findRecoveryWarnings(buildDayViews(changedContext, addDays(weekStart, -1), 16), context.lookupExercise),
+  );
 }
 
 /** Of the moves that reduce the number of warnings, returns the one that leaves the fewest, with the least disruption. */
@@ -68,21 +76,23 @@ function createRestFix(context: PlannerContext, day: DayView, scope: EditScope):
   return { kind: 'rest', day, scope, changes: assignDays(context, [{ date: day.date, routineId: null }], scope) };
 }
 
+/** Plans an adapted copy in place of the routine, which stays unchanged for after the injury. */
 function findSubstitutionFix(
-  context: SubstitutionContext,
+  context: FixContext,
   { routine, bodyAreas }: RoutineInjuryWarning,
 ): WarningFix | undefined {
   const items = spareBodyAreas(routine.items, bodyAreas, context);
   if (items.length === 0) return undefined;
-  const value = { ...routine, items };
-  return { kind: 'substitute', routine: value, bodyAreas, changes: [{ type: 'routine', key: routine.id, value }] };
+  const copy = { ...context.createCopyIdentity(routine), items };
+  const changes: PlanChange[] = [
+    { type: 'routine', key: copy.id, value: copy },
+    ...reassignRoutineDays(context, routine.id, copy.id),
+  ];
+  return { kind: 'substitute', routine: copy, changes };
 }
 
 /** Returns the one-tap fix for `warning`. Where nothing better exists, it rests on the lightest of the days concerned. */
-export function findWarningFix(
-  context: PlannerContext & SubstitutionContext,
-  warning: PlanWarning,
-): WarningFix | undefined {
+export function findWarningFix(context: FixContext, warning: PlanWarning): WarningFix | undefined {
   const preferredFix =
     (warning.kind === 'recovery' && findMoveFix(context, warning)) ||
     (warning.kind === 'injury' && findSubstitutionFix(context, warning));

@@ -1,14 +1,18 @@
 import { nameSchema } from '../common/field-schemas';
 
-/** Returns `name`, numbered when a routine already has it, and shortened as far as the number requires. */
+/** Shortens `name` as far as `suffix` requires. */
+export function appendToName(name: string, suffix: string): string {
+  const characters = [...name];
+  while (characters.length > 0 && !nameSchema.safeParse(characters.join('') + suffix).success) characters.pop();
+  return characters.join('') + suffix;
+}
+
+/** Returns `name`, numbered when a routine already has it. */
 export function createUniqueName(name: string, routines: readonly { name: string }[]): string {
   const usedNames = new Set(routines.map((routine) => routine.name));
-  const baseCharacters = [...name.replace(/ \(\d+\)$/, '')];
   let uniqueName = name;
   for (let copyNumber = 2; usedNames.has(uniqueName); copyNumber++) {
-    const buildName = () => `${baseCharacters.join('')} (${copyNumber})`;
-    while (!nameSchema.safeParse(buildName()).success) baseCharacters.pop();
-    uniqueName = buildName();
+    uniqueName = appendToName(name.replace(/ \(\d+\)$/, ''), ` (${copyNumber})`);
   }
   return uniqueName;
 }

@@ -1,6 +1,6 @@
 import { clampNumber } from '@ironweek/core/common/math';
 import { getDateInTimeZone } from '@ironweek/core/dates/time-zone';
-import { restRoutineDays } from '@ironweek/core/planner/routine-deletion';
+import { reassignRoutineDays } from '@ironweek/core/planner/routine-schedule';
 import { listEntities } from '../sync/queries';
 import { applyClientChange } from '../sync/service';
 import type { AppliedChange, WriteContext } from '../sync/write-context';
@@ -20,10 +20,8 @@ export async function restDaysOfDeletedRoutines(
     );
     const versions = await listEntities(transaction, user.id, 'planVersion');
     const overrides = await listEntities(transaction, user.id, 'planOverride', { from: today });
-    for (const { type, key, value } of restRoutineDays(
-      { today, plan: { versions, overrides, timeOff: [] } },
-      routineId,
-    )) {
+    const plan = { versions, overrides, timeOff: [] };
+    for (const { type, key, value } of reassignRoutineDays({ today, plan }, routineId, null)) {
       await applyClientChange(transaction, user.id, { type, key, updatedAt, entity: value && { ...value, updatedAt } });
     }
   }

@@ -29,24 +29,31 @@ export function getRoutineSchedule(context: PlannerContext, routineId: string): 
   };
 }
 
-/** Turns a routine's days from today onward into rest. */
-export function restRoutineDays(datedPlan: DatedPlan, routineId: string): PlanChange[] {
-  const rest = createDayAssignment(null);
+/** Gives a routine's days from today onward to `replacementId`, or makes them rest when that is null. */
+export function reassignRoutineDays(
+  datedPlan: DatedPlan,
+  routineId: string,
+  replacementId: string | null,
+): PlanChange[] {
+  const assignment = createDayAssignment(replacementId);
   const versionChanges = listUpcomingVersions(datedPlan)
     .filter(({ days }) => days.some((day) => day.routineId === routineId))
     .map(({ effectiveDate, days }): PlanChange => ({
       type: 'planVersion',
       key: effectiveDate,
-      value: { effectiveDate, days: days.map((day) => (day.routineId === routineId ? { ...day, ...rest } : day)) },
+      value: {
+        effectiveDate,
+        days: days.map((day) => (day.routineId === routineId ? { ...day, ...assignment } : day)),
+      },
     }));
   const overrideChanges = listOverrideDates(datedPlan, routineId).map((date): PlanChange => ({
     type: 'planOverride',
     key: date,
-    value: { date, ...rest },
+    value: { date, ...assignment },
   }));
   return [...versionChanges, ...overrideChanges];
 }
 
 export function deleteRoutine(context: PlannerContext, routineId: string): PlanChange[] {
-  return [...restRoutineDays(context, routineId), { type: 'routine', key: routineId, value: null }];
+  return [...reassignRoutineDays(context, routineId, null), { type: 'routine', key: routineId, value: null }];
 }
