@@ -8,6 +8,8 @@ export interface Toast {
   tone?: Tone;
   icon?: LucideIcon;
   action?: { label: string; onPress: () => void };
+  /** The distance above the safe area, for a screen with tall controls at its bottom. */
+  bottomOffset?: number;
 }
 
 export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
@@ -22,7 +24,7 @@ export function showErrorToast(message: string = i18n.t('common.saveFailed')): v
 }
 
 /** Shows `message` with an Undo button. If `onUndo` throws or rejects, an error toast follows. */
-export function showUndoToast(message: string, onUndo: () => unknown): void {
+export function showUndoToast(message: string, onUndo: () => unknown, options?: Pick<Toast, 'bottomOffset'>): void {
   async function runUndo() {
     try {
       await onUndo();
@@ -30,7 +32,7 @@ export function showUndoToast(message: string, onUndo: () => unknown): void {
       showErrorToast();
     }
   }
-  showToast({ message, action: { label: i18n.t('common.undo'), onPress: () => void runUndo() } });
+  showToast({ ...options, message, action: { label: i18n.t('common.undo'), onPress: () => void runUndo() } });
 }
 
 export function dismissToast(): void {

@@ -17,7 +17,7 @@ import { useIsSheetOpen } from './sheet-store';
 const MESSAGE_TIMEOUT_MS = 3500;
 const ACTION_TIMEOUT_MS = 7000;
 // Clears the tab bar or a footer with one button.
-const BOTTOM_OFFSET = 84;
+const DEFAULT_BOTTOM_OFFSET = 84;
 
 function ToastView({ toast }: { toast: Toast }) {
   const {
@@ -32,7 +32,7 @@ function ToastView({ toast }: { toast: Toast }) {
 
   const position = useIsSheetOpen()
     ? { top: insets.top + sizes.header + spacing.xxl }
-    : { bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET };
+    : { bottom: Math.max(insets.bottom, keyboardHeight) + (toast.bottomOffset ?? DEFAULT_BOTTOM_OFFSET) };
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
