@@ -24,7 +24,8 @@ export type TrainSection = 'plan' | 'routines' | 'library' | 'progress';
 export type TabParamList = {
   Today: undefined;
   Train: { section?: TrainSection } | undefined;
-  Nutrition: undefined;
+  /** Without `date`, the tab follows the current day. */
+  Nutrition: { date?: string } | undefined;
   Community: undefined;
   Profile: undefined;
 };

@@ -1,1 +1,36 @@
-export const hydration = {} as const;
+export const hydration = {
+  water: 'Water',
+  unit: 'ml',
+  amount: '{{amount}} ml',
+  ofTarget: '/ {{target}} ml',
+  summary: 'Water: {{amount}} of {{target}} ml',
+  addGlass: '+{{amount}} ml',
+  added: 'Added {{amount}} ml of water',
+  removed: 'Removed {{amount}} ml of water',
+  custom: { open: 'Custom', openLabel: 'Custom water amount', title: 'Add water', amount: 'Amount' },
+  log: {
+    empty: 'No water logged',
+    emptyMessage: 'Every glass you add shows up here.',
+    remove: 'Remove {{amount}} ml at {{time}}',
+  },
+  settings: {
+    title: 'Hydration settings',
+    description: 'Daily water target and reminders',
+    target: 'Daily target',
+    reminders: 'Water reminders',
+    remindersDescription: 'Only when you need one',
+    start: 'From',
+    end: 'Until',
+    nextDay: 'The next day',
+    interval: 'Remind me every',
+    explanation:
+      "A reminder is skipped when you've logged water since the last one, or once you've reached your target.",
+    next: 'Next reminder: {{day}}, {{time}}',
+    saved: 'Hydration settings saved',
+  },
+  notification: {
+    channelName: 'Water reminders',
+    title: 'Time for some water',
+    body: 'Have a glass and log it in one tap.',
+  },
+} as const;

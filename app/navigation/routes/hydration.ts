@@ -1,5 +1,10 @@
+import { HydrationReminders } from '../../components/hydration/HydrationReminders';
+import { HydrationSettingsScreen } from '../../screens/hydration/HydrationSettingsScreen';
 import type { Feature } from '../feature';
 
-export type HydrationParamList = Record<never, never>;
+export type HydrationParamList = { HydrationSettings: undefined };
 
-export const hydrationFeature: Feature<HydrationParamList> = { screens: {} };
+export const hydrationFeature: Feature<HydrationParamList> = {
+  screens: { HydrationSettings: { getComponent: () => HydrationSettingsScreen } },
+  Effects: HydrationReminders,
+};

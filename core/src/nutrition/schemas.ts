@@ -3,9 +3,11 @@ import { createTextSchema, localDateSchema, timestampSchema, uuidSchema } from '
 
 export const MIN_GRAMS = 1;
 export const MAX_GRAMS = 5000;
+export const MAX_KCAL_PER_100G = 950;
+export const MAX_FOOD_QUERY_LENGTH = 100;
 
 export const gramsSchema = z.number().min(MIN_GRAMS).max(MAX_GRAMS);
-const foodIdSchema = z.string().regex(/^[a-z0-9-]{1,40}$/);
+export const foodIdSchema = z.string().regex(/^[a-z0-9-]{1,40}$/);
 const foodNameSchema = createTextSchema(1, 200);
 const gramsPer100gSchema = z.number().min(0).max(100);
 const nutrientGramsSchema = z.number().min(0).max(MAX_GRAMS);
@@ -17,7 +19,7 @@ export type Portion = z.infer<typeof portionSchema>;
 export const foodSchema = z.object({
   id: foodIdSchema,
   name: foodNameSchema,
-  kcalPer100g: z.number().min(0).max(950),
+  kcalPer100g: z.number().min(0).max(MAX_KCAL_PER_100G),
   proteinG: gramsPer100gSchema,
   carbsG: gramsPer100gSchema,
   fatG: gramsPer100gSchema,
@@ -53,9 +55,23 @@ export const mealEntrySchema = macrosSchema.extend({
   grams: gramsSchema,
   source: z.enum(['catalog', 'custom', 'scan']),
   photoUrl: createTextSchema(1, 300).nullish(),
+  /** The portion in which the user entered `grams`. */
+  portion: portionSchema.nullish(),
+  /** Orders the entries of a meal. */
+  loggedAt: timestampSchema.nullish(),
   updatedAt: timestampSchema,
 });
 export type MealEntry = z.infer<typeof mealEntrySchema>;
 
-export const nutritionTargetsSchema = macrosSchema.extend({ updatedAt: timestampSchema });
+export const KCAL_TARGET_RANGE = { min: 500, max: 10_000 };
+export const NUTRIENT_TARGET_RANGE = { min: 0, max: 2000 };
+const nutrientTargetSchema = z.number().min(NUTRIENT_TARGET_RANGE.min).max(NUTRIENT_TARGET_RANGE.max);
+
+export const nutritionTargetsSchema = z.object({
+  kcal: z.number().min(KCAL_TARGET_RANGE.min).max(KCAL_TARGET_RANGE.max),
+  proteinG: nutrientTargetSchema,
+  carbsG: nutrientTargetSchema,
+  fatG: nutrientTargetSchema,
+  updatedAt: timestampSchema,
+});
 export type NutritionTargets = z.infer<typeof nutritionTargetsSchema>;

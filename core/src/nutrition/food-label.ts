@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import { createTextSchema } from '../common/field-schemas';
+import { roundToDecimals } from '../common/math';
+import { computeDensity, computeMacros, sumNutrientGrams } from './macros';
+import { foodSchema, gramsSchema, macrosSchema, MAX_KCAL_PER_100G, type CustomFood } from './schemas';
+
+export const REFERENCE_GRAMS = 100;
+// Each value on a label is rounded, so their sum can slightly exceed the serving.
+const ROUNDING_TOLERANCE = 1.05;
+
+const optionalNutrientSchema = macrosSchema.shape.proteinG.nullable().transform((grams) => grams ?? 0);
+
+/** A custom food as its package states it: the values of one serving of `grams`. */
+export const foodLabelSchema = z
+  .object({
+    name: foodSchema.shape.name,
+    servingName: createTextSchema(0, 120),
+    grams: gramsSchema,
+    kcal: macrosSchema.shape.kcal,
+    proteinG: optionalNutrientSchema,
+    carbsG: optionalNutrientSchema,
+    fatG: optionalNutrientSchema,
+  })
+  .refine(({ kcal, grams }) => kcal * 100 <= MAX_KCAL_PER_100G * grams, {
+    path: ['kcal'],
+    error: `kcal must be at most ${MAX_KCAL_PER_100G} per 100 g`,
+  })
+  .refine(
+    (label) =>
+      Math.max(label.proteinG, label.carbsG, label.fatG, sumNutrientGrams(label) / ROUNDING_TOLERANCE) <= label.grams,
+    { path: ['grams'], error: 'grams must be at least the sum of proteinG, carbsG and fatG' },
+  );
+export type FoodLabel = z.infer<typeof foodLabelSchema>;
+
+/** An unnamed serving becomes the portion `defaultServingName`, unless it is 100 g. */
+export function convertLabelToFood(label: FoodLabel, defaultServingName: string): Omit<CustomFood, 'id' | 'updatedAt'> {
+  const hasPortion = label.servingName !== '' || label.grams !== REFERENCE_GRAMS;
+  const portions = hasPortion ? [{ label: label.servingName || defaultServingName, grams: label.grams }] : [];
+  return { name: label.name, ...computeDensity(label), portions };
+}
+
+export function convertFoodToLabel(food: Omit<CustomFood, 'id' | 'updatedAt'>): FoodLabel {
+  const { label: servingName = '', grams = REFERENCE_GRAMS } = food.portions[0] ?? {};
+  const { kcal, proteinG, carbsG, fatG } = computeMacros(food, grams);
+  return {
+    name: food.name,
+    servingName,
+    grams,
+    kcal: roundToDecimals(kcal, 2),
+    proteinG: roundToDecimals(proteinG, 2),
+    carbsG: roundToDecimals(carbsG, 2),
+    fatG: roundToDecimals(fatG, 2),
+  };
+}
