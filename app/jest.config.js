@@ -33,7 +33,12 @@ function createProject(platform, testMatch) {
       '/node_modules/react-native-reanimated/plugin/',
       '/node_modules/@react-native/babel-preset/',
     ],
-    moduleNameMapper: { '^lucide-react-native/icons/(.*)$': `${lucideDirectory}/icons/$1.js` },
+    moduleNameMapper: {
+      // The source that Metro bundles. The worklets plugin cannot recognise the gesture callbacks of the CommonJS build.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      '^lucide-react-native/icons/(.*)$': `${lucideDirectory}/icons/$1.js`,
+    },
   };
 }
 

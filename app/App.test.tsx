@@ -1,0 +1,130 @@
+import { randomUUID } from 'node:crypto';
+
+import type { User } from '@ironweek/core/accounts/user';
+import { buildEntity } from '@ironweek/test/fixtures/entities';
+import { BENCH_PRESS_ID, buildSet } from '@ironweek/test/fixtures/training-history';
+import { buildDraftWithSets, DRAFT_IDENTITY } from '@ironweek/test/fixtures/workout-drafts';
+import { createFakeAdapters } from '@ironweek/test/fakes/fake-adapters';
+// The `pure` entry does not unmount after each test, so the app starts once.
+import { act, render, screen } from '@testing-library/react-native/pure';
+import axios, { AxiosError } from 'axios';
+
+import { App } from './App';
+import { features } from './navigation/features';
+import { navigationRef } from './navigation/navigation-ref';
+import { profileSetupScreens, signedOutScreens } from './navigation/routes/onboarding';
+import { completeOnboarding, signIn } from './store/account';
+import { saveEntity } from './store/entities';
+import { finishWorkout } from './store/finish-workout';
+import { workoutDraftStore } from './store/workout-draft';
+
+const user: User = {
+  id: randomUUID(),
+  email: 'lifter@example.com',
+  displayName: 'Test Lifter',
+  avatarUrl: null,
+  role: 'staff',
+  units: 'kg',
+  goal: 'strength',
+  level: 'intermediate',
+  equipment: ['barbell'],
+  trainingDaysPerWeek: 3,
+  timeZone: 'UTC',
+  disclaimerAcceptedAt: DRAFT_IDENTITY.startedAt,
+  onboardingCompleted: false,
+  premium: false,
+  createdAt: DRAFT_IDENTITY.startedAt,
+  status: 'active',
+};
+
+/** Every other request fails, so a screen of server data renders its loading and error states. */
+const responsesByUrl: Record<string, object> = {
+  '/auth/login': { accessToken: 'access', refreshToken: 'refresh', user },
+  '/sync/changes': { items: [], nextCursor: null, syncCursor: '0', syncEpoch: '0', remainingCount: 0, user },
+};
+
+/** Every route receives all of these. Add the params that a new route requires. */
+const routeParams: Record<string, unknown> = {
+  date: DRAFT_IDENTITY.date,
+  exerciseId: BENCH_PRESS_ID,
+  sessionId: DRAFT_IDENTITY.sessionId,
+  userId: user.id,
+};
+
+const captureError = jest.fn();
+
+async function runUntilSettled(action: () => unknown): Promise<void> {
+  await act(async () => void (await action()));
+  await act(() => jest.advanceTimersByTimeAsync(1500));
+}
+
+/** Returns the strings that are children of a View, which a browser renders but a phone rejects. */
+function findUnwrappedText(): unknown[] {
+  const views = screen.UNSAFE_root.findAll(({ type }) => (type as string) === 'View');
+  return views.flatMap(({ children }) => children.filter((child) => typeof child === 'string'));
+}
+
+async function expectRouteToRender(name: string, params: object = routeParams): Promise<void> {
+  await runUntilSettled(() => navigationRef.resetRoot({ routes: [{ name, params }] }));
+
+  expect(captureError.mock.calls).toEqual([]);
+  expect(jest.mocked(console.error).mock.calls).toEqual([]);
+  expect(findUnwrappedText()).toEqual([]);
+  expect(screen.queryAllByText(/\w/)).not.toHaveLength(0);
+}
+
+function defineRouteTests(routeNames: string[]): void {
+  it.each(routeNames)('renders %s', async (name) => {
+    await expectRouteToRender(name);
+    expect(navigationRef.getCurrentRoute()?.name).toBe(name);
+  });
+}
+
+beforeAll(async () => {
+  jest.useFakeTimers({ now: Date.parse(DRAFT_IDENTITY.startedAt) + 3_600_000 });
+  jest.spyOn(console, 'error');
+  axios.defaults.adapter = async (config) => {
+    const data = responsesByUrl[config.url!];
+    if (!data) throw new AxiosError('Network Error');
+    return { data, config, status: 200, statusText: 'OK', headers: {} };
+  };
+  render(<App adapters={createFakeAdapters({ crashReporter: { captureError } })} />);
+  await runUntilSettled(() => undefined);
+});
+
+afterEach(() => jest.clearAllMocks());
+afterAll(() => screen.unmountAsync());
+
+describe('signed out', () => defineRouteTests(Object.keys(signedOutScreens)));
+
+describe('during onboarding', () => {
+  beforeAll(() => runUntilSettled(() => signIn({ email: user.email, password: 'squat-bench-deadlift' })));
+
+  defineRouteTests(Object.keys(profileSetupScreens));
+});
+
+describe('with a routine, a session and an open workout', () => {
+  beforeAll(() =>
+    runUntilSettled(async () => {
+      const draft = buildDraftWithSets([buildSet(60, 5)]);
+      await completeOnboarding();
+      routeParams.routineId = (await saveEntity('routine', buildEntity('routine'))).id;
+      workoutDraftStore.setState({ draft });
+      routeParams.result = await finishWorkout(Date.now());
+      workoutDraftStore.setState({ draft: { ...draft, sessionId: randomUUID() } });
+    }),
+  );
+
+  it.each([
+    { screen: 'Today' },
+    ...['plan', 'routines', 'library', 'progress'].map((section) => ({ screen: 'Train', params: { section } })),
+    { screen: 'Nutrition' },
+    { screen: 'Community' },
+    { screen: 'Profile' },
+  ])('renders the tab %j', async (tab) => {
+    await expectRouteToRender('Tabs', tab);
+    expect(navigationRef.getCurrentRoute()?.name).toBe(tab.screen);
+  });
+
+  defineRouteTests(features.flatMap((feature) => Object.keys(feature.screens)));
+});
