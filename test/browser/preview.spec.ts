@@ -17,3 +17,23 @@ test('a desktop window shows a phone-width column and the controls of the simula
   );
   expect(deviceState).toEqual([{ isAvailable: false, reason: 'not_enrolled' }, 'denied']);
 });
+
+test('a daily notification appears as a banner and is scheduled again', async ({ page, phone }) => {
+  await phone.setClock('2027-03-01T08:00:00Z');
+  await phone.launch();
+  await page.evaluate(() =>
+    window.previewDevice.notifications.replaceGroup('hydration', {
+      notifications: [
+        { title: 'Water', body: '750 ml to go', triggerAtMs: Date.parse('2027-03-01T09:00:00Z'), repeat: 'daily' },
+      ],
+    }),
+  );
+
+  await page.clock.pauseAt('2027-03-01T09:00:01Z');
+
+  await expect(page.getByRole('button', { name: 'Water 750 ml to go' })).toBeVisible();
+  expect(await phone.listNotifications('hydration', 'delivered')).toHaveLength(1);
+  expect(await phone.listNotifications('hydration')).toMatchObject([
+    { triggerAtMs: Date.parse('2027-03-02T09:00:00Z') },
+  ]);
+});
