@@ -16,4 +16,6 @@ export interface ServerModule {
   loadCatalog?(database: Database): Promise<void>;
   /** Runs in the transaction of `DELETE /me`, for effects that cannot wait for the purge job. */
   handleAccountDeletion?(transaction: Executor, userId: string): Promise<void>;
+  /** Runs in the transaction that creates a block, which holds `lockUserPair`. */
+  handleBlock?(transaction: Executor, blockerId: string, blockedId: string): Promise<void>;
 }

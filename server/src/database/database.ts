@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { noop } from 'es-toolkit/function';
 import pg from 'pg';
@@ -57,6 +58,11 @@ export function connectDatabase(databaseUrl: string, poolSize?: number): Databas
  */
 export function definePreparedQuery<Query>(buildQuery: (executor: Executor) => Query): (executor: Executor) => Query {
   return memoizeByInstance(buildQuery);
+}
+
+/** Blocks other transactions that lock the same `key` until `transaction` ends. For state without a row to lock. */
+export async function lockKey(transaction: Executor, key: string): Promise<void> {
+  await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`);
 }
 
 /** Returns the row of a statement that always yields exactly one, such as `INSERT … RETURNING`. */

@@ -9,6 +9,7 @@ await database.insert(users).values(
     email: `${index}@example.com`,
     passwordHash: '',
     displayName: 'Sam',
+    searchName: 'sam',
     createdAt: `2027-01-0${day}T00:00:00.123Z`,
   })),
 );

@@ -1,1 +1,5 @@
-export const communityErrorStatuses = {} as const;
+export const communityErrorStatuses = {
+  invalid_session_id: 400,
+  account_suspended: 403,
+  already_resolved: 409,
+} as const;

@@ -10,6 +10,8 @@ export const users = pgTable(
     email: text().notNull(),
     passwordHash: text().notNull(),
     displayName: text().notNull(),
+    /** `normalizeName(displayName)`, for the people search. */
+    searchName: text().notNull(),
     avatarUrl: text(),
     role: text().$type<User['role']>().notNull().default('trainee'),
     status: text().$type<User['status']>().notNull().default('active'),
@@ -33,6 +35,7 @@ export const users = pgTable(
     uniqueIndex('users_email_index')
       .on(table.email)
       .where(sql`status <> 'deleting'`),
+    index('users_search_name_index').using('gin', table.searchName.op('gin_trgm_ops')),
     index('users_deleting_index')
       .on(table.id)
       .where(sql`status = 'deleting'`),

@@ -1,4 +1,5 @@
 import { and, eq, sql } from 'drizzle-orm';
+import { deburr } from 'es-toolkit/string';
 import { ApiError } from '../../common/api-error';
 import { definePreparedQuery, type Executor } from '../../database/database';
 import { users } from './tables';
@@ -17,6 +18,11 @@ const getUserQuery = definePreparedQuery((executor) =>
     .prepare('select_user_by_id'),
 );
 
+/** Removes letter case, accents and repeated spaces. Done here, because PostgreSQL's result depends on its locale. */
+export function normalizeName(name: string): string {
+  return deburr(name).toLowerCase().replace(/\s+/g, ' ').trim();
+}
+
 function requireUser([user]: UserRow[], userId: string): UserRow {
   if (!user) throw new ApiError('not_found', `user ${userId} does not exist`);
   return user;
@@ -33,7 +39,8 @@ export async function lockUser(transaction: Executor, userId: string): Promise<U
 
 export async function updateUser(executor: Executor, userId: string, changes: Partial<UserRow>): Promise<UserRow> {
   if (Object.keys(changes).length === 0) return getUser(executor, userId);
-  return requireUser(await executor.update(users).set(changes).where(eq(users.id, userId)).returning(), userId);
+  const values = { ...changes, searchName: changes.displayName && normalizeName(changes.displayName) };
+  return requireUser(await executor.update(users).set(values).where(eq(users.id, userId)).returning(), userId);
 }
 
 /** Returns undefined for an unknown or deleted account. */

@@ -73,8 +73,8 @@ export async function detachMedia(executor: Executor, ownerId: string, url: stri
 
 function getProtectedResource({ ownerId, purpose, postId, unattachedSince }: MediaRow): ProtectedResource {
   if (unattachedSince) return { kind: 'unattached_media', ownerId };
-  if (postId) return { kind: 'post', ownerId, postId };
-  return { kind: purpose === 'avatar' ? 'profile' : 'nutrition', ownerId };
+  if (postId) return { kind: 'post_photo', ownerId, postId };
+  return { kind: purpose === 'avatar' ? 'avatar' : 'nutrition', ownerId };
 }
 
 /** Answers a photo that `viewer` may not see exactly as one that does not exist. */
