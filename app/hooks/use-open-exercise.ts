@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
+import { Keyboard } from 'react-native';
 
 import type { RootNavigation } from '../navigation/param-lists';
 
@@ -10,7 +11,9 @@ export function useOpenExercise(): (exerciseId: string) => void {
   return useCallback(
     (exerciseId) => {
       // The second press of a double tap finds the screen unfocused.
-      if (navigation.isFocused()) navigation.push('ExerciseDetail', { exerciseId });
+      if (!navigation.isFocused()) return;
+      Keyboard.dismiss();
+      navigation.push('ExerciseDetail', { exerciseId });
     },
     [navigation],
   );

@@ -29,7 +29,13 @@ export const ExerciseThumbnail = memo(function ExerciseThumbnail({
   return (
     <View aria-hidden style={[styles.tile, { width: size, height: size }, style]}>
       {source ? (
-        <Image source={source} accessibilityLabel="" contentFit="contain" style={styles.image} />
+        <Image
+          source={source}
+          recyclingKey={exerciseId}
+          accessibilityLabel=""
+          contentFit="contain"
+          style={styles.image}
+        />
       ) : (
         <Icon icon={Dumbbell} color="textMuted" size={size * 0.4} strokeWidth={1.5} />
       )}

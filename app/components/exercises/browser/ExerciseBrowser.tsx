@@ -1,22 +1,23 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useCallback, useDeferredValue, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import type { Exercise } from '../../../hooks/use-exercise-lookup';
 import { spacing } from '../../../theme/tokens';
-import { Button } from '../../common/Button';
 import { EmptyState } from '../../common/EmptyState';
 import { SearchField } from '../../common/SearchField';
 import { Column } from '../../common/Stack';
 import { FilterBar } from './FilterBar';
+import { ResultsFooter } from './ResultsFooter';
 import { type ExerciseResultsOptions, useExerciseResults } from './use-exercise-results';
-import { EMPTY_LIBRARY_FILTER, useLibraryFilter } from './use-library-filter';
+import { useLibraryFilter } from './use-library-filter';
 
 // By default the list follows a visible item when the data changes, which would scroll the best match out of view.
 const NO_SCROLL_ANCHORING = { disabled: true };
+// A keystroke replaces every mounted item, so few are mounted outside the viewport.
+const DRAW_DISTANCE = 100;
 
 interface ExerciseBrowserProps extends ExerciseResultsOptions {
   /** In a grid, each item brings half of the card gap on either side. */
@@ -41,7 +42,8 @@ export function ExerciseBrowser({ columnCount = 1, renderExercise, onCreate, ...
     filter,
     options,
   );
-  const name = query.trim();
+  // The results paint first.
+  const footerQuery = useDeferredValue(query);
   const noMatchKey = hiddenCount > 0 ? 'filtered' : 'all';
   const emptyKey = isCollectionEmpty ? filter.collection : noMatchKey;
 
@@ -73,6 +75,7 @@ export function ExerciseBrowser({ columnCount = 1, renderExercise, onCreate, ...
         ref={listRef}
         data={exercises}
         numColumns={columnCount}
+        drawDistance={DRAW_DISTANCE}
         keyExtractor={getExerciseKey}
         renderItem={renderItem}
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
@@ -87,26 +90,12 @@ export function ExerciseBrowser({ columnCount = 1, renderExercise, onCreate, ...
           />
         }
         ListFooterComponent={
-          <Column gap="sm" align="center" style={styles.footer}>
-            {hiddenCount > 0 && (
-              <Button
-                variant="secondary"
-                size="medium"
-                label={t('exercises.filter.showHidden', { count: hiddenCount })}
-                onPress={() => updateFilter(EMPTY_LIBRARY_FILTER)}
-              />
-            )}
-            {onCreate && (
-              <Button
-                variant="tinted"
-                size="medium"
-                icon={Plus}
-                label={name ? t('exercises.createNamed', { name }) : t('exercises.addOwn')}
-                onPress={() => onCreate(name)}
-                style={styles.createButton}
-              />
-            )}
-          </Column>
+          <ResultsFooter
+            query={footerQuery}
+            hiddenCount={hiddenCount}
+            onChangeFilter={updateFilter}
+            onCreate={onCreate}
+          />
         }
       />
     </Column>
@@ -116,6 +105,4 @@ export function ExerciseBrowser({ columnCount = 1, renderExercise, onCreate, ...
 const styles = StyleSheet.create({
   search: { marginHorizontal: spacing.lg },
   grid: { paddingHorizontal: spacing.lg - spacing.md / 2 },
-  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.xl },
-  createButton: { maxWidth: '100%' },
 });

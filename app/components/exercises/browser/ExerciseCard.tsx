@@ -1,6 +1,7 @@
+import { clamp } from 'es-toolkit/math';
 import Star from 'lucide-react-native/icons/star';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Exercise } from '../../../hooks/use-exercise-lookup';
 import { useInjuryWarning } from '../../../hooks/use-injury-warning';
@@ -12,6 +13,8 @@ import { Text } from '../../common/Text';
 import { ExerciseThumbnail } from '../ExerciseThumbnail';
 import { ExerciseCaption } from './ExerciseCaption';
 
+const CARD_HEIGHT = 188;
+
 interface ExerciseCardProps {
   exercise: Exercise;
   isFavorite?: boolean;
@@ -21,12 +24,14 @@ interface ExerciseCardProps {
 export const ExerciseCard = memo(function ExerciseCard({ exercise, isFavorite = false, onPress }: ExerciseCardProps) {
   const styles = useStyles();
   const warning = useInjuryWarning(exercise);
+  // Wrapped text shrinks the thumbnail. Equal heights spare the list a second layout pass when its results change.
+  const height = CARD_HEIGHT * clamp(useWindowDimensions().fontScale, 1, 1.5);
 
   return (
     <Card
       padding="md"
       onPress={() => onPress(exercise.id)}
-      style={[styles.card, warning?.status === 'active' && styles.warning]}
+      style={[styles.card, { height }, warning?.status === 'active' && styles.warning]}
     >
       <ExerciseThumbnail exerciseId={exercise.id} size={124} style={styles.thumbnail} />
       <Text variant="heading" numberOfLines={2} style={styles.name}>
@@ -43,9 +48,9 @@ export const ExerciseCard = memo(function ExerciseCard({ exercise, isFavorite = 
 });
 
 const useStyles = createStyles(({ tintBorders }) => ({
-  card: { flexGrow: 1, marginHorizontal: spacing.md / 2, marginBottom: spacing.md, paddingTop: spacing.sm },
+  card: { marginHorizontal: spacing.md / 2, marginBottom: spacing.md, paddingTop: spacing.sm },
   warning: { borderColor: tintBorders.warning },
-  thumbnail: { width: '100%', marginBottom: spacing.xs, backgroundColor: 'transparent' },
+  thumbnail: { flex: 1, width: '100%', marginBottom: spacing.xs, backgroundColor: 'transparent' },
   name: { fontSize: 15, lineHeight: 20 },
   star: { position: 'absolute', top: 10, right: 10 },
 }));

@@ -1,0 +1,54 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../../theme/tokens';
+import { Button } from '../../common/Button';
+import { Column } from '../../common/Stack';
+import { EMPTY_LIBRARY_FILTER, type LibraryFilter } from './use-library-filter';
+
+interface ResultsFooterProps {
+  query: string;
+  hiddenCount: number;
+  onChangeFilter: (filter: LibraryFilter) => void;
+  onCreate?: (name: string) => void;
+}
+
+export const ResultsFooter = memo(function ResultsFooter({
+  query,
+  hiddenCount,
+  onChangeFilter,
+  onCreate,
+}: ResultsFooterProps) {
+  const { t } = useTranslation();
+  const name = query.trim();
+
+  return (
+    <Column gap="sm" align="center" style={styles.footer}>
+      {hiddenCount > 0 && (
+        <Button
+          variant="secondary"
+          size="medium"
+          label={t('exercises.filter.showHidden', { count: hiddenCount })}
+          onPress={() => onChangeFilter(EMPTY_LIBRARY_FILTER)}
+        />
+      )}
+      {onCreate && (
+        <Button
+          variant="tinted"
+          size="medium"
+          icon={Plus}
+          label={name ? t('exercises.createNamed', { name }) : t('exercises.addOwn')}
+          onPress={() => onCreate(name)}
+          style={styles.createButton}
+        />
+      )}
+    </Column>
+  );
+});
+
+const styles = StyleSheet.create({
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.xl },
+  createButton: { maxWidth: '100%' },
+});
