@@ -1,10 +1,9 @@
 import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '../../services/api/error-message';
 import { deleteEntity, saveEntity, useEntity } from '../../store/entities';
+import { showFailureToast } from '../common/failure-toast';
 import { IconButton, type IconButtonProps } from '../common/IconButton';
-import { showErrorToast } from '../common/toast';
 
 export function FavoriteButton({
   exerciseId,
@@ -17,7 +16,7 @@ export function FavoriteButton({
     const write = isFavorite
       ? deleteEntity('favoriteExercise', exerciseId)
       : saveEntity('favoriteExercise', { exerciseId });
-    write.catch((error: unknown) => showErrorToast(getErrorMessage(error)));
+    write.catch(showFailureToast);
   }
 
   return (

@@ -3,18 +3,18 @@ import { type CustomExerciseInput, isExerciseNameTaken } from '@ironweek/core/ex
 import { isExerciseLogged } from '@ironweek/core/exercises/exercise-usage';
 import { customExerciseSchema } from '@ironweek/core/exercises/schemas';
 import { isEqual } from 'es-toolkit/predicate';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, type TextInput } from 'react-native';
 
 import { confirmDiscardChanges } from '../../../hooks/use-unsaved-changes-guard';
-import { getErrorMessage } from '../../../services/api/error-message';
 import { saveEntity, useEntities } from '../../../store/entities';
 import { useSessionSummaries } from '../../../store/sessions';
 import { spacing } from '../../../theme/tokens';
+import { showFailureToast } from '../../common/failure-toast';
 import { createSchemaValidation } from '../../common/form/schema-validation';
 import { useAppForm } from '../../common/form/use-app-form';
 import { Sheet } from '../../common/Sheet';
-import { showErrorToast } from '../../common/toast';
 import { AttributeFields } from './AttributeFields';
 import { BaseExerciseField } from './BaseExerciseField';
 
@@ -28,6 +28,8 @@ interface CustomExerciseSheetProps {
 
 export function CustomExerciseSheet({ initialInput, onClose, onSaved }: CustomExerciseSheetProps) {
   const { t } = useTranslation();
+  const scrollRef = useRef<ScrollView>(null);
+  const notesRef = useRef<TextInput>(null);
   const { id } = initialInput;
   const customExercises = useEntities('customExercise');
   const savedExercise = customExercises.find((exercise) => exercise.id === id);
@@ -43,7 +45,7 @@ export function CustomExerciseSheet({ initialInput, onClose, onSaved }: CustomEx
         onClose();
         onSaved?.(id);
       } catch (error) {
-        showErrorToast(getErrorMessage(error));
+        showFailureToast(error);
       }
     },
   });
@@ -53,6 +55,11 @@ export function CustomExerciseSheet({ initialInput, onClose, onSaved }: CustomEx
     const isTaken =
       name !== savedExercise?.name && isExerciseNameTaken({ id, name }, [...CATALOG_EXERCISES, ...customExercises]);
     return isTaken ? t('exercises.form.nameTaken') : undefined;
+  }
+
+  // The sheet shrinks when the keyboard opens, which can move the last field out of view.
+  function revealFocusedNotes() {
+    if (notesRef.current?.isFocused()) scrollRef.current?.scrollToEnd({ animated: false });
   }
 
   async function requestClose() {
@@ -71,7 +78,12 @@ export function CustomExerciseSheet({ initialInput, onClose, onSaved }: CustomEx
       }
       onClose={() => void requestClose()}
     >
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <ScrollView
+        ref={scrollRef}
+        onLayout={revealFocusedNotes}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
         <form.AppField name="name" validators={{ onDynamic: validateName }}>
           {(field) => <field.TextField label={t('exercises.form.name')} autoCapitalize="sentences" />}
         </form.AppField>
@@ -86,6 +98,7 @@ export function CustomExerciseSheet({ initialInput, onClose, onSaved }: CustomEx
         <form.AppField name="notes">
           {(field) => (
             <field.TextField
+              ref={notesRef}
               multiline
               label={t('exercises.form.notes')}
               placeholder={t('exercises.form.notesPlaceholder')}

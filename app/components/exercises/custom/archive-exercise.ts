@@ -1,9 +1,9 @@
 import type { CustomExercise } from '@ironweek/core/exercises/schemas';
 
 import { i18n } from '../../../locales/i18n';
-import { getErrorMessage } from '../../../services/api/error-message';
 import { updateEntity } from '../../../store/entities';
-import { showErrorToast, showToast, showUndoToast } from '../../common/toast';
+import { showFailureToast } from '../../common/failure-toast';
+import { showToast, showUndoToast } from '../../common/toast';
 
 /** Archives or restores `exercise` and reports the result in a toast. */
 export async function setExerciseArchived(exercise: CustomExercise, archived: boolean): Promise<void> {
@@ -14,6 +14,6 @@ export async function setExerciseArchived(exercise: CustomExercise, archived: bo
       showUndoToast(i18n.t('exercises.detail.archivedToast', { name }), () => setExerciseArchived(exercise, false));
     else showToast({ message: i18n.t('exercises.detail.restoredToast', { name }) });
   } catch (error) {
-    showErrorToast(getErrorMessage(error));
+    showFailureToast(error);
   }
 }

@@ -6,6 +6,7 @@ import { Card } from '../../common/Card';
 import { SectionHeader } from '../../common/SectionHeader';
 import { Column, Row } from '../../common/Stack';
 import { Text } from '../../common/Text';
+import { SyncBadge } from '../../sync/SyncBadge';
 import { getEquipmentLabel, getMuscleLabel, joinLabels } from '../exercise-labels';
 import { MuscleHeatMap } from '../MuscleHeatMap';
 
@@ -35,7 +36,10 @@ export function ExerciseFacts({ exercise }: { exercise: Exercise }) {
 
   return (
     <Column gap="sm">
-      <SectionHeader title={t('exercises.detail.about')} />
+      <SectionHeader
+        title={t('exercises.detail.about')}
+        action={<SyncBadge type="customExercise" entityKey={exercise.id} />}
+      />
       <Card>
         <Column gap="md">
           <Row gap="sm" align="flex-start">
@@ -53,7 +57,7 @@ export function ExerciseFacts({ exercise }: { exercise: Exercise }) {
               />
               <Fact label={t('exercises.detail.level')} value={difficulty && t(`taxonomy.level.${difficulty}`)} />
             </Column>
-            <MuscleHeatMap intensityByMuscle={intensityByMuscle} height={180} />
+            <MuscleHeatMap intensityByMuscle={intensityByMuscle} height={168} />
           </Row>
           {isCustomExercise(exercise) && (
             <>
