@@ -82,5 +82,15 @@ export const common = {
     singlePoint: '{{label}}: {{point}}',
     summary: '{{label}}: from {{first}} to {{last}}. Lowest {{minimum}}, highest {{maximum}}.',
     empty: 'Nothing logged in this period',
+    period: 'Period',
+    periods: {
+      month: '1 month',
+      quarter: '3 months',
+      halfYear: '6 months',
+      year: '1 year',
+      fiveYears: '5 years',
+      all: 'All time',
+    },
+    shortPeriods: { month: '1M', quarter: '3M', halfYear: '6M', year: '1Y', fiveYears: '5Y', all: 'All' },
   },
 } as const;

@@ -1,3 +1,70 @@
+import { getWeekStart } from '@ironweek/core/dates/local-date';
+import { sumSessionsByWeek } from '@ironweek/core/progress/session-totals';
+import { useNavigation } from '@react-navigation/native';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import { useCallback, useDeferredValue, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { EmptyState } from '../../components/common/EmptyState';
+import { ProgressLinks } from '../../components/progress/overview/ProgressLinks';
+import { RecentActivity } from '../../components/progress/overview/RecentActivity';
+import { RecentMusclesCard } from '../../components/progress/overview/RecentMusclesCard';
+import { WeeklyTotalsCard } from '../../components/progress/overview/WeeklyTotalsCard';
+import { WeekSummaryCard } from '../../components/progress/overview/WeekSummaryCard';
+import { useAchievements } from '../../hooks/use-achievements';
+import { useFirstWeekday } from '../../hooks/use-first-weekday';
+import { useStartWorkout } from '../../hooks/use-start-workout';
+import { useStreak } from '../../hooks/use-streak';
+import { useTrainingLog } from '../../hooks/use-training-log';
+import { spacing } from '../../theme/tokens';
+import { TrainHeaderAction } from '../train/TrainHeaderAction';
+
+const WEEK_COUNT = 12;
+
 export function ProgressSection() {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const startWorkout = useStartWorkout();
+  const log = useTrainingLog();
+  const { history, display } = log;
+  const streak = useStreak();
+  const achievements = useAchievements();
+  const weekStart = getWeekStart(display.today, useFirstWeekday());
+  const weeks = useMemo(() => sumSessionsByWeek(history.summaries, weekStart, WEEK_COUNT), [history, weekStart]);
+  const currentWeek = weeks.at(-1);
+  const addSession = useCallback(() => navigation.navigate('SessionEditor'), [navigation]);
+  // The cards below the weekly chart render after the first paint.
+  const isFirstRenderDone = useDeferredValue(true, false);
+  const links = <ProgressLinks history={history} achievements={achievements} />;
+
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <TrainHeaderAction icon={CalendarPlus} label={t('workout.editor.addTitle')} onPress={addSession} />
+      {history.summaries.length > 0 && currentWeek ? (
+        <>
+          <WeekSummaryCard streak={streak} week={currentWeek} unit={display.unit} />
+          {links}
+          <WeeklyTotalsCard weeks={weeks} unit={display.unit} />
+          {isFirstRenderDone && <RecentMusclesCard summaries={history.summaries} display={display} />}
+          {isFirstRenderDone && <RecentActivity log={log} achievements={achievements} />}
+        </>
+      ) : (
+        <>
+          {links}
+          <EmptyState
+            icon={TrendingUp}
+            tone="accent"
+            title={t('progress.overview.emptyTitle')}
+            message={t('progress.overview.emptyMessage')}
+            action={{ label: t('progress.startWorkout'), onPress: startWorkout }}
+          />
+        </>
+      )}
+    </ScrollView>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+});

@@ -99,7 +99,7 @@ export function isMainSet(set: Pick<PlannedSet, 'type'>): boolean {
 }
 
 /** Sets form three series: warm-ups, main sets and drop sets. */
-export function isSameSeries(first: PlannedSet, second: PlannedSet): boolean {
+export function isSameSeries(first: Pick<PlannedSet, 'type'>, second: Pick<PlannedSet, 'type'>): boolean {
   return first.type === second.type || (isMainSet(first) && isMainSet(second));
 }
 

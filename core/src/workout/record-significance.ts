@@ -12,7 +12,13 @@ export interface RankedRecord extends PersonalRecord {
 }
 
 const SIGNIFICANCE_ORDER: RecordSignificance[] = ['major', 'lighter_load', 'first'];
-const IMPROVED_KIND_ORDER: RecordKind[] = ['est_1rm', 'max_weight', 'min_assistance', 'max_reps', 'max_duration'];
+export const IMPROVED_KIND_ORDER: RecordKind[] = [
+  'est_1rm',
+  'max_weight',
+  'min_assistance',
+  'max_reps',
+  'max_duration',
+];
 /** A measured value says more than an estimate when there is nothing to compare it with. */
 export const MEASURED_KIND_ORDER: RecordKind[] = [
   'max_weight',

@@ -1,0 +1,33 @@
+import type { ExerciseEntry } from '@ironweek/core/progress/exercise-history';
+import type { WeightUnit } from '@ironweek/core/units/weight';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../common/Card';
+import { Row } from '../../common/Stack';
+import { Stat } from '../../common/Stat';
+import { Text } from '../../common/Text';
+import { formatTotalParts } from '../progress-text';
+import { TotalsChart } from '../TotalsChart';
+
+/** The volume of each entry, or its set count when the last entry moved no load. Renders nothing without entries. */
+export function WorkloadCard({ entries, unit }: { entries: readonly ExerciseEntry[]; unit: WeightUnit }) {
+  const { t } = useTranslation();
+  const lastExercise = entries.at(-1)?.exercise;
+  const field = lastExercise?.volumeKg ? 'volumeKg' : 'setCount';
+  const points = useMemo(
+    () => entries.map(({ date, exercise }) => ({ date, value: exercise[field] })),
+    [entries, field],
+  );
+  if (!lastExercise) return null;
+
+  const label = t(`progress.exercise.${field}`);
+  return (
+    <Card>
+      <Row wrap justify="space-between">
+        <Text color="textSecondary">{label}</Text>
+        <Stat {...formatTotalParts(field, lastExercise[field], unit)} />
+      </Row>
+      <TotalsChart label={label} field={field} unit={unit} points={points} height={104} />
+    </Card>
+  );
+}

@@ -1,0 +1,56 @@
+import type { Measure } from '@ironweek/core/progress/exercise-measures';
+import type { SessionTotals } from '@ironweek/core/progress/session-totals';
+import { convertFromKg, convertToKg, type WeightUnit } from '@ironweek/core/units/weight';
+import { identity } from 'es-toolkit/function';
+import { formatDuration } from '../../locales/duration-formats';
+import { i18n } from '../../locales/i18n';
+import { formatNumber, formatWeightValue } from '../../locales/number-formats';
+import { formatRecordParts, type ValueParts } from '../../locales/record-formats';
+import { formatSetField } from '../../locales/set-formats';
+
+/** `1,204 workouts` or `1 record` */
+export function formatCount(noun: 'workout' | 'record', count: number): string {
+  return i18n.t(`progress.${noun}Count`, { count, value: formatNumber(count) });
+}
+
+export function formatTotalParts(field: keyof SessionTotals, value: number, unit: WeightUnit): ValueParts {
+  if (field === 'volumeKg')
+    return { value: formatWeightValue(value, unit, 0), unit: i18n.t(`taxonomy.weightUnit.${unit}`) };
+  if (field === 'durationSec' && value > 0) return { value: formatDuration(value) };
+  return { value: formatNumber(value, 1) };
+}
+
+export function formatMeasureName(measure: Measure): string {
+  return i18n.t(measure === 'max_distance' ? 'progress.exercise.maxDistance' : `workout.records.kind.${measure}`);
+}
+
+export function formatMeasureParts(measure: Measure, value: number, unit: WeightUnit): ValueParts {
+  return measure === 'max_distance'
+    ? { value: formatSetField('distanceM', value, unit) }
+    : formatRecordParts(measure, value, unit);
+}
+
+/** Converts between a stored value and the number on a chart's axis. */
+interface AxisUnit {
+  convertToAxis: (storedValue: number) => number;
+  convertFromAxis: (axisValue: number) => number;
+}
+
+const SECONDS_PER_HOUR = 3600;
+
+export function getAxisUnit(quantity: Measure | keyof SessionTotals, unit: WeightUnit): AxisUnit {
+  switch (quantity) {
+    case 'volumeKg':
+    case 'est_1rm':
+    case 'max_weight':
+    case 'min_assistance':
+      return { convertToAxis: (kg) => convertFromKg(kg, unit), convertFromAxis: (weight) => convertToKg(weight, unit) };
+    case 'durationSec':
+      return {
+        convertToAxis: (seconds) => seconds / SECONDS_PER_HOUR,
+        convertFromAxis: (hours) => hours * SECONDS_PER_HOUR,
+      };
+    default:
+      return { convertToAxis: identity, convertFromAxis: identity };
+  }
+}

@@ -1,0 +1,57 @@
+import type { ExerciseEntry } from '@ironweek/core/progress/exercise-history';
+import type { ExerciseRecords } from '@ironweek/core/records/personal-records';
+import { IMPROVED_KIND_ORDER } from '@ironweek/core/workout/record-significance';
+import { compact } from 'es-toolkit/array';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatRelativeDate } from '../../../locales/date-formats';
+import { formatRecordParts, formatRecordWithKind } from '../../../locales/record-formats';
+import { formatBestSet } from '../../../locales/set-formats';
+import { ListRow } from '../../common/ListRow';
+import { Stat } from '../../common/Stat';
+import { ExerciseThumbnail } from '../../exercises/ExerciseThumbnail';
+import { getExerciseName } from '../../workout/exercise-name';
+import type { TrainingLog } from '../training-log';
+
+interface ExerciseRecordsRowProps extends Pick<TrainingLog, 'display' | 'onSelectExercise'> {
+  /** The exercise's latest entry, which stands in for the records of a distance exercise. */
+  entry: ExerciseEntry;
+  records: ExerciseRecords | undefined;
+}
+
+/** The current records of one exercise. */
+export const ExerciseRecordsRow = memo(function ExerciseRecordsRow({
+  entry: { date, exercise },
+  records,
+  display,
+  onSelectExercise,
+}: ExerciseRecordsRowProps) {
+  const { t } = useTranslation();
+  const { today, unit, lookupExercise } = display;
+  const [mainRecord, ...otherRecords] = IMPROVED_KIND_ORDER.flatMap((kind) => records?.[kind] ?? []);
+  const [bestSet] = exercise.bestSets;
+  const captions =
+    otherRecords.length > 0
+      ? otherRecords.map((record) => formatRecordWithKind(record, unit))
+      : [
+          !mainRecord && bestSet && formatBestSet(bestSet, exercise.loadType, unit),
+          formatRelativeDate(mainRecord?.date ?? date, today),
+        ];
+  return (
+    <ListRow
+      leading={<ExerciseThumbnail exerciseId={exercise.exerciseId} />}
+      title={getExerciseName(exercise, lookupExercise)}
+      subtitle={compact(captions).join(' · ')}
+      trailing={
+        mainRecord && (
+          <Stat
+            {...formatRecordParts(mainRecord.kind, mainRecord.value, unit)}
+            label={t(`workout.records.shortKind.${mainRecord.kind}`)}
+            align="right"
+          />
+        )
+      }
+      onPress={() => onSelectExercise(exercise.exerciseId)}
+    />
+  );
+});

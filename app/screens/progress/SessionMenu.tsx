@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionSheet } from '../../components/common/ActionSheet';
+import { IconButton } from '../../components/common/IconButton';
+
+interface SessionMenuProps {
+  sessionId: string;
+  title: string;
+  onDelete: () => void;
+}
+
+/** The header actions of a session's detail screen. */
+export function SessionMenu({ sessionId, title, onDelete }: SessionMenuProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <IconButton
+        icon={Pencil}
+        label={t('workout.editor.editTitle')}
+        onPress={() => navigation.navigate('SessionEditor', { sessionId })}
+      />
+      <IconButton icon={Ellipsis} label={t('common.moreOptions')} onPress={() => setIsOpen(true)} />
+      <ActionSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={title}
+        actions={[
+          {
+            label: t('workout.celebration.saveAsRoutine'),
+            icon: ListPlus,
+            onPress: () => navigation.navigate('RoutineEditor', { sourceSessionId: sessionId }),
+          },
+          { label: t('workout.editor.delete'), icon: Trash, isDestructive: true, onPress: onDelete },
+        ]}
+      />
+    </>
+  );
+}
