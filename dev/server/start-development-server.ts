@@ -1,9 +1,11 @@
 import { fileURLToPath } from 'node:url';
 import { buildServer } from '@ironweek/server/build-server';
 import { parseConfig, type Environment } from '@ironweek/server/config/config';
+import { loadPlateEstimator } from '@ironweek/server/config/production-adapters';
 import { prepareDatabase } from '@ironweek/server/database/prepare-database';
 import type { ServerAdapters } from '@ironweek/server/server-context';
 import { FakeMailer } from '@ironweek/test/fakes/fake-mailer';
+import { fixedPlateEstimator } from '@ironweek/test/fakes/fake-plate-estimators';
 import { verifyFakeReceipt } from '@ironweek/test/fakes/fake-receipts';
 import { loadDemoDataOnce } from '../demo-data/load-demo-data';
 import { developmentEnvironment } from './development-environment';
@@ -48,7 +50,8 @@ export async function startDevelopmentServer(options: DevelopmentServerOptions):
   await prepareDatabase(databaseUrl);
 
   const mailer = new FakeMailer(({ to, subject, text }) => console.log(`\nMail to ${to}: ${subject}\n${text}\n`));
-  const adapters = { mailer, receiptVerifiers: { app_store: verifyFakeReceipt }, ...options.adapters };
+  const plateEstimator = loadPlateEstimator(config) ?? fixedPlateEstimator;
+  const adapters = { mailer, plateEstimator, receiptVerifiers: { app_store: verifyFakeReceipt }, ...options.adapters };
   const app = await buildServer({ config, adapters });
   // Browser tests read the mail here. Like every route outside `publicRoutes`, it needs an access token.
   app.get<{ Params: { recipient: string } }>('/development/mail/:recipient', { schema: { hide: true } }, (request) =>

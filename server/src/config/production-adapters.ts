@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { createSmtpMailer } from '../mail/smtp-mailer';
 import { createAppStoreVerifier } from '../modules/premium/app-store-verifier';
 import { createGooglePlayVerifier } from '../modules/premium/google-play-verifier';
+import { createVisionModelEstimator } from '../modules/scans/vision-model-estimator';
 import type { ServerAdapters } from '../server-context';
 import { applySetting, type Config } from './config';
 
@@ -16,10 +17,16 @@ function loadGooglePlayVerifier({ GOOGLE_PLAY_PACKAGE_NAME: packageName, GOOGLE_
   return packageName && publicKey ? createGooglePlayVerifier(packageName, publicKey) : undefined;
 }
 
+export function loadPlateEstimator(config: Pick<Config, `VISION_MODEL_${'URL' | 'NAME' | 'API_KEY'}`>) {
+  const { VISION_MODEL_URL: url, VISION_MODEL_NAME: modelName, VISION_MODEL_API_KEY: apiKey } = config;
+  return url ? createVisionModelEstimator({ url, modelName, apiKey }) : undefined;
+}
+
 /** Creates the adapter of each external system that `config` has settings for. */
 export async function createProductionAdapters(config: Config): Promise<ServerAdapters> {
   return {
     mailer: config.SMTP_URL ? createSmtpMailer(config.SMTP_URL, config.MAIL_FROM) : undefined,
+    plateEstimator: loadPlateEstimator(config),
     receiptVerifiers: {
       app_store: await applySetting('APP_STORE_ROOT_CERTIFICATES', () => loadAppStoreVerifier(config)),
       google_play: await applySetting('GOOGLE_PLAY_PUBLIC_KEY', () => loadGooglePlayVerifier(config)),

@@ -6,6 +6,7 @@ import { dropDatabase, getDatabaseUrl } from '@ironweek/dev/server/local-databas
 import { startDevelopmentServer } from '@ironweek/dev/server/start-development-server';
 
 import { deriveUniqueDatabaseUrl } from '../../server/temporary-databases';
+import { photoSelectedEstimator } from './plate-photos';
 import { startPreviewServer } from './preview-server';
 
 /** Starts the API on a temporary database, and the preview unless `PREVIEW_URL` names a running one. */
@@ -18,6 +19,7 @@ export async function startTestEnvironment({ hasDemoData }: { hasDemoData: boole
     databaseUrl,
     mediaDirectory: path.join(directory, 'media'),
     demoData: hasDemoData,
+    adapters: { plateEstimator: photoSelectedEstimator },
   });
   const previewStart = process.env.PREVIEW_URL
     ? { url: process.env.PREVIEW_URL, close: async () => undefined }

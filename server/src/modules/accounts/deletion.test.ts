@@ -90,7 +90,14 @@ describe('the database schema', () => {
     const retainedNames = (await listTableNames(database)).filter((name) => !rows.some((row) => row.name === name));
 
     // A table belongs in this list only if it holds nothing that identifies or describes a user.
-    expect(retainedNames).toEqual(['logins', 'rate_limits', 'refresh_tokens']);
+    expect(retainedNames).toEqual([
+      'food_catalog_versions',
+      'food_terms',
+      'foods',
+      'logins',
+      'rate_limits',
+      'refresh_tokens',
+    ]);
   });
 
   it('has no foreign key that can block the purge', async () => {

@@ -8,7 +8,7 @@ import { ApiError } from '../../common/api-error';
 import { noContentResponse } from '../../common/route-schemas';
 import type { Database } from '../../database/database';
 import type { ApiServer } from '../../server-module';
-import { findEntity, listEntityPage } from './queries';
+import { type DateRange, findEntity, listEntityPage } from './queries';
 import {
   buildEntitySchemas,
   compilePlainSerializer,
@@ -18,10 +18,22 @@ import {
 } from './route-schemas';
 import { applyClientChange } from './service';
 
-const datedPageQuerySchema = pageQuerySchema.extend({
+export const datedPageQuerySchema = pageQuerySchema.extend({
   ...dateRangeQuerySchema.shape,
   date: localDateSchema.optional(),
 });
+
+type DatedPageQuery = z.infer<typeof datedPageQuerySchema>;
+
+export function getQueryRange({ date, from, to }: DatedPageQuery): DateRange {
+  return { from: date ?? from, to: date ?? to };
+}
+
+/** Returns the body of a list response. */
+export async function listPresentedPage(database: Database, userId: string, type: EntityType, query: DatedPageQuery) {
+  const { items, nextCursor } = await listEntityPage(database, userId, type, { ...query, ...getQueryRange(query) });
+  return { items: items.map((entity) => presentEntity(type, userId, entity)), nextCursor };
+}
 
 /** Stores a request's `entity` unless it is outdated, and returns the body of `versionResponse`. */
 export async function putEntity<Type extends EntityType>(
@@ -81,16 +93,14 @@ export function registerGetRoute(app: ApiServer, type: EntityType): void {
 
 export function registerListRoute(app: ApiServer, type: EntityType): void {
   const definition = getEntityDefinition(type);
-  const querystring: z.ZodType<z.infer<typeof datedPageQuerySchema>> =
+  const querystring: z.ZodType<DatedPageQuery> =
     'date' in definition.schema.shape ? datedPageQuerySchema : pageQuerySchema;
   const schema = {
     summary: `List ${lowerCase(type)} entities, latest first`,
     querystring,
     response: { 200: createPageSchema(buildEntitySchemas(type).entityResponse) },
   };
-  app.get(definition.path, { schema, serializerCompiler: compilePlainSerializer }, async ({ user, query }) => {
-    const range = { from: query.date ?? query.from, to: query.date ?? query.to };
-    const { items, nextCursor } = await listEntityPage(app.context.database, user.id, type, { ...query, ...range });
-    return { items: items.map((entity) => presentEntity(type, user.id, entity)), nextCursor };
-  });
+  app.get(definition.path, { schema, serializerCompiler: compilePlainSerializer }, ({ user, query }) =>
+    listPresentedPage(app.context.database, user.id, type, query),
+  );
 }

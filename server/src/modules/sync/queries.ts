@@ -28,6 +28,10 @@ export function matchEntities(userId: string | Placeholder, type: EntityType): S
 }
 
 // One lookup per key: with stale statistics, as after an import, `key = any(…)` scans all of the user's rows.
+export function matchDateRange({ from, to }: DateRange): SQL | undefined {
+  return and(from ? gte(syncedEntities.date, from) : undefined, to ? lte(syncedEntities.date, to) : undefined);
+}
+
 const getVersionsQuery = definePreparedQuery((executor) => {
   const { userId, type, key, updatedAt, entity } = syncedEntities;
   const version = executor
@@ -72,14 +76,7 @@ function selectEntities(
   return executor
     .select({ key: syncedEntities.key, sortKey: syncedEntities.sortKey, entity: syncedEntities.entity })
     .from(syncedEntities)
-    .where(
-      and(
-        matchEntities(userId, type),
-        from ? gte(syncedEntities.date, from) : undefined,
-        to ? lte(syncedEntities.date, to) : undefined,
-        keyset.buildCondition(cursor),
-      ),
-    )
+    .where(and(matchEntities(userId, type), matchDateRange({ from, to }), keyset.buildCondition(cursor)))
     .orderBy(...keyset.orderBy);
 }
 

@@ -1,0 +1,52 @@
+import { listFoodTerms } from '@ironweek/core/nutrition/food-terms';
+
+/** Everyday and British words, with USDA's words for the same thing. */
+const USDA_WORDING = {
+  aubergine: 'eggplant',
+  beetroot: 'beets',
+  capsicum: 'bell peppers',
+  chilli: 'chili',
+  coke: 'cola',
+  cornflakes: 'corn flakes',
+  courgette: 'zucchini',
+  crisps: 'potato chips',
+  donut: 'doughnuts',
+  fries: 'potatoes french fried',
+  hotdog: 'frankfurter',
+  mayo: 'mayonnaise',
+  mince: 'ground',
+  minced: 'ground',
+  oatmeal: 'oats',
+  omelette: 'omelet',
+  penne: 'pasta',
+  porridge: 'oats cooked',
+  prawns: 'shrimp',
+  ribeye: 'rib eye',
+  rocket: 'arugula',
+  skim: 'nonfat',
+  skimmed: 'nonfat',
+  soya: 'soy',
+  spaghetti: 'pasta',
+  sultanas: 'golden raisins',
+  swede: 'rutabagas',
+  sweetcorn: 'corn sweet',
+  venison: 'deer',
+  wholemeal: 'whole wheat',
+  yoghurt: 'yogurt',
+};
+
+/** A compound also matches its last part: `berries` finds strawberries. */
+const COMPOUND_ENDING = /.(berry|bread|burger|melon)$/;
+
+const SYNONYMS = Object.entries(USDA_WORDING).flatMap(([word, wording]) =>
+  listFoodTerms(word).map((term) => ({ term, catalogTerms: listFoodTerms(wording) })),
+);
+
+/** Lists the synonyms whose `catalogTerms` are all among `nameTerms`. */
+export function listSynonyms(nameTerms: readonly string[]): typeof SYNONYMS {
+  const endings = nameTerms.flatMap((nameTerm) => {
+    const term = COMPOUND_ENDING.exec(nameTerm)?.[1];
+    return term ? [{ term, catalogTerms: [nameTerm] }] : [];
+  });
+  return [...endings, ...SYNONYMS.filter(({ catalogTerms }) => catalogTerms.every((term) => nameTerms.includes(term)))];
+}

@@ -1,0 +1,130 @@
+import { MIN_CORRECTABLE_LENGTH } from '@ironweek/core/nutrition/food-terms';
+import { RECENT_DAY_COUNT } from '@ironweek/core/nutrition/meal-entries';
+import type { Food } from '@ironweek/core/nutrition/schemas';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { definePreparedQuery, type Executor } from '../../database/database';
+import { matchEntities } from '../sync/queries';
+import { syncedEntities } from '../sync/tables';
+import { foods, foodTerms } from './tables';
+
+const ID_PREFIX = 'usda-';
+const CATALOG_ID = /^usda-(\d{5})$/;
+/** Exceeds any score from terms. */
+const RECENT_FOOD_BONUS = 100_000;
+/** Exceeds the score of any catalog food. */
+export const MAX_CATALOG_SCORE = 2 * RECENT_FOOD_BONUS;
+/** For a longer word that starts with the query term: `eggplant` for `egg`. */
+const PREFIX_PENALTY = 300;
+
+export interface ScoredFood {
+  food: Food;
+  score: number;
+}
+
+interface CatalogSearch {
+  /** Without terms, every food matches. */
+  terms: readonly string[];
+  /** The user whose recent foods rank first. */
+  userId: string | null;
+  limit: number;
+  after?: { score: number; foodId: string };
+}
+
+function parseNdbNumber(foodId: string): number {
+  return Number(CATALOG_ID.exec(foodId)?.[1] ?? 0);
+}
+
+function presentFood({
+  ndbNumber,
+  name,
+  kcalPer100g,
+  proteinG,
+  carbsG,
+  fatG,
+  portions,
+}: typeof foods.$inferSelect): Food {
+  const id = ID_PREFIX + String(ndbNumber).padStart(5, '0');
+  return { id, name, kcalPer100g, proteinG, carbsG, fatG, portions, ownerId: null };
+}
+
+const terms = sql`${sql.placeholder('terms')}::text[]`;
+const startsWithWord = sql`term ~>=~ word and term ~<~ (word || '~')`;
+const isOneTypoFromWord = sql`deletion_variants && array(
+  select overlay(word placing '' from character_index for 1) from generate_series(1, length(word) + 1) character_index
+)`;
+
+// The index rows of one query word: the terms that it starts, or else the most similar term.
+const wordMatches = sql`
+  select ndb_numbers, term_scores, base_scores, case when term = word then 0 else ${sql.raw(String(PREFIX_PENALTY))} end as penalty
+  from ${foodTerms} where ${startsWithWord} and (term = word or length(word) > 1)
+  union all (
+    select ndb_numbers, term_scores, base_scores, 0 from ${foodTerms}
+    where length(word) >= ${sql.raw(String(MIN_CORRECTABLE_LENGTH))}
+      and not exists (select from ${foodTerms} where ${startsWithWord})
+      and (${isOneTypoFromWord} or (term % word and similarity(term, word) >= 0.38))
+    order by (${isOneTypoFromWord})::int + (left(term, 1) = left(word, 1))::int * 0.3 + similarity(term, word)
+      + ln(cardinality(ndb_numbers)) * 0.05 desc, term
+    limit 1
+  )`;
+
+const matchedFoods = sql`
+  select ndb_number, min(base_score) + sum(term_score) as score, count(*) = cardinality(${terms}) as has_all_terms
+  from (
+    select ndb_number, min(base_score) as base_score, max(term_score - penalty) as term_score
+    from unnest(${terms}) with ordinality as query_words (word, word_index),
+      lateral (${wordMatches}) as word_matches,
+      unnest(ndb_numbers, term_scores, base_scores) as postings (ndb_number, term_score, base_score)
+    group by ndb_number, word_index
+  ) as word_scores
+  group by ndb_number
+  union all
+  select ndb_number, base_score, true from ${foods} where cardinality(${terms}) = 0`;
+
+const recentNdbNumbers = sql`
+  select substr(entity ->> 'foodId', ${sql.raw(String(ID_PREFIX.length + 1))})::int from ${syncedEntities}
+  where ${matchEntities(sql.placeholder('userId'), 'meal')}
+    and date >= current_date - ${sql.raw(String(RECENT_DAY_COUNT))} and entity ->> 'foodId' ~ ${CATALOG_ID.source}`;
+
+const rankedPage = sql`
+  select * from (
+    select ndb_number, has_all_terms,
+      (score + (has_all_terms and ndb_number in (${recentNdbNumbers}))::int * ${sql.raw(String(RECENT_FOOD_BONUS))})::int as score
+    from (${matchedFoods}) as matched_foods
+  ) as scored_foods
+  where (-score, ndb_number) > (-${sql.placeholder('afterScore')}::int, ${sql.placeholder('afterNdbNumber')}::int)
+  order by score desc, ndb_number
+  limit ${sql.placeholder('limit')}`;
+
+const getSearchQuery = definePreparedQuery((executor) =>
+  executor
+    .select({
+      row: getTableColumns(foods),
+      score: sql<number>`page.score`,
+      hasAllTerms: sql<boolean>`page.has_all_terms`,
+    })
+    .from(sql`(${rankedPage}) as page`)
+    .innerJoin(foods, sql`${foods.ndbNumber} = page.ndb_number`)
+    .orderBy(sql`page.score desc, page.ndb_number`)
+    .prepare('search_foods'),
+);
+
+/** Lists the catalog foods that match any of the terms, best first. */
+export async function searchCatalog(
+  executor: Executor,
+  { after, ...search }: CatalogSearch,
+): Promise<(ScoredFood & { hasAllTerms: boolean })[]> {
+  const rows = await getSearchQuery(executor).execute({
+    ...search,
+    afterScore: after?.score ?? MAX_CATALOG_SCORE,
+    afterNdbNumber: parseNdbNumber(after?.foodId ?? ''),
+  });
+  return rows.map(({ row, score, hasAllTerms }) => ({ food: presentFood(row), score, hasAllTerms }));
+}
+
+export async function findCatalogFood(executor: Executor, foodId: string): Promise<Food | undefined> {
+  const [row] = await executor
+    .select()
+    .from(foods)
+    .where(eq(foods.ndbNumber, parseNdbNumber(foodId)));
+  return row && presentFood(row);
+}
