@@ -84,6 +84,29 @@ CREATE TABLE "reactions" (
 	CONSTRAINT "reactions_post_id_kind_user_id_pk" PRIMARY KEY("post_id","kind","user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "food_catalog_versions" (
+	"version" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "food_terms" (
+	"term" text PRIMARY KEY NOT NULL,
+	"deletion_variants" text[] NOT NULL,
+	"ndb_numbers" integer[] NOT NULL,
+	"term_scores" integer[] NOT NULL,
+	"base_scores" integer[] NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "foods" (
+	"ndb_number" integer PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"kcal_per_100g" double precision NOT NULL,
+	"protein_g" double precision NOT NULL,
+	"carbs_g" double precision NOT NULL,
+	"fat_g" double precision NOT NULL,
+	"portions" jsonb NOT NULL,
+	"base_score" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "media" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -176,6 +199,13 @@ CREATE TABLE "rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "free_scans" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"resets_at" timestamp (3) with time zone NOT NULL,
+	"reserved_until" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "exercise_summaries" (
 	"session_id" uuid NOT NULL,
 	"position" integer NOT NULL,
@@ -251,6 +281,7 @@ ALTER TABLE "password_reset_codes" ADD CONSTRAINT "password_reset_codes_user_id_
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "personal_records" ADD CONSTRAINT "personal_records_session_id_session_summaries_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."session_summaries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "personal_records" ADD CONSTRAINT "personal_records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "free_scans" ADD CONSTRAINT "free_scans_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "exercise_summaries" ADD CONSTRAINT "exercise_summaries_session_id_session_summaries_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."session_summaries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "exercise_summaries" ADD CONSTRAINT "exercise_summaries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_summaries" ADD CONSTRAINT "session_summaries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -269,6 +300,9 @@ CREATE INDEX "follows_followee_index" ON "follows" USING btree ("followee_id","c
 CREATE INDEX "posts_author_index" ON "posts" USING btree ("author_id","created_at","id","hidden");--> statement-breakpoint
 CREATE INDEX "posts_timeline_index" ON "posts" USING btree ("created_at","id","author_id","hidden");--> statement-breakpoint
 CREATE INDEX "reactions_user_id_index" ON "reactions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "food_terms_prefix_index" ON "food_terms" USING btree ("term" text_pattern_ops);--> statement-breakpoint
+CREATE INDEX "food_terms_trigram_index" ON "food_terms" USING gin ("term" gin_trgm_ops) WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "food_terms_deletion_variants_index" ON "food_terms" USING gin ("deletion_variants") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "media_unattached_since_index" ON "media" USING btree ("unattached_since") WHERE unattached_since is not null;--> statement-breakpoint
 CREATE INDEX "moderation_actions_timeline_index" ON "moderation_actions" USING btree ("created_at","id");--> statement-breakpoint
@@ -289,6 +323,7 @@ CREATE UNIQUE INDEX "notifications_comment_index" ON "notifications" USING btree
 CREATE INDEX "purchases_user_id_index" ON "purchases" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "personal_records_timeline_index" ON "personal_records" USING btree ("user_id","achieved_at","session_id","exercise_id","kind");--> statement-breakpoint
 CREATE INDEX "personal_records_exercise_index" ON "personal_records" USING btree ("user_id","exercise_id","kind","achieved_at","session_id");--> statement-breakpoint
+CREATE INDEX "free_scans_user_id_index" ON "free_scans" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "exercise_summaries_history_index" ON "exercise_summaries" USING btree ("user_id","exercise_id","started_at","date","estimated_one_rep_max_kg","volume_kg");--> statement-breakpoint
 CREATE INDEX "session_summaries_date_index" ON "session_summaries" USING btree ("user_id","date","volume_kg");--> statement-breakpoint
 CREATE INDEX "routine_assignments_coach_id_index" ON "routine_assignments" USING btree ("coach_id");--> statement-breakpoint

@@ -61,7 +61,8 @@ async function resolveReplies<Plate extends ModelReply>(plates: Plate[]) {
 }
 
 const [inputDirectory] = positionals;
-const estimator = loadPlateEstimator(process.env);
+const { VISION_MODEL_URL, VISION_MODEL_NAME, VISION_MODEL_API_KEY } = process.env;
+const estimator = loadPlateEstimator({ VISION_MODEL_URL, VISION_MODEL_NAME, VISION_MODEL_API_KEY });
 if (!inputDirectory || !estimator || !(timeoutMs > 0)) throw new Error(USAGE);
 
 const truthRows = truthSchema.parse(parse(await readFile(resolvePath(inputDirectory, 'truth.csv')), { columns: true }));

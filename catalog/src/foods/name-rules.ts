@@ -27,6 +27,8 @@ export const WORDING_RULES: RewriteRule[] = [
   [/^Soymilk/, 'Soy milk'],
   [/(?:reduced fat|lowfat), (?:fluid, )?(\d% milkfat)/, '$1'],
   [/^Whey, (\w+), fluid/, 'Liquid whey, $1'],
+  [/distilled, all \([^)]*\)/, 'spirits,'],
+  [/distilled, (?=gin|rum|vodka|whiskey)/, ''],
   [/^Catsup/, 'Ketchup'],
   [/, NFS(?: \([^)]*\))?/, ''],
   [/(\d+% lean)(?: meat)?(?: ?\/ ?|, )\d+% fat/g, '$1'],

@@ -13,7 +13,7 @@ import { beforeEach, describe, expect, it, vi } from 'vitest';
 import type { ServerAdapters } from '../../server-context';
 
 const adapters: ServerAdapters = {};
-const server = await createTestServer({ adapters });
+const server = await createTestServer({ adapters, environment: { LOG_LEVEL: 'silent' } });
 const smallPhoto = await createTestImage().jpeg().toBuffer();
 let user: TestUser;
 
