@@ -108,7 +108,7 @@ class Target {
       case 'metric':
         return buildEntity('metric', { date: this.key, weightKg: marker });
       case 'nutritionTargets':
-        return buildEntity('nutritionTargets', { kcal: marker });
+        return buildEntity('nutritionTargets', { kcal: 2000 + marker });
     }
   }
 }

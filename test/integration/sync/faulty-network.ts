@@ -11,7 +11,6 @@ export class FaultyNetwork {
   readonly requestLog: string[] = [];
   /** Each request consumes the first element. */
   faults: NetworkFault[] = [];
-  isOffline = false;
   /** Replaces the phone's API address for each request, as a load balancer does. */
   selectBaseUrl: (() => string) | undefined;
   /** Runs once, after the server has handled the next request and before the phone sees the response. */
@@ -19,7 +18,7 @@ export class FaultyNetwork {
 
   async send(config: InternalAxiosRequestConfig): Promise<AxiosResponse> {
     this.requestLog.push(`${config.method?.toUpperCase()} ${config.url}`);
-    const fault = this.isOffline ? 'offline' : this.faults.shift();
+    const fault = this.faults.shift();
     const buildResponse = (status: number) => ({ status, data: '<html></html>', statusText: '', headers: {}, config });
     if (fault === 'offline') throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
     if (fault === 'html_response') return buildResponse(200);

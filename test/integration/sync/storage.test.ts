@@ -57,6 +57,23 @@ describe('a write that cannot be stored', () => {
   });
 });
 
+describe('a saved session', () => {
+  it('is shown by an offline launch after a kill at any write of its sync', async () => {
+    const { phone } = await createAccountWithPhone(server);
+    for (let killPoint = 0, isKilled = true; isKilled; killPoint++) {
+      const session = await phone.entities.save('session', buildEntity('session'));
+      phone.storageFaults.killPointsUntilKill = killPoint;
+      await phone.sync();
+      ({ isKilled } = phone.storageFaults);
+
+      await phone.launch();
+      expect(phone.entities.listSessionSummaries()).toHaveLength(killPoint + 1);
+      expect(await phone.entities.load('session', session.id)).toEqual(session);
+      await phone.sync();
+    }
+  });
+});
+
 describe('a long history', async () => {
   const { user, credentials } = await createAccountWithPhone(server);
   const sessions = await seedHistory(server.database, user.id, 150);
