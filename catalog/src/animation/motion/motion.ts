@@ -95,6 +95,8 @@ export interface SupportingArm extends ArmOptions, ElbowOptions {
   palm: VectorTrack;
   /** Outward angle of the fingers from +x. */
   fingersOut?: Track;
+  /** The surface is a wall in front of the athlete, and the fingers point up. */
+  isOnWall?: boolean;
 }
 
 /** Joint angles relative to the chest. */
@@ -113,7 +115,15 @@ export interface AngledArm extends ArmOptions {
   space?: 'chest' | 'shoulders';
 }
 
-export type ArmMotion = GrippingArm | HangingArm | SupportingArm | AngledArm;
+/** The direction of each bone, of any length. The two must never be parallel, as they define the elbow's hinge. */
+export interface DirectedArm extends ArmOptions {
+  upperArm: VectorTrack;
+  forearm: VectorTrack;
+  /** `shoulders` has world axes. Defaults to `chest`. */
+  space?: 'chest' | 'shoulders';
+}
+
+export type ArmMotion = GrippingArm | HangingArm | SupportingArm | AngledArm | DirectedArm;
 
 /** The movement of the body, in centimetres and degrees. */
 export interface Motion {

@@ -7,6 +7,7 @@ import {
   cross,
   dot,
   getDirection,
+  measureAngle,
   measureDistance,
   measureLength,
   normalize,
@@ -16,11 +17,10 @@ import {
   scale,
   setHeight,
   subtract,
-  Y_AXIS,
   ZERO,
   type Vector,
 } from '../geometry/vector';
-import type { AngledArm, ArmMotion, ElbowOptions, GrippingArm } from '../motion/motion';
+import type { AngledArm, ArmMotion, DirectedArm, ElbowOptions, GrippingArm } from '../motion/motion';
 import type { LimbInput } from './select-limb';
 import {
   FOREARM_LENGTH,
@@ -32,7 +32,7 @@ import {
   type Bone,
   type Trunk,
 } from './skeleton';
-import { attachHand } from './solve-hand';
+import { attachHand, getPalmSurface } from './solve-hand';
 import { buildChain, computeCathetus, computeHingePole, computeSpan, solveChain, type Chain } from './two-bone-chain';
 
 const GRIP_LENGTHS = [UPPER_ARM_LENGTH, FOREARM_LENGTH + WRIST_TO_GRIP] as const;
@@ -43,7 +43,7 @@ const PLANTED_WRIST_HEIGHT = 2.6;
 /** How far the shoulder girdle follows a target that the arm alone cannot reach. */
 const MAX_SHOULDER_TRAVEL = 2;
 
-type TargetedArm = Exclude<ArmMotion, AngledArm>;
+type TargetedArm = Exclude<ArmMotion, AngledArm | DirectedArm>;
 
 function getSpaceFrame(space: GrippingArm['space'], trunk: Trunk): Frame {
   if (space === 'world') return WORLD_FRAME;
@@ -63,7 +63,9 @@ function locateShoulder({ side, motion, sampler }: LimbInput<ArmMotion>, chest: 
 function locateTarget(input: LimbInput<TargetedArm>, trunk: Trunk): Vector {
   const { motion, sampler } = input;
   if ('grip' in motion) return transformPoint(getSpaceFrame(motion.space, trunk), sampler.getVector(motion.grip));
-  if ('palm' in motion) return addScaled(sampler.getVector(motion.palm), Y_AXIS, PLANTED_WRIST_HEIGHT);
+  if ('palm' in motion) {
+    return addScaled(sampler.getVector(motion.palm), getPalmSurface(motion).up, PLANTED_WRIST_HEIGHT);
+  }
   const shoulder = locateShoulder(input, trunk.chest, ZERO);
   const level = sampler.getVector([motion.hang[0], shoulder[1], motion.hang[1]]);
   return setHeight(level, shoulder[1] - computeCathetus(STRAIGHT_ARM_SPAN, measureDistance(shoulder, level)));
@@ -118,8 +120,22 @@ function buildAngledArm(input: LimbInput<AngledArm>, trunk: Trunk): [Bone, Bone]
   );
 }
 
+function buildDirectedArm(input: LimbInput<DirectedArm>, trunk: Trunk): [Bone, Bone] {
+  const { side, motion, sampler } = input;
+  const frame = getSpaceFrame(motion.space ?? 'chest', trunk);
+  const axis = normalize(transformDirection(frame, sampler.getVector(motion.upperArm)));
+  const forearmAxis = transformDirection(frame, sampler.getVector(motion.forearm));
+  const start = locateShoulder(input, trunk.chest, scale(axis, STRAIGHT_ARM_SPAN));
+  return buildChain(
+    { side, start, lengths: GRIP_LENGTHS, flexionSign: 1 },
+    { axis, anterior: normalize(rejectAxis(forearmAxis, axis)) },
+    measureAngle(axis, forearmAxis),
+  );
+}
+
 export function solveArm(input: LimbInput<ArmMotion>, trunk: Trunk, targetOffset: Vector = ZERO): Arm {
   const { motion } = input;
+  if ('forearm' in motion) return attachHand(input, buildDirectedArm({ ...input, motion }, trunk), trunk.chest);
   const bones =
     'elbow' in motion
       ? buildAngledArm({ ...input, motion }, trunk)

@@ -1,20 +1,12 @@
-import { transformDirection, type Frame } from '../geometry/frame';
-import {
-  addScaled,
-  cross,
-  normalize,
-  rejectAxis,
-  rotateToward,
-  scale,
-  X_AXIS,
-  Y_AXIS,
-  Z_AXIS,
-  type Vector,
-} from '../geometry/vector';
-import type { ArmMotion } from '../motion/motion';
+import { pitchFrame, transformDirection, WORLD_FRAME, type Frame } from '../geometry/frame';
+import { addScaled, cross, normalize, rejectAxis, rotateToward, scale, type Vector } from '../geometry/vector';
+import type { ArmMotion, SupportingArm } from '../motion/motion';
 import type { LimbInput } from './select-limb';
 import { FOREARM_LENGTH, SIGN_BY_SIDE, WRIST_TO_GRIP, type Arm, type Bone } from './skeleton';
 import { createBone } from './two-bone-chain';
+
+/** Returns the axes of the surface under a flat hand: `up` is its normal. */
+export const getPalmSurface = ({ isOnWall }: SupportingArm): Frame => pitchFrame(WORLD_FRAME, isOnWall ? -90 : 0);
 
 function computeHandleAxis({ side, motion, sampler }: LimbInput<ArmMotion>, forearm: Bone, chest: Frame): Vector {
   const { thumb } = motion;
@@ -29,8 +21,9 @@ export function attachHand(input: LimbInput<ArmMotion>, [upperArm, distal]: [Bon
   const sign = SIGN_BY_SIDE[side];
   const forearm = { ...distal, end: addScaled(distal.start, distal.axis, FOREARM_LENGTH) };
   if ('palm' in motion) {
-    const axis = rotateToward(X_AXIS, Z_AXIS, sign * sampler.getNumber(motion.fingersOut));
-    const anterior = scale(cross(Y_AXIS, axis), sign);
+    const { forward, up, right } = getPalmSurface(motion);
+    const axis = rotateToward(forward, right, sign * sampler.getNumber(motion.fingersOut));
+    const anterior = scale(cross(up, axis), sign);
     const hand = createBone(side, forearm.end, WRIST_TO_GRIP, { axis, anterior });
     return { upperArm, forearm, hand, handShape: 'planted', handleAxis: anterior };
   }
