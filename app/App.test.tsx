@@ -47,6 +47,8 @@ const responsesByUrl: Record<string, object> = {
 const routeParams: Record<string, unknown> = {
   date: DRAFT_IDENTITY.date,
   exerciseId: BENCH_PRESS_ID,
+  list: 'followers',
+  postId: randomUUID(),
   sessionId: DRAFT_IDENTITY.sessionId,
   userId: user.id,
 };

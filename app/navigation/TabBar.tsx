@@ -9,6 +9,8 @@ import { View } from 'react-native';
 import { Icon } from '../components/common/Icon';
 import { PressableScale } from '../components/common/PressableScale';
 import { Text } from '../components/common/Text';
+import { UnreadBadge } from '../components/notifications/UnreadBadge';
+import { useUnreadCount } from '../services/api/notifications';
 import { createStyles } from '../theme/create-styles';
 import { spacing } from '../theme/tokens';
 import { FeatureSlot } from './FeatureSlots';
@@ -25,6 +27,7 @@ const TABS = {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const unreadCount = useUnreadCount({ isCacheOnly: true });
   return (
     <View>
       <FeatureSlot name="StatusStrip" />
@@ -34,6 +37,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           const { icon, labelKey } = TABS[route.name as keyof TabParamList];
           const isSelected = index === state.index;
           const color = isSelected ? 'accent' : 'textMuted';
+          const badgeCount = route.name === 'Community' ? unreadCount : 0;
 
           function handlePress() {
             const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -44,6 +48,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             <PressableScale
               key={route.key}
               role="tab"
+              aria-label={t('notifications.unreadLabel', { label: t(labelKey), count: badgeCount })}
               aria-selected={isSelected}
               onPress={handlePress}
               style={styles.tab}
@@ -59,6 +64,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               >
                 {t(labelKey)}
               </Text>
+              <UnreadBadge count={badgeCount} style={styles.badge} />
             </PressableScale>
           );
         })}
@@ -77,4 +83,5 @@ const useStyles = createStyles(({ colors }) => ({
   },
   tab: { flex: 1, height: 54, alignItems: 'center', justifyContent: 'center', gap: spacing.xxs },
   label: { fontSize: 11.5 },
+  badge: { top: 3, left: '50%', marginLeft: 6 },
 }));

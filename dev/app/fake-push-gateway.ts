@@ -1,6 +1,10 @@
+import { getPlatform } from '@ironweek/app/platform/current-platform';
 import type { PushGateway, PushMessage } from '@ironweek/app/platform/push-gateway';
 import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
+
+const TOKEN_KEY = 'preview-push-token';
+const RECONNECT_DELAY_MS = 5000;
 
 type Listener = (message: PushMessage) => void;
 
@@ -9,14 +13,27 @@ function addListener(listeners: Set<Listener>, listener: Listener) {
   return () => void listeners.delete(listener);
 }
 
-/** A push provider without a network: `deliver` and `press` stand in for the provider and the user. */
+/** The browser keeps its token across launches, as a real device does. A development build has no `localStorage`. */
+function loadToken(): string {
+  const storage: Storage | undefined = globalThis.localStorage;
+  const token = storage?.getItem(TOKEN_KEY) ?? `fake-${randomUUID()}`;
+  storage?.setItem(TOKEN_KEY, token);
+  return token;
+}
+
+/** Receives the pushes of the development server's `FakePushSender`. `deliver` and `press` simulate further ones. */
 export class FakePushGateway implements PushGateway {
   private readonly messageListeners = new Set<Listener>();
   private readonly pressListeners = new Set<Listener>();
   private token: string | undefined;
+  /** Handles a push from the server. The browser preview replaces it, to show a banner while in the background. */
+  onServerPush: Listener = (message) => this.deliver(message);
 
   async registerDevice() {
-    this.token ??= `fake-${randomUUID()}`;
+    if (!this.token) {
+      this.token = loadToken();
+      this.connectToServer();
+    }
     return { token: this.token, platform: Platform.OS };
   }
 
@@ -34,5 +51,13 @@ export class FakePushGateway implements PushGateway {
 
   press(message: PushMessage): void {
     for (const listener of this.pressListeners) listener(message);
+  }
+
+  private connectToServer(): void {
+    const socket = new WebSocket(
+      `${getPlatform().apiBaseUrl.replace(/^http/, 'ws')}/development/push?token=${this.token}`,
+    );
+    socket.onmessage = ({ data }: MessageEvent<string>) => this.onServerPush(JSON.parse(data) as PushMessage);
+    socket.onclose = () => setTimeout(() => this.connectToServer(), RECONNECT_DELAY_MS);
   }
 }

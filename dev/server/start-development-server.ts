@@ -9,6 +9,7 @@ import { fixedPlateEstimator } from '@ironweek/test/fakes/fake-plate-estimators'
 import { verifyFakeReceipt } from '@ironweek/test/fakes/fake-receipts';
 import { loadDemoDataOnce } from '../demo-data/load-demo-data';
 import { developmentEnvironment } from './development-environment';
+import { FakePushSender } from './fake-push-sender';
 import { createDatabaseIfMissing, getDatabaseName, getDatabaseUrl } from './local-databases';
 
 export interface DevelopmentServerOptions {
@@ -51,8 +52,17 @@ export async function startDevelopmentServer(options: DevelopmentServerOptions):
 
   const mailer = new FakeMailer(({ to, subject, text }) => console.log(`\nMail to ${to}: ${subject}\n${text}\n`));
   const plateEstimator = loadPlateEstimator(config) ?? fixedPlateEstimator;
-  const adapters = { mailer, plateEstimator, receiptVerifiers: { app_store: verifyFakeReceipt }, ...options.adapters };
+  const pushSender = new FakePushSender();
+  const adapters = {
+    mailer,
+    plateEstimator,
+    pushSender,
+    receiptVerifiers: { app_store: verifyFakeReceipt },
+    ...options.adapters,
+  };
   const app = await buildServer({ config, adapters });
+  pushSender.acceptDevices(app.server);
+  app.addHook('preClose', async () => pushSender.disconnectDevices());
   // Browser tests read the mail here. Like every route outside `publicRoutes`, it needs an access token.
   app.get<{ Params: { recipient: string } }>('/development/mail/:recipient', { schema: { hide: true } }, (request) =>
     mailer.listMessages(request.params.recipient),

@@ -1,1 +1,71 @@
-export const moderation = {} as const;
+export const moderation = {
+  reasons: {
+    spam: { title: 'Spam', description: 'Adverts, scams or repeated content' },
+    abuse: { title: 'Abuse', description: 'Harassment, hate or threats' },
+    other: { title: 'Something else', description: "Anything else that doesn't belong here" },
+  },
+  reason: 'Reason',
+  reasonRequired: 'Choose a reason',
+  report: {
+    title: { post: 'Report post', comment: 'Report comment', user: 'Report profile' },
+    subtitle: "{{name}} won't know who reported this.",
+    note: 'Details (optional)',
+    alsoBlock: 'Also block {{name}}',
+    submit: 'Send report',
+    sent: 'Thanks. A moderator will review your report.',
+  },
+  block: {
+    action: 'Block {{name}}',
+    confirmTitle: 'Block {{name}}?',
+    effects:
+      "You won't see each other anywhere in Ironweek. Follows and any coach connection between you end. They aren't notified.",
+    confirm: 'Block',
+    done: '{{name}} is blocked',
+  },
+  deletion: {
+    post: { action: 'Delete post', title: 'Delete this post?', done: 'Post deleted' },
+    comment: { action: 'Delete comment', title: 'Delete this comment?', done: 'Comment deleted' },
+    message: "This can't be undone.",
+  },
+  suspension: {
+    title: 'Your account is suspended',
+    reason: { spam: 'Reason: spam.', abuse: 'Reason: abuse.', other: 'Reason: inappropriate content.' },
+    effects: "You can't post or comment. Your training log works as usual.",
+  },
+  queue: {
+    title: 'Moderation queue',
+    sections: { queue: 'Reports', suspensions: 'Suspended', actions: 'History' },
+    target: { post: 'Post', comment: 'Comment', user: 'Profile' },
+    caseLabel: '{{target}} by {{name}}',
+    reportCount_one: '1 report',
+    reportCount_other: '{{count}} reports',
+    autoHidden: 'Auto-hidden',
+    suspended: 'Suspended',
+    deletedContent: 'This has since been deleted.',
+    deletedAccount: 'Deleted account',
+    empty: {
+      queue: { title: 'No open reports', message: 'New reports appear here, oldest first.' },
+      suspensions: { title: 'No one is suspended', message: 'Suspended people appear here until you reinstate them.' },
+      actions: { title: 'No decisions yet', message: 'Every decision is recorded here with who made it and when.' },
+    },
+    actions: { dismiss: 'Dismiss', hide: 'Hide', suspend: 'Suspend', reinstate: 'Reinstate' },
+    confirm: {
+      dismiss: {
+        title: 'Dismiss these reports?',
+        message: 'Nothing is removed, and an auto-hidden post is shown again.',
+      },
+      hide: { title: 'Hide this for good?', message: 'Other people will no longer see it.' },
+      reinstate: { title: 'Reinstate {{name}}?', message: 'They will be able to post and comment again.' },
+    },
+    done: {
+      dismiss: 'Reports dismissed',
+      hide: 'Content hidden',
+      suspend: 'Account suspended',
+      reinstate: 'Account reinstated',
+    },
+    decidedBy: '{{name}} · {{date}}, {{time}}',
+    suspendTitle: 'Suspend {{name}}',
+    suspendSubtitle: "They can't post or comment until reinstated, and the reported content is hidden.",
+    suspendNote: 'Message to them (optional)',
+  },
+} as const;

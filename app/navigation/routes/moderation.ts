@@ -1,5 +1,10 @@
+import { ContentMenuHost } from '../../components/moderation/ContentMenuHost';
+import { ModerationQueueScreen } from '../../screens/moderation/ModerationQueueScreen';
 import type { Feature } from '../feature';
 
-export type ModerationParamList = Record<never, never>;
+export type ModerationParamList = { ModerationQueue: undefined };
 
-export const moderationFeature: Feature<ModerationParamList> = { screens: {} };
+export const moderationFeature: Feature<ModerationParamList> = {
+  screens: { ModerationQueue: { getComponent: () => ModerationQueueScreen } },
+  Effects: ContentMenuHost,
+};

@@ -14,7 +14,7 @@ const noteSchema = createTextSchema(0, MAX_MODERATION_NOTE_LENGTH).nullish();
 const reportTargetSchema = z.object({ targetType: z.enum(['post', 'comment', 'user']), targetId: uuidSchema });
 export type ReportTarget = z.infer<typeof reportTargetSchema>;
 
-const justificationSchema = z.object({ reason: reportReasonSchema, note: noteSchema });
+export const justificationSchema = z.object({ reason: reportReasonSchema, note: noteSchema });
 export type Justification = z.infer<typeof justificationSchema>;
 
 export const reportRequestSchema = reportTargetSchema.extend(justificationSchema.shape);

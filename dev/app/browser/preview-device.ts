@@ -27,6 +27,12 @@ declare global {
   }
 }
 
+/** Delivers `message` to the app, and shows its banner unless `hasBanner` is false. */
+function receivePush(message: PushMessage, hasBanner = true): void {
+  fakeProviders.pushGateway.deliver(message);
+  if (hasBanner) showNotificationBanner(message, () => fakeProviders.pushGateway.press(message));
+}
+
 /** Creates the simulated phone, which the app, the preview panel and the browser tests share. */
 export function createPreviewDevice({
   apiBaseUrl = formatApiBaseUrl(window.location.hostname),
@@ -38,6 +44,7 @@ export function createPreviewDevice({
   persistStore('biometrics', biometrics.store, { sensor: biometricSensor });
   persistStore('notifications', notifications.store, { permission: notificationPermission });
   notifications.store.setState({ delivered: [] });
+  fakeProviders.pushGateway.onServerPush = (message) => receivePush(message, document.visibilityState === 'hidden');
 
   return {
     ...fakeProviders,
@@ -48,10 +55,6 @@ export function createPreviewDevice({
     secureStorage: createIndexedDbStorage('ironweek-secure'),
     signIn,
     getAccountStatus: () => accountManagerStore.getState().manager?.state.status ?? 'starting',
-    /** Delivers `message` to the app and shows its banner. */
-    receivePush(message: PushMessage) {
-      fakeProviders.pushGateway.deliver(message);
-      showNotificationBanner(message, () => fakeProviders.pushGateway.press(message));
-    },
+    receivePush,
   };
 }

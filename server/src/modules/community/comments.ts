@@ -13,7 +13,7 @@ import { selectPerson } from './person-fields';
 import { requireVisiblePost } from './posts';
 import { comments, posts } from './tables';
 
-const keyset = defineKeyset('desc', [comments.createdAt, comments.id], timestampKeySchema);
+const keyset = defineKeyset('asc', [comments.createdAt, comments.id], timestampKeySchema);
 
 function selectComments(executor: Executor, ...conditions: (SQL | undefined)[]) {
   const { id, postId, authorId, text, createdAt } = comments;
@@ -31,7 +31,7 @@ export async function requireVisibleComment(executor: Executor, viewer: Viewer, 
   return comment.author.id;
 }
 
-/** Lists a post's comments, newest first. */
+/** Lists a post's comments, oldest first. */
 export async function listComments(
   executor: Executor,
   viewer: Viewer,

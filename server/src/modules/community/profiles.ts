@@ -14,7 +14,7 @@ import { buildListedPersonFields } from './person-fields';
 import { buildSharedWorkout, selectSharedRecords } from './shared-training';
 import { follows, posts, privacySettings } from './tables';
 
-const PROFILE_RECORD_COUNT = 5;
+const PROFILE_RECORD_COUNT = 3;
 const PROFILE_WORKOUT_COUNT = 3;
 
 export async function getPrivacySettings(executor: Executor, userId: string) {

@@ -1,6 +1,6 @@
 import type { SharedExercise, SharedRecord, SharedWorkout } from '@ironweek/core/community/shared-training';
 import { MEASURED_KIND_ORDER } from '@ironweek/core/workout/record-significance';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import { buildJsonObject, selectJsonArray } from '../../database/json';
 import { personalRecords } from '../progress/tables';
 import { exerciseSummaries, sessionSummaries } from '../sessions/tables';
@@ -38,7 +38,7 @@ export function buildSharedWorkout(exerciseLimit: ItemLimit): SQL<SharedWorkout>
 }
 
 /** Of the records that match `condition`, selects each exercise's latest of its most telling kind. Improvements rank first. */
-export function selectSharedRecords(condition: SQL | undefined, limit: ItemLimit): SQL<SharedRecord[]> {
+export function selectSharedRecords(condition: SQL, limit: ItemLimit): SQL<SharedRecord[]> {
   const { sessionId, exerciseId, kind, value, previousValue, achievedAt } = personalRecords;
   const kindRank = sql`array_position(${sql.param(MEASURED_KIND_ORDER)}::text[], ${kind})`;
   const exerciseName = sql`(
@@ -57,12 +57,12 @@ export function selectSharedRecords(condition: SQL | undefined, limit: ItemLimit
 /** The `workout` and `records` of a post, for a query that joins `posts` to the author's `privacySettings`. */
 export function buildAttachmentFields(limit: ItemLimit) {
   const isShared = sql`${posts.sessionId} is not null and ${privacySettings.showWorkouts}`;
-  const isPostSession = and(eq(sessionSummaries.id, posts.sessionId), eq(sessionSummaries.userId, posts.authorId));
-  const isPostRecord = and(eq(personalRecords.sessionId, posts.sessionId), eq(personalRecords.userId, posts.authorId));
+  const fromSession = sql`from ${sessionSummaries}
+    where ${sessionSummaries.id} = ${posts.sessionId} and ${sessionSummaries.userId} = ${posts.authorId}`;
+  const records = selectSharedRecords(eq(personalRecords.sessionId, sessionSummaries.id), limit);
   return {
-    workout: sql<SharedWorkout | null>`case when ${isShared}
-      then (select ${buildSharedWorkout(limit)} from ${sessionSummaries} where ${isPostSession}) end`,
-    records: sql<SharedRecord[]>`case when ${isShared} and ${privacySettings.showPRs}
-      then ${selectSharedRecords(isPostRecord, limit)} else '[]' end`,
+    workout: sql<SharedWorkout | null>`case when ${isShared} then (select ${buildSharedWorkout(limit)} ${fromSession}) end`,
+    records: sql<SharedRecord[]>`coalesce(
+      case when ${isShared} and ${privacySettings.showPRs} then (select ${records} ${fromSession}) end, '[]')`,
   };
 }

@@ -1,0 +1,113 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import type { PagedQuery } from '../../services/api/paged-query';
+import { useIsOnline } from '../../store/sync-status';
+import { spacing } from '../../theme/tokens';
+import { useTheme } from '../../theme/use-theme';
+import { Banner } from './Banner';
+import { QueryState } from './QueryState';
+import { SkeletonList } from './Skeleton';
+import { Column } from './Stack';
+
+interface PagedListProps<Item> {
+  ref?: Ref<FlashListRef<Item>>;
+  query: PagedQuery<Item>;
+  getKey: (item: Item) => string;
+  renderItem: (item: Item) => ReactNode;
+  emptyState: ReactElement;
+  /** Scrolls with the items. */
+  header?: ReactNode;
+  /** `cards` are separated by the card gap; `rows` are not. */
+  variant?: 'cards' | 'rows';
+  /** Reloads whatever else the screen shows, on a pull to refresh. */
+  onRefresh?: () => unknown;
+}
+
+/** A server list with pull to refresh, infinite scroll, and its loading, empty, error and offline states. */
+export function PagedList<Item>({
+  ref,
+  query,
+  getKey,
+  renderItem,
+  emptyState,
+  header,
+  variant = 'rows',
+  onRefresh,
+}: PagedListProps<Item>) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isOnline = useIsOnline();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const skeletonHeight = variant === 'cards' ? 220 : 56;
+
+  function refreshList() {
+    if (!isOnline) return;
+    setIsRefreshing(true);
+    void Promise.allSettled([query.reloadFirstPage(), onRefresh?.()]).then(() => setIsRefreshing(false));
+  }
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+  }
+
+  const renderFailure = (title: string, onPress: () => void) => (
+    <Banner tone="warning" title={title} action={{ label: t('common.retry'), onPress }} />
+  );
+  const notice = isOnline
+    ? query.isRefetchError && renderFailure(t('community.list.refreshFailed'), refreshList)
+    : query.data && <Banner tone="warning" icon={WifiOff} title={t('common.offline.title')} />;
+
+  return (
+    <FlashList
+      ref={ref}
+      data={query.data}
+      keyExtractor={getKey}
+      renderItem={({ item }) => <View style={variant === 'cards' && styles.block}>{renderItem(item)}</View>}
+      ListHeaderComponent={
+        notice || header ? (
+          <Column gap="md" style={styles.block}>
+            {notice}
+            {header}
+          </Column>
+        ) : null
+      }
+      ListEmptyComponent={
+        <QueryState query={query} skeleton={<SkeletonList rowCount={3} rowHeight={skeletonHeight} />}>
+          {() => emptyState}
+        </QueryState>
+      }
+      ListFooterComponent={
+        <>
+          {query.isFetchingNextPage && <SkeletonList rowCount={1} rowHeight={skeletonHeight} />}
+          {query.isFetchNextPageError &&
+            !query.isFetching &&
+            renderFailure(t('community.list.loadMoreFailed'), loadNextPage)}
+        </>
+      }
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing}
+          onRefresh={refreshList}
+          tintColor={colors.textSecondary}
+          colors={[colors.accent]}
+          progressBackgroundColor={colors.raised}
+        />
+      }
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={1.5}
+      // By default, FlashList keeps a prepended item above the visible area.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  block: { paddingBottom: spacing.md },
+});

@@ -1,0 +1,33 @@
+import type { PublicProfile } from '@ironweek/core/community/profile';
+import Flame from 'lucide-react-native/icons/flame';
+import { useTranslation } from 'react-i18next';
+import { sizes } from '../../theme/tokens';
+import { Badge } from '../common/Badge';
+import { Icon } from '../common/Icon';
+import { Column, Row } from '../common/Stack';
+import { Text } from '../common/Text';
+import { PersonAvatar } from './PersonAvatar';
+
+export function ProfileIdentity({ profile }: { profile: PublicProfile }) {
+  const { t } = useTranslation();
+  const { displayName, isFollower, streak } = profile;
+  return (
+    <Row gap="lg">
+      <PersonAvatar person={profile} size={72} />
+      <Column flex={1} gap="xs">
+        <Text role="heading" variant="value" numberOfLines={3}>
+          {displayName}
+        </Text>
+        {streak && (
+          <Row gap="xs">
+            <Icon icon={Flame} color="streak" size={sizes.iconSmall} isFilled />
+            <Text color="textSecondary" style={{ flex: 1 }}>
+              {t('community.profile.streak', streak)}
+            </Text>
+          </Row>
+        )}
+        {isFollower && <Badge label={t('community.people.followsYou')} />}
+      </Column>
+    </Row>
+  );
+}

@@ -1,0 +1,59 @@
+import { getDeviceDate } from '@ironweek/core/dates/local-date';
+import type { ModerationAction } from '@ironweek/core/moderation/schemas';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useTranslation } from 'react-i18next';
+import { formatDate, formatTime } from '../../locales/date-formats';
+import { useModerationActionsQuery } from '../../services/api/moderation';
+import { spacing } from '../../theme/tokens';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { EmptyState } from '../common/EmptyState';
+import { PagedList } from '../common/PagedList';
+import { Row } from '../common/Stack';
+import { Text } from '../common/Text';
+import { PersonLink } from '../community/PersonLink';
+import { confirmAndApplyDecision } from './moderation-decisions';
+
+function ModerationActionCard({ entry, canReinstate }: { entry: ModerationAction; canReinstate: boolean }) {
+  const { t } = useTranslation();
+  const { action, targetType, targetUser, reason, note, moderator, createdAt } = entry;
+  const detail = reason ? t(`moderation.reasons.${reason}.title`) : t(`moderation.queue.target.${targetType}`);
+  return (
+    <Card style={{ gap: spacing.sm }}>
+      <Row>
+        <PersonLink person={targetUser} caption={`${t(`moderation.queue.done.${action}`)} · ${detail}`} />
+      </Row>
+      {note ? <Text>{t('community.quotation', { text: note })}</Text> : null}
+      <Text variant="caption" color="textSecondary">
+        {t('moderation.queue.decidedBy', {
+          name: moderator?.displayName ?? t('moderation.queue.deletedAccount'),
+          date: formatDate(getDeviceDate(new Date(createdAt)), 'withYear'),
+          time: formatTime(createdAt),
+        })}
+      </Text>
+      {canReinstate && (
+        <Button
+          variant="secondary"
+          size="medium"
+          label={t('moderation.queue.actions.reinstate')}
+          onPress={() =>
+            confirmAndApplyDecision('reinstate', { targetType: 'user', targetId: targetUser.id, targetUser })
+          }
+        />
+      )}
+    </Card>
+  );
+}
+
+export function ModerationActionList({ list }: { list: 'actions' | 'suspensions' }) {
+  const { t } = useTranslation();
+  return (
+    <PagedList
+      query={useModerationActionsQuery(list)}
+      variant="cards"
+      getKey={({ id }) => id}
+      renderItem={(entry) => <ModerationActionCard entry={entry} canReinstate={list === 'suspensions'} />}
+      emptyState={<EmptyState icon={ShieldCheck} {...t(`moderation.queue.empty.${list}`, { returnObjects: true })} />}
+    />
+  );
+}

@@ -1,0 +1,23 @@
+import { useMutation } from '@tanstack/react-query';
+import { requestApi } from './request';
+
+interface ToggleOptions {
+  /** `PUT` turns the resource on and `DELETE` turns it off. */
+  url: string;
+  updateCache: (isOn: boolean) => void;
+  onSuccess?: () => void;
+}
+
+/** Returns a function that shows a change at once, sends changes in order, and reverts and rejects on a failure. */
+export function useToggleMutation(options: ToggleOptions): (isOn: boolean) => Promise<void> {
+  // The options travel as variables, because a recycled list row replaces them while a request is pending.
+  const { mutateAsync } = useMutation({
+    scope: { id: options.url },
+    mutationFn: ({ url, isOn }: ToggleOptions & { isOn: boolean }) =>
+      requestApi({ method: isOn ? 'PUT' : 'DELETE', url }),
+    onMutate: ({ updateCache, isOn }) => updateCache(isOn),
+    onError: (_error, { updateCache, isOn }) => updateCache(!isOn),
+    onSuccess: (_result, { onSuccess }) => onSuccess?.(),
+  });
+  return (isOn) => mutateAsync({ ...options, isOn });
+}

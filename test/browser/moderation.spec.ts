@@ -1,0 +1,74 @@
+import { publishPost, sendReport } from '../server/community';
+import { getButton, getPost, openModerationQueue } from './support/community';
+import { expect, test } from './support/fixtures';
+
+test('the third report hides a post, and a dismissal restores it', async ({
+  page,
+  phone,
+  user,
+  createUser,
+  createPhone,
+}) => {
+  const [author, moderator] = await Promise.all([
+    createUser({ displayName: 'Rae Reported' }),
+    createUser({ role: 'staff' }),
+  ]);
+  const post = await publishPost(author);
+  await user.put(`/follows/${author.id}`);
+  for (const reporter of await Promise.all([createUser(), createUser()])) await sendReport(reporter, 'post', post.id);
+  const staffPhone = await createPhone();
+  await Promise.all([phone.open(user), staffPhone.open(moderator)]);
+
+  await phone.getTab('Community').click();
+  await getButton(page, 'Options for the post by Rae Reported').click();
+  await getButton(page, 'Report post').click();
+  await getButton(page, 'Send report').click();
+  await expect(page.getByText('Choose a reason')).toBeVisible();
+  await page.getByRole('radio', { name: 'Spam' }).click();
+  await getButton(page, 'Send report').click();
+  await expect(getButton(page, 'Find lifters to follow')).toBeVisible();
+
+  await openModerationQueue(staffPhone);
+  const reportedPost = getPost(staffPhone.page, 'Rae Reported');
+  await expect(reportedPost).toContainText(/Leg day.*3 reports.*Auto-hidden/);
+  await getButton(reportedPost, 'Dismiss').click();
+  await getButton(staffPhone.page.getByRole('dialog'), 'Dismiss').click();
+  await expect(staffPhone.page.getByText('Reports dismissed')).toBeVisible();
+
+  await phone.getTab('Community').click();
+  await expect(getPost(page, 'Rae Reported')).toBeVisible();
+});
+
+test('a suspended user is told why and cannot post until reinstated', async ({
+  page,
+  phone,
+  user,
+  createUser,
+  createPhone,
+}) => {
+  const [offender, moderator] = await Promise.all([
+    createUser({ displayName: 'Sid Spammer' }),
+    createUser({ role: 'staff' }),
+  ]);
+  await sendReport(user, 'post', (await publishPost(offender)).id);
+  await phone.open(moderator);
+  await openModerationQueue(phone);
+  await getButton(getPost(page, 'Sid Spammer'), 'Suspend').click();
+  await page.getByRole('radio', { name: 'Spam' }).click();
+  await page.getByRole('textbox', { name: /^Message to them/ }).fill('No adverts, please.');
+  await getButton(page.getByRole('dialog'), 'Suspend').click();
+  await page.getByRole('tab', { name: 'Suspended' }).click();
+
+  const offenderPhone = await createPhone();
+  await offenderPhone.open(offender);
+  await offenderPhone.getTab('Community').click();
+  await expect(offenderPhone.page.getByText('Reason: spam. “No adverts, please.”')).toBeVisible();
+  await expect(getButton(offenderPhone.page, 'New post')).toBeDisabled();
+
+  await getButton(page, 'Reinstate').click();
+  await getButton(page.getByRole('dialog'), 'Reinstate').click();
+  await expect(page.getByText('No one is suspended')).toBeVisible();
+  await offenderPhone.setAppState('background');
+  await offenderPhone.setAppState('active');
+  await expect(getButton(offenderPhone.page, 'New post')).toBeEnabled();
+});
