@@ -1,6 +1,6 @@
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
-import { beginDrag, getDate, getDay, getWeekdayName, pressButtons, seedPlan } from './support/planner';
+import { beginDrag, beginTouchDrag, getDate, getDay, getWeekdayName, pressButtons, seedPlan } from './support/planner';
 
 test('dragging moves and swaps days offline, the menu does the same, and a move can be undone', async ({
   page,
@@ -22,8 +22,8 @@ test('dragging moves and swaps days offline, the menu does the same, and a move 
 
   await beginDrag(getDay(page, 1), getDay(page, -3));
   await page.mouse.up();
-  await beginDrag(getDay(page, 3), getDay(page, 0));
-  await page.mouse.up();
+  const releaseTouch = await beginTouchDrag(getDay(page, 3), getDay(page, 0));
+  await releaseTouch();
   await expect(getDay(page, 0)).toHaveAccessibleName(/Today, pull/);
   await expect(getDay(page, -3)).toHaveAccessibleName(/Rest/);
 

@@ -1,4 +1,4 @@
-import { beginDrag } from '../browser/support/planner';
+import { beginTouchDrag } from '../browser/support/planner';
 import { defineScreens } from './support/define-screens';
 
 defineScreens('planner', [
@@ -15,12 +15,15 @@ defineScreens('planner', [
       await page.getByRole('button', { name: 'Previous week' }).click();
       await capture('last-week');
       await page.getByRole('button', { name: 'Next week' }).dblclick();
-      await beginDrag(
-        page.getByRole('button', { name: /Push, Planned/ }),
+      const releaseTouch = await beginTouchDrag(
+        page.getByRole('button', { name: /Pull, Planned/ }),
         page.getByRole('button', { name: /, Rest$/ }).last(),
       );
       await capture('dragging');
-      await page.mouse.up();
+      // Keeps the move from reaching the shared demo account.
+      await phone.blockApi();
+      await releaseTouch();
+      await capture('moved');
       await page.getByRole('button', { name: 'Previous week' }).click();
       await page.getByRole('button', { name: /^Injuries/ }).scrollIntoViewIfNeeded();
     },

@@ -1,3 +1,4 @@
+import { pressButtons } from '../browser/support/planner';
 import { defineScreens } from './support/define-screens';
 
 defineScreens('today', [
@@ -20,7 +21,9 @@ defineScreens('today', [
     login: 'new',
     async steps({ page, capture }) {
       await capture('no-plan');
-      await page.getByRole('button', { name: 'Plan my week' }).click();
+      await pressButtons(page, 'Plan my week', /^Equipment/);
+      await page.getByRole('radio', { name: /^Bodyweight/ }).click();
+      await pressButtons(page, 'Close');
       await page.getByRole('button', { name: 'Use this plan' }).click();
       await page.getByRole('button', { name: 'Start workout' }).waitFor();
       await capture('first-workout');
@@ -29,6 +32,12 @@ defineScreens('today', [
       await page.getByRole('radio', { name: 'Rest' }).click();
       await page.getByRole('heading', { name: 'Rest day' }).waitFor();
       await capture('rest');
+      await pressButtons(page, 'Train anyway', 'Full body B');
+      await page.getByRole('checkbox', { name: 'Set 1 done' }).first().click();
+      await pressButtons(page, 'Finish', 'Save ticked sets only');
+      await page.getByRole('button', { name: 'Swap days' }).scrollIntoViewIfNeeded();
+      await capture('swap-offer');
+      await pressButtons(page, 'Swap days', 'Done');
     },
   },
 ]);

@@ -118,6 +118,8 @@ export function DayTile({ day, warnedMuscles, dragRole }: DayTileProps) {
 
 const useStyles = createStyles(({ colors, tints, tintBorders, shadow }) => ({
   tile: {
+    // A drag replaces the content, and a touch ends when its target unmounts.
+    pointerEvents: 'none',
     height: TILE_HEIGHT,
     paddingVertical: spacing.sm,
     paddingHorizontal: 7,

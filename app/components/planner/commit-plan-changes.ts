@@ -3,9 +3,9 @@ import { moveWorkout } from '@ironweek/core/planner/plan-edits';
 import type { DayView } from '@ironweek/core/planner/week-view';
 import { noop } from 'es-toolkit/function';
 import { getPlannerContext } from '../../hooks/use-planner-context';
-import { getErrorMessage } from '../../services/api/error-message';
 import { deleteEntity, saveEntity } from '../../store/entities';
-import { showErrorToast, showUndoToast } from '../common/toast';
+import { showFailureToast } from '../common/failure-toast';
+import { showUndoToast } from '../common/toast';
 import { describeMove } from './day-text';
 
 async function writeChanges(changes: readonly PlanChange[], onWritten?: () => void): Promise<void> {
@@ -27,7 +27,7 @@ export async function commitPlanChanges(changes: readonly PlanChange[], undoMess
   } catch (error) {
     // The first error is the one to report; a failed revert has the same cause.
     await writeChanges(invertPlanChanges(context, changes.slice(0, writtenCount))).catch(noop);
-    showErrorToast(getErrorMessage(error));
+    showFailureToast(error);
     return false;
   }
   if (undoMessage && changes.length > 0)

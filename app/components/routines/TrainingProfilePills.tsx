@@ -6,16 +6,15 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { getErrorMessage } from '../../services/api/error-message';
 import { updateProfile, useUser } from '../../store/account';
 import { useEntities } from '../../store/entities';
 import { sizes, spacing } from '../../theme/tokens';
+import { showFailureToast } from '../common/failure-toast';
 import { Icon } from '../common/Icon';
 import { Pill } from '../common/Pill';
 import { Sheet } from '../common/Sheet';
 import { Column, Row } from '../common/Stack';
 import { Text } from '../common/Text';
-import { showErrorToast } from '../common/toast';
 import { formatBodyAreas } from '../injuries/injury-text';
 import { EquipmentPicker } from '../onboarding/EquipmentPicker';
 import { GoalPicker } from '../onboarding/GoalPicker';
@@ -38,7 +37,7 @@ export function TrainingProfilePills() {
 
   function saveProfile(patch: ProfileUpdate) {
     if (!patch.equipment) setEditedField(null);
-    updateProfile(patch).catch((error) => showErrorToast(getErrorMessage(error)));
+    updateProfile(patch).catch(showFailureToast);
   }
 
   return (

@@ -9,8 +9,8 @@ import { formatSetsAndReps } from '../routines/routine-text';
 import { getExerciseName } from '../workout/exercise-name';
 
 const COLUMN_COUNT = 4;
-/** The visible share of a fifth column, which signals that the row scrolls. */
-const PEEK_FRACTION = 0.3;
+/** With more exercises, a column that is cut off signals that the row scrolls. */
+const SCROLLING_COLUMN_COUNT = 3.4;
 const EDGE_PADDING = spacing.lg - spacing.xs;
 
 /** The exercises of a routine with their targets, in a row that spans its card. */
@@ -18,7 +18,7 @@ export function ExerciseStrip({ items }: { items: readonly RoutineItem[] }) {
   const openExercise = useOpenExercise();
   const cardWidth = useWindowDimensions().width - 2 * (spacing.lg + 1);
   const columnWidth =
-    (cardWidth - 2 * EDGE_PADDING) / (COLUMN_COUNT + (items.length > COLUMN_COUNT ? PEEK_FRACTION : 0));
+    (cardWidth - 2 * EDGE_PADDING) / (items.length > COLUMN_COUNT ? SCROLLING_COLUMN_COUNT : COLUMN_COUNT);
   return (
     <ScrollView
       horizontal

@@ -17,7 +17,7 @@ export const planner = {
   progressLabel_one: '{{doneCount}} of {{count}} workout done',
   progressLabel_other: '{{doneCount}} of {{count}} workouts done',
   dayHint: 'Opens a menu to move or change this workout',
-  dragHint: 'Tap a day to change it. Hold and drag a workout to move it.',
+  dragHint: 'Tap a day to change it, or drag it to move it.',
   week: {
     current: 'This week',
     future_one: 'Next week',

@@ -6,6 +6,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '../../components/common/BackHeader';
+import { showFailureToast } from '../../components/common/failure-toast';
 import { FieldFrame } from '../../components/common/FieldFrame';
 import { createSchemaValidation } from '../../components/common/form/schema-validation';
 import { useAppForm } from '../../components/common/form/use-app-form';
@@ -18,7 +19,6 @@ import { TreatmentsEditor } from '../../components/injuries/TreatmentsEditor';
 import { MedicalDisclaimerNote } from '../../components/onboarding/MedicalDisclaimer';
 import { useUnsavedChangesGuard } from '../../hooks/use-unsaved-changes-guard';
 import type { ScreenProps } from '../../navigation/param-lists';
-import { getErrorMessage } from '../../services/api/error-message';
 import { deleteEntity, generateId, getEntity, saveEntity } from '../../store/entities';
 import { getToday } from '../../store/today';
 
@@ -56,7 +56,7 @@ export function InjuryEditorScreen({ route, navigation }: ScreenProps<'InjuryEdi
       allowLeave();
       if (navigation.isFocused()) navigation.goBack();
     } catch (error) {
-      showErrorToast(getErrorMessage(error));
+      showFailureToast(error);
     }
   }
 

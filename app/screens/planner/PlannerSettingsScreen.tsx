@@ -1,40 +1,34 @@
 import { DEFAULT_PLANNER_PREFERENCES, type PlannerPreferences } from '@ironweek/core/planner/schemas';
 import { listWeekdays } from '@ironweek/core/suggestions/training-weekdays';
 import Bell from 'lucide-react-native/icons/bell';
-import BellOff from 'lucide-react-native/icons/bell-off';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionSheet } from '../../components/common/ActionSheet';
 import { BackHeader } from '../../components/common/BackHeader';
-import { Banner } from '../../components/common/Banner';
+import { showFailureToast } from '../../components/common/failure-toast';
 import { ListGroup } from '../../components/common/ListGroup';
 import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/common/Screen';
 import { TimeField } from '../../components/common/TimeField';
-import { showErrorToast } from '../../components/common/toast';
 import { ToggleRow } from '../../components/common/ToggleRow';
+import { RemindersBlockedBanner } from '../../components/hydration/RemindersBlockedBanner';
 import { PlanTools } from '../../components/planner/PlanTools';
 import { useFirstWeekday } from '../../hooks/use-first-weekday';
 import { useNotificationPermission } from '../../hooks/use-notification-permission';
 import { formatWeekday } from '../../locales/date-formats';
-import { usePlatform } from '../../platform/PlatformProvider';
-import { getErrorMessage } from '../../services/api/error-message';
 import { updateSingleton, useSingleton } from '../../store/entities';
 import { spacing } from '../../theme/tokens';
 
 const DEFAULT_REMINDER_TIME = '17:00';
 
 async function savePreferences(patch: Partial<PlannerPreferences>): Promise<void> {
-  await updateSingleton('plannerPreferences', DEFAULT_PLANNER_PREFERENCES, patch).catch((error) =>
-    showErrorToast(getErrorMessage(error)),
-  );
+  await updateSingleton('plannerPreferences', DEFAULT_PLANNER_PREFERENCES, patch).catch(showFailureToast);
 }
 
 export function PlannerSettingsScreen() {
   const { t } = useTranslation();
-  const { notifications } = usePlatform();
   const firstWeekday = useFirstWeekday();
   const { reminderTime } = useSingleton('plannerPreferences', DEFAULT_PLANNER_PREFERENCES);
   const { permission, requestPermission } = useNotificationPermission();
@@ -72,14 +66,7 @@ export function PlannerSettingsScreen() {
           />
         )}
       </ListGroup>
-      {permission === 'denied' && (
-        <Banner
-          tone="warning"
-          icon={BellOff}
-          title={t('planner.reminder.denied')}
-          action={{ label: t('planner.reminder.openSettings'), onPress: () => void notifications.openSystemSettings() }}
-        />
-      )}
+      <RemindersBlockedBanner />
       <PlanTools />
       <ActionSheet
         isOpen={isChoosingWeekday}

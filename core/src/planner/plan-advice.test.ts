@@ -93,6 +93,11 @@ describe('warnings', () => {
     expect(findPlanWarnings(buildContext(layout), date, [])).toHaveLength(expectedCount);
   });
 
+  test("a conflict on the week's last days is fixed by a move into the next week", () => {
+    const source = buildContext('- - - - - upper push', { today: '2027-01-09' });
+    expect(printWeek(fixFirstWarning(source, source.today), NEXT_WEEK)).toBe('push - - - - upper -');
+  });
+
   test('a finished day counts with the sets that were done', () => {
     const source = buildContext('- - - push - - -', { sessions: [buildRoutineSession('2027-01-06', 'upper')] });
     expect(findWarningFix(source, findPlanWarnings(source, TODAY, [])[0]!)).toMatchObject({

@@ -4,7 +4,7 @@ import { countRoutineSets } from '../routines/routine-duration';
 import type { RoutineFields } from '../routines/schemas';
 import { spareBodyAreas, type SubstitutionContext } from '../suggestions/substitution';
 import { applyPlanChanges, type PlanChange } from './plan-changes';
-import { assignDays, canMoveWorkout, hasOverride, moveWorkout, type EditScope } from './plan-edits';
+import { assignDays, hasOverride, listMoveTargets, moveWorkout, type EditScope } from './plan-edits';
 import {
   findRecoveryWarnings,
   type PlanWarning,
@@ -53,14 +53,12 @@ function findMoveFix(
 ): WarningFix | undefined {
   const warningCount = listRemainingWarnings(context, firstDay.date, []).length;
   const moves = [secondDay, firstDay].flatMap((source) =>
-    buildWeekView(context, source.date)
-      .filter((target) => canMoveWorkout(source, target))
-      .map((target) => {
-        const scope = selectScope(context, [firstDay, secondDay, target]);
-        const changes = moveWorkout(context, source.date, target.date, scope);
-        const fix = { kind: 'move', source, target, scope, changes } as const;
-        return { fix, remaining: listRemainingWarnings(context, firstDay.date, changes) };
-      }),
+    listMoveTargets(context, source).map((target) => {
+      const scope = selectScope(context, [firstDay, secondDay, target]);
+      const changes = moveWorkout(context, source.date, target.date, scope);
+      const fix = { kind: 'move', source, target, scope, changes } as const;
+      return { fix, remaining: listRemainingWarnings(context, firstDay.date, changes) };
+    }),
   );
   const improvingMoves = moves.filter(
     ({ remaining }) => remaining.length < warningCount && remaining.every(({ days }) => days[0].date !== firstDay.date),

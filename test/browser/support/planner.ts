@@ -63,14 +63,28 @@ export async function seedPlan(
   await phone.setClock(`${TODAY}T09:00:00Z`);
 }
 
-/** Presses the mouse on `source` and moves it to the centre of `target` without releasing it. */
+async function getCenter(locator: Locator): Promise<{ x: number; y: number }> {
+  const box = await locator.boundingBox();
+  if (!box) throw new Error(`${String(locator)} is not visible`);
+  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+}
+
+/** Presses the mouse on `source` and moves it to `target` without releasing it. */
 export async function beginDrag(source: Locator, target: Locator): Promise<void> {
   const { mouse } = source.page();
   await source.hover();
-  const box = await target.boundingBox();
-  if (!box) throw new Error(`drag target ${String(target)} is not visible`);
+  const { x, y } = await getCenter(target);
   await mouse.down();
-  await mouse.move(box.x + box.width / 2, box.y + box.height / 2, { steps: 10 });
+  await mouse.move(x, y, { steps: 10 });
+}
+
+/** Holds a finger on the tile `source` until it lifts, and moves it to `target`. Returns `release`. */
+export async function beginTouchDrag(source: Locator, target: Locator): Promise<() => Promise<unknown>> {
+  const session = await source.page().context().newCDPSession(source.page());
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [await getCenter(source)] });
+  await source.getByText('Rest').waitFor();
+  await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [await getCenter(target)] });
+  return () => session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
 export async function pressButtons(scope: Page | Locator, ...names: (string | RegExp)[]): Promise<void> {
