@@ -81,9 +81,13 @@ export async function beginDrag(source: Locator, target: Locator): Promise<void>
 /** Holds a finger on the tile `source` until it lifts, and moves it to `target`. Returns `release`. */
 export async function beginTouchDrag(source: Locator, target: Locator): Promise<() => Promise<unknown>> {
   const session = await source.page().context().newCDPSession(source.page());
-  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [await getCenter(source)] });
+  const [start, end] = [await getCenter(source), await getCenter(target)];
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
   await source.getByText('Rest').waitFor();
-  await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [await getCenter(target)] });
+  for (const fraction of [0.5, 0.75, 0.9]) {
+    const point = { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
+    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
+  }
   return () => session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
