@@ -4,7 +4,7 @@ import { buildWeekView } from '@ironweek/core/planner/week-view';
 import { useNavigation } from '@react-navigation/native';
 import CalendarCog from 'lucide-react-native/icons/calendar-cog';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Banner } from '../../components/common/Banner';
@@ -29,6 +29,8 @@ export function PlanSection() {
   const navigation = useNavigation();
   const context = usePlannerContext();
   const injuries = useEntities('injury');
+  // The advice below the grid renders after the first paint.
+  const isAdviceShown = useDeferredValue(true, false);
   const [weekOffset, setWeekOffset] = useState(0);
   const [selectedDate, setSelectedDate] = useState<LocalDate | null>(null);
 
@@ -52,15 +54,19 @@ export function PlanSection() {
           action={{ label: t('planner.planWeek.title'), onPress: () => navigation.navigate('PlanWeek') }}
         />
       )}
-      <PlanWarnings context={context} warnings={warnings} />
-      <AdjustedWeekCard context={context} weekStart={weekStart} />
-      {weekOffset === 0 && <MissedWorkoutBanner context={context} />}
-      <MuscleSetsCard days={days} />
-      <TrainingTimeCard days={days} />
-      <PlanTools />
-      <Text variant="caption" color="textSecondary" align="center">
-        {t('planner.dragHint')}
-      </Text>
+      {isAdviceShown && (
+        <>
+          <PlanWarnings context={context} warnings={warnings} />
+          <AdjustedWeekCard context={context} weekStart={weekStart} />
+          {weekOffset === 0 && <MissedWorkoutBanner context={context} />}
+          <MuscleSetsCard days={days} />
+          <TrainingTimeCard days={days} />
+          <PlanTools />
+          <Text variant="caption" color="textSecondary" align="center">
+            {t('planner.dragHint')}
+          </Text>
+        </>
+      )}
       {selectedDate && <DaySheet date={selectedDate} onClose={() => setSelectedDate(null)} />}
     </ScrollView>
   );
