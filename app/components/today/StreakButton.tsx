@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import Award from 'lucide-react-native/icons/award';
 import Check from 'lucide-react-native/icons/check';
 import Flame from 'lucide-react-native/icons/flame';
 import Moon from 'lucide-react-native/icons/moon';
@@ -10,6 +12,7 @@ import { useStreak } from '../../hooks/use-streak';
 import { formatNumber } from '../../locales/number-formats';
 import { createStyles } from '../../theme/create-styles';
 import { radii, sizes, spacing } from '../../theme/tokens';
+import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { IconTile } from '../common/IconTile';
@@ -26,6 +29,7 @@ const RULE_ICONS = { workout: Check, rest: Moon, missed: X, timeOff: TreePalm };
 export function StreakButton() {
   const { t } = useTranslation();
   const styles = useStyles();
+  const navigation = useNavigation();
   const { current, longest } = useStreak();
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -60,6 +64,16 @@ export function StreakButton() {
               </Text>
             </Row>
           ))}
+          <Button
+            variant="secondary"
+            size="medium"
+            icon={Award}
+            label={t('today.streak.achievements')}
+            onPress={() => {
+              setIsOpen(false);
+              navigation.navigate('Achievements');
+            }}
+          />
         </Sheet>
       )}
     </>

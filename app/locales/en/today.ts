@@ -36,6 +36,7 @@ export const today = {
     title: 'Your streak',
     current: 'Days in a row',
     longest: 'Your best',
+    achievements: 'See achievements',
     rules: {
       workout: 'Every day you finish a workout adds one.',
       rest: 'A planned rest day adds one if you open the app.',
