@@ -6,6 +6,7 @@ defineScreens('planner', [
     name: 'advice',
     async steps({ page, phone, capture }) {
       await phone.getTab('Train').click();
+      await page.getByRole('heading', { name: 'Sets per muscle' }).waitFor();
       await capture('week');
       await page.getByRole('button', { name: /Today, Upper body/ }).click();
       await capture('day');
@@ -33,6 +34,7 @@ defineScreens('planner', [
     login: 'new',
     async steps({ page, phone, capture }) {
       await phone.getTab('Train').click();
+      await page.getByRole('button', { name: /^Injuries/ }).waitFor();
       await capture('empty');
       await page.getByRole('button', { name: 'Plan settings' }).click();
       await page.getByRole('switch', { name: 'Training day reminder' }).click();

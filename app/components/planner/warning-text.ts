@@ -29,7 +29,7 @@ export function describeWarning(warning: PlanWarning): string {
 }
 
 /** A longer routine name is replaced by its weekday on a button. */
-const MAX_BUTTON_NAME_LENGTH = 12;
+const MAX_BUTTON_NAME_LENGTH = 8;
 
 export function getFixLabel(fix: WarningFix): string {
   if (fix.kind === 'substitute') return i18n.t('planner.fixes.substitute');
