@@ -4,10 +4,10 @@ import { createRepeatDraft, createRoutineDraft } from '@ironweek/core/workout/cr
 import { createEmptyDraft, type WorkoutDraft } from '@ironweek/core/workout/draft';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { showErrorToast } from '../components/common/toast';
+import { showFailureToast } from '../components/common/failure-toast';
+import { dismissToast } from '../components/common/toast';
 import { requestChoice } from '../components/workout/choice-request';
 import { i18n } from '../locales/i18n';
-import { getErrorMessage } from '../services/api/error-message';
 import { generateId } from '../store/entities';
 import { loadPrefillSource } from '../store/prefill-source';
 import { loadSession } from '../store/sessions';
@@ -52,10 +52,14 @@ export function useStartWorkout(): (template?: WorkoutTemplate) => void {
     (template = {}) => {
       async function startWorkout() {
         const decision = await resolveOpenDraft(template);
-        if (decision === 'replace') workoutDraftStore.setState({ draft: await createDraft(template) });
+        if (decision === 'replace') {
+          // A pending Undo belongs to the replaced draft.
+          dismissToast();
+          workoutDraftStore.setState({ draft: await createDraft(template) });
+        }
         if (decision) navigation.navigate('ActiveWorkout', undefined, { pop: true });
       }
-      startWorkout().catch((error: unknown) => showErrorToast(getErrorMessage(error)));
+      startWorkout().catch(showFailureToast);
     },
     [navigation],
   );

@@ -2,6 +2,7 @@ import type { LoadType } from '@ironweek/core/exercises/taxonomy';
 import { getSessionDurationSec, type BestSet, type SessionSummary } from '@ironweek/core/sessions/session-summary';
 import type { WeightUnit } from '@ironweek/core/units/weight';
 import type { SetField } from '@ironweek/core/workout/draft';
+import { convertBestSet } from '@ironweek/core/workout/prefill';
 import { compact } from 'es-toolkit/array';
 import { once } from 'es-toolkit/function';
 import { formatDuration, formatTimer } from './duration-formats';
@@ -51,9 +52,8 @@ export function formatSet(
   return `${LOAD_SIGNS[loadType]}${weight} × ${isMeasured ? measures : formatNumber(reps)}`;
 }
 
-export function formatBestSet([weightKg, amount]: BestSet, loadType: LoadType, unit: WeightUnit): string {
-  const amountField = loadType === 'duration' ? 'durationSec' : loadType === 'distance' ? 'distanceM' : 'reps';
-  return formatSet({ weightKg, [amountField]: amount }, loadType, unit);
+export function formatBestSet(bestSet: BestSet, loadType: LoadType, unit: WeightUnit): string {
+  return formatSet(convertBestSet(bestSet, loadType), loadType, unit);
 }
 
 /** `52 min · 14 sets · 4,705 kg` */

@@ -43,28 +43,30 @@ function buildResult(session: Session, previousStreak: Streak): WorkoutResult {
   };
 }
 
+function isDraftSaved(): boolean {
+  const sessionId = workoutDraftStore.getState().draft?.sessionId;
+  return sessionId !== undefined && getSessionSummaries().some(({ id }) => id === sessionId);
+}
+
 let isSaving = false;
 
 /**
- * Queues the workout in progress, then clears its draft. Resolves to null when there is no draft or another call is
- * saving it. Rejects when the queue entry cannot be stored, and then keeps the draft.
+ * Queues the workout in progress; `clearDraftIfSaved` must follow. Resolves to null when there is no draft or another
+ * call saves it. Rejects when the queue entry cannot be stored.
  */
 export async function finishWorkout(endedAtMs: number): Promise<WorkoutResult | null> {
   const { draft } = workoutDraftStore.getState();
-  if (!draft || isSaving) return null;
+  if (!draft || isSaving || isDraftSaved()) return null;
   isSaving = true;
   try {
     const previousStreak = getStreak();
-    const session = await saveEntity('session', convertToSession(draft, endedAtMs));
-    clearWorkoutDraft();
-    return buildResult(session, previousStreak);
+    return buildResult(await saveEntity('session', convertToSession(draft, endedAtMs)), previousStreak);
   } finally {
     isSaving = false;
   }
 }
 
-/** Clears a draft that was left behind by a kill between the two writes of `finishWorkout`. */
+/** Runs once the celebration is painted, because unmounting the logger would delay it, and at launch after a kill. */
 export function clearDraftIfSaved(): void {
-  const sessionId = workoutDraftStore.getState().draft?.sessionId;
-  if (sessionId && getSessionSummaries().some(({ id }) => id === sessionId)) clearWorkoutDraft();
+  if (isDraftSaved()) clearWorkoutDraft();
 }

@@ -1,9 +1,9 @@
 import { DEFAULT_WORKOUT_PREFERENCES } from '@ironweek/core/sessions/workout-preferences';
+import { SINGLETON_KEY } from '@ironweek/core/sync/registry';
 import type { LoadingSetup } from '@ironweek/core/workout/loadable-weight';
 import { useMemo } from 'react';
 import { useOptionalUser } from './account';
 import { getSingleton, updateEntity, useSingleton } from './entities';
-import { SINGLETON_KEY } from '@ironweek/core/sync/registry';
 
 export type WorkoutSettings = typeof DEFAULT_WORKOUT_PREFERENCES;
 

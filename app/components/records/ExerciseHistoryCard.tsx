@@ -5,6 +5,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWeightFormat } from '../../hooks/use-weight-format';
 import { formatRelativeDate } from '../../locales/date-formats';
+import { preventLineBreaks } from '../../locales/record-formats';
 import { formatSet } from '../../locales/set-formats';
 import { useSession, useSessionSummaries } from '../../store/sessions';
 import { useToday } from '../../store/today';
@@ -28,7 +29,7 @@ function HistoryRow({ exerciseId, summary, onSelectSession }: ExerciseHistoryCar
 
   const setTexts = session?.sets
     .filter((set) => set.exerciseId === exerciseId && isCountedSet(set, exercise.loadType))
-    .map((set) => formatSet(set, exercise.loadType, unit).replace(/ /g, '\u00a0'));
+    .map((set) => preventLineBreaks(formatSet(set, exercise.loadType, unit)));
   return (
     <ListRow
       title={formatRelativeDate(summary.date, today, 'withWeekday')}

@@ -2,6 +2,7 @@ import { countSets, type WorkoutDraft } from '@ironweek/core/workout/draft';
 import { useNavigation } from '@react-navigation/native';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Timer from 'lucide-react-native/icons/timer';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useElapsedSec, useRemainingSec } from '../../hooks/use-clock';
 import { formatTimer } from '../../locales/duration-formats';
@@ -13,7 +14,6 @@ import { IconTile } from '../common/IconTile';
 import { PressableScale } from '../common/PressableScale';
 import { Column } from '../common/Stack';
 import { Text } from '../common/Text';
-import { memo, useDeferredValue } from 'react';
 
 const WorkoutBar = memo(function WorkoutBar({ draft }: { draft: WorkoutDraft }) {
   const { t } = useTranslation();

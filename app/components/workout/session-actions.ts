@@ -6,12 +6,12 @@ import { getPersonalRecords } from '../../hooks/use-personal-records';
 import { getStreak } from '../../hooks/use-streak';
 import { i18n } from '../../locales/i18n';
 import { formatRecordValue } from '../../locales/record-formats';
-import { getErrorMessage } from '../../services/api/error-message';
 import { getUser } from '../../store/account';
 import { unlockEarnedAchievements } from '../../store/achievements';
 import { deleteEntity, saveEntity } from '../../store/entities';
 import { loadSession } from '../../store/sessions';
-import { showErrorToast, showUndoToast } from '../common/toast';
+import { showFailureToast } from '../common/failure-toast';
+import { showUndoToast } from '../common/toast';
 
 function describeRecordChange({ exerciseId, kind, value }: RecordChange): string | null {
   const name = getExerciseLookup()(exerciseId)?.name;
@@ -46,7 +46,7 @@ async function changeSession(sessionId: string, headline: string, write: () => P
     );
     return true;
   } catch (error) {
-    showErrorToast(getErrorMessage(error));
+    showFailureToast(error);
     return false;
   }
 }

@@ -1,8 +1,10 @@
 import { findIdleSinceMs } from '@ironweek/core/workout/finish';
+import { useFocusEffect } from '@react-navigation/native';
 import { noop } from 'es-toolkit/function';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { useEffect, useState } from 'react';
-import { dismissToast, showErrorToast } from '../../components/common/toast';
+import { useState } from 'react';
+import { showFailureToast } from '../../components/common/failure-toast';
+import { dismissToast } from '../../components/common/toast';
 import { requestChoice } from '../../components/workout/choice-request';
 import { WorkoutActions } from '../../components/workout/live/WorkoutActions';
 import { WorkoutDock } from '../../components/workout/live/WorkoutDock';
@@ -14,7 +16,6 @@ import { formatTime } from '../../locales/date-formats';
 import { formatDuration } from '../../locales/duration-formats';
 import { i18n } from '../../locales/i18n';
 import type { ScreenProps } from '../../navigation/param-lists';
-import { getErrorMessage } from '../../services/api/error-message';
 import { finishWorkout } from '../../store/finish-workout';
 import { clearWorkoutDraft, workoutDraftStore } from '../../store/workout-draft';
 
@@ -44,7 +45,7 @@ async function resolveEndTimeMs(): Promise<number | null> {
 
 export function ActiveWorkoutScreen({ navigation }: ScreenProps<'ActiveWorkout'>) {
   const [logger] = useState(() => createLogger(workoutDraftStore, { isLive: true }));
-  useEffect(keepScreenAwake, []);
+  useFocusEffect(keepScreenAwake);
 
   function discardWorkout() {
     dismissToast();
@@ -59,11 +60,11 @@ export function ActiveWorkoutScreen({ navigation }: ScreenProps<'ActiveWorkout'>
     const result = endedAtMs === null ? null : await finishWorkout(endedAtMs);
     if (!result) return;
     dismissToast();
-    navigation.replace('WorkoutCelebration', { result });
+    navigation.navigate('WorkoutCelebration', { result });
   }
 
   function handleFinish() {
-    completeWorkout().catch((error: unknown) => showErrorToast(getErrorMessage(error)));
+    completeWorkout().catch(showFailureToast);
   }
 
   return (

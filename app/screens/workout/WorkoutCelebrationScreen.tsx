@@ -1,16 +1,28 @@
+import { useIsFocused } from '@react-navigation/native';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Share from 'lucide-react-native/icons/share';
 import { useDeferredValue, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button';
+import { FadeInView } from '../../components/common/FadeInView';
 import { Screen } from '../../components/common/Screen';
 import { Row } from '../../components/common/Stack';
+import { DaySwapOffer } from '../../components/planner/DaySwapOffer';
 import { CelebrationHero } from '../../components/workout/celebration/CelebrationHero';
 import { ExerciseSummaryList } from '../../components/workout/celebration/ExerciseSummaryList';
 import { MilestoneTiles } from '../../components/workout/celebration/MilestoneTiles';
 import { OtherRecords } from '../../components/workout/celebration/OtherRecords';
 import { ShareImageSheet } from '../../components/workout/celebration/ShareImageSheet';
 import { playHaptic } from '../../components/workout/haptics';
+import { useAndroidBackButton } from '../../hooks/use-android-back-button';
+import { useIsBefore } from '../../hooks/use-clock';
 import type { ScreenProps } from '../../navigation/param-lists';
+import { clearDraftIfSaved } from '../../store/finish-workout';
+import { spacing } from '../../theme/tokens';
+
+/** Until it has passed, the footer ignores taps: a repeated tap on the logger's Finish button would land on it. */
+const ENTRANCE_DURATION_MS = 600;
 
 /** It plays once: `result` exists only in this route's params, and navigation state is not persisted. */
 export function WorkoutCelebrationScreen({ navigation, route }: ScreenProps<'WorkoutCelebration'>) {
@@ -18,12 +30,24 @@ export function WorkoutCelebrationScreen({ navigation, route }: ScreenProps<'Wor
   const { summary } = result;
   const { t } = useTranslation();
   const [isSharing, setIsSharing] = useState(false);
+  const [enteredAtMs] = useState(() => Date.now() + ENTRANCE_DURATION_MS);
+  const isEntering = useIsBefore(enteredAtMs);
   // The lists mount after the hero is painted.
   const showsDetails = useDeferredValue(true, false);
   useEffect(() => playHaptic('success'), []);
+  useEffect(() => {
+    if (!isEntering) clearDraftIfSaved();
+  }, [isEntering]);
+
+  // The finished logger is still below this screen.
+  function closeCelebration() {
+    clearDraftIfSaved();
+    navigation.popToTop();
+  }
+  useAndroidBackButton(useIsFocused(), closeCelebration);
 
   const footer = (
-    <Row gap="md">
+    <Row gap="md" style={isEntering && styles.inert}>
       <Button
         variant="secondary"
         icon={Share}
@@ -31,20 +55,30 @@ export function WorkoutCelebrationScreen({ navigation, route }: ScreenProps<'Wor
         onPress={() => setIsSharing(true)}
         style={{ flex: 1 }}
       />
-      <Button label={t('common.done')} onPress={() => navigation.popToTop()} style={{ flex: 1 }} />
+      <Button label={t('common.done')} onPress={closeCelebration} style={{ flex: 1 }} />
     </Row>
   );
   return (
     <Screen footer={footer}>
       <CelebrationHero result={result} isAnimated />
       {showsDetails && (
-        <>
+        <FadeInView style={styles.details}>
           <OtherRecords records={result.records.slice(1)} />
           <MilestoneTiles result={result} />
+          <DaySwapOffer session={summary} />
           <ExerciseSummaryList exercises={summary.exercises} />
-        </>
+          <Button
+            variant="secondary"
+            size="medium"
+            icon={ClipboardList}
+            label={t('workout.celebration.saveAsRoutine')}
+            onPress={() => navigation.navigate('RoutineEditor', { sourceSessionId: summary.id })}
+          />
+        </FadeInView>
       )}
       {isSharing && <ShareImageSheet result={result} onClose={() => setIsSharing(false)} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ details: { gap: spacing.md }, inert: { pointerEvents: 'none' } });

@@ -1,28 +1,25 @@
 import { MAX_BAR_WEIGHT, PLATE_WEIGHT_OPTIONS, type BarbellSetup } from '@ironweek/core/sessions/workout-preferences';
 import { union, xor } from 'es-toolkit/array';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '../../components/common/BackHeader';
-import { Banner } from '../../components/common/Banner';
+import { showFailureToast } from '../../components/common/failure-toast';
 import { FieldFrame } from '../../components/common/FieldFrame';
 import { ListGroup } from '../../components/common/ListGroup';
 import { NumberField } from '../../components/common/NumberField';
 import { Screen } from '../../components/common/Screen';
 import { Column } from '../../components/common/Stack';
-import { showErrorToast } from '../../components/common/toast';
 import { ToggleRow } from '../../components/common/ToggleRow';
 import { ChoicePills } from '../../components/exercises/ChoicePills';
+import { RestAlertBanner } from '../../components/workout/RestAlertBanner';
 import { RestTimePicker } from '../../components/workout/RestTimePicker';
-import { useNotificationPermission } from '../../hooks/use-notification-permission';
 import { useWeightFormat } from '../../hooks/use-weight-format';
 import { formatNumber } from '../../locales/number-formats';
-import { usePlatform } from '../../platform/PlatformProvider';
-import { getErrorMessage } from '../../services/api/error-message';
 import { updateWorkoutPreferences, useWorkoutPreferences, type WorkoutSettings } from '../../store/workout-preferences';
 import { spacing } from '../../theme/tokens';
-import { useState } from 'react';
 
 function saveSettings(buildPatch: (current: WorkoutSettings) => Partial<WorkoutSettings>): void {
-  updateWorkoutPreferences(buildPatch).catch((error: unknown) => showErrorToast(getErrorMessage(error)));
+  updateWorkoutPreferences(buildPatch).catch(showFailureToast);
 }
 
 function BarbellSettings() {
@@ -73,23 +70,11 @@ function BarbellSettings() {
 
 export function WorkoutSettingsScreen() {
   const { t } = useTranslation();
-  const { notifications } = usePlatform();
   const { defaultRestSec, restAlertEnabled, rpeEnabled } = useWorkoutPreferences();
-  const { permission } = useNotificationPermission();
 
   return (
     <Screen header={<BackHeader title={t('workout.settings.title')} />}>
-      {restAlertEnabled && permission === 'denied' && (
-        <Banner
-          tone="warning"
-          title={t('workout.settings.notificationsOff')}
-          message={t('workout.settings.notificationsOffMessage')}
-          action={{
-            label: t('workout.settings.openSystemSettings'),
-            onPress: () => void notifications.openSystemSettings(),
-          }}
-        />
-      )}
+      {restAlertEnabled && <RestAlertBanner />}
       <ListGroup title={t('workout.settings.restTimer')} footnote={t('workout.settings.defaultRestHint')}>
         <ToggleRow
           title={t('workout.settings.restAlert')}

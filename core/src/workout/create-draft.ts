@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit/array';
+import { sortItems } from '../routines/routine-items';
 import type { Routine } from '../routines/schemas';
 import type { Session, SessionExercise } from '../sessions/schemas';
 import { listPerformedExercises, type PerformedExercise } from '../sessions/session-exercises';
@@ -57,7 +57,7 @@ export function planExercises(exerciseIds: readonly string[], source: PrefillSou
 
 /** Omits the items whose custom exercise was deleted. */
 export function planRoutine(routine: Pick<Routine, 'items'>, source: PrefillSource): PlannedExercise[] {
-  const items = sortBy(routine.items, ['order']).filter((item) => source.lookupExercise(item.exerciseId));
+  const items = sortItems(routine.items).filter((item) => source.lookupExercise(item.exerciseId));
   return planEach(items, source, planRoutineItem);
 }
 

@@ -1,8 +1,8 @@
+import { clampNumber } from '../common/math';
 import type { Equipment } from '../exercises/taxonomy';
 import { MAX_DISTANCE_M, MAX_DURATION_SEC, MAX_REPS } from '../sessions/schemas';
 import { parseNumberInput } from '../units/parse-number';
 import { convertFromKg, convertToKg, MAX_WEIGHT_KG, type WeightUnit } from '../units/weight';
-import { clampNumber } from '../common/math';
 import type { SetField, SetLocation } from './draft';
 import { getWeightStep, type LoadingSetup } from './loadable-weight';
 

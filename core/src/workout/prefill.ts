@@ -2,7 +2,7 @@ import type { ExerciseAttributes } from '../exercises/schemas';
 import type { RoutineItem } from '../routines/schemas';
 import type { Session, SetEntry } from '../sessions/schemas';
 import { listPerformedExercises } from '../sessions/session-exercises';
-import type { SessionSummary } from '../sessions/session-summary';
+import type { BestSet, SessionSummary } from '../sessions/session-summary';
 import { EMPTY_SET, isMainSet, type DraftExercise, type DraftSet, type PlannedSet } from './draft';
 
 export type LoggableExercise = Pick<ExerciseAttributes, 'id' | 'name' | 'loadType' | 'equipment' | 'movementPattern'>;
@@ -35,6 +35,11 @@ export function findRecentSessions(
 export function convertToPlannedSet(set: SetEntry): PlannedSet {
   const { type = 'working', weightKg, reps, durationSec = null, distanceM = null } = set;
   return { type, weightKg, reps, durationSec, distanceM };
+}
+
+export function convertBestSet([weightKg, amount]: BestSet, loadType: LoggableExercise['loadType']): PlannedSet {
+  const amountField = loadType === 'duration' ? 'durationSec' : loadType === 'distance' ? 'distanceM' : 'reps';
+  return { ...EMPTY_SET, weightKg, [amountField]: amount };
 }
 
 /** Returns the ticked sets of occurrence `occurrenceIndex` of `exerciseId` in `session`, or of its first occurrence. */

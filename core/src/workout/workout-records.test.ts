@@ -1,13 +1,15 @@
-import { BENCH_PRESS_ID, buildSet } from '@ironweek/test/fixtures/training-history';
+import { BENCH_PRESS_ID, buildSessionOn, buildSet, lookupTestExercise } from '@ironweek/test/fixtures/training-history';
 import { buildCurrentRecords, buildDraftWithSets, listSetKeys } from '@ironweek/test/fixtures/workout-drafts';
 import { describe, expect, it } from 'vitest';
+import { EMPTY_RECORD_HISTORY, updateRecordHistory } from '../records/record-history';
 import type { SetEntry } from '../sessions/schemas';
+import { summarizeSession } from '../sessions/session-summary';
 import { findSet } from './draft';
 import { findImplausibleDraftValue } from './implausible-value';
 import { findLiveRecords } from './live-records';
 import { listRecordChanges } from './record-changes';
 import { rankRecords } from './record-significance';
-import { findRecordWithinReach } from './record-within-reach';
+import { findRecordWithinReach, findRoutineRecordWithinReach } from './record-within-reach';
 import { untickSet } from './set-sequence';
 
 describe('findLiveRecords', () => {
@@ -75,6 +77,31 @@ describe('findRecordWithinReach', () => {
     const exercise = buildDraftWithSets([plannedSet]).exercises[0]!;
     const record = findRecordWithinReach(exercise, exercise.sets[0]!, buildCurrentRecords(priorSets));
     expect({ record }).toMatchObject({ record: expectedRecord });
+  });
+});
+
+describe('findRoutineRecordWithinReach', () => {
+  const exerciseIds = ['barbell-back-squat', BENCH_PRESS_ID];
+  const items = exerciseIds.map((exerciseId, order) => ({
+    exerciseId,
+    order,
+    targetSets: 3,
+    targetReps: 5,
+    restSec: 90,
+  }));
+  const session = buildSessionOn(
+    '2027-01-04',
+    exerciseIds.map((exerciseId) => buildSet(80, 5, { exerciseId })),
+  );
+  const history = updateRecordHistory(EMPTY_RECORD_HISTORY, [summarizeSession(session, lookupTestExercise)]);
+
+  it.each([
+    ['resolved', 'barbell-back-squat'],
+    ['recovering', BENCH_PRESS_ID],
+    ['active', BENCH_PRESS_ID],
+  ] as const)('with a %s knee injury, finds %s', (status, exerciseId) => {
+    const record = findRoutineRecordWithinReach(items, history, lookupTestExercise, [{ bodyArea: 'knee', status }]);
+    expect(record).toMatchObject({ exerciseId, weightKg: 80, reps: 6 });
   });
 });
 

@@ -119,13 +119,13 @@ function TotalHighlight({ result: { summary, previousVolumeKg }, isAnimated }: H
         color="textPrimary"
         isAnimated={isAnimated}
       />
-      {hasVolume && previousVolumeKg ? (
+      {previousVolumeKg && changeKg >= 1 ? (
         <Comparison
           previous={{ ...formatParts(previousVolumeKg), label: t('workout.celebration.lastTime') }}
           change={{
             value: formatSignedNumber(convertFromKg(changeKg, unit), 0),
             unit: unitLabel,
-            color: changeKg > 0 ? 'success' : undefined,
+            color: 'success',
             label: t('workout.celebration.change'),
           }}
         />
@@ -142,7 +142,7 @@ export function CelebrationHero({ result, isAnimated }: HeroProps) {
   const [topRecord] = records;
   return (
     <Column align="center" style={styles.hero}>
-      <Text role="heading" variant="title" align="center">
+      <Text role="heading" variant="title" align="center" style={styles.aboveConfetti}>
         {topRecord
           ? t('workout.celebration.recordTitle', { count: records.length })
           : t('workout.celebration.completeTitle')}
@@ -150,7 +150,7 @@ export function CelebrationHero({ result, isAnimated }: HeroProps) {
       <Text
         color="textSecondary"
         align="center"
-        style={styles.totals}
+        style={[styles.totals, styles.aboveConfetti]}
       >{`${summary.name ?? t('workout.defaultName')} · ${formatSessionTotals(summary, unit)}`}</Text>
       <Medal
         variant={!topRecord ? 'complete' : topRecord.significance === 'major' ? 'record' : 'quietRecord'}
@@ -167,6 +167,7 @@ export function CelebrationHero({ result, isAnimated }: HeroProps) {
 
 const styles = StyleSheet.create({
   hero: { paddingTop: spacing.lg, paddingBottom: spacing.md },
+  aboveConfetti: { zIndex: 1 },
   totals: { marginTop: spacing.xxs, marginBottom: spacing.lg },
   subject: { marginTop: spacing.md, maxWidth: 270 },
   comparison: { marginTop: spacing.lg },

@@ -46,7 +46,14 @@ export function CountUpValue({ from, to, step, formatParts, color, isAnimated }:
 
   return (
     <View accessible role="img" aria-label={joinValueParts(finalParts)}>
-      <Text variant="hero" color={color} align="center" numberOfLines={1} allowFontScaling={false} style={{ fontSize }}>
+      <Text
+        variant="hero"
+        color={color}
+        align="center"
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={[{ fontSize }, !isAnimated && { fontVariant: ['proportional-nums'] }]}
+      >
         {value}
         {unit && <Text variant="value" color={color} allowFontScaling={false}>{` ${unit}`}</Text>}
       </Text>

@@ -3,9 +3,9 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { cubicBezier, useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
+import { darkTheme } from '../../../theme/themes';
 import { durationsMs, radii, spacing } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/use-theme';
-import { Icon } from '../../common/Icon';
 import { Confetti } from './Confetti';
 
 const APPEARANCES = {
@@ -25,7 +25,9 @@ const ENTER_ANIMATION = {
 export function Medal({ variant, isAnimated }: { variant: keyof typeof APPEARANCES; isAnimated: boolean }) {
   const { colors, tints } = useTheme();
   const isMotionReduced = useReducedMotion();
-  const { icon, tone, isSolid, pieceCount } = APPEARANCES[variant];
+  const { icon: Glyph, tone, isSolid, pieceCount } = APPEARANCES[variant];
+  // The light theme's tones are darkened for text; a solid medal stays bright in both themes.
+  const medalColors = isSolid ? darkTheme.colors : colors;
   // The confetti mounts after the first paint.
   const mountedPieceCount = useDeferredValue<number>(pieceCount, 0);
   return (
@@ -35,9 +37,12 @@ export function Medal({ variant, isAnimated }: { variant: keyof typeof APPEARANC
         style={[styles.halo, { backgroundColor: tints[tone] }, isAnimated && !isMotionReduced && ENTER_ANIMATION]}
       >
         <View
-          style={[styles.disc, { backgroundColor: isSolid ? colors[tone] : tints[tone], borderColor: colors[tone] }]}
+          style={[
+            styles.disc,
+            { backgroundColor: isSolid ? medalColors[tone] : tints[tone], borderColor: medalColors[tone] },
+          ]}
         >
-          <Icon icon={icon} color={isSolid ? 'onAccent' : tone} size={32} />
+          <Glyph aria-hidden color={medalColors[isSolid ? 'onAccent' : tone]} size={32} />
         </View>
       </Animated.View>
     </View>

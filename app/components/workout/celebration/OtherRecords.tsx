@@ -7,6 +7,7 @@ import {
   formatRecordParts,
   formatRecordWithKind,
   joinValueParts,
+  preventLineBreaks,
 } from '../../../locales/record-formats';
 import { Badge } from '../../common/Badge';
 import { ListGroup } from '../../common/ListGroup';
@@ -64,7 +65,7 @@ export function OtherRecords({ records }: { records: readonly RankedRecord[] }) 
           key={exerciseId}
           leading={<ExerciseThumbnail exerciseId={exerciseId} />}
           title={getExerciseName({ exerciseId })}
-          subtitle={firstRecords.map((record) => formatRecordWithKind(record, unit)).join(' · ')}
+          subtitle={firstRecords.map((record) => preventLineBreaks(formatRecordWithKind(record, unit))).join(' · ')}
           trailing={<Badge label={t('workout.celebration.firstRecords')} />}
         />
       ))}

@@ -11,7 +11,6 @@ export interface EditorState {
   draft: WorkoutDraft;
   /** Null for a session without `endedAt`. */
   durationMs: number | null;
-  isNew: boolean;
 }
 
 /** Loads `sessionId`, or starts a session on `requestedDate`. Resolves to null when `sessionId` does not exist. */
@@ -20,13 +19,12 @@ export async function loadEditorState(sessionId?: string, requestedDate?: LocalD
     const today = getToday();
     const date = requestedDate && requestedDate < today ? requestedDate : today;
     const { startedAt, durationMs } = proposeSessionTiming(date, Date.now());
-    return { draft: createEmptyDraft({ sessionId: generateId(), date, startedAt }), durationMs, isNew: true };
+    return { draft: createEmptyDraft({ sessionId: generateId(), date, startedAt }), durationMs };
   }
   const session = await loadSession(sessionId);
   if (!session) return null;
   return {
     draft: createEditDraft(session, await loadPrefillSource(session.sets, session.startedAt)),
     durationMs: session.endedAt ? Date.parse(session.endedAt) - Date.parse(session.startedAt) : null,
-    isNew: false,
   };
 }

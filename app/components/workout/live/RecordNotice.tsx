@@ -1,4 +1,3 @@
-import { computeImprovement } from '@ironweek/core/records/exercise-bests';
 import type { PersonalRecord } from '@ironweek/core/records/schemas';
 import type { WeightUnit } from '@ironweek/core/units/weight';
 import type { WorkoutDraft } from '@ironweek/core/workout/draft';
@@ -12,7 +11,12 @@ import { useExerciseLookup } from '../../../hooks/use-exercise-lookup';
 import { useInjuryWarning } from '../../../hooks/use-injury-warning';
 import { useWeightFormat } from '../../../hooks/use-weight-format';
 import { i18n } from '../../../locales/i18n';
-import { formatRecordValue, formatRecordWithinReach, formatRecordWithKind } from '../../../locales/record-formats';
+import {
+  formatRecordDifference,
+  formatRecordWithinReach,
+  formatRecordWithKind,
+  joinValueParts,
+} from '../../../locales/record-formats';
 import { blendColors } from '../../../theme/color-math';
 import { createStyles } from '../../../theme/create-styles';
 import { radii, sizes } from '../../../theme/tokens';
@@ -26,7 +30,7 @@ function describeRecord(record: PersonalRecord, unit: WeightUnit): string {
   const { kind, value, previousValue } = record;
   const recordText = formatRecordWithKind(record, unit);
   if (previousValue === null) return recordText;
-  const gain = formatRecordValue(kind, computeImprovement(kind, value, previousValue), unit);
+  const gain = joinValueParts(formatRecordDifference(kind, value, previousValue, unit));
   return i18n.t(value > previousValue ? 'workout.records.gain' : 'workout.records.reduction', {
     record: recordText,
     gain,

@@ -1,8 +1,8 @@
+import { clampNumber } from '@ironweek/core/common/math';
 import { noop } from 'es-toolkit/function';
 import { createContext, useCallback, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { clampNumber } from '@ironweek/core/common/math';
 import { spacing } from '../../../theme/tokens';
 import { useScreenInsets } from '../../common/screen-insets';
 import { PAD_HEIGHT } from './logger-layout';

@@ -6,23 +6,24 @@ import {
   offsetFieldValue,
   type PadKey,
 } from '@ironweek/core/workout/field-input';
+import { useIsFocused } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Delete from 'lucide-react-native/icons/delete';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
+import { useAndroidBackButton } from '../../../hooks/use-android-back-button';
 import { formatSignedNumber } from '../../../locales/number-formats';
 import { getDecimalSeparator } from '../../../locales/set-formats';
 import { useLoadingSetup } from '../../../store/workout-preferences';
 import { createStyles } from '../../../theme/create-styles';
-import { durationsMs, radii, spacing } from '../../../theme/tokens';
+import { radii, spacing } from '../../../theme/tokens';
+import { FadeInView } from '../../common/FadeInView';
 import { Icon } from '../../common/Icon';
 import { IconButton } from '../../common/IconButton';
 import { useScreenInsets } from '../../common/screen-insets';
 import { Row } from '../../common/Stack';
 import { Text } from '../../common/Text';
-import { useAndroidBackButton } from '../../../hooks/use-android-back-button';
 import { playHaptic } from '../haptics';
 import { closePad, setFieldValue, typeIntoField } from './field-actions';
 import { FlatPressable } from './FlatPressable';
@@ -30,7 +31,6 @@ import { useDraftSelector, type FieldEdit, type Logger } from './logger';
 import { PAD_ACCESSORY_HEIGHT, PAD_GAP, PAD_KEY_HEIGHT } from './logger-layout';
 import { PadAccessory } from './PadAccessory';
 import { advanceField } from './set-actions';
-import { useIsFocused } from '@react-navigation/native';
 
 const KEY_ROWS: PadKey[][] = [
   ['1', '2', '3'],
@@ -38,11 +38,6 @@ const KEY_ROWS: PadKey[][] = [
   ['7', '8', '9'],
   ['.', '0', 'backspace'],
 ];
-
-const ENTER_ANIMATION = {
-  animationName: { from: { opacity: 0, transform: [{ translateY: spacing.xxl }] } },
-  animationDuration: durationsMs.fast,
-} satisfies CSSAnimationProperties;
 
 const DigitKeys = memo(function DigitKeys({ logger, hasDecimalKey }: { logger: Logger; hasDecimalKey: boolean }) {
   const { t } = useTranslation();
@@ -91,7 +86,6 @@ export function NumberPad({ logger, edit }: { logger: Logger; edit: FieldEdit })
   const styles = useStyles();
   const insets = useScreenInsets();
   const setup = useLoadingSetup();
-  const isMotionReduced = useReducedMotion();
   const location = useDraftSelector(logger, (draft) => findSet(draft, edit.setKey));
   useAndroidBackButton(useIsFocused(), () => void closePad(logger));
   if (!location) return null;
@@ -100,10 +94,10 @@ export function NumberPad({ logger, edit }: { logger: Logger; edit: FieldEdit })
   const step = getFieldStep(edit.field, edit.initialValue, location.exercise.implement, setup);
   const isFirstField = edit.field === location.exercise.fields[0];
   return (
-    <Animated.View
+    <FadeInView
       role="group"
       aria-label={t('workout.pad.label')}
-      style={[styles.pad, { paddingBottom: insets.bottom + spacing.md }, !isMotionReduced && ENTER_ANIMATION]}
+      style={[styles.pad, { paddingBottom: insets.bottom + spacing.md }]}
     >
       <Row gap="sm" style={styles.accessory}>
         <PadAccessory logger={logger} edit={edit} location={location} setup={setup} />
@@ -138,7 +132,7 @@ export function NumberPad({ logger, edit }: { logger: Logger; edit: FieldEdit })
           </FlatPressable>
         </View>
       </View>
-    </Animated.View>
+    </FadeInView>
   );
 }
 

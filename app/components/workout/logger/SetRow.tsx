@@ -1,6 +1,6 @@
-import { findSet, getPreviousSet, getSetOrdinal, type DraftSet, type PlannedSet } from '@ironweek/core/workout/draft';
 import type { LoadType } from '@ironweek/core/exercises/taxonomy';
 import type { WeightUnit } from '@ironweek/core/units/weight';
+import { findSet, getPreviousSet, getSetOrdinal, type DraftSet, type PlannedSet } from '@ironweek/core/workout/draft';
 import Check from 'lucide-react-native/icons/check';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { memo } from 'react';
@@ -20,6 +20,8 @@ import { useDraftSelector, type Logger } from './logger';
 import { columnStyles, SET_ROW_HEIGHT } from './logger-layout';
 import { copyPreviousSet, toggleSet } from './set-actions';
 import { ValueCell } from './ValueCell';
+
+const SET_TYPE_COLORS = { working: 'textPrimary', warmup: 'textSecondary', drop: 'water', failure: 'error' } as const;
 
 interface SetProps {
   logger: Logger;
@@ -46,8 +48,6 @@ const SetNumber = memo(function SetNumber({
     </FlatPressable>
   );
 });
-
-const SET_TYPE_COLORS = { working: 'textPrimary', warmup: 'textSecondary', drop: 'water', failure: 'error' } as const;
 
 interface PreviousValuesProps extends SetProps {
   setName: string;
@@ -140,13 +140,7 @@ export const SetRow = memo(function SetRow({ logger, setKey, unit }: SetProps & 
         />
       ))}
       {set.rpe !== null && (
-        <Text
-          color="textSecondary"
-          weight="medium"
-          align="center"
-          allowFontScaling={false}
-          style={[styles.rpe, columnStyles.secondField]}
-        >
+        <Text weight="semibold" allowFontScaling={false} style={styles.rpe}>
           {i18n.t('workout.pad.rpeValue', { value: formatNumber(set.rpe) })}
         </Text>
       )}
@@ -185,13 +179,17 @@ const useStyles = createStyles(({ colors, tints, tintBorders }) => ({
   recordRow: { borderColor: tintBorders.record, backgroundColor: tints.record },
   target: { height: sizes.touchTarget, justifyContent: 'center' },
   previousText: { lineHeight: 16 },
-  trophy: { marginLeft: -spacing.xs, marginRight: -spacing.md },
+  trophy: { marginLeft: -spacing.xs, marginRight: -10 },
   rpe: {
     position: 'absolute',
-    right: sizes.touchTarget + 7,
-    bottom: 3,
+    top: 0,
+    right: sizes.touchTarget + 5,
+    paddingHorizontal: spacing.xs,
+    overflow: 'hidden',
+    borderRadius: 7,
+    backgroundColor: colors.track,
     fontSize: 10,
-    lineHeight: 12,
+    lineHeight: 14,
     pointerEvents: 'none',
   },
   tick: {

@@ -133,5 +133,5 @@ const useStyles = createStyles(({ colors, tints }) => ({
     backgroundColor: applyOpacity(colors.accent, 0.3),
   },
   caret: { width: 2, height: 20, marginLeft: 1, borderRadius: 1, backgroundColor: colors.accent },
-  input: { width: '100%', outlineWidth: 0, color: 'transparent', fontSize: 16 },
+  input: { width: '100%', outlineStyle: 'solid', outlineWidth: 0, color: 'transparent', fontSize: 16 },
 }));

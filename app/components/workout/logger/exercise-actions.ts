@@ -9,8 +9,7 @@ import {
 import type { PlannedExercise } from '@ironweek/core/workout/prefill';
 import { i18n } from '../../../locales/i18n';
 import { loadPrefillSource } from '../../../store/prefill-source';
-import { showUndoToast } from '../../common/toast';
-import { editDraft, getDraft, type Logger } from './logger';
+import { editDraft, getDraft, offerUndo, type Logger } from './logger';
 
 async function loadPlannedExercises(logger: Logger, exerciseIds: readonly string[]): Promise<PlannedExercise[]> {
   const items = exerciseIds.map((exerciseId) => ({ exerciseId }));
@@ -30,7 +29,7 @@ export async function substituteExercise(logger: Logger, exerciseKey: number, ex
 export function deleteExercise(logger: Logger, exercise: DraftExercise): void {
   const exerciseIndex = getDraft(logger)?.exercises.indexOf(exercise) ?? 0;
   editDraft(logger, (draft) => removeExercise(draft, exercise.key));
-  showUndoToast(i18n.t('workout.exercise.removed', { name: exercise.name }), () =>
-    editDraft(logger, (draft) => restoreExercise(draft, exercise, exerciseIndex)),
+  offerUndo(logger, i18n.t('workout.exercise.removed', { name: exercise.name }), (draft) =>
+    restoreExercise(draft, exercise, exerciseIndex),
   );
 }

@@ -19,7 +19,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { getPersonalRecords } from '../../../hooks/use-personal-records';
 import { i18n } from '../../../locales/i18n';
 import type { DraftStore } from '../../../store/workout-draft';
-import { showErrorToast } from '../../common/toast';
+import { showErrorToast, showUndoToast } from '../../common/toast';
 
 /** The field that the number pad edits. Every key press is written to the draft at once. */
 export interface FieldEdit {
@@ -112,6 +112,14 @@ export function editDraft(logger: Logger, edit: (draft: WorkoutDraft) => Workout
         setCount: MAX_SETS_PER_SESSION,
       }),
     );
+}
+
+/** Clears the rest timer and the record notice above it. */
+const RESTING_TOAST_OFFSET = 168;
+
+export function offerUndo(logger: Logger, message: string, undoEdit: (draft: WorkoutDraft) => WorkoutDraft): void {
+  const isResting = (getDraft(logger)?.rest?.endsAtMs ?? 0) > Date.now();
+  showUndoToast(message, () => editDraft(logger, undoEdit), isResting ? { bottomOffset: RESTING_TOAST_OFFSET } : {});
 }
 
 export interface LoggerSheetProps {

@@ -5,11 +5,10 @@ import { tickSet, untickSet } from '@ironweek/core/workout/set-sequence';
 import { pick } from 'es-toolkit/object';
 import { AccessibilityInfo } from 'react-native';
 import { i18n } from '../../../locales/i18n';
-import { showUndoToast } from '../../common/toast';
 import { requestChoice } from '../choice-request';
 import { playHaptic } from '../haptics';
 import { closePad, focusField, verifySet } from './field-actions';
-import { editDraft, getDraft, locateSet, type Logger } from './logger';
+import { editDraft, getDraft, locateSet, offerUndo, type Logger } from './logger';
 
 export async function toggleSet(logger: Logger, setKey: number): Promise<void> {
   if (locateSet(logger, setKey)?.set.done) {
@@ -53,7 +52,7 @@ export function deleteSet(logger: Logger, setKey: number): void {
   if (!location) return;
   editDraft(logger, (draft) => removeSet(draft, setKey));
   void closePad(logger);
-  showUndoToast(i18n.t('workout.set.deleted'), () => editDraft(logger, (draft) => restoreSet(draft, location)));
+  offerUndo(logger, i18n.t('workout.set.deleted'), (draft) => restoreSet(draft, location));
 }
 
 /** Asks what to do about unticked sets before a save. Resolves to null when the user wants to continue logging. */
@@ -64,18 +63,19 @@ export async function resolveUntickedSets(logger: Logger): Promise<'save' | 'dis
   const hasTickedSets = doneCount > 0;
   if (hasTickedSets && untickedCount === 0) return 'save';
 
+  const continueChoice = { value: null, label: i18n.t('workout.finish.keepGoing') };
   const choice = await requestChoice({
     title: hasTickedSets
       ? i18n.t('workout.finish.untickedTitle', { count: untickedCount })
       : i18n.t('workout.finish.emptyTitle'),
     message: i18n.t('workout.finish.untickedMessage'),
     choices: [
-      hasTickedSets && { value: 'save', label: i18n.t('workout.finish.dropUnticked') },
-      { value: null, label: i18n.t('workout.finish.keepGoing') },
+      hasTickedSets ? { value: 'save', label: i18n.t('workout.finish.dropUnticked') } : continueChoice,
       completableSetKeys.length > 0 && {
         value: 'complete',
         label: i18n.t('workout.finish.tickRest', { count: completableSetKeys.length }),
       },
+      hasTickedSets && continueChoice,
       !hasTickedSets &&
         logger.isLive && { value: 'discard', label: i18n.t('workout.discard.action'), isDestructive: true },
     ],

@@ -1,0 +1,103 @@
+import { randomUUID } from 'node:crypto';
+import { addDays } from '@ironweek/core/dates/local-date';
+import type { RoutineItem } from '@ironweek/core/routines/schemas';
+import type { Session, SetEntry } from '@ironweek/core/sessions/schemas';
+import type { ApiClient } from '@ironweek/dev/server/api-client';
+import { expect, type Locator, type Page } from '@playwright/test';
+import { range } from 'es-toolkit/math';
+import { BENCH_PRESS_ID, buildSessionOn } from '../../fixtures/training-history';
+
+function getUtcToday(): string {
+  return new Date().toISOString().slice(0, 10);
+}
+
+export async function savePastSession(
+  user: ApiClient,
+  daysAgo: number,
+  sets: SetEntry[],
+  overrides?: Partial<Session>,
+): Promise<Session> {
+  const session = buildSessionOn(addDays(getUtcToday(), -daysAgo), sets, { id: randomUUID(), ...overrides });
+  await user.put(`/sessions/${session.id}`, session);
+  return session;
+}
+
+/** Saves a routine and plans it for every weekday. An item defaults to a bench press of 3 x 5. Returns its id. */
+export async function planDailyRoutine(user: ApiClient, itemOverrides: Partial<RoutineItem>[]): Promise<string> {
+  const routineId = randomUUID();
+  const updatedAt = new Date().toISOString();
+  const items = itemOverrides.map((overrides, order) => ({
+    exerciseId: BENCH_PRESS_ID,
+    order,
+    targetSets: 3,
+    targetReps: 5,
+    restSec: 120,
+    ...overrides,
+  }));
+  await user.put(`/routines/${routineId}`, { name: 'Upper body', items, updatedAt });
+  const days = range(7).map((weekday) => ({ weekday, routineId, isRest: false }));
+  await user.put('/plan', { effectiveDate: getUtcToday(), days, updatedAt });
+  return routineId;
+}
+
+/** Drives the workout logger, live or in the editor of past sessions. */
+export class WorkoutPage {
+  readonly pad: Locator;
+
+  constructor(private readonly page: Page) {
+    this.pad = page.getByRole('group', { name: 'Number pad' });
+  }
+
+  getButton(name: string | RegExp): Locator {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  /** `label` is, for example, `Set 1 weight`. */
+  getCell(label: string): Locator {
+    return this.getButton(new RegExp(`^${label},`)).first();
+  }
+
+  getTick(setNumber: number, exerciseName = 'Bench press'): Locator {
+    return this.page
+      .getByRole('group', { name: exerciseName, exact: true })
+      .getByRole('checkbox', { name: `Set ${setNumber} done` });
+  }
+
+  async pressButtons(...names: (string | RegExp)[]): Promise<void> {
+    for (const name of names) await this.getButton(name).click();
+  }
+
+  async startWithExercise(exerciseName: string): Promise<void> {
+    await this.pressButtons('Start a workout', 'Start empty workout');
+    await this.addExercise(exerciseName);
+  }
+
+  async addExercise(exerciseName: string): Promise<void> {
+    await this.pressButtons('Add exercises');
+    await this.page.getByRole('searchbox', { name: 'Search exercises' }).fill(exerciseName);
+    await this.page
+      .getByRole('checkbox', { name: new RegExp(`^${exerciseName}`) })
+      .first()
+      .click();
+    await this.pressButtons('Add 1 exercise');
+  }
+
+  async typeOnPad(text: string): Promise<void> {
+    for (const key of text)
+      await this.pad.getByRole('button', { name: key === '.' ? 'Decimal point' : key, exact: true }).click();
+  }
+
+  async tickSets(...setNumbers: number[]): Promise<void> {
+    for (const setNumber of setNumbers) await this.getTick(setNumber).click();
+  }
+
+  /** Waits until the stored draft contains `text`, so that a relaunch does not race with the write. */
+  async waitUntilStored(text: string): Promise<void> {
+    const readDraft = async () => {
+      const { storage } = window.previewDevice;
+      const key = (await storage.listKeys()).find((candidate) => candidate.endsWith('/workout-draft'));
+      return (key && (await storage.getItem(key))) ?? '';
+    };
+    await expect.poll(() => this.page.evaluate(readDraft)).toContain(text);
+  }
+}
