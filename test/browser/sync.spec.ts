@@ -90,5 +90,6 @@ test('says so when a workout in progress cannot be stored', async ({ page, phone
       key.includes('/stores/') ? Promise.reject(new Error('disk is full')) : setItem(key, text);
   });
   await page.getByRole('button', { name: 'Start a workout' }).click();
+  await page.getByRole('button', { name: 'Start empty workout' }).click();
   await expect(page.getByText("your phone's storage is full")).toBeVisible();
 });
