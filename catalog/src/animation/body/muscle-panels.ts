@@ -29,7 +29,7 @@ function definePanels(segment: Segment, ...outlines: string[]): { segment: Segme
 
 const PANELS_BY_MUSCLE: Record<Muscle, ReturnType<typeof definePanels>> = {
   chest: definePanels('torso', '47.5,3* 49.5,38 46.5,80* 38,64 33.5,32 35.5,3* 42,3'),
-  front_deltoids: definePanels('upperArm', '-5.6,10 -3.5,-80 3,-72 9.5,-10 15,72* 6,76 -2.5,84'),
+  front_deltoids: definePanels('upperArm', '-5.6,10 -3,-112 4.5,-108 10.5,-25 15,72* 6,76 -2.5,84'),
   side_deltoids: definePanels('upperArm', '-5.8,90 -3.2,-5 4,8 10,52 15.5,90* 10,128 4,172 -3.2,185'),
   rear_deltoids: definePanels('upperArm', '-5.4,150 -3,222 3,228 9,180 15,108* 6,104 -2.5,96'),
   biceps: definePanels('upperArm', '8.5,6* 14,62 22,72 29,8* 19,4', '8.5,-6* 14,-62 22,-72 29,-8* 19,-4'),

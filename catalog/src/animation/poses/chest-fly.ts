@@ -1,38 +1,81 @@
-import { alignAnchor, atJoint, offsetAnchor } from '../equipment/anchors';
-import { createInclineBench } from '../equipment/benches';
-import { createWeightStack } from '../equipment/cable-tower';
+import { createInclineBench, createLyingBench } from '../equipment/benches';
+import { createCableTower } from '../equipment/cable-tower';
 import { mirrorProps } from '../equipment/compose';
-import { createFrameTube, createLever } from '../equipment/machine-parts';
-import type { PoseTable } from '../motion/pose';
-import { SEATED } from '../motion/presets';
-import { PALETTE } from '../scene/palette';
+import { createDumbbells } from '../equipment/free-weights';
+import type { Prop } from '../equipment/prop';
+import type { Pose, PoseTable } from '../motion/pose';
+import { SEATED, SUPINE_ON_BENCH } from '../motion/presets';
+import { moveThrough } from '../motion/track';
+import { createBandFromBehind } from './shared/bands';
+import { createPecDeck } from './shared/upper-body-machines';
+import { createFlyArms, RECLINED, SPLIT_STANCE } from './shared/upper-body-postures';
 
-const PIVOT_HEIGHT = 156;
+const dumbbellFly = {
+  ...SUPINE_ON_BENCH,
+  camera: [58, 30],
+  arms: {
+    upperArm: moveThrough([0.05, 1, 0.04], [0.07, 0.68, 0.75], [0.08, -0.1, 1]),
+    forearm: moveThrough([0.05, 1, -0.35], [0.07, 0.91, 0.42], [0.08, 0.3, 0.95]),
+    space: 'shoulders',
+    supination: 90,
+  },
+  equipment: [createLyingBench(), createDumbbells()],
+  thumbnailProgress: 0.75,
+} satisfies Pose;
+
+const createCrossoverTowers = (pulleyHeight: number): Prop =>
+  mirrorProps((side, sign) => [
+    createCableTower({ pulley: [-48, pulleyHeight, 64 * sign], attachment: 'handle', side }),
+  ]);
+
+const cableFly = {
+  ...SPLIT_STANCE,
+  camera: [84, 12],
+  arms: createFlyArms([92, 0], 24, 88),
+  equipment: [createCrossoverTowers(130)],
+  thumbnailProgress: 0.25,
+} satisfies Pose;
 
 export const poses: PoseTable = {
+  'dumbbell-fly': dumbbellFly,
+  'dumbbell-incline-fly': {
+    ...dumbbellFly,
+    ...RECLINED,
+    camera: [66, 16],
+    equipment: [createInclineBench(), createDumbbells()],
+  },
+  'cable-fly': cableFly,
+  'cable-crossover': {
+    ...cableFly,
+    camera: [80, 5],
+    lean: 16,
+    arms: {
+      upperArm: moveThrough([-0.08, 0, 1], [0.36, -0.6, 0.72], [0.56, -0.83, 0]),
+      forearm: moveThrough([0.34, -0.08, 0.94], [0.64, -0.66, 0.4], [0.64, -0.66, -0.4]),
+      space: 'shoulders',
+      supination: 45,
+    },
+    equipment: [createCrossoverTowers(186)],
+  },
+  'low-cable-fly': {
+    ...cableFly,
+    camera: [80, 5],
+    lean: 5,
+    arms: {
+      upperArm: moveThrough([-0.14, -0.8, 0.58], [0.58, -0.7, 0.42], [1, -0.16, -0.04]),
+      forearm: moveThrough([0.22, -0.82, 0.53], [0.85, -0.5, 0.2], [0.93, 0.06, -0.36]),
+      space: 'shoulders',
+      supination: 70,
+    },
+    equipment: [createCrossoverTowers(14)],
+  },
   'machine-chest-fly': {
     ...SEATED,
     camera: [76, 14],
     lean: -5,
-    arms: { elevation: 76, plane: [84, 2], rotation: [0, -80], elbow: 22, thumb: [0, 1, 0], space: 'shoulders' },
-    equipment: [
-      createInclineBench(),
-      createWeightStack({ position: [-42, 0], height: PIVOT_HEIGHT }),
-      mirrorProps((side) => {
-        const grip = atJoint('grip', side);
-        const pivot = alignAnchor(atJoint('shoulder', side), { y: PIVOT_HEIGHT });
-        const leverEnd = alignAnchor(grip, { y: PIVOT_HEIGHT });
-        return [
-          createFrameTube([[-42, PIVOT_HEIGHT, 0], pivot]),
-          createLever(pivot, leverEnd),
-          createFrameTube([leverEnd, offsetAnchor(grip, [0, -9, 0])], {
-            radius: 1.7,
-            color: PALETTE.iron,
-            coveredBy: [`forearm-${side}`],
-          }),
-        ];
-      }),
-    ],
+    arms: createFlyArms([90, 2], 22, 78),
+    equipment: [createInclineBench(), createPecDeck(-42)],
     thumbnailProgress: 0.2,
   },
+  'band-chest-fly': { ...cableFly, camera: [58, 14], equipment: [createBandFromBehind([-90, 128, 0])] },
 };

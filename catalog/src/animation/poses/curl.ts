@@ -1,31 +1,127 @@
-import { atJoint } from '../equipment/anchors';
-import { createEzBar } from '../equipment/bars';
-import { createPreacherPad, createSeat } from '../equipment/benches';
-import { mirrorProps } from '../equipment/compose';
-import { createDumbbells } from '../equipment/free-weights';
-import { createBand } from '../equipment/machine-parts';
-import type { Pose, PoseTable } from '../motion/pose';
-import { SEATED, STANDING } from '../motion/presets';
+import { createBarbell, createEzBar } from '../equipment/bars';
+import { createFlatBench, createInclineBench, createPreacherPad, createSeat } from '../equipment/benches';
+import { createCableTower } from '../equipment/cable-tower';
+import { createDumbbell, createDumbbells } from '../equipment/free-weights';
+import type { AngledArm } from '../motion/motion';
+import type { Mistake, Pose, PoseTable } from '../motion/pose';
+import { BENCH_HEIGHT, SEATED, STANDING } from '../motion/presets';
+import { createBandUnderFeet } from './shared/bands';
+import { createElbowMachine } from './shared/upper-body-machines';
+import { AT_PREACHER_PAD, LOWER_BACK_FAULT } from './shared/upper-body-postures';
 
-const standingCurl = {
+const dumbbellCurl = {
   ...STANDING,
   camera: [36, 6],
-  arms: { elevation: [3, 12], abduction: 7, elbow: [16, 135], thumb: 'outward' },
+  arms: { elevation: [7, 12], abduction: 10, elbow: [8, 135], thumb: 'outward' },
   equipment: [createDumbbells()],
 } satisfies Pose;
 
+const hammerCurl = {
+  ...dumbbellCurl,
+  camera: [42, 6],
+  arms: { elevation: [2, 10], abduction: 8, elbow: [6, 130] },
+} satisfies Pose;
+
+const barbellCurl = {
+  ...STANDING,
+  camera: [58, 6],
+  arms: { elevation: [8, 13], abduction: 4, rotation: [0, 4, 9], elbow: [8, 132], thumb: 'outward' },
+  equipment: [createBarbell({ plateRadius: 15 })],
+  thumbnailProgress: 0.45,
+} satisfies Pose;
+
+const TORSO_SWING = {
+  ...LOWER_BACK_FAULT,
+  camera: [-14, 4],
+  root: { shank: [6, 11], thigh: [8, -6] },
+  lean: [10, -12],
+  spine: { flexion: [0, -18] },
+  neck: [0, 12],
+} satisfies Mistake;
+
+/** Arms that follow `TORSO_SWING` without the weight touching the thighs. */
+const createSwingMistake = (arms: AngledArm): Mistake => ({ ...TORSO_SWING, arms: { ...arms, elevation: [17, 12] } });
+
+const preacherCurl = {
+  ...AT_PREACHER_PAD,
+  camera: [24, 12],
+  arms: { elevation: 50, elbow: [14, 116], thumb: 'outward', space: 'shoulders' },
+  equipment: [createSeat(), createPreacherPad(), createEzBar()],
+  thumbnailProgress: 0.45,
+} satisfies Pose;
+
+const SHORT_BENCH = createFlatBench({ top: [-18, BENCH_HEIGHT, 0], length: 70 });
+
+const wristCurl = {
+  ...SEATED,
+  camera: [50, 10],
+  lean: 36,
+  neck: -6,
+  legs: { sole: [46, 0, 18], toeOut: 8 },
+  arms: { elevation: -8, abduction: -3, elbow: 88, wristFlexion: [-55, 55], thumb: 'outward', space: 'shoulders' },
+  equipment: [SHORT_BENCH, createDumbbells()],
+} satisfies Pose;
+
+const LOW_PULLEY = [62, 14, 0] as const;
+
 export const poses: PoseTable = {
-  'dumbbell-curl': standingCurl,
-  'band-curl': {
-    ...standingCurl,
-    equipment: [mirrorProps((side) => [createBand(atJoint('sole', side), atJoint('grip', side))])],
+  'dumbbell-curl': { ...dumbbellCurl, secondCamera: [0, 0], mistake: createSwingMistake(dumbbellCurl.arms) },
+  'hammer-curl': { ...hammerCurl, secondCamera: [0, 0], mistake: createSwingMistake(hammerCurl.arms) },
+  'barbell-curl': {
+    ...barbellCurl,
+    secondCamera: [0, 0],
+    mistake: { ...createSwingMistake(barbellCurl.arms), camera: [0, 0] },
   },
-  'preacher-curl': {
+  'ez-bar-curl': { ...barbellCurl, camera: [64, 6], equipment: [createEzBar()] },
+  'reverse-curl': {
+    ...barbellCurl,
+    camera: [52, 6],
+    arms: { ...barbellCurl.arms, thumb: 'inward' },
+    equipment: [createBarbell({ plateRadius: 12 })],
+  },
+  'incline-dumbbell-curl': {
     ...SEATED,
-    camera: [50, 8],
-    lean: 10,
-    neck: -4,
-    arms: { elevation: 54, elbow: [14, 112], thumb: 'outward', space: 'shoulders' },
-    equipment: [createSeat(), createPreacherPad(), createEzBar()],
+    camera: [26, 6],
+    lean: -35,
+    arms: { elevation: 0, abduction: 13, rotation: 12, elbow: [6, 130], supination: 90, space: 'shoulders' },
+    equipment: [createInclineBench(), createDumbbells()],
+  },
+  'concentration-curl': {
+    ...SEATED,
+    camera: [72, 6],
+    lean: 46,
+    neck: -6,
+    legs: { sole: [40, 0, 38], toeOut: 28 },
+    arms: { elevation: -2, rotation: -42, elbow: [8, 128], supination: 90, space: 'shoulders' },
+    leftArm: { grip: [36, 60, -31], space: 'world', elbowOut: 65 },
+    equipment: [SHORT_BENCH, createDumbbell()],
+    workingSide: 'right',
+  },
+  'cable-curl': {
+    ...barbellCurl,
+    camera: [26, 6],
+    equipment: [createCableTower({ pulley: LOW_PULLEY, attachment: 'bar' })],
+  },
+  'cable-hammer-curl': {
+    ...STANDING,
+    camera: [26, 6],
+    arms: { elevation: [12, 14], abduction: -4, rotation: -14, elbow: [10, 130] },
+    equipment: [createCableTower({ pulley: LOW_PULLEY, attachment: 'rope' })],
+  },
+  'band-curl': { ...dumbbellCurl, equipment: [createBandUnderFeet()] },
+  'preacher-curl': { ...preacherCurl, camera: [60, 14], layerOrder: [['upperArm', 'pad']] },
+  'dumbbell-preacher-curl': {
+    ...preacherCurl,
+    leftArm: { elevation: 50, elbow: 16, space: 'shoulders' },
+    equipment: [createSeat(), createPreacherPad(), createDumbbell()],
+    workingSide: 'right',
+  },
+  'machine-preacher-curl': { ...preacherCurl, equipment: [createElbowMachine()] },
+  'dumbbell-wrist-curl': wristCurl,
+  'barbell-wrist-extension': {
+    ...wristCurl,
+    camera: [0, 0],
+    arms: { ...wristCurl.arms, wristFlexion: [55, -50], thumb: 'inward' },
+    equipment: [SHORT_BENCH, createBarbell({ plateRadius: 12 })],
   },
 };

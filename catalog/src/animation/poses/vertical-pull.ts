@@ -1,43 +1,161 @@
-import { atSurface } from '../equipment/anchors';
+import { atJoint, atTrunk } from '../equipment/anchors';
 import { createSeat } from '../equipment/benches';
+import type { CableAttachment } from '../equipment/cable-attachments';
 import { createCableTower } from '../equipment/cable-tower';
-import { createPost, createRoller, ROLLER_RADIUS } from '../equipment/machine-parts';
+import { combineProps } from '../equipment/compose';
+import type { Prop } from '../equipment/prop';
 import { createPullUpBar } from '../equipment/stations';
-import type { PoseTable } from '../motion/pose';
-import { SEATED } from '../motion/presets';
+import type { Vector } from '../geometry/vector';
+import type { GrippingArm } from '../motion/motion';
+import type { Mistake, Pose, PoseTable } from '../motion/pose';
+import { KNEELING, PRONE_ON_FLOOR, SEATED } from '../motion/presets';
 import { moveThrough } from '../motion/track';
+import { createAnchoredBand } from './shared/bands';
+import {
+  createAssistanceMachine,
+  createLeverMachine,
+  createThighRestraint,
+  moveAlongArc,
+  type LeverArc,
+} from './shared/upper-body-machines';
+import { LOWER_BACK_FAULT, RIGHT_ARM_ONLY } from './shared/upper-body-postures';
 
-const thighRoller = atSurface({ segment: 'thigh', station: 32, face: 'front' }, ROLLER_RADIUS);
+const BAR_HEIGHT = 219;
+
+const pullUp = {
+  camera: [-54, 4],
+  root: { shoulders: [[-2, -14, -15], [152, 213], 0] },
+  lean: [-2, -14],
+  neck: [0, -10],
+  legs: { hip: [8, 4], knee: 62, abduction: -2, plantarFlexion: 30 },
+  arms: { grip: [0, BAR_HEIGHT, 31], space: 'world', pole: [0.6, -0.7, 0.9], shrug: [1, -2], thumb: 'inward' },
+  equipment: [createPullUpBar()],
+} satisfies Pose;
+
+const chinUp = {
+  ...pullUp,
+  camera: [-36, 4],
+  root: { shoulders: [[-2, -17, -18], [150.5, 213], 0] },
+  arms: { ...pullUp.arms, grip: [0, BAR_HEIGHT, 21], pole: [[1, 0.3], [-0.3, -1], 0.2], thumb: 'outward' },
+} satisfies Pose;
+
+const HALF_REPETITION = {
+  camera: [62, 4],
+  root: { shoulders: [[-2, -12], [152, 180], 0] },
+  lean: [-2, -7],
+  highlight: ['lats'],
+  markers: [atTrunk('head', [8, -11, 0]), atJoint('grip')],
+} satisfies Mistake;
+
+const ON_ASSISTANCE_PAD = {
+  root: { pelvis: [-7, [100.8, 164], 0] },
+  lean: [3, -10, -12],
+  legs: { hip: [3, -10, -12], knee: 92, plantarFlexion: 30 },
+  equipment: [createAssistanceMachine([50, 2])],
+} satisfies Partial<Pose>;
+
+const PULLDOWN_SEAT = combineProps(createSeat(), createThighRestraint());
+
+const createPulldownStation = (attachment: CableAttachment, z = 0): Prop =>
+  combineProps(PULLDOWN_SEAT, createCableTower({ pulley: [12, 194, z], attachment, position: [92, z] }));
+
+const latPulldown = {
+  ...SEATED,
+  camera: [-48, 6],
+  lean: [-6, -16],
+  neck: [0, -8],
+  arms: {
+    grip: moveThrough([7, 166, 39], [3, 104, 39]),
+    space: 'world',
+    straight: 'start',
+    pole: [0.3, -1, 0.7],
+    shrug: [1, -2],
+    thumb: 'inward',
+  },
+  equipment: [createPulldownStation('wideBar')],
+} satisfies Pose;
+
+/** Arms that pull from `start` to `end` with the elbows in front of the trunk. */
+function createNarrowPullArms(start: Vector, end: Vector): GrippingArm {
+  return { grip: moveThrough(start, end), space: 'world', straight: 'start', elbowOut: 16, shrug: [1, -2] };
+}
+
+const PULLDOWN_ARC: LeverArc = { axle: [94, 134], start: [11, 167, 34], sweep: 42 };
+
+const narrowPulldown = { ...latPulldown, camera: [-32, 6] } satisfies Pose;
 
 export const poses: PoseTable = {
-  'pull-up': {
-    camera: [-54, 4],
-    root: { shoulders: [[-2, -14, -15], [154, 213], 0] },
-    lean: [-2, -14],
-    neck: [0, -10],
-    legs: { hip: [8, 4], knee: 62, abduction: -2, plantarFlexion: 30 },
-    arms: { grip: [0, 219, 36], space: 'world', pole: [0.5, -0.6, 1], shrug: [1, -2], thumb: 'inward' },
-    equipment: [createPullUpBar()],
+  'pull-up': { ...pullUp, secondCamera: [62, 4], mistake: HALF_REPETITION },
+  'chin-up': { ...chinUp, secondCamera: [56, 4], mistake: HALF_REPETITION },
+  'wide-grip-pull-up': {
+    ...pullUp,
+    camera: [-72, 4],
+    root: { shoulders: [[-2, -13, -14], [156, 213], 0] },
+    arms: { ...pullUp.arms, grip: [0, BAR_HEIGHT, 44], pole: [0.3, -0.8, 1] },
   },
-
+  'assisted-pull-up': { ...pullUp, ...ON_ASSISTANCE_PAD, camera: [-42, 4] },
+  'assisted-chin-up': { ...chinUp, ...ON_ASSISTANCE_PAD, camera: [-26, 4] },
   'lat-pulldown': {
-    ...SEATED,
-    camera: [-48, 6],
-    lean: [-6, -16],
-    neck: [0, -8],
-    arms: {
-      grip: moveThrough([7, 166, 39], [4, 106, 39]),
-      space: 'world',
-      straight: 'start',
-      pole: [0.3, -1, 0.7],
-      shrug: [1, -2],
-      thumb: 'inward',
+    ...latPulldown,
+    secondCamera: [14, 4],
+    mistake: {
+      ...LOWER_BACK_FAULT,
+      camera: [-20, 5],
+      lean: [-6, -48],
+      neck: [0, 8],
+      arms: { ...latPulldown.arms, grip: moveThrough([7, 166, 39], [-17, 96, 39]) },
     },
-    equipment: [
-      createSeat(),
-      createRoller(thighRoller),
-      createPost(thighRoller),
-      createCableTower({ pulley: [8, 200, 0], attachment: 'wideBar', position: [92, 0] }),
-    ],
+  },
+  'close-grip-lat-pulldown': {
+    ...narrowPulldown,
+    arms: createNarrowPullArms([9, 166, 7], [7, 102, 7]),
+    equipment: [createPulldownStation('doubleHandle')],
+  },
+  'underhand-lat-pulldown': {
+    ...narrowPulldown,
+    arms: { ...createNarrowPullArms([9, 166, 21], [5, 102, 21]), thumb: 'outward' },
+    equipment: [createPulldownStation('wideBar')],
+  },
+  'one-arm-lat-pulldown': {
+    ...narrowPulldown,
+    ...RIGHT_ARM_ONLY,
+    lean: [-3, -8],
+    arms: createNarrowPullArms([11, 166, 17], [10, 102, 23]),
+    equipment: [createPulldownStation('handle', 14)],
+  },
+  'machine-lat-pulldown': {
+    ...latPulldown,
+    camera: [-40, 6],
+    lean: [-3, -10],
+    arms: { ...latPulldown.arms, grip: moveAlongArc(PULLDOWN_ARC) },
+    equipment: [PULLDOWN_SEAT, createLeverMachine(PULLDOWN_ARC, { halfWidth: 46, columnX: 96 })],
+  },
+  'band-lat-pulldown': {
+    ...KNEELING,
+    camera: [-36, 6],
+    arms: { ...createNarrowPullArms([34, 156, 20], [14, 100, 29]), elbowOut: 28 },
+    equipment: [createAnchoredBand([72, 186, 0])],
+  },
+  'prone-lat-pull': {
+    ...PRONE_ON_FLOOR,
+    camera: [40, 38],
+    spine: { flexion: -10 },
+    neck: 8,
+    arms: {
+      upperArm: moveThrough([0.14, 1, 0.26], [0, 0.1, 1], [-0.22, -0.8, 0.55]),
+      forearm: moveThrough([0.14, 1, 0.14], [0.16, 1, 0.05], [0.2, 0.9, 0.36]),
+      thumb: 'inward',
+      isHandOpen: true,
+    },
+    thumbnailProgress: 0.8,
+  },
+  'dead-hang': {
+    ...pullUp,
+    camera: [-42, 4],
+    root: { shoulders: [-1, [147, 142.5], 0] },
+    lean: 0,
+    neck: 0,
+    legs: { sole: [[-6, -38], [0, 14], 8], heelRaise: [24, 75] },
+    arms: { ...pullUp.arms, grip: [0, 213, 23], shrug: [0, 3] },
   },
 };

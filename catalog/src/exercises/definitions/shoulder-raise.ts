@@ -101,7 +101,10 @@ export const SHOULDER_RAISE_DEFINITIONS: ExerciseDefinition[] = [
     name: 'Cable front raise',
     aliases: [],
     equipment: ['cable'],
-    setupSteps: ['Face away from a low pulley, holding the handle at your thighs.', ...frontRaise.setupSteps.slice(1)],
+    setupSteps: [
+      'Face away from a low pulley, straddle the cable and hold its bar at your thighs.',
+      ...frontRaise.setupSteps.slice(1),
+    ],
   },
   {
     ...frontRaise,
