@@ -49,6 +49,7 @@ const routeParams: Record<string, unknown> = {
   exerciseId: BENCH_PRESS_ID,
   list: 'followers',
   postId: randomUUID(),
+  meal: 'lunch',
   sessionId: DRAFT_IDENTITY.sessionId,
   userId: user.id,
 };

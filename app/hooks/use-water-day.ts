@@ -5,6 +5,6 @@ import { useEntitiesInRange, useSingleton } from '../store/entities';
 
 export function useWaterDay(date: LocalDate) {
   const { entities: logs } = useEntitiesInRange('water', date, date);
-  const { targetMl } = useSingleton('hydrationSettings', DEFAULT_HYDRATION_SETTINGS);
-  return { logs, progress: { totalMl: sumWaterMl(logs), targetMl } };
+  const { targetMl, remindersEnabled } = useSingleton('hydrationSettings', DEFAULT_HYDRATION_SETTINGS);
+  return { logs, remindersEnabled, progress: { totalMl: sumWaterMl(logs), targetMl } };
 }

@@ -34,13 +34,14 @@ const CUSTOM_FOODS = [
   },
 ];
 
-/** Builds four meals of catalog foods for each of `dates`. */
+/** Builds four meals of catalog foods for each of `dates`. The last date always has the same foods. */
 export async function buildDemoMeals(database: Database, dates: LocalDate[], random: RandomSource) {
   const findFood = memoize((query: string) => matchCatalogFood(database, query));
   const entries: EntityInput<'meal'>[] = [];
   for (const date of dates) {
     for (const meal of mealTypeSchema.options) {
-      for (const [query, typicalGrams] of Object.entries(random.drawItem(DEMO_MEALS[meal]))) {
+      const menus = date === dates.at(-1) ? DEMO_MEALS[meal].slice(0, 1) : DEMO_MEALS[meal];
+      for (const [query, typicalGrams] of Object.entries(random.drawItem(menus))) {
         const food = await findFood(query);
         if (!food) throw new Error(`no catalog food matches "${query}"`);
         const grams = 5 * Math.round((typicalGrams * random.drawNumber(0.85, 1.2)) / 5);

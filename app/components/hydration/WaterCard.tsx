@@ -12,13 +12,14 @@ import { Row } from '../common/Stack';
 import { GroupSyncBadge } from '../nutrition/GroupSyncBadge';
 import { AddGlassButton } from './AddGlassButton';
 import { CustomWaterSheet } from './CustomWaterSheet';
+import { RemindersBlockedBanner } from './RemindersBlockedBanner';
 import { WaterLogSheet } from './WaterLogSheet';
 import { WaterAmount, WaterBar } from './WaterProgress';
 
 export function WaterCard({ date }: { date: LocalDate }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { logs, progress } = useWaterDay(date);
+  const { logs, progress, remindersEnabled } = useWaterDay(date);
   const [openSheet, setOpenSheet] = useState<'log' | 'custom' | null>(null);
   const closeSheet = () => setOpenSheet(null);
   return (
@@ -45,6 +46,7 @@ export function WaterCard({ date }: { date: LocalDate }) {
         <AddGlassButton date={date} />
       </Row>
       <WaterBar {...progress} />
+      {remindersEnabled && <RemindersBlockedBanner />}
       {openSheet === 'log' && <WaterLogSheet date={date} logs={logs} onClose={closeSheet} />}
       {openSheet === 'custom' && <CustomWaterSheet date={date} onClose={closeSheet} />}
     </Card>

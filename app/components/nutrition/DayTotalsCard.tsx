@@ -8,7 +8,9 @@ import { ProgressBar } from '../common/ProgressBar';
 import { Column, Row } from '../common/Stack';
 import { Text } from '../common/Text';
 import { CalorieRing } from './CalorieRing';
-import { MacroSummary, NUTRIENT_COLORS } from './MacroSummary';
+import { MacroSummary } from './MacroSummary';
+
+const BAR_COLORS = { proteinG: 'protein', carbsG: 'carbs', fatG: 'fat' } as const;
 
 /** Shows `totals` against `targets`, or alone when there are none. */
 export function DayTotalsCard({ totals, targets }: { totals: Macros; targets?: Macros | null }) {
@@ -40,7 +42,7 @@ export function DayTotalsCard({ totals, targets }: { totals: Macros; targets?: M
             <ProgressBar
               label={t(`nutrition.macro.${nutrient}`)}
               progress={totals[nutrient] / Math.max(1, targets[nutrient])}
-              color={NUTRIENT_COLORS[nutrient]}
+              color={BAR_COLORS[nutrient]}
             />
           </Column>
         ))}

@@ -7,7 +7,7 @@ import { ListRow, type ListRowProps } from '../common/ListRow';
 import { Row } from '../common/Stack';
 import { Text } from '../common/Text';
 import { KcalValue } from './KcalValue';
-import { NUTRIENT_COLORS } from './MacroSummary';
+import { NUTRIENT_TEXT_COLORS } from './MacroSummary';
 
 interface FoodRowProps extends Pick<ListRowProps, 'onPress' | 'action'> {
   food: FoodSnapshot;
@@ -35,7 +35,7 @@ export function FoodRow({ food, badges, ...props }: FoodRowProps) {
           <Row gap="sm" wrap>
             {NUTRIENTS.map((nutrient) => (
               <Text key={nutrient} variant="caption" color="textSecondary">
-                <Text variant="caption" weight="semibold" color={NUTRIENT_COLORS[nutrient]}>
+                <Text variant="caption" weight="semibold" color={NUTRIENT_TEXT_COLORS[nutrient]}>
                   {t(`nutrition.macroInitial.${nutrient}`)}
                 </Text>{' '}
                 {formatGramsValue(food[nutrient])}

@@ -8,7 +8,12 @@ import type { ColorName } from '../../theme/themes';
 import { Row } from '../common/Stack';
 import { Stat } from '../common/Stat';
 
-export const NUTRIENT_COLORS: Record<Nutrient, ColorName> = { proteinG: 'protein', carbsG: 'carbs', fatG: 'fat' };
+// The colour of the fat bar has too little contrast for text on a raised surface.
+export const NUTRIENT_TEXT_COLORS: Record<Nutrient, ColorName> = {
+  proteinG: 'protein',
+  carbsG: 'carbs',
+  fatG: 'error',
+};
 
 /** Calories, protein, carbs and fat in one row. */
 export function MacroSummary({ macros }: { macros: Macros }) {
@@ -22,7 +27,7 @@ export function MacroSummary({ macros }: { macros: Macros }) {
           value={formatGramsValue(macros[nutrient])}
           unit={t('nutrition.unit.grams')}
           label={t(`nutrition.macro.${nutrient}`)}
-          color={NUTRIENT_COLORS[nutrient]}
+          color={NUTRIENT_TEXT_COLORS[nutrient]}
           align="center"
           style={styles.stat}
         />

@@ -7,10 +7,6 @@ function openPlan(navigation: RootNavigation): void {
   navigation.popTo('Tabs', { screen: 'Train', params: { section: 'plan' } });
 }
 
-function openNutrition(navigation: RootNavigation): void {
-  navigation.popTo('Tabs', { screen: 'Nutrition' });
-}
-
 /** Where the user corrects an entity that the server refused. Saving it there replaces the failed queue entry. */
 const ENTITY_EDITORS: { [Type in EntityType]?: OpenEditor<Type> } = {
   session: (navigation, { id }) => navigation.navigate('SessionEditor', { sessionId: id }),
@@ -20,8 +16,12 @@ const ENTITY_EDITORS: { [Type in EntityType]?: OpenEditor<Type> } = {
   planVersion: openPlan,
   planOverride: openPlan,
   timeOff: openPlan,
-  meal: openNutrition,
-  water: openNutrition,
+  meal: (navigation, { date, meal }) => navigation.navigate('Meal', { date, meal }),
+  water: (navigation, { date }) => navigation.popTo('Tabs', { screen: 'Nutrition', params: { date } }),
+  metric: (navigation, { date }) => navigation.navigate('DailyMetrics', { date }),
+  customFood: (navigation, { id }) => navigation.navigate('CustomFood', { foodId: id }),
+  hydrationSettings: (navigation) => navigation.navigate('HydrationSettings'),
+  nutritionTargets: (navigation) => navigation.navigate('NutritionTargets'),
 };
 
 export function findEntityEditor<Type extends EntityType>(

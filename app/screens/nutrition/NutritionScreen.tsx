@@ -1,8 +1,70 @@
+import { addDays, getWeekStart } from '@ironweek/core/dates/local-date';
+import { sumMacros } from '@ironweek/core/nutrition/macros';
+import { listLoggedDays } from '@ironweek/core/nutrition/meal-entries';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../components/common/Screen';
 import { TabHeader } from '../../components/common/TabHeader';
+import { WaterCard } from '../../components/hydration/WaterCard';
+import { DatePager } from '../../components/nutrition/DatePager';
+import { DayTotalsCard } from '../../components/nutrition/DayTotalsCard';
+import { GroupSyncBadge } from '../../components/nutrition/GroupSyncBadge';
+import { LogFoodButtons } from '../../components/nutrition/LogFoodButtons';
+import { MealList } from '../../components/nutrition/MealList';
+import { NutritionMenu } from '../../components/nutrition/NutritionMenu';
+import { StorageLoadState } from '../../components/nutrition/StorageLoadState';
+import { WeekChartCard } from '../../components/nutrition/WeekChartCard';
+import { useFirstWeekday } from '../../hooks/use-first-weekday';
+import { useNutritionTargets } from '../../hooks/use-nutrition-targets';
+import type { TabScreenProps } from '../../navigation/param-lists';
+import { useEntitiesInRange } from '../../store/entities';
+import { useToday } from '../../store/today';
+import { spacing } from '../../theme/tokens';
 
-export function NutritionScreen() {
+/** Meals can be planned this many days ahead. */
+const FUTURE_DAY_COUNT = 365;
+
+export function NutritionScreen({ route, navigation }: TabScreenProps<'Nutrition'>) {
   const { t } = useTranslation();
-  return <Screen header={<TabHeader title={t('common.tabs.nutrition')} />} />;
+  const today = useToday();
+  const date = route.params?.date ?? today;
+  const weekStart = getWeekStart(date, useFirstWeekday());
+  const weekMeals = useEntitiesInRange('meal', weekStart, addDays(weekStart, 6));
+  const targets = useNutritionTargets();
+  const days = useMemo(() => listLoggedDays(weekMeals.entities), [weekMeals.entities]);
+  const entries = days.find((day) => day.date === date)?.entries ?? [];
+
+  return (
+    <Screen
+      header={
+        <>
+          <TabHeader title={t('common.tabs.nutrition')} actions={<NutritionMenu />} />
+          <View style={styles.pager}>
+            <DatePager
+              date={date}
+              today={today}
+              maxDate={addDays(today, FUTURE_DAY_COUNT)}
+              onChange={(nextDate) => navigation.setParams({ date: nextDate === today ? undefined : nextDate })}
+            />
+          </View>
+        </>
+      }
+      footer={<LogFoodButtons date={date} />}
+    >
+      <StorageLoadState load={weekMeals}>
+        <DayTotalsCard totals={sumMacros(entries)} targets={targets} />
+        <MealList
+          entries={entries}
+          onOpen={(meal) => navigation.navigate('Meal', { date, meal })}
+          onAdd={(meal) => navigation.navigate('AddFood', { date, meal })}
+          renderStatus={(mealEntries) => <GroupSyncBadge type="meal" entities={mealEntries} />}
+        />
+        <WaterCard date={date} />
+        <WeekChartCard startDate={weekStart} days={days} selectedDate={date} targetKcal={targets.kcal} />
+      </StorageLoadState>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ pager: { marginTop: -spacing.sm } });

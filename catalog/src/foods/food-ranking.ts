@@ -30,7 +30,8 @@ const PROCESSING_TERMS = createTermSet(
 /** Terms for a form that a user who wants it would name. */
 const UNUSUAL_TERMS = createTermSet(
   `dried dehydrated powder powdered concentrate condensed mix imitation substitute meatless industrial sprouted glutinous
-   dough filled leaves commodity sodium dietetic mechanically giblets back neck trimmings solution immature cakes`,
+   dough filled leaves commodity sodium dietetic mechanically giblets back neck trimmings solution immature cakes
+   duck goose quail`,
 );
 
 const REWARDS = { headTerm: 1000, categoryTerm: 900, qualifierTerm: 850, aliasTerm: 800, descriptiveTerm: 500 };

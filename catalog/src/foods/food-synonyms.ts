@@ -36,7 +36,7 @@ const USDA_WORDING = {
 };
 
 /** A compound also matches its last part: `berries` finds strawberries. */
-const COMPOUND_ENDING = /.(berry|bread|burger|melon)$/;
+const COMPOUND_ENDING = /.(berri|bread|burger|melon)$/;
 
 const SYNONYMS = Object.entries(USDA_WORDING).flatMap(([word, wording]) =>
   listFoodTerms(word).map((term) => ({ term, catalogTerms: listFoodTerms(wording) })),

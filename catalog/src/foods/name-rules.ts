@@ -83,7 +83,7 @@ export const WORD_ORDER_RULES: RewriteRule[] = [
   [/^carbonated(?: beverage)?, (.*)/i, '$1, carbonated'],
   // The second part can repeat the first, as in `Milk, buttermilk`.
   [/^(?:Salad )?([a-z]{3,}?)s?, (?!with|made|from|prepared)(?=[^,(]*\1s?\b)/i, ''],
-  [/^(?:Salad dressing, (?=mayonnaise)|Formulated bar, (?=.*\bbar\b))/i, ''],
+  [/^(?:Salad dressing, (?=mayonnaise)|Cookies, (?=brownies)|Formulated bar, (?=.*\bbar\b))/i, ''],
   [/^Pork, cured, (?=ham|bacon)/, ''],
   [/^Squash, (?:summer|winter), (?=zucchini)/, ''],
   [/^Squash, (?:summer|winter), (?!raw|boiled|baked|frozen)/, 'Squash, '],

@@ -1,7 +1,8 @@
+import { mapValues } from 'es-toolkit/object';
 import { z } from 'zod';
 import { createTextSchema } from '../common/field-schemas';
 import { roundToDecimals } from '../common/math';
-import { computeDensity, computeMacros, sumNutrientGrams } from './macros';
+import { computeDensity, computeMacros, sumNutrientGrams, type NutrientDensity } from './macros';
 import { foodSchema, gramsSchema, macrosSchema, MAX_KCAL_PER_100G, type CustomFood } from './schemas';
 
 export const REFERENCE_GRAMS = 100;
@@ -32,23 +33,29 @@ export const foodLabelSchema = z
   );
 export type FoodLabel = z.infer<typeof foodLabelSchema>;
 
-/** An unnamed serving becomes the portion `defaultServingName`, unless it is 100 g. */
-export function convertLabelToFood(label: FoodLabel, defaultServingName: string): Omit<CustomFood, 'id' | 'updatedAt'> {
-  const hasPortion = label.servingName !== '' || label.grams !== REFERENCE_GRAMS;
-  const portions = hasPortion ? [{ label: label.servingName || defaultServingName, grams: label.grams }] : [];
-  return { name: label.name, ...computeDensity(label), portions };
-}
+type FoodValues = Omit<CustomFood, 'id' | 'updatedAt'>;
 
-export function convertFoodToLabel(food: Omit<CustomFood, 'id' | 'updatedAt'>): FoodLabel {
-  const { label: servingName = '', grams = REFERENCE_GRAMS } = food.portions[0] ?? {};
-  const { kcal, proteinG, carbsG, fatG } = computeMacros(food, grams);
+export function createFoodLabel(name: string, density: NutrientDensity, grams: number, servingName = ''): FoodLabel {
   return {
-    name: food.name,
+    name,
     servingName,
     grams,
-    kcal: roundToDecimals(kcal, 2),
-    proteinG: roundToDecimals(proteinG, 2),
-    carbsG: roundToDecimals(carbsG, 2),
-    fatG: roundToDecimals(fatG, 2),
+    ...mapValues(computeMacros(density, grams), (value) => roundToDecimals(value, 2)),
+  };
+}
+
+export function convertFoodToLabel(food: FoodValues): FoodLabel {
+  const [serving] = food.portions;
+  return createFoodLabel(food.name, food, serving?.grams ?? REFERENCE_GRAMS, serving?.label);
+}
+
+/** The serving replaces the first portion of `storedFood`. An unnamed one gets `defaultServingName`, unless it is 100 g. */
+export function applyFoodLabel(label: FoodLabel, defaultServingName: string, storedFood?: FoodValues): FoodValues {
+  const hasServing = label.servingName !== '' || label.grams !== REFERENCE_GRAMS;
+  const servings = hasServing ? [{ label: label.servingName || defaultServingName, grams: label.grams }] : [];
+  return {
+    name: label.name,
+    ...computeDensity(label),
+    portions: [...servings, ...(storedFood?.portions.slice(1) ?? [])],
   };
 }

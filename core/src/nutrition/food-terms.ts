@@ -9,14 +9,14 @@ const STOP_WORDS = new Set(['a', 'an', 'and', 'as', 'for', 'from', 'in', 'of', '
 // Everything in ASCII but letters and digits, so that names in other scripts keep their words.
 const SEPARATORS = /[^a-z0-9\u00c0-\ud7ff]+/;
 
-/** Maps the singular and the plural of `word` to one stem, which is not always a word: `cookies` becomes `cooky`. */
+/** Maps the singular and the plural of `word` to one stem, which is not always a word: `cookies` becomes `cooki`. */
 function stemWord(word: string): string {
   if (word.length <= 3) return word;
   const singular = word
     .replace(/(lea|loa|hal)ves$/, '$1f')
     .replace(/(o|ch|sh|ss|x)es$/, '$1')
     .replace(/([^su])s$/, '$1');
-  return singular.length > 3 ? singular.replace(/ie$/, 'y') : singular;
+  return singular.length > 3 ? singular.replace(/([^aeiou])(y|ie)$/, '$1i').replace(/che$/, 'ch') : singular;
 }
 
 /** Splits a food name or a query into its distinct search terms. */

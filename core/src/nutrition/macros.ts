@@ -4,6 +4,7 @@ import type { Food, Macros } from './schemas';
 
 export const NUTRIENTS = ['proteinG', 'carbsG', 'fatG'] as const;
 export type Nutrient = (typeof NUTRIENTS)[number];
+export const MACRO_FIELDS = ['kcal', ...NUTRIENTS] as const;
 
 /** The Atwater general factors. */
 export const KCAL_PER_GRAM: Record<Nutrient, number> = { proteinG: 4, carbsG: 4, fatG: 9 };

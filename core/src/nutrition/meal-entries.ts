@@ -1,7 +1,8 @@
 import { groupBy, sortBy, uniqBy } from 'es-toolkit/array';
+import { isEqual } from 'es-toolkit/predicate';
 import type { LocalDate } from '../dates/local-date';
 import { computeDensity, computeMacros, sumMacros, type NutrientDensity } from './macros';
-import type { Food, Macros, MealEntry, MealType, Portion } from './schemas';
+import type { CustomFood, Food, Macros, MealEntry, MealType, Portion } from './schemas';
 
 /** A food counts as recent for this many days after it was logged. */
 export const RECENT_DAY_COUNT = 30;
@@ -51,10 +52,24 @@ export function selectMealEntries(entries: readonly MealEntry[], meal: MealType)
   return sortMealEntries(entries.filter((entry) => entry.meal === meal));
 }
 
-/** Lists each food of `entries` once with its latest amount, latest first, starting with the foods eaten at `meal`. */
-export function listRecentOptions(entries: readonly MealEntry[], meal: MealType): FoodOption[] {
+/**
+ * Lists each food of `entries` once with its latest amount, latest first, starting with the foods eaten at `meal`. A
+ * custom food has its current values, and is omitted once it is deleted.
+ */
+export function listRecentOptions(
+  entries: readonly MealEntry[],
+  meal: MealType,
+  customFoods: readonly CustomFood[],
+): FoodOption[] {
   const rankedEntries = sortBy(sortMealEntries(entries).reverse(), [(entry) => Number(entry.meal !== meal)]);
-  return uniqBy(rankedEntries, getOptionKey).map(createOptionFromSnapshot);
+  return uniqBy(rankedEntries, getOptionKey).flatMap((entry) => {
+    const option = createOptionFromSnapshot(entry);
+    if (entry.source !== 'custom' || !entry.foodId) return option;
+    const food = customFoods.find(({ id }) => id === entry.foodId);
+    if (!food) return [];
+    const isPortionCurrent = !entry.portion || food.portions.some((portion) => isEqual(portion, entry.portion));
+    return { ...createOptionFromFood(food, 'custom'), ...(isPortionCurrent && { amount: option.amount }) };
+  });
 }
 
 export interface LoggedDay {

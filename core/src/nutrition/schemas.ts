@@ -3,6 +3,7 @@ import { createTextSchema, localDateSchema, timestampSchema, uuidSchema } from '
 
 export const MIN_GRAMS = 1;
 export const MAX_GRAMS = 5000;
+export const MAX_ENTRY_KCAL = 50_000;
 export const MAX_KCAL_PER_100G = 950;
 export const MAX_FOOD_QUERY_LENGTH = 100;
 
@@ -35,7 +36,7 @@ export const customFoodSchema = foodSchema
 export type CustomFood = z.infer<typeof customFoodSchema>;
 
 export const macrosSchema = z.object({
-  kcal: z.number().min(0).max(50_000),
+  kcal: z.number().min(0).max(MAX_ENTRY_KCAL),
   proteinG: nutrientGramsSchema,
   carbsG: nutrientGramsSchema,
   fatG: nutrientGramsSchema,

@@ -55,10 +55,11 @@ const isOneTypoFromWord = sql`deletion_variants && array(
 
 // The index rows of one query word: the terms that it starts, or else the most similar term.
 const wordMatches = sql`
-  select ndb_numbers, term_scores, base_scores, case when term = word then 0 else ${sql.raw(String(PREFIX_PENALTY))} end as penalty
+  select ndb_numbers, term_scores, base_scores, term = word as is_exact,
+    case when term = word then 0 else ${sql.raw(String(PREFIX_PENALTY))} end as penalty
   from ${foodTerms} where ${startsWithWord} and (term = word or length(word) > 1)
   union all (
-    select ndb_numbers, term_scores, base_scores, 0 from ${foodTerms}
+    select ndb_numbers, term_scores, base_scores, false, 0 from ${foodTerms}
     where length(word) >= ${sql.raw(String(MIN_CORRECTABLE_LENGTH))}
       and not exists (select from ${foodTerms} where ${startsWithWord})
       and (${isOneTypoFromWord} or (term % word and similarity(term, word) >= 0.38))
@@ -68,9 +69,10 @@ const wordMatches = sql`
   )`;
 
 const matchedFoods = sql`
-  select ndb_number, min(base_score) + sum(term_score) as score, count(*) = cardinality(${terms}) as has_all_terms
+  select ndb_number, min(base_score) + sum(term_score) as score, count(*) = cardinality(${terms}) as has_all_terms,
+    bool_and(is_exact) as is_exact
   from (
-    select ndb_number, min(base_score) as base_score, max(term_score - penalty) as term_score
+    select ndb_number, min(base_score) as base_score, max(term_score - penalty) as term_score, bool_or(is_exact) as is_exact
     from unnest(${terms}) with ordinality as query_words (word, word_index),
       lateral (${wordMatches}) as word_matches,
       unnest(ndb_numbers, term_scores, base_scores) as postings (ndb_number, term_score, base_score)
@@ -78,7 +80,7 @@ const matchedFoods = sql`
   ) as word_scores
   group by ndb_number
   union all
-  select ndb_number, base_score, true from ${foods} where cardinality(${terms}) = 0`;
+  select ndb_number, base_score, true, true from ${foods} where cardinality(${terms}) = 0`;
 
 const recentNdbNumbers = sql`
   select substr(entity ->> 'foodId', ${sql.raw(String(ID_PREFIX.length + 1))})::int from ${syncedEntities}
@@ -87,7 +89,7 @@ const recentNdbNumbers = sql`
 
 const rankedPage = sql`
   select * from (
-    select ndb_number, has_all_terms,
+    select ndb_number, has_all_terms and is_exact as is_exact_match,
       (score + (has_all_terms and ndb_number in (${recentNdbNumbers}))::int * ${sql.raw(String(RECENT_FOOD_BONUS))})::int as score
     from (${matchedFoods}) as matched_foods
   ) as scored_foods
@@ -100,7 +102,7 @@ const getSearchQuery = definePreparedQuery((executor) =>
     .select({
       row: getTableColumns(foods),
       score: sql<number>`page.score`,
-      hasAllTerms: sql<boolean>`page.has_all_terms`,
+      isExactMatch: sql<boolean>`page.is_exact_match`,
     })
     .from(sql`(${rankedPage}) as page`)
     .innerJoin(foods, sql`${foods.ndbNumber} = page.ndb_number`)
@@ -108,17 +110,17 @@ const getSearchQuery = definePreparedQuery((executor) =>
     .prepare('search_foods'),
 );
 
-/** Lists the catalog foods that match any of the terms, best first. */
+/** Lists the catalog foods that match any term, best first. An exact match has every term as a whole word. */
 export async function searchCatalog(
   executor: Executor,
   { after, ...search }: CatalogSearch,
-): Promise<(ScoredFood & { hasAllTerms: boolean })[]> {
+): Promise<(ScoredFood & { isExactMatch: boolean })[]> {
   const rows = await getSearchQuery(executor).execute({
     ...search,
     afterScore: after?.score ?? MAX_CATALOG_SCORE,
     afterNdbNumber: parseNdbNumber(after?.foodId ?? ''),
   });
-  return rows.map(({ row, score, hasAllTerms }) => ({ food: presentFood(row), score, hasAllTerms }));
+  return rows.map(({ row, score, isExactMatch }) => ({ food: presentFood(row), score, isExactMatch }));
 }
 
 export async function findCatalogFood(executor: Executor, foodId: string): Promise<Food | undefined> {

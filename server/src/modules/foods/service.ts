@@ -64,11 +64,11 @@ export async function searchFoods(
   return { items: items.map(({ food }) => food), nextCursor };
 }
 
-/** Returns the best catalog food for `name`, provided that it has every word of `name`. */
+/** Returns the best catalog food for `name`, provided that it has every word of `name` without a typo correction. */
 export async function matchCatalogFood(executor: Executor, name: string): Promise<Food | undefined> {
   const terms = listQueryTerms(name);
   const [match] = terms.length > 0 ? await searchCatalog(executor, { terms, userId: null, limit: 1 }) : [];
-  return match?.hasAllTerms ? match.food : undefined;
+  return match?.isExactMatch ? match.food : undefined;
 }
 
 /** Returns a catalog food or one of the user's custom foods, or throws `not_found`. */

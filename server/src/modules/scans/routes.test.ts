@@ -45,13 +45,13 @@ describe('POST /scan', () => {
   });
 
   it("bounds the model's macros for a food without a match, and drops repeated and nameless foods", async () => {
-    const food = { name: 'khachapuri\u202e\n', grams: 100, proteinG: 100, carbsG: 200, fatG: 100 };
+    const food = { name: 'skyr\u202e\n', grams: 100, proteinG: 100, carbsG: 200, fatG: 100 };
     adapters.plateEstimator = {
-      detectFoods: async () => [food, { ...food, name: 'Khachapuri' }, { ...food, name: '..' }],
+      detectFoods: async () => [food, { ...food, name: 'Skyr' }, { ...food, name: '..' }],
     };
 
     expect((await postScan()).body.items).toEqual([
-      { label: 'khachapuri', foodId: null, grams: 100, kcal: 525, proteinG: 25, carbsG: 50, fatG: 25 },
+      { label: 'skyr', foodId: null, grams: 100, kcal: 525, proteinG: 25, carbsG: 50, fatG: 25 },
     ]);
   });
 

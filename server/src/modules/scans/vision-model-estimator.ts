@@ -36,7 +36,6 @@ const completionSchema = z.object({
   choices: z.tuple([z.object({ message: z.object({ content: z.string() }) })], z.unknown()),
 });
 
-/** The error of `JSON.parse` quotes its input, which is health data and must stay out of the log. */
 function parseJson<Value>(text: string, schema: z.ZodType<Value>, subject: string): Value {
   try {
     return schema.parse(JSON.parse(text));
