@@ -146,3 +146,21 @@ test("a reaction and a comment reach the author's inbox, and the push opens the 
   await getButton(authorPage, 'Back').click();
   await expect(getButton(authorPage, 'Notifications')).toBeVisible();
 });
+
+test('a new avatar reaches the feed, which loads older posts on scrolling', async ({ page, phone, createUser }) => {
+  const user = await createUser({ displayName: 'Pat Prolific' });
+  for (let index = 0; index < 22; index++) await publishPost(user, { text: `Day ${index}.` });
+  await phone.open(user);
+  await phone.getTab('Community').click();
+  await getButton(page, /^Pat Prolific/)
+    .first()
+    .click();
+  await getButton(page, 'Change profile photo').click();
+  await chooseGalleryPhoto(page);
+  await expect(getButton(page, 'Change profile photo').locator('img')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expect(page.getByRole('article').first().locator('img')).toHaveJSProperty('naturalWidth', 40);
+
+  await page.getByRole('article').first().hover();
+  await expect.poll(() => page.mouse.wheel(0, 3000).then(() => getButton(page, 'Day 0.').isVisible())).toBe(true);
+});

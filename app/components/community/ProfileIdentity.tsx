@@ -6,14 +6,17 @@ import { Badge } from '../common/Badge';
 import { Icon } from '../common/Icon';
 import { Column, Row } from '../common/Stack';
 import { Text } from '../common/Text';
+import { AvatarPicker } from './AvatarPicker';
 import { PersonAvatar } from './PersonAvatar';
 
-export function ProfileIdentity({ profile }: { profile: PublicProfile }) {
+const AVATAR_SIZE = 72;
+
+export function ProfileIdentity({ profile, isEditable = false }: { profile: PublicProfile; isEditable?: boolean }) {
   const { t } = useTranslation();
   const { displayName, isFollower, streak } = profile;
   return (
     <Row gap="lg">
-      <PersonAvatar person={profile} size={72} />
+      {isEditable ? <AvatarPicker size={AVATAR_SIZE} /> : <PersonAvatar person={profile} size={AVATAR_SIZE} />}
       <Column flex={1} gap="xs">
         <Text role="heading" variant="value" numberOfLines={3}>
           {displayName}

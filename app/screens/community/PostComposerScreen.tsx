@@ -1,5 +1,5 @@
 import { MAX_POST_LENGTH } from '@ironweek/core/community/posts';
-import { useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Trash2 from 'lucide-react-native/icons/trash-2';
@@ -30,6 +30,7 @@ import { useUser } from '../../store/account';
 import { clearPostDraft, editPostDraft, publishPostDraft, usePostDraft } from '../../store/post-draft';
 import { useSessionSummary } from '../../store/sessions';
 
+const mutationKey = ['publish-post'];
 const PHOTO_OPTIONS = { maxEdgePx: 1600 };
 
 /** A workout alone is not worth keeping: it would surprise the user in their next post. */
@@ -46,7 +47,9 @@ export function PostComposerScreen({ navigation, route }: ScreenProps<'PostCompo
   const session = useSessionSummary(draft.sessionId ?? '');
   const areWorkoutsPrivate = usePrivacySettings().query.data?.showWorkouts === false;
   const [openSheet, setOpenSheet] = useState<'photo' | 'workout' | null>(null);
-  const { mutate, error, isPending } = useMutation({ mutationFn: publishPostDraft });
+  const { mutate, error } = useMutation({ mutationKey, mutationFn: publishPostDraft });
+  // Also true when the screen was closed and reopened during an upload.
+  const isPending = useIsMutating({ mutationKey }) > 0;
 
   const initialSessionId = route.params?.sessionId;
   useLayoutEffect(() => {

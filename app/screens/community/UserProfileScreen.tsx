@@ -47,7 +47,7 @@ export function UserProfileScreen({ navigation, route }: ScreenProps<'UserProfil
             variant="cards"
             header={
               <>
-                <ProfileIdentity profile={profile} />
+                <ProfileIdentity profile={profile} isEditable={isOwn} />
                 <ProfileCounts profile={profile} />
                 {isOwn ? (
                   <Button

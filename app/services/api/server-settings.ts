@@ -1,12 +1,13 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useMutationState, useQuery } from '@tanstack/react-query';
 import { queryClient } from './query-client';
 import { requestApi } from './request';
 
-/** Reads and changes settings that only the server stores. `query.data` includes a change while it is being sent. */
+/** Reads and changes settings that only the server stores. `query.data` includes changes that are being sent. */
 export function useServerSettings<Settings extends object>(url: string, onSaved?: () => void) {
   const queryKey = ['settings', url];
   const query = useQuery({ queryKey, queryFn: ({ signal }) => requestApi<Settings>({ url, signal }) });
-  const { mutateAsync, isPending, variables } = useMutation({
+  const { mutateAsync } = useMutation({
+    mutationKey: queryKey,
     scope: { id: url },
     mutationFn: (data: Partial<Settings>) => requestApi<Settings>({ method: 'PUT', url, data }),
     async onSuccess(settings) {
@@ -15,6 +16,11 @@ export function useServerSettings<Settings extends object>(url: string, onSaved?
       onSaved?.();
     },
   });
-  const data = query.data && isPending ? { ...query.data, ...variables } : query.data;
+  const pendingChanges = useMutationState({
+    filters: { mutationKey: queryKey, status: 'pending' },
+    select: ({ state }) => state.variables as Partial<Settings>,
+  });
+  const data =
+    query.data && pendingChanges.reduce<Settings>((settings, change) => ({ ...settings, ...change }), query.data);
   return { query: { ...query, data }, saveSettings: mutateAsync };
 }

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { queryClient } from './query-client';
 import { requestApi } from './request';
 
 interface ToggleOptions {
@@ -17,7 +18,12 @@ export function useToggleMutation(options: ToggleOptions): (isOn: boolean) => Pr
       requestApi({ method: isOn ? 'PUT' : 'DELETE', url }),
     onMutate: ({ updateCache, isOn }) => updateCache(isOn),
     onError: (_error, { updateCache, isOn }) => updateCache(!isOn),
-    onSuccess: (_result, { onSuccess }) => onSuccess?.(),
+    onSuccess(_result, { url, updateCache, isOn, onSuccess }) {
+      // A list that reloaded during the request has overwritten the change.
+      const isLatest = queryClient.isMutating({ predicate: (mutation) => mutation.options.scope?.id === url }) === 1;
+      if (isLatest) updateCache(isOn);
+      onSuccess?.();
+    },
   });
   return (isOn) => mutateAsync({ ...options, isOn });
 }

@@ -31,7 +31,8 @@ async function resolveTargetUserId(transaction: Executor, request: ModerationReq
     .select()
     .from(reports)
     .where(matchOpenReports(request))
-    .orderBy(reports.createdAt)
+    // The id of deleted content can be reused. Its former author must not answer for the new content.
+    .orderBy(desc(reports.createdAt))
     .limit(1);
   if (!report) throw new ApiError('already_resolved', `${request.targetType} ${request.targetId} has no open report`);
   return report.targetUserId;

@@ -4,11 +4,11 @@ import { publishComment, publishPost } from '@ironweek/test/server/community';
 import { listAllItems } from '@ironweek/test/server/list-all-items';
 import { createTestServer } from '@ironweek/test/server/test-server';
 import { createTestUser, signInTestUser, type TestUser } from '@ironweek/test/server/test-user';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { describe, expect, it, vi } from 'vitest';
 import type { PushSender } from './push-sender';
-import { sendNotification } from './service';
-import { deviceTokens } from './tables';
+import { deleteExpiredNotifications, sendNotification } from './service';
+import { deviceTokens, notifications } from './tables';
 
 const POLL_OPTIONS = { timeout: 15_000 };
 const sendPush = vi.fn<PushSender['sendPush']>(async ({ token }) => (token === 'stale' ? 'unregistered' : 'sent'));
@@ -55,6 +55,18 @@ describe('the inbox', () => {
 
     expect((await user.post('/notifications/read', { until: seen?.createdAt })).body).toEqual({ unreadCount: 1 });
     expect((await user.post('/notifications/read', { id: newest?.id })).body).toEqual({ unreadCount: 0 });
+  });
+
+  it('keeps notifications for 90 days', async () => {
+    const user = await createTestUser(server);
+    const parties = { recipientId: user.id, actorId: actor.id };
+    await server.database.insert(notifications).values([
+      { ...parties, type: 'follow', createdAt: sql`now() - interval '89 days'` },
+      { ...parties, type: 'coach_connected', createdAt: sql`now() - interval '91 days'` },
+    ]);
+    await deleteExpiredNotifications(server.context);
+
+    expect(await listInbox(user)).toMatchObject([{ type: 'follow' }]);
   });
 
   it('omits a type while it is disabled', async () => {

@@ -11,14 +11,14 @@ import { noContentResponse } from '../../common/route-schemas';
 import type { ServerModule } from '../../server-module';
 import { countUnreadNotifications, listNotifications, markNotificationsRead } from './inbox';
 import { pushJob } from './push-job';
-import { deleteNotificationsBetween } from './service';
+import { deleteExpiredNotifications, deleteNotificationsBetween } from './service';
 import { getNotificationSettings, registerDeviceToken, updateNotificationSettings } from './settings';
 
 const unreadCountResponse = { 200: unreadCountSchema };
 const settingsResponse = { 200: notificationSettingsSchema };
 
 export const notificationsModule: ServerModule = {
-  jobs: [pushJob],
+  jobs: [pushJob, { name: 'delete-expired-notifications', schedule: '40 3 * * *', run: deleteExpiredNotifications }],
   handleBlock: deleteNotificationsBetween,
 
   registerRoutes(app, { database }) {

@@ -1,4 +1,4 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, lt, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/database';
 import type { ServerContext } from '../../server-context';
 import { pushJob } from './push-job';
@@ -37,4 +37,8 @@ export async function deleteNotificationsBetween(executor: Executor, firstId: st
   await executor
     .delete(notifications)
     .where(and(inArray(notifications.recipientId, userIds), inArray(notifications.actorId, userIds)));
+}
+
+export async function deleteExpiredNotifications({ database }: ServerContext): Promise<void> {
+  await database.delete(notifications).where(lt(notifications.createdAt, sql`now() - interval '90 days'`));
 }
