@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useNotificationPermission } from '../../hooks/use-notification-permission';
 import { usePlatform } from '../../platform/PlatformProvider';
 import { invalidateCommunity } from '../../services/api/community-cache';
+import { setCachedUnreadCount } from '../../services/api/notifications';
 import { registerForPush } from '../../store/push-registration';
 import { syncNow, useSyncStatus } from '../../store/sync-status';
 import { openPushMessage } from './open-notification';
@@ -17,7 +18,12 @@ function handlePushMessage(): void {
 export function NotificationEffects() {
   const { pushGateway } = usePlatform();
   const { permission } = useNotificationPermission();
+  const unreadCount = useSyncStatus((status) => status.unreadNotificationCount);
   const lastSyncedAtMs = useSyncStatus((status) => status.lastSyncedAtMs);
+
+  useEffect(() => {
+    if (unreadCount !== undefined) setCachedUnreadCount({ unreadCount });
+  }, [unreadCount, lastSyncedAtMs]);
 
   // A failed registration is repeated after the next sync.
   useEffect(() => {

@@ -35,6 +35,8 @@ export interface SyncStatus {
   lastSyncedAtMs: number | null;
   /** Null once the account's history has been downloaded. `totalCount` is 0 until the first page arrives. */
   firstSync: { loadedCount: number; totalCount: number } | null;
+  /** As of the last pull. */
+  unreadNotificationCount?: number;
 }
 
 interface SyncEngineOptions {
@@ -179,9 +181,10 @@ export class SyncEngine {
     const loadedCount = (this.status.firstSync?.loadedCount ?? 0) + changes.length;
     const totalCount = loadedCount + page.remainingCount;
     // A resumed download is no longer paused, although its pass has not ended.
-    this.updateStatus(
-      isFirstSyncComplete ? { firstSync: null } : { firstSync: { loadedCount, totalCount }, error: null },
-    );
+    this.updateStatus({
+      ...(isFirstSyncComplete ? { firstSync: null } : { firstSync: { loadedCount, totalCount }, error: null }),
+      unreadNotificationCount: page.unreadNotificationCount,
+    });
     return isLastPage;
   }
 

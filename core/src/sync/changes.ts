@@ -33,6 +33,8 @@ export const changePageSchema = z.object({
   /** The number of changes after this page. */
   remainingCount: z.int(),
   user: userSchema,
+  /** Sent here, so that the inbox badge needs no request of its own. */
+  unreadNotificationCount: z.int().optional(),
 });
 export type ChangePage = z.infer<typeof changePageSchema>;
 

@@ -1,16 +1,16 @@
 import type { Page, PageQuery } from '@ironweek/core/common/pagination';
 import type { InboxNotification, ReadReceipt, UnreadCount } from '@ironweek/core/notifications/schemas';
-import { and, eq, lte, not, sql, type SQL } from 'drizzle-orm';
-import type { Executor } from '../../database/database';
+import { and, count, eq, lte, not, sql, type SQL } from 'drizzle-orm';
+import { definePreparedQuery, getSingleRow, type Executor } from '../../database/database';
 import { buildPage, defineKeyset, timestampKeySchema } from '../../database/pagination';
-import { isUserVisible } from '../access/visibility';
+import { isUserVisible, type UserIdExpression } from '../access/visibility';
 import { selectPerson } from '../community/person-fields';
 import { comments } from '../community/tables';
 import { notifications } from './tables';
 
 const keyset = defineKeyset('desc', [notifications.createdAt, notifications.id], timestampKeySchema);
 
-function matchInbox(userId: string): SQL | undefined {
+function matchInbox(userId: UserIdExpression): SQL | undefined {
   return and(
     eq(notifications.recipientId, userId),
     isUserVisible(userId, notifications.actorId),
@@ -38,8 +38,16 @@ export async function listNotifications(
   return buildPage(rows, limit, (row) => [row.createdAt, row.id]);
 }
 
+const getUnreadCountQuery = definePreparedQuery((executor) =>
+  executor
+    .select({ unreadCount: count() })
+    .from(notifications)
+    .where(and(matchInbox(sql.placeholder('userId')), not(notifications.isRead)))
+    .prepare('count_unread_notifications'),
+);
+
 export async function countUnreadNotifications(executor: Executor, userId: string): Promise<UnreadCount> {
-  return { unreadCount: await executor.$count(notifications, and(matchInbox(userId), not(notifications.isRead))) };
+  return getSingleRow(await getUnreadCountQuery(executor).execute({ userId }));
 }
 
 export async function markNotificationsRead(executor: Executor, userId: string, receipt: ReadReceipt): Promise<void> {

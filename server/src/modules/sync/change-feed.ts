@@ -5,6 +5,7 @@ import { z } from 'zod';
 import type { Executor } from '../../database/database';
 import { decodeCursor, encodeCursor } from '../../database/pagination';
 import { getUser } from '../accounts/users';
+import { countUnreadNotifications } from '../notifications/inbox';
 import { syncedEntities } from './tables';
 
 const cursorSchema = z.tuple([z.string(), z.int().min(0)]);
@@ -38,5 +39,6 @@ export async function listChanges(
     syncEpoch: user.syncEpoch,
     remainingCount,
     user,
+    unreadNotificationCount: (await countUnreadNotifications(executor, userId)).unreadCount,
   };
 }
