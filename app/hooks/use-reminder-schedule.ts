@@ -6,7 +6,7 @@ import { usePlatform } from '../platform/PlatformProvider';
 import { useNotificationPermission } from './use-notification-permission';
 
 /**
- * Keeps the notifications of `group` scheduled while the caller is mounted; a press on one opens Today. `buildSchedule`
+ * Keeps the notifications of `group` up to date while the caller is mounted; a press on one opens Today. `buildSchedule`
  * runs when its identity changes and when the app returns to the foreground, possibly with another clock or time zone.
  * It returns null to leave the schedule unchanged.
  */
@@ -24,12 +24,6 @@ export function useReminderSchedule(group: NotificationGroup, buildSchedule: () 
     return focusManager.subscribe((isFocused) => isFocused && replaceSchedule());
   }, [group, buildSchedule, permission, notifications, crashReporter]);
 
-  // Runs when the reminder is turned off, and at sign-out.
-  useEffect(
-    () => () => void notifications.cancelGroup(group).catch((error) => crashReporter.captureError(error)),
-    [group, notifications, crashReporter],
-  );
-
   useEffect(
     () =>
       notifications.subscribeToPresses(group, () => {
@@ -37,4 +31,15 @@ export function useReminderSchedule(group: NotificationGroup, buildSchedule: () 
       }),
     [group, notifications],
   );
+}
+
+/**
+ * Cancels the notifications of `group` when `isEnabled` turns false. Unmounting cancels nothing, because Android unmounts
+ * the app when the user closes it. Sign-out cancels every group.
+ */
+export function useReminderCancellation(group: NotificationGroup, isEnabled: boolean): void {
+  const { notifications, crashReporter } = usePlatform();
+  useEffect(() => {
+    if (!isEnabled) notifications.cancelGroup(group).catch((error) => crashReporter.captureError(error));
+  }, [group, isEnabled, notifications, crashReporter]);
 }

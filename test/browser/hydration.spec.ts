@@ -40,6 +40,22 @@ test('reminders stop once the target is met, and resume the next day', async ({ 
   expect(await countDelivered()).toBe(1);
 });
 
+test('reminders are cancelled when they are turned off, and when the login ends', async ({ page, phone, user }) => {
+  const countPending = async () => (await phone.listNotifications('hydration')).length;
+  await phone.open(user);
+  for (const expectedCount of [7, 0, 7]) {
+    await openHydrationSettings(phone);
+    await page.getByRole('switch', { name: 'Water reminders' }).click();
+    await page.getByRole('button', { name: 'Save' }).click();
+    await expect.poll(countPending).toBe(expectedCount);
+  }
+
+  await user.delete('/me/other-logins');
+  await phone.setAppState('background');
+  await phone.setAppState('active');
+  await expect.poll(countPending).toBe(0);
+});
+
 test('denied notifications turn reminders off and link to the system settings', async ({ page, phone, user }) => {
   await phone.open(user, { notificationPermission: 'denied' });
   await openHydrationSettings(phone);

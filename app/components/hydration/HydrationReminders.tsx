@@ -2,7 +2,7 @@ import { listHydrationReminders, type ReminderInput } from '@ironweek/core/hydra
 import { DEFAULT_HYDRATION_SETTINGS } from '@ironweek/core/hydration/schemas';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useReminderSchedule } from '../../hooks/use-reminder-schedule';
+import { useReminderCancellation, useReminderSchedule } from '../../hooks/use-reminder-schedule';
 import { useReminderWaterLogs } from '../../hooks/use-reminder-water-logs';
 import { NOTIFICATION_GROUP_LIMITS } from '../../platform/local-notifications';
 import { useSingleton } from '../../store/entities';
@@ -33,5 +33,6 @@ function ReminderSchedule({ settings }: Pick<ReminderInput, 'settings'>) {
 /** Keeps the water notifications in step with the settings and the logs. */
 export function HydrationReminders() {
   const settings = useSingleton('hydrationSettings', DEFAULT_HYDRATION_SETTINGS);
+  useReminderCancellation('hydration', settings.remindersEnabled);
   return settings.remindersEnabled ? <ReminderSchedule settings={settings} /> : null;
 }

@@ -2,7 +2,7 @@ import { DEFAULT_PLANNER_PREFERENCES } from '@ironweek/core/planner/schemas';
 import { listTrainingReminders } from '@ironweek/core/planner/training-reminders';
 import { useCallback } from 'react';
 import { usePlannerContext } from '../../hooks/use-planner-context';
-import { useReminderSchedule } from '../../hooks/use-reminder-schedule';
+import { useReminderCancellation, useReminderSchedule } from '../../hooks/use-reminder-schedule';
 import { i18n } from '../../locales/i18n';
 import { useSingleton } from '../../store/entities';
 import { formatRoutineTotals } from '../routines/routine-text';
@@ -27,5 +27,6 @@ function ReminderSchedule({ reminderTime }: { reminderTime: string }) {
 /** Keeps the training-day notifications in step with the plan. */
 export function TrainingReminders() {
   const { reminderTime } = useSingleton('plannerPreferences', DEFAULT_PLANNER_PREFERENCES);
+  useReminderCancellation('training_day', Boolean(reminderTime));
   return reminderTime ? <ReminderSchedule reminderTime={reminderTime} /> : null;
 }
