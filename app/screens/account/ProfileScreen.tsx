@@ -1,8 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import Activity from 'lucide-react-native/icons/activity';
+import Ban from 'lucide-react-native/icons/ban';
+import Bandage from 'lucide-react-native/icons/bandage';
+import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
+import Eye from 'lucide-react-native/icons/eye';
+import Settings from 'lucide-react-native/icons/settings';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useTranslation } from 'react-i18next';
+import { AchievementsCard } from '../../components/account/profile/AchievementsCard';
+import { PremiumCard } from '../../components/account/profile/PremiumCard';
+import { ProfileHeader } from '../../components/account/profile/ProfileHeader';
+import { TrainingTotalsCard } from '../../components/account/profile/TrainingTotalsCard';
+import { CoachProfileSection } from '../../components/coach/CoachProfileSection';
+import { IconButton } from '../../components/common/IconButton';
+import { ListGroup } from '../../components/common/ListGroup';
+import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/common/Screen';
 import { TabHeader } from '../../components/common/TabHeader';
+import { SuspensionBanner } from '../../components/moderation/SuspensionBanner';
+import { InboxButton } from '../../components/notifications/InboxButton';
+import { useUser } from '../../store/account';
+import { useEntities } from '../../store/entities';
 
 export function ProfileScreen() {
   const { t } = useTranslation();
-  return <Screen header={<TabHeader title={t('common.tabs.profile')} />} />;
+  const navigation = useNavigation();
+  const { id, role } = useUser();
+  const activeInjuryCount = useEntities('injury').filter(({ status }) => status === 'active').length;
+  const actions = (
+    <>
+      <InboxButton />
+      <IconButton
+        icon={Settings}
+        variant="raised"
+        label={t('account.settings.title')}
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </>
+  );
+  return (
+    <Screen header={<TabHeader title={t('common.tabs.profile')} actions={actions} />}>
+      <ProfileHeader />
+      <SuspensionBanner />
+      <TrainingTotalsCard />
+      <AchievementsCard />
+      <PremiumCard />
+      <ListGroup title={t('account.profile.health')} footnote={t('account.profile.healthNote')}>
+        <ListRow
+          icon={Bandage}
+          title={t('account.profile.injuries')}
+          value={activeInjuryCount > 0 ? t('account.profile.activeInjuries', { count: activeInjuryCount }) : undefined}
+          onPress={() => navigation.navigate('Injuries')}
+        />
+        <ListRow
+          icon={Activity}
+          title={t('account.profile.metrics')}
+          onPress={() => navigation.navigate('DailyMetrics')}
+        />
+      </ListGroup>
+      <CoachProfileSection />
+      <ListGroup title={t('account.profile.community')}>
+        <ListRow
+          icon={CircleUserRound}
+          title={t('account.profile.publicProfile')}
+          onPress={() => navigation.navigate('UserProfile', { userId: id })}
+        />
+        <ListRow icon={Eye} title={t('account.profile.privacy')} onPress={() => navigation.navigate('Privacy')} />
+        <ListRow
+          icon={Ban}
+          title={t('account.profile.blockedUsers')}
+          onPress={() => navigation.navigate('BlockedUsers')}
+        />
+        {role === 'staff' && (
+          <ListRow
+            icon={ShieldAlert}
+            title={t('account.profile.moderation')}
+            onPress={() => navigation.navigate('ModerationQueue')}
+          />
+        )}
+      </ListGroup>
+    </Screen>
+  );
 }

@@ -1,0 +1,21 @@
+import { useEffect } from 'react';
+import { i18n } from '../../../locales/i18n';
+import { redeemPendingReceipts, useHasPendingReceipt } from '../../../store/premium';
+import { useSyncStatus } from '../../../store/sync-status';
+import { showErrorToast, showToast } from '../../common/toast';
+import { getAccountErrorMessage } from '../account-errors';
+
+async function redeemAndAnnounce(): Promise<void> {
+  if ((await redeemPendingReceipts()) !== 'unlocked') return;
+  showToast({ message: i18n.t('account.premium.outcomes.unlocked'), tone: 'record' });
+}
+
+/** Sends a pending receipt at launch and after every sync, since a completed sync shows that the server is reachable. */
+export function PendingReceiptRetry() {
+  const hasPendingReceipt = useHasPendingReceipt();
+  const lastSyncedAtMs = useSyncStatus((status) => status.lastSyncedAtMs);
+  useEffect(() => {
+    if (hasPendingReceipt) redeemAndAnnounce().catch((error: unknown) => showErrorToast(getAccountErrorMessage(error)));
+  }, [hasPendingReceipt, lastSyncedAtMs]);
+  return null;
+}

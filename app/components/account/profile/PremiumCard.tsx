@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import Crown from 'lucide-react-native/icons/crown';
+import { useTranslation } from 'react-i18next';
+import { useUser } from '../../../store/account';
+import { Card } from '../../common/Card';
+import { IconTile } from '../../common/IconTile';
+import { ListRow } from '../../common/ListRow';
+
+export function PremiumCard() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { premium } = useUser();
+  return (
+    <Card tone="record" padding="none">
+      <ListRow
+        leading={<IconTile icon={Crown} tone="record" />}
+        title={t('account.premium.name')}
+        subtitle={t('account.premium.teaser')}
+        value={premium ? t('account.premium.active') : undefined}
+        onPress={() => navigation.navigate('Premium')}
+      />
+    </Card>
+  );
+}

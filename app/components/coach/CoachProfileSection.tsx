@@ -1,0 +1,4 @@
+/** The coaching rows of the Profile tab. */
+export function CoachProfileSection() {
+  return null;
+}

@@ -1,0 +1,4 @@
+/** The import and export rows of Settings. */
+export function TransferSettingsSection() {
+  return null;
+}
