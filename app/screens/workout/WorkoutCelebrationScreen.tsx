@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { FadeInView } from '../../components/common/FadeInView';
+import { ImageShareSheet } from '../../components/common/ImageShareSheet';
 import { Screen } from '../../components/common/Screen';
 import { Row } from '../../components/common/Stack';
 import { DaySwapOffer } from '../../components/planner/DaySwapOffer';
@@ -13,7 +14,6 @@ import { CelebrationHero } from '../../components/workout/celebration/Celebratio
 import { ExerciseSummaryList } from '../../components/workout/celebration/ExerciseSummaryList';
 import { MilestoneTiles } from '../../components/workout/celebration/MilestoneTiles';
 import { OtherRecords } from '../../components/workout/celebration/OtherRecords';
-import { ShareImageSheet } from '../../components/workout/celebration/ShareImageSheet';
 import { playHaptic } from '../../components/workout/haptics';
 import { useAndroidBackButton } from '../../hooks/use-android-back-button';
 import { useIsBefore } from '../../hooks/use-clock';
@@ -76,7 +76,15 @@ export function WorkoutCelebrationScreen({ navigation, route }: ScreenProps<'Wor
           />
         </FadeInView>
       )}
-      {isSharing && <ShareImageSheet result={result} onClose={() => setIsSharing(false)} />}
+      {isSharing && (
+        <ImageShareSheet
+          title={t('workout.celebration.shareTitle')}
+          date={summary.date}
+          onClose={() => setIsSharing(false)}
+        >
+          <CelebrationHero result={result} isAnimated={false} />
+        </ImageShareSheet>
+      )}
     </Screen>
   );
 }
