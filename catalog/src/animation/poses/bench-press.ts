@@ -176,6 +176,7 @@ export const poses: PoseTable = {
     ...machinePress,
     camera: [58, 8],
     lean: -28,
+    thumbnailProgress: 0.1,
     arms: { ...machinePress.arms, grip: moveAlongArc(INCLINE_PRESS_ARC) },
     equipment: [createInclineBench(), createLeverMachine(INCLINE_PRESS_ARC, { halfWidth: 52, columnX: -70 })],
   },

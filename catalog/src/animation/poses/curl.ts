@@ -14,6 +14,7 @@ const dumbbellCurl = {
   camera: [36, 6],
   arms: { elevation: [7, 12], abduction: 10, elbow: [8, 135], thumb: 'outward' },
   equipment: [createDumbbells()],
+  thumbnailProgress: 0.4,
 } satisfies Pose;
 
 const hammerCurl = {
@@ -85,6 +86,7 @@ export const poses: PoseTable = {
     lean: -35,
     arms: { elevation: 0, abduction: 13, rotation: 12, elbow: [6, 130], supination: 90, space: 'shoulders' },
     equipment: [createInclineBench(), createDumbbells()],
+    thumbnailProgress: 0.1,
   },
   'concentration-curl': {
     ...SEATED,

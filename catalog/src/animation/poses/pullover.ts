@@ -47,6 +47,6 @@ export const poses: PoseTable = {
     lean: -10,
     arms: { elevation: [152, 14], abduction: 5, elbow: 75, thumb: 'inward' },
     equipment: [createInclineBench(), createWeightStack({ position: [-60, 0] }), pulloverLevers],
-    thumbnailProgress: 0.25,
+    thumbnailProgress: 0.6,
   },
 };

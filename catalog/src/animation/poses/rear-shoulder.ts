@@ -70,9 +70,9 @@ export const poses: PoseTable = {
   'prone-t-raise': proneRaise,
   'prone-y-raise': {
     ...proneRaise,
-    camera: [76, 32],
-    thumbnailProgress: 0.4,
-    arms: { ...proneRaise.arms, elevation: 142, plane: [76, 106] },
+    camera: [84, 28],
+    thumbnailProgress: 0,
+    arms: { ...proneRaise.arms, elevation: 142, plane: [76, 110] },
   },
   'cable-external-rotation': {
     ...STANDING,

@@ -30,6 +30,7 @@ const pullUp = {
   legs: { hip: [8, 4], knee: 62, abduction: -2, plantarFlexion: 30 },
   arms: { grip: [0, BAR_HEIGHT, 31], space: 'world', pole: [0.6, -0.7, 0.9], shrug: [1, -2], thumb: 'inward' },
   equipment: [createPullUpBar()],
+  thumbnailProgress: 0.9,
 } satisfies Pose;
 
 const chinUp = {
@@ -73,6 +74,7 @@ const latPulldown = {
     thumb: 'inward',
   },
   equipment: [createPulldownStation('wideBar')],
+  thumbnailProgress: 0.3,
 } satisfies Pose;
 
 /** Arms that pull from `start` to `end` with the elbows in front of the trunk. */

@@ -27,6 +27,19 @@ describe('solveSkeleton', () => {
     expect(body.right.hand.end[2]).toBeCloseTo(35);
   });
 
+  it('points the bones of both arms in mirrored directions', () => {
+    const body = solveSkeleton({ ...standing, arms: { upperArm: [0, 0, 2], forearm: [0, 3, 0] } }, 0);
+    expect(measureDistance(body.right.upperArm.axis, [0, 0, 1])).toBeLessThan(1e-6);
+    expect(measureDistance(body.left.upperArm.axis, [0, 0, -1])).toBeLessThan(1e-6);
+    expect(measureDistance(body.left.forearm.axis, [0, 1, 0])).toBeLessThan(1e-6);
+  });
+
+  it('lays a hand on a wall with the fingers up', () => {
+    const { hand } = solveSkeleton({ ...standing, arms: { palm: [50, 130, 25], isOnWall: true } }, 0).right;
+    expect(measureDistance(hand.start, [47.4, 130, 25])).toBeLessThan(1e-6);
+    expect(measureDistance(hand.axis, [0, 1, 0])).toBeLessThan(1e-6);
+  });
+
   it('gives a wide stance the knee flexion of its segment angles', () => {
     const body = solveSkeleton({ ...standing, root: { shank: 20, thigh: 60 }, legs: { sole: [0, 0, 35] } }, 0);
     expect(measureJointAngles(body, 'left').knee).toBeCloseTo(80);
