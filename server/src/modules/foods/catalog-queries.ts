@@ -1,7 +1,7 @@
 import { MIN_CORRECTABLE_LENGTH } from '@ironweek/core/nutrition/food-terms';
 import { RECENT_DAY_COUNT } from '@ironweek/core/nutrition/meal-entries';
 import type { Food } from '@ironweek/core/nutrition/schemas';
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { definePreparedQuery, type Executor } from '../../database/database';
 import { matchEntities } from '../sync/queries';
 import { syncedEntities } from '../sync/tables';
@@ -47,7 +47,9 @@ function presentFood({
   return { id, name, kcalPer100g, proteinG, carbsG, fatG, portions, ownerId: null };
 }
 
-const terms = sql`${sql.placeholder('terms')}::text[]`;
+// A subquery hides a parameter's value from the planner, so PostgreSQL reuses one generic plan.
+const terms = sql`(select ${sql.placeholder('terms')}::text[])`;
+const pageSize = sql`(select ${sql.placeholder('limit')}::int)`;
 const startsWithWord = sql`term ~>=~ word and term ~<~ (word || '~')`;
 const isOneTypoFromWord = sql`deletion_variants && array(
   select overlay(word placing '' from character_index for 1) from generate_series(1, length(word) + 1) character_index
@@ -78,44 +80,55 @@ const matchedFoods = sql`
       unnest(ndb_numbers, term_scores, base_scores) as postings (ndb_number, term_score, base_score)
     group by ndb_number, word_index
   ) as word_scores
-  group by ndb_number
-  union all
-  select ndb_number, base_score, true, true from ${foods} where cardinality(${terms}) = 0`;
+  group by ndb_number`;
 
-const recentNdbNumbers = sql`
-  select substr(entity ->> 'foodId', ${sql.raw(String(ID_PREFIX.length + 1))})::int from ${syncedEntities}
-  where ${matchEntities(sql.placeholder('userId'), 'meal')}
-    and date >= current_date - ${sql.raw(String(RECENT_DAY_COUNT))} and entity ->> 'foodId' ~ ${CATALOG_ID.source}`;
+const allFoods = sql`select ndb_number, base_score as score, true as has_all_terms, true as is_exact from ${foods}`;
 
-const rankedPage = sql`
-  select * from (
-    select ndb_number, has_all_terms and is_exact as is_exact_match,
-      (score + (has_all_terms and ndb_number in (${recentNdbNumbers}))::int * ${sql.raw(String(RECENT_FOOD_BONUS))})::int as score
-    from (${matchedFoods}) as matched_foods
-  ) as scored_foods
-  where (-score, ndb_number) > (-${sql.placeholder('afterScore')}::int, ${sql.placeholder('afterNdbNumber')}::int)
-  order by score desc, ndb_number
-  limit ${sql.placeholder('limit')}`;
+// `offset 0` keeps the regular expression from being pushed down to every meal entry.
+const recentFoods = sql`
+  select substr(food_id, ${sql.raw(String(ID_PREFIX.length + 1))})::int from (
+    select distinct entity ->> 'foodId' as food_id from ${syncedEntities}
+    where ${matchEntities(sql.placeholder('userId'), 'meal')} and date >= current_date - ${sql.raw(String(RECENT_DAY_COUNT))}
+    offset 0
+  ) as food_ids
+  where food_id ~ ${CATALOG_ID.source}`;
 
-const getSearchQuery = definePreparedQuery((executor) =>
-  executor
-    .select({
-      row: getTableColumns(foods),
-      score: sql<number>`page.score`,
-      isExactMatch: sql<boolean>`page.is_exact_match`,
-    })
-    .from(sql`(${rankedPage}) as page`)
-    .innerJoin(foods, sql`${foods.ndbNumber} = page.ndb_number`)
-    .orderBy(sql`page.score desc, page.ndb_number`)
-    .prepare('search_foods'),
-);
+function definePageQuery(name: string, candidateFoods: SQL) {
+  const page = sql`(
+    with recent_foods as materialized (${recentFoods})
+    select * from (
+      select ndb_number, has_all_terms and is_exact as is_exact_match,
+        (score + (has_all_terms and ndb_number in (table recent_foods))::int * ${sql.raw(String(RECENT_FOOD_BONUS))})::int as score
+      from (${candidateFoods}) as candidate_foods
+    ) as scored_foods
+    where (-score, ndb_number) > (-${sql.placeholder('afterScore')}::int, ${sql.placeholder('afterNdbNumber')}::int)
+    order by score desc, ndb_number
+    limit ${pageSize}
+  ) as page`;
+  return definePreparedQuery((executor) =>
+    executor
+      .select({
+        row: getTableColumns(foods),
+        score: sql<number>`page.score`,
+        isExactMatch: sql<boolean>`page.is_exact_match`,
+      })
+      .from(page)
+      .innerJoin(foods, sql`${foods.ndbNumber} = page.ndb_number`)
+      .orderBy(sql`page.score desc, page.ndb_number`)
+      .prepare(name),
+  );
+}
+
+const getSearchQuery = definePageQuery('search_foods', matchedFoods);
+const getListQuery = definePageQuery('list_foods', allFoods);
 
 /** Lists the catalog foods that match any term, best first. An exact match has every term as a whole word. */
 export async function searchCatalog(
   executor: Executor,
   { after, ...search }: CatalogSearch,
 ): Promise<(ScoredFood & { isExactMatch: boolean })[]> {
-  const rows = await getSearchQuery(executor).execute({
+  const getQuery = search.terms.length > 0 ? getSearchQuery : getListQuery;
+  const rows = await getQuery(executor).execute({
     ...search,
     afterScore: after?.score ?? MAX_CATALOG_SCORE,
     afterNdbNumber: parseNdbNumber(after?.foodId ?? ''),
