@@ -21,9 +21,6 @@ export const metrics = {
     restingHr: '{{value}}',
   },
   trends: {
-    period: 'Period',
-    periods: { month: '1 month', quarter: '3 months', halfYear: '6 months', year: '1 year', fiveYears: '5 years' },
-    shortPeriods: { month: '1M', quarter: '3M', halfYear: '6M', year: '1Y', fiveYears: '5Y' },
     daily: 'Daily',
     movingAverage: '7-day average',
     change: '{{change}} since {{date}}',

@@ -1,5 +1,6 @@
 import { getDeviceDate } from '@ironweek/core/dates/local-date';
 import { FREE_SCANS_PER_DAY } from '@ironweek/core/nutrition/scan';
+import { useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import Crown from 'lucide-react-native/icons/crown';
@@ -32,6 +33,7 @@ interface ScanIntroProps {
 
 function LimitState({ resetsAt }: { resetsAt: string }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const day = formatRelativeDate(getDeviceDate(new Date(resetsAt)), useToday());
   return (
     <EmptyState
@@ -39,7 +41,14 @@ function LimitState({ resetsAt }: { resetsAt: string }) {
       tone="record"
       title={t('nutrition.scan.limit', { count: FREE_SCANS_PER_DAY })}
       message={t('nutrition.scan.limitMessage', { day, time: formatTime(resetsAt) })}
-    />
+    >
+      <Button
+        tone="record"
+        icon={Crown}
+        label={t('nutrition.scan.getPremium')}
+        onPress={() => navigation.navigate('Premium')}
+      />
+    </EmptyState>
   );
 }
 
