@@ -19,7 +19,7 @@ const dumbbellCurl = {
 
 const hammerCurl = {
   ...dumbbellCurl,
-  camera: [42, 6],
+  camera: [22, 6],
   arms: { elevation: [2, 10], abduction: 8, elbow: [6, 130] },
 } satisfies Pose;
 
