@@ -46,6 +46,7 @@ const responsesByUrl: Record<string, object> = {
 /** Every route receives all of these. Add the params that a new route requires. */
 const routeParams: Record<string, unknown> = {
   date: DRAFT_IDENTITY.date,
+  email: user.email,
   exerciseId: BENCH_PRESS_ID,
   list: 'followers',
   postId: randomUUID(),

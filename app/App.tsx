@@ -3,6 +3,7 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { LockGate } from './components/account/lock/LockGate';
 import { ErrorBoundary } from './components/common/ErrorBoundary';
 import { OverlayHost } from './components/common/overlays/OverlayHost';
 import { i18n } from './locales/i18n';
@@ -20,15 +21,17 @@ void preventAutoHideAsync();
 function AppContent() {
   return (
     <StartupGate>
-      <ErrorBoundary>
-        <ThemedNavigationContainer>
-          <OverlayHost>
-            <FeatureGates>
-              <RootNavigator />
-            </FeatureGates>
-          </OverlayHost>
-        </ThemedNavigationContainer>
-      </ErrorBoundary>
+      <LockGate>
+        <ErrorBoundary>
+          <ThemedNavigationContainer>
+            <OverlayHost>
+              <FeatureGates>
+                <RootNavigator />
+              </FeatureGates>
+            </OverlayHost>
+          </ThemedNavigationContainer>
+        </ErrorBoundary>
+      </LockGate>
     </StartupGate>
   );
 }

@@ -38,12 +38,13 @@ const baseExpoConfig = {
       backgroundColor: DARK_PAGE_COLOR,
     },
     permissions: ['android.permission.POST_NOTIFICATIONS', 'android.permission.SCHEDULE_EXACT_ALARM'],
-    // Added by the project template or by notifee, for features that the app does not use.
+    // Added by the project template or by a library, for features that the app does not use.
     blockedPermissions: [
       'android.permission.FOREGROUND_SERVICE_DATA_SYNC',
       'android.permission.USE_FULL_SCREEN_INTENT',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.ACCESS_NOTIFICATION_POLICY',
+      'android.permission.READ_MEDIA_IMAGES',
     ],
   },
   plugins: [

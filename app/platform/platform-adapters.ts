@@ -19,6 +19,8 @@ export interface PlatformAdapters {
   storage: KeyValueStorage;
   secureStorage: SecureStorage;
   biometrics: Biometrics;
+  /** Hides or shows the app's content in the system's app switcher. */
+  setAppSwitcherProtection: (isEnabled: boolean) => Promise<void>;
   notifications: LocalNotifications;
   sharing: Sharing;
   appendFilePart: AppendFilePart;

@@ -1,4 +1,5 @@
 import type { SignInRequest, SignUpRequest } from '@ironweek/core/accounts/credentials';
+import type { PasswordReset } from '@ironweek/core/accounts/password-reset';
 import type { ProfileUpdate, User } from '@ironweek/core/accounts/user';
 import { useState } from 'react';
 
@@ -47,6 +48,11 @@ export function signUp(request: Omit<SignUpRequest, 'timeZone'>): Promise<void> 
 
 export function signIn(request: SignInRequest): Promise<void> {
   return getAccountManager().signIn(request);
+}
+
+/** Signs in with the new password, and signs out every other device. */
+export function resetPassword(request: PasswordReset): Promise<void> {
+  return getAccountManager().resetPassword(request);
 }
 
 /** Removes the account's data from the phone, except for the queue, which its next sign-in sends. */

@@ -21,6 +21,7 @@ export function createFakeAdapters(overrides: Partial<FakeAdapters> = {}): FakeA
       getAvailability: async () => ({ isAvailable: true, method: 'face' }),
       authenticate: async () => 'success',
     },
+    setAppSwitcherProtection: resolveVoid,
     notifications: new FakeLocalNotifications(),
     sharing: { shareText: resolveVoid, shareFile: resolveVoid, shareViewAsImage: resolveVoid },
     appendFilePart: async (formData, fieldName, { uri }) => formData.append(fieldName, uri),

@@ -1,7 +1,6 @@
 export const account = {
   profile: {
     trainingSummary: '{{level}} · {{goal}}',
-    joined: 'Joined {{date}}',
     streak: 'Day streak',
     workouts_one: 'Workout',
     workouts_other: 'Workouts',
@@ -82,9 +81,10 @@ export const account = {
     prompt: 'Unlock Ironweek',
     unlock: 'Unlock',
     usePassword: 'Sign in with password',
-    passwordNeedsConnection: "You're offline. Signing in needs a connection.",
+    passwordNeedsConnection: 'Password sign-in needs a connection',
     hint: 'Use your fingerprint or face to continue.',
     unavailable: "Fingerprint and face unlock aren't available. Sign in with your password.",
+    failed_zero: 'Not recognised.',
     failed_one: 'Not recognised. {{count}} more try, then you sign in with your password.',
     failed_other: 'Not recognised. {{count}} more tries, then you sign in with your password.',
   },

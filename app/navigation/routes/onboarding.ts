@@ -1,3 +1,5 @@
+import { ForgotPasswordScreen } from '../../screens/account/ForgotPasswordScreen';
+import { ResetPasswordScreen } from '../../screens/account/ResetPasswordScreen';
 import { DisclaimerScreen } from '../../screens/onboarding/DisclaimerScreen';
 import { ProfileSetupScreen } from '../../screens/onboarding/ProfileSetupScreen';
 import { SignInScreen } from '../../screens/onboarding/SignInScreen';
@@ -10,6 +12,8 @@ type SignedOutParamList = {
   Disclaimer: undefined;
   SignUp: { disclaimerAccepted: true };
   SignIn: { email?: string } | undefined;
+  ForgotPassword: { email: string };
+  ResetPassword: { email: string; isCodeMailed?: boolean };
 };
 
 type ProfileSetupParamList = { ProfileSetup: undefined };
@@ -22,6 +26,8 @@ export const signedOutScreens: Feature<SignedOutParamList>['screens'] = {
   Disclaimer: { getComponent: () => DisclaimerScreen },
   SignUp: { getComponent: () => SignUpScreen },
   SignIn: { getComponent: () => SignInScreen },
+  ForgotPassword: { getComponent: () => ForgotPasswordScreen },
+  ResetPassword: { getComponent: () => ResetPasswordScreen },
 };
 
 /** The stack from sign-up until the profile questions are answered. */

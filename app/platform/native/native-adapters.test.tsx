@@ -2,6 +2,7 @@ import SystemPicker, { DateTimePickerAndroid } from '@react-native-community/dat
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import * as LocalAuthentication from 'expo-local-authentication';
+import * as ScreenCapture from 'expo-screen-capture';
 import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 import LottieView from 'lottie-react-native';
@@ -17,11 +18,26 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 jest.mock('@sentry/react-native', () => ({}));
 jest.mock('expo-local-authentication');
+jest.mock('expo-screen-capture');
 jest.mock('expo-secure-store', () => ({ AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1, setItemAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('react-native-view-shot', () => ({ captureRef: async () => 'iVBORw==' }));
 
 const adapters = createNativeAdapters({ apiBaseUrl: 'https://api.example.com' });
+
+it('protects the app switcher with the mechanism of the platform', async () => {
+  const [enableProtection, disableProtection] =
+    Platform.OS === 'android'
+      ? [ScreenCapture.preventScreenCaptureAsync, ScreenCapture.allowScreenCaptureAsync]
+      : [ScreenCapture.enableAppSwitcherProtectionAsync, ScreenCapture.disableAppSwitcherProtectionAsync];
+
+  await adapters.setAppSwitcherProtection(true);
+  expect(enableProtection).toHaveBeenCalledTimes(1);
+  expect(disableProtection).not.toHaveBeenCalled();
+
+  await adapters.setAppSwitcherProtection(false);
+  expect(disableProtection).toHaveBeenCalledTimes(1);
+});
 
 describe('storage', () => {
   it('returns values in the order of the keys, with null for a missing key', async () => {

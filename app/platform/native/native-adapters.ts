@@ -1,4 +1,5 @@
 import type { PlatformAdapters } from '../platform-adapters';
+import { setNativeAppSwitcherProtection } from './app-switcher-protection';
 import { appendNativeFilePart } from './append-native-file-part';
 import { asyncKeyValueStorage } from './async-key-value-storage';
 import { keychainStorage } from './keychain-storage';
@@ -22,6 +23,7 @@ export function createNativeAdapters({ apiBaseUrl, sentryDsn }: NativeSettings):
     storage: asyncKeyValueStorage,
     secureStorage: keychainStorage,
     biometrics: nativeBiometrics,
+    setAppSwitcherProtection: setNativeAppSwitcherProtection,
     notifications: createNotifeeNotifications(),
     sharing: nativeSharing,
     appendFilePart: appendNativeFilePart,

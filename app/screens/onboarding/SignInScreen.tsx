@@ -2,15 +2,16 @@ import { signInRequestSchema } from '@ironweek/core/accounts/credentials';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
+import { PasswordResetLink } from '../../components/account/PasswordResetLink';
+import { SubmitFooter } from '../../components/account/SubmitFooter';
+import { useRequestError } from '../../components/account/use-request-error';
 import { BackHeader } from '../../components/common/BackHeader';
-import { Banner } from '../../components/common/Banner';
 import { createSchemaValidation } from '../../components/common/form/schema-validation';
 import { useAppForm } from '../../components/common/form/use-app-form';
 import { Screen } from '../../components/common/Screen';
 import { EMAIL_INPUT_PROPS, NEXT_FIELD_PROPS } from '../../components/onboarding/credential-inputs';
 import { StepHeading } from '../../components/onboarding/StepHeading';
 import type { ScreenProps } from '../../navigation/param-lists';
-import { getErrorMessage } from '../../services/api/error-message';
 import { signIn, useExpiredLoginEmail } from '../../store/account';
 
 export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
@@ -18,18 +19,17 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
   const expiredLoginEmail = useExpiredLoginEmail();
   const [initialEmail] = useState(route.params?.email ?? expiredLoginEmail ?? '');
   const passwordRef = useRef<TextInput>(null);
-  const [requestError, setRequestError] = useState<unknown>(null);
+  const { formError, setRequestError, listeners } = useRequestError();
   const form = useAppForm({
     defaultValues: { email: initialEmail, password: '' },
     ...createSchemaValidation(signInRequestSchema),
-    listeners: { onChange: () => setRequestError(null) },
+    listeners,
     onSubmit: ({ value }) => signIn(signInRequestSchema.parse(value)).catch(setRequestError),
   });
 
   const footer = (
     <form.AppForm>
-      {requestError !== null && <Banner tone="error" title={getErrorMessage(requestError)} />}
-      <form.SubmitButton label={t('onboarding.signIn.submit')} />
+      <SubmitFooter label={t('onboarding.signIn.submit')} error={formError} />
     </form.AppForm>
   );
 
@@ -68,6 +68,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
           />
         )}
       </form.AppField>
+      <PasswordResetLink getEmail={() => form.getFieldValue('email')} />
     </Screen>
   );
 }

@@ -1,9 +1,11 @@
-import { MIN_PASSWORD_LENGTH, signUpRequestSchema } from '@ironweek/core/accounts/credentials';
-import { useRef, useState } from 'react';
+import { signUpRequestSchema } from '@ironweek/core/accounts/credentials';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
+import { NewPasswordField } from '../../components/account/NewPasswordField';
+import { SubmitFooter } from '../../components/account/SubmitFooter';
+import { useRequestError } from '../../components/account/use-request-error';
 import { BackHeader } from '../../components/common/BackHeader';
-import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { createSchemaValidation } from '../../components/common/form/schema-validation';
 import { useAppForm } from '../../components/common/form/use-app-form';
@@ -11,30 +13,23 @@ import { Screen } from '../../components/common/Screen';
 import { EMAIL_INPUT_PROPS, NEXT_FIELD_PROPS } from '../../components/onboarding/credential-inputs';
 import { StepHeading } from '../../components/onboarding/StepHeading';
 import type { ScreenProps } from '../../navigation/param-lists';
-import { hasErrorCode } from '../../services/api/api-error';
-import { getErrorMessage } from '../../services/api/error-message';
 import { signUp } from '../../store/account';
 
 export function SignUpScreen({ navigation, route }: ScreenProps<'SignUp'>) {
   const { t } = useTranslation();
   const emailRef = useRef<TextInput>(null);
   const passwordRef = useRef<TextInput>(null);
-  const [requestError, setRequestError] = useState<unknown>(null);
+  const { fieldErrors, formError, setRequestError, listeners } = useRequestError('email_taken', 'password_too_common');
   const form = useAppForm({
     defaultValues: { displayName: '', email: '', password: '', ...route.params },
     ...createSchemaValidation(signUpRequestSchema),
-    listeners: { onChange: () => setRequestError(null) },
+    listeners,
     onSubmit: ({ value }) => signUp(signUpRequestSchema.parse(value)).catch(setRequestError),
   });
 
-  const errorMessage = requestError === null ? undefined : getErrorMessage(requestError);
-  const emailError = hasErrorCode(requestError, 'email_taken') ? errorMessage : undefined;
-  const passwordError = hasErrorCode(requestError, 'password_too_common') ? errorMessage : undefined;
-
   const footer = (
     <form.AppForm>
-      {errorMessage !== undefined && !emailError && !passwordError && <Banner tone="error" title={errorMessage} />}
-      <form.SubmitButton label={t('onboarding.signUp.submit')} />
+      <SubmitFooter label={t('onboarding.signUp.submit')} error={formError} />
     </form.AppForm>
   );
 
@@ -58,14 +53,14 @@ export function SignUpScreen({ navigation, route }: ScreenProps<'SignUp'>) {
           <field.TextField
             ref={emailRef}
             label={t('onboarding.credentials.email')}
-            error={emailError}
+            error={fieldErrors.email_taken}
             {...EMAIL_INPUT_PROPS}
             {...NEXT_FIELD_PROPS}
             onSubmitEditing={() => passwordRef.current?.focus()}
           />
         )}
       </form.AppField>
-      {emailError ? (
+      {fieldErrors.email_taken ? (
         <Button
           variant="tinted"
           size="medium"
@@ -74,15 +69,11 @@ export function SignUpScreen({ navigation, route }: ScreenProps<'SignUp'>) {
         />
       ) : null}
       <form.AppField name="password">
-        {(field) => (
-          <field.TextField
+        {() => (
+          <NewPasswordField
             ref={passwordRef}
             label={t('onboarding.credentials.password')}
-            hint={t('onboarding.signUp.passwordHint', { minimum: MIN_PASSWORD_LENGTH })}
-            error={passwordError}
-            secureTextEntry
-            autoComplete="new-password"
-            enterKeyHint="go"
+            error={fieldErrors.password_too_common}
             onSubmitEditing={() => void form.handleSubmit()}
           />
         )}

@@ -1,4 +1,5 @@
 import { authResponseSchema, type SignInRequest, type SignUpRequest } from '@ironweek/core/accounts/credentials';
+import type { PasswordReset } from '@ironweek/core/accounts/password-reset';
 import { noop } from 'es-toolkit/function';
 
 import { createChunkedStorage } from '../storage/chunked-storage';
@@ -94,11 +95,16 @@ export class AccountManager {
     return this.authenticate('/auth/login', request);
   }
 
-  /** Ends the login on the phone, and on the server too if it can be reached. */
+  resetPassword(request: PasswordReset): Promise<void> {
+    return this.authenticate('/auth/password-reset', request);
+  }
+
+  /** Ends the login on the phone, and on the server too if it can be reached. While locked, the tokens are removed unread. */
   signOut(reason: CloseReason = 'signed_out'): Promise<void> {
     return this.runSerially(async () => {
       const { secureStorage, sendRequest } = this.options;
-      const tokens = this.state.login && (await readTokens(secureStorage, this.state.login.userId));
+      const { login, status } = this.state;
+      const tokens = login && status !== 'locked' && (await readTokens(secureStorage, login.userId));
       await this.closeLogin(reason);
       if (!tokens || reason === 'deleted') return;
       sendRequest({ method: 'POST', url: '/auth/logout', data: { refreshToken: tokens.refreshToken } }).catch(noop);
@@ -120,7 +126,7 @@ export class AccountManager {
     }
   }
 
-  private async authenticate(url: '/auth/signup' | '/auth/login', data: SignInRequest): Promise<void> {
+  private async authenticate(url: string, data: SignInRequest | PasswordReset): Promise<void> {
     const { storage, secureStorage, sendRequest, getNowMs } = this.options;
     const { user, ...tokenPair } = authResponseSchema.parse(await sendRequest({ method: 'POST', url, data }));
     const isNewAccount = url === '/auth/signup';

@@ -14,6 +14,7 @@ export function createBrowserAdapters(device: PreviewDevice): PlatformAdapters {
     storage,
     secureStorage,
     biometrics,
+    setAppSwitcherProtection: async () => undefined,
     notifications,
     sharing: browserSharing,
     async appendFilePart(formData, fieldName, { uri, fileName, mimeType }) {

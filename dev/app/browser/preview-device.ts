@@ -1,6 +1,7 @@
 import type { NotificationPermission } from '@ironweek/app/platform/local-notifications';
 import type { PushMessage } from '@ironweek/app/platform/push-gateway';
 import { signIn } from '@ironweek/app/store/account';
+import { FAKE_PRODUCT } from '@ironweek/test/fakes/fake-billing';
 import { accountManagerStore } from '@ironweek/app/services/account/current-account';
 
 import { formatApiBaseUrl } from '../api-address';
@@ -9,7 +10,7 @@ import { type BiometricSensor, BrowserBiometrics } from './browser-biometrics';
 import { BrowserNotifications } from './browser-notifications';
 import { createIndexedDbStorage } from './indexed-db-storage';
 import { persistStore } from './persist-store';
-import { showNotificationBanner } from './system-ui';
+import { showNotificationBanner, showSystemDialog } from './system-ui';
 
 /** Initial values that a browser test sets before the bundle loads. */
 export interface PreviewSettings {
@@ -33,6 +34,11 @@ function receivePush(message: PushMessage, hasBanner = true): void {
   if (hasBanner) showNotificationBanner(message, () => fakeProviders.pushGateway.press(message));
 }
 
+async function showPaymentDialog() {
+  const labels = { purchased: 'Simulate a purchase', refused: 'Simulate a refusal', cancelled: 'Cancel' };
+  return (await showSystemDialog(`${FAKE_PRODUCT.title}, ${FAKE_PRODUCT.displayPrice}`, labels)) ?? 'cancelled';
+}
+
 /** Creates the simulated phone, which the app, the preview panel and the browser tests share. */
 export function createPreviewDevice({
   apiBaseUrl = formatApiBaseUrl(window.location.hostname),
@@ -43,6 +49,8 @@ export function createPreviewDevice({
   const notifications = new BrowserNotifications();
   persistStore('biometrics', biometrics.store, { sensor: biometricSensor });
   persistStore('notifications', notifications.store, { permission: notificationPermission });
+  persistStore('billing', fakeProviders.billing.store, {});
+  fakeProviders.billing.requestPayment = showPaymentDialog;
   notifications.store.setState({ delivered: [] });
   fakeProviders.pushGateway.onServerPush = (message) => receivePush(message, document.visibilityState === 'hidden');
 

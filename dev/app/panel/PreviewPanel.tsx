@@ -13,9 +13,12 @@ const SENSOR_LABELS = {
   no_hardware: 'None',
 };
 
+const PURCHASE_LABELS = { none: 'No purchase', premium: 'Owns Premium' };
+
 /** The simulated phone's controls, beside the phone column. */
 export function PreviewPanel({ device }: { device: PreviewDevice }) {
   const { sensor } = useStore(device.biometrics.store);
+  const { purchaseId } = useStore(device.billing.store);
   return createPortal(
     <aside className="preview-panel" aria-label="Preview controls">
       <DemoLoginSection />
@@ -26,6 +29,14 @@ export function PreviewPanel({ device }: { device: PreviewDevice }) {
           labels={SENSOR_LABELS}
           value={sensor}
           onChange={(value) => device.biometrics.store.setState({ sensor: value })}
+        />
+        <PanelSelect
+          label="Store account"
+          labels={PURCHASE_LABELS}
+          value={purchaseId === null ? 'none' : 'premium'}
+          onChange={(value) =>
+            value === 'premium' ? device.billing.grantPurchase() : device.billing.store.setState({ purchaseId: null })
+          }
         />
       </section>
       <NotificationSection device={device} />

@@ -1,5 +1,5 @@
 import { FOLLOW_LISTS } from '@ironweek/core/community/people';
-import { useIsFocused , useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

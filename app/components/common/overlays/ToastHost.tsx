@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsAppLocked } from '../../../store/app-lock';
 import { createStyles } from '../../../theme/create-styles';
 import { radii, sizes, spacing } from '../../../theme/tokens';
 import { Button } from '../Button';
@@ -67,7 +68,8 @@ function ToastView({ toast }: { toast: Toast }) {
 
 export function ToastHost() {
   const toast = useToastStore((state) => state.toast);
-  return toast && <ToastView toast={toast} />;
+  // A toast waits for the unlock, since a screen reader would announce it through the lock screen.
+  return useIsAppLocked() ? null : toast && <ToastView toast={toast} />;
 }
 
 // Only the action receives touches, so a toast never blocks the control below it.
