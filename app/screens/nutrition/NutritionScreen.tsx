@@ -1,7 +1,7 @@
 import { addDays, getWeekStart } from '@ironweek/core/dates/local-date';
 import { sumMacros } from '@ironweek/core/nutrition/macros';
 import { listLoggedDays } from '@ironweek/core/nutrition/meal-entries';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../components/common/Screen';
@@ -34,6 +34,8 @@ export function NutritionScreen({ route, navigation }: TabScreenProps<'Nutrition
   const targets = useNutritionTargets();
   const days = useMemo(() => listLoggedDays(weekMeals.entities), [weekMeals.entities]);
   const entries = days.find((day) => day.date === date)?.entries ?? [];
+  // The chart starts below the visible area, so it does not delay the first paint.
+  const isFirstRenderDone = useDeferredValue(true, false);
 
   return (
     <Screen
@@ -61,7 +63,9 @@ export function NutritionScreen({ route, navigation }: TabScreenProps<'Nutrition
           renderStatus={(mealEntries) => <GroupSyncBadge type="meal" entities={mealEntries} />}
         />
         <WaterCard date={date} />
-        <WeekChartCard startDate={weekStart} days={days} selectedDate={date} targetKcal={targets.kcal} />
+        {isFirstRenderDone && (
+          <WeekChartCard startDate={weekStart} days={days} selectedDate={date} targetKcal={targets.kcal} />
+        )}
       </StorageLoadState>
     </Screen>
   );
