@@ -67,7 +67,7 @@ const LOW_PULLEY = [62, 14, 0] as const;
 
 export const poses: PoseTable = {
   'dumbbell-curl': { ...dumbbellCurl, secondCamera: [0, 0], mistake: createSwingMistake(dumbbellCurl.arms) },
-  'hammer-curl': { ...hammerCurl, secondCamera: [0, 0], mistake: createSwingMistake(hammerCurl.arms) },
+  'hammer-curl': { ...hammerCurl, secondCamera: [62, 6], mistake: createSwingMistake(hammerCurl.arms) },
   'barbell-curl': {
     ...barbellCurl,
     secondCamera: [0, 0],

@@ -70,9 +70,9 @@ export const poses: PoseTable = {
   'prone-t-raise': proneRaise,
   'prone-y-raise': {
     ...proneRaise,
-    camera: [84, 28],
+    camera: [84, 40],
     thumbnailProgress: 0,
-    arms: { ...proneRaise.arms, elevation: 142, plane: [76, 110] },
+    arms: { ...proneRaise.arms, elevation: 142, plane: [76, 107] },
   },
   'cable-external-rotation': {
     ...STANDING,
