@@ -57,14 +57,20 @@ export function formatBestSet(bestSet: BestSet, loadType: LoadType, unit: Weight
 }
 
 /** `52 min · 14 sets · 4,705 kg` */
+export function formatWorkoutTotals(
+  { durationSec, setCount, volumeKg }: { durationSec: number | null; setCount: number; volumeKg: number },
+  unit: WeightUnit,
+): string {
+  return compact([
+    durationSec && formatDuration(durationSec),
+    i18n.t('workout.setCount', { count: setCount }),
+    volumeKg && formatWeight(volumeKg, unit, 0),
+  ]).join(' · ');
+}
+
 export function formatSessionTotals(
   summary: Pick<SessionSummary, 'startedAt' | 'endedAt' | 'setCount' | 'volumeKg'>,
   unit: WeightUnit,
 ): string {
-  const durationSec = getSessionDurationSec(summary);
-  return compact([
-    durationSec && formatDuration(durationSec),
-    i18n.t('workout.setCount', { count: summary.setCount }),
-    summary.volumeKg && formatWeight(summary.volumeKg, unit, 0),
-  ]).join(' · ');
+  return formatWorkoutTotals({ ...summary, durationSec: getSessionDurationSec(summary) }, unit);
 }

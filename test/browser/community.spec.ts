@@ -5,6 +5,7 @@ import { listIds, publishPost, saveBenchSession } from '../server/community';
 import { expectAccessible } from './support/accessibility';
 import { chooseGalleryPhoto, getButton, getPost, openProfileBySearch } from './support/community';
 import { expect, test } from './support/fixtures';
+import { WorkoutPage } from './support/workout-page';
 
 test('a profile shows records only once its owner shares them, and never health data', async ({
   page,
@@ -163,4 +164,20 @@ test('a new avatar reaches the feed, which loads older posts on scrolling', asyn
 
   await page.getByRole('article').first().hover();
   await expect.poll(() => page.mouse.wheel(0, 3000).then(() => getButton(page, 'Day 0.').isVisible())).toBe(true);
+});
+
+test('the celebration posts a record once the user agrees to show it', async ({ page, phone, user }) => {
+  const workout = new WorkoutPage(page);
+  await saveBenchSession(user, 60);
+  await phone.open(user);
+  await workout.startWithExercise('Bench press');
+  await workout.getCell('Set 1 weight').click();
+  await workout.typeOnPad('65');
+  await workout.tickSets(1, 2);
+  await workout.pressButtons('Finish', 'Post to Community');
+
+  await expect(getButton(page, 'Post')).toBeDisabled();
+  await workout.pressButtons('Show workouts', 'Show records', 'Post', 'Done');
+  await phone.getTab('Community').click();
+  await expect(page.getByRole('article')).toHaveText([/Bench press record65 kgHeaviest weight · \+5 kg/]);
 });

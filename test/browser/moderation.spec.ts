@@ -46,12 +46,9 @@ test('a suspended user is told why and cannot post until reinstated', async ({
   createUser,
   createPhone,
 }) => {
-  const [offender, moderator] = await Promise.all([
-    createUser({ displayName: 'Sid Spammer' }),
-    createUser({ role: 'staff' }),
-  ]);
+  const offender = await createUser({ displayName: 'Sid Spammer' });
   await sendReport(user, 'post', (await publishPost(offender)).id);
-  await phone.open(moderator);
+  await phone.open(await createUser({ role: 'staff' }));
   await openModerationQueue(phone);
   await getButton(getPost(page, 'Sid Spammer'), 'Suspend').click();
   await page.getByRole('radio', { name: 'Spam' }).click();

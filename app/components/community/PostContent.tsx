@@ -3,12 +3,13 @@ import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import { useTranslation } from 'react-i18next';
 import { useMediaSource } from '../../hooks/use-media-source';
 import { useWeightFormat } from '../../hooks/use-weight-format';
+import { formatWorkoutTotals } from '../../locales/set-formats';
 import { Icon } from '../common/Icon';
 import { Column, Row } from '../common/Stack';
 import { Text } from '../common/Text';
 import { PostPhoto } from './PostPhoto';
 import { RecordHighlight } from './RecordHighlight';
-import { formatWorkoutTotals, getWorkoutName } from './workout-text';
+import { getWorkoutName } from './workout-text';
 import { WorkoutSummaryCard } from './WorkoutSummaryCard';
 
 /** A preview crops the photo, and lets a beaten record stand in for the list of exercises. */

@@ -8,6 +8,7 @@ import { useWeightFormat } from '../../hooks/use-weight-format';
 import { formatAchievementName } from '../../locales/achievement-formats';
 import { formatRelativeDate } from '../../locales/date-formats';
 import { formatRecordParts } from '../../locales/record-formats';
+import { formatWorkoutTotals } from '../../locales/set-formats';
 import { useToday } from '../../store/today';
 import { spacing } from '../../theme/tokens';
 import { Card } from '../common/Card';
@@ -19,7 +20,7 @@ import { Stat } from '../common/Stat';
 import { Text } from '../common/Text';
 import { ExerciseThumbnail } from '../exercises/ExerciseThumbnail';
 import { AchievementBadge } from '../records/AchievementBadge';
-import { formatWorkoutTotals, getSharedExerciseName, getWorkoutName } from './workout-text';
+import { getSharedExerciseName, getWorkoutName } from './workout-text';
 
 /** The records, achievements and workouts that a profile shares. A section without entries is left out. */
 export function ProfileHighlights({ profile }: { profile: PublicProfile }) {

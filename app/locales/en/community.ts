@@ -47,6 +47,7 @@ export const community = {
   },
   composer: {
     title: 'New post',
+    postWorkout: 'Post to Community',
     audience: 'Shown to your followers and on your profile',
     field: 'Your post',
     placeholder: 'How did training go?',

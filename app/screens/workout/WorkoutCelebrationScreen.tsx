@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Share from 'lucide-react-native/icons/share';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import { useDeferredValue, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -47,15 +48,23 @@ export function WorkoutCelebrationScreen({ navigation, route }: ScreenProps<'Wor
   useAndroidBackButton(useIsFocused(), closeCelebration);
 
   const footer = (
-    <Row gap="md" style={isEntering && styles.inert}>
+    <Row wrap gap="sm" style={isEntering && styles.inert}>
+      <Button
+        variant="secondary"
+        icon={UsersRound}
+        label={t('community.feed.post')}
+        aria-label={t('community.composer.postWorkout')}
+        onPress={() => navigation.navigate('PostComposer', { sessionId: summary.id })}
+        style={styles.action}
+      />
       <Button
         variant="secondary"
         icon={Share}
         label={t('common.share')}
         onPress={() => setIsSharing(true)}
-        style={{ flex: 1 }}
+        style={styles.action}
       />
-      <Button label={t('common.done')} onPress={closeCelebration} style={{ flex: 1 }} />
+      <Button label={t('common.done')} onPress={closeCelebration} style={styles.action} />
     </Row>
   );
   return (
@@ -89,4 +98,8 @@ export function WorkoutCelebrationScreen({ navigation, route }: ScreenProps<'Wor
   );
 }
 
-const styles = StyleSheet.create({ details: { gap: spacing.md }, inert: { pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+  action: { flexGrow: 1 },
+  details: { gap: spacing.md },
+  inert: { pointerEvents: 'none' },
+});
