@@ -3,6 +3,8 @@ import { scaleLinear } from 'd3-scale';
 import { chunk, maxBy, minBy, uniq } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 
+const FINE_TICK_COUNT = 8;
+
 export interface ChartPoint {
   date: LocalDate;
   /** In the displayed unit, so that the axis gets round numbers. */
@@ -26,7 +28,8 @@ export function createValueAxis(
   { top, bottom }: { top: number; bottom: number },
 ) {
   const tickCount = bottom - top > 100 ? 3 : 2;
-  const scale = scaleLinear([minimum, maximum], [bottom, top]).nice(tickCount);
+  // Rounding an axis that starts at zero up to a grid line could leave half of the plot empty.
+  const scale = scaleLinear([minimum, maximum], [bottom, top]).nice(minimum === 0 ? FINE_TICK_COUNT : tickCount);
   const ticks = scale.ticks(tickCount);
   // A count must not get a grid line at 0.5.
   return { scale, ticks: minimum === 0 && maximum >= 1 ? ticks.filter(Number.isInteger) : ticks };

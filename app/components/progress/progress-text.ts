@@ -1,12 +1,15 @@
+import type { LoadType } from '@ironweek/core/exercises/taxonomy';
 import type { Measure } from '@ironweek/core/progress/exercise-measures';
 import type { SessionTotals } from '@ironweek/core/progress/session-totals';
+import { getRecordAmount } from '@ironweek/core/records/record-set';
+import type { PersonalRecord } from '@ironweek/core/records/schemas';
 import { convertFromKg, convertToKg, type WeightUnit } from '@ironweek/core/units/weight';
 import { identity } from 'es-toolkit/function';
 import { formatDuration } from '../../locales/duration-formats';
 import { i18n } from '../../locales/i18n';
 import { formatNumber, formatWeightValue } from '../../locales/number-formats';
 import { formatRecordParts, type ValueParts } from '../../locales/record-formats';
-import { formatSetField } from '../../locales/set-formats';
+import { formatBestSet, formatSetField } from '../../locales/set-formats';
 
 /** `1,204 workouts` or `1 record` */
 export function formatCount(noun: 'workout' | 'record', count: number): string {
@@ -18,6 +21,11 @@ export function formatTotalParts(field: keyof SessionTotals, value: number, unit
     return { value: formatWeightValue(value, unit, 0), unit: i18n.t(`taxonomy.weightUnit.${unit}`) };
   if (field === 'durationSec' && value > 0) return { value: formatDuration(value) };
   return { value: formatNumber(value, 1) };
+}
+
+/** The set that achieved `record`: `82.5 kg × 6`. */
+export function formatRecordSet(record: PersonalRecord, loadType: LoadType, unit: WeightUnit): string {
+  return formatBestSet([record.weightKg, getRecordAmount(record)], loadType, unit);
 }
 
 export function formatMeasureName(measure: Measure): string {

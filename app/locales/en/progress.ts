@@ -48,6 +48,8 @@ export const progress = {
   session: {
     repeat: 'Repeat workout',
     post: 'Post to the community',
+    records_one: 'Record',
+    records_other: 'Records',
     superset: 'Superset',
     perHand: 'Weight per hand',
   },

@@ -1,9 +1,9 @@
 import type { LoadType } from '../exercises/taxonomy';
+import { findRecordSet } from '../records/record-set';
 import type { PersonalRecord } from '../records/schemas';
 import type { Session, SetEntry, SetType } from '../sessions/schemas';
 import { listPerformedExercises, type PerformedExercise } from '../sessions/session-exercises';
 import { resolveLoadType, type LoadTypeLookup } from '../sessions/session-summary';
-import { getSetAmount, isCountedSet, type SetValues } from '../sessions/set-rules';
 import { isSameSeries } from '../workout/draft';
 
 export interface AnnotatedSet extends SetEntry {
@@ -16,18 +16,6 @@ export interface AnnotatedSet extends SetEntry {
 export interface AnnotatedExercise extends PerformedExercise {
   loadType: LoadType;
   sets: AnnotatedSet[];
-}
-
-/** Returns the first counted set that achieves `record`. `sets` belong to the record's exercise. */
-export function findRecordSet<Set extends SetValues>(
-  sets: readonly Set[],
-  loadType: LoadType,
-  record: PersonalRecord,
-): Set | undefined {
-  const amount = record.kind === 'max_duration' ? record.value : record.reps;
-  return sets.find(
-    (set) => isCountedSet(set, loadType) && set.weightKg === record.weightKg && getSetAmount(set, loadType) === amount,
-  );
 }
 
 /** Lists the exercises of `session` with their ticked sets, and assigns each of its `records` to one set. */

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatRelativeDate } from '../../../locales/date-formats';
 import { formatRecordGain, formatRecordValue, joinValueParts } from '../../../locales/record-formats';
-import { formatBestSet } from '../../../locales/set-formats';
 import { createStyles } from '../../../theme/create-styles';
 import { radii, spacing } from '../../../theme/tokens';
 import { Button } from '../../common/Button';
@@ -15,6 +14,7 @@ import { ListRow } from '../../common/ListRow';
 import { SegmentedControl } from '../../common/SegmentedControl';
 import { Column } from '../../common/Stack';
 import { Text } from '../../common/Text';
+import { formatRecordSet } from '../progress-text';
 import type { TrainingLog } from '../training-log';
 
 const INITIAL_ROW_COUNT = 5;
@@ -71,16 +71,13 @@ export const RecordTimeline = memo(function RecordTimeline({
       {timeline.slice(0, rowCount).map((record, index) => {
         const gain = formatRecordGain(record, unit);
         const date = formatRelativeDate(record.date, today);
-        const amount = kind === 'max_duration' ? record.value : record.reps;
         return (
           <ListRow
             key={record.sessionId}
             leading={<TimelineMarker isLatest={index === 0} isEarliest={!gain} />}
             title={formatRecordValue(kind, record.value, unit)}
             tone={index === 0 ? 'record' : undefined}
-            subtitle={
-              record.weightKg > 0 ? `${formatBestSet([record.weightKg, amount], loadType, unit)} · ${date}` : date
-            }
+            subtitle={record.weightKg > 0 ? `${formatRecordSet(record, loadType, unit)} · ${date}` : date}
             value={gain ? joinValueParts(gain) : t('workout.celebration.firstRecords')}
             onPress={() => onSelectSession(record.sessionId)}
           />

@@ -1,16 +1,18 @@
 import type { ExerciseEntry } from '@ironweek/core/progress/exercise-history';
 import type { ExerciseRecords } from '@ironweek/core/records/personal-records';
+import type { PersonalRecord } from '@ironweek/core/records/schemas';
 import { IMPROVED_KIND_ORDER } from '@ironweek/core/workout/record-significance';
 import { compact } from 'es-toolkit/array';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatRelativeDate } from '../../../locales/date-formats';
-import { formatRecordParts, formatRecordWithKind } from '../../../locales/record-formats';
+import { formatRecordParts } from '../../../locales/record-formats';
 import { formatBestSet } from '../../../locales/set-formats';
 import { ListRow } from '../../common/ListRow';
 import { Stat } from '../../common/Stat';
 import { ExerciseThumbnail } from '../../exercises/ExerciseThumbnail';
 import { getExerciseName } from '../../workout/exercise-name';
+import { formatRecordSet } from '../progress-text';
 import type { TrainingLog } from '../training-log';
 
 interface ExerciseRecordsRowProps extends Pick<TrainingLog, 'display' | 'onSelectExercise'> {
@@ -30,18 +32,19 @@ export const ExerciseRecordsRow = memo(function ExerciseRecordsRow({
   const { today, unit, lookupExercise } = display;
   const [mainRecord, ...otherRecords] = IMPROVED_KIND_ORDER.flatMap((kind) => records?.[kind] ?? []);
   const [bestSet] = exercise.bestSets;
-  const captions =
-    otherRecords.length > 0
-      ? otherRecords.map((record) => formatRecordWithKind(record, unit))
-      : [
-          !mainRecord && bestSet && formatBestSet(bestSet, exercise.loadType, unit),
-          formatRelativeDate(mainRecord?.date ?? date, today),
-        ];
+  const describeRecord = (record: PersonalRecord) =>
+    `${t(`workout.records.shortKind.${record.kind}`)}: ${formatRecordSet(record, exercise.loadType, unit)}`;
+  const caption =
+    otherRecords.map(describeRecord).join('\n') ||
+    compact([
+      !mainRecord && bestSet && formatBestSet(bestSet, exercise.loadType, unit),
+      formatRelativeDate(mainRecord?.date ?? date, today),
+    ]).join(' · ');
   return (
     <ListRow
       leading={<ExerciseThumbnail exerciseId={exercise.exerciseId} />}
       title={getExerciseName(exercise, lookupExercise)}
-      subtitle={compact(captions).join(' · ')}
+      subtitle={caption}
       trailing={
         mainRecord && (
           <Stat

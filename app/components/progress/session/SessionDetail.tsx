@@ -50,7 +50,11 @@ export function SessionDetail({ session, records = NO_RECORDS, display, onSelect
             unit={unit}
           >
             {records.length > 0 && (
-              <Stat value={formatNumber(records.length)} label={t('progress.records.title')} color="record" />
+              <Stat
+                value={formatNumber(records.length)}
+                label={t('progress.session.records', { count: records.length })}
+                color="record"
+              />
             )}
           </TotalsRow>
           {session.notes ? (
