@@ -1,13 +1,13 @@
 import { partition } from 'es-toolkit/array';
 import { memo, useMemo } from 'react';
 import { Path } from 'react-native-svg';
-import { useMeasuredWidth } from '../../hooks/use-measured-width';
 import { blendColors } from '../../theme/color-math';
 import type { ColorName } from '../../theme/themes';
 import { useTheme } from '../../theme/use-theme';
 import { downsamplePoints, type PlottedPoint } from './chart-data';
 import { layOutBarChart } from './chart-layout';
 import { ChartFrame, type ChartProps } from './ChartFrame';
+import { useChartWidth } from './use-chart-width';
 
 type BarLayout = NonNullable<ReturnType<typeof layOutBarChart>>;
 
@@ -43,7 +43,7 @@ const BarSeries = memo(function BarSeries({ layout, color }: { layout: BarLayout
 
 /** One bar per point, from zero. The last bar is highlighted unless its `isHighlighted` is false. */
 export function BarChart({ points, target, color = 'accent', height = 120, ...props }: ChartProps) {
-  const [width, measureWidth] = useMeasuredWidth();
+  const [width, measureWidth] = useChartWidth();
   const layout = useMemo(() => layOutBarChart(points, { width, height, target }), [points, width, height, target]);
   return (
     <ChartFrame {...props} layout={layout} height={height} onLayout={measureWidth}>

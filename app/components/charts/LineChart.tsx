@@ -1,12 +1,12 @@
 import { area, line } from 'd3-shape';
 import { memo, useId, useMemo } from 'react';
 import { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
-import { useMeasuredWidth } from '../../hooks/use-measured-width';
 import type { ColorName } from '../../theme/themes';
 import { useTheme } from '../../theme/use-theme';
 import { type ChartPoint, downsamplePoints, type PlottedPoint, removeOverlappingPoints } from './chart-data';
 import { layOutLineChart } from './chart-layout';
 import { ChartFrame, type ChartProps } from './ChartFrame';
+import { useChartWidth } from './use-chart-width';
 
 interface LineChartProps extends ChartProps {
   /** A second series over the same dates, such as a moving average. It becomes the emphasised line. */
@@ -67,7 +67,7 @@ const LineSeries = memo(function LineSeries({
 });
 
 export function LineChart({ points, trendPoints, target, color = 'accent', height = 164, ...props }: LineChartProps) {
-  const [width, measureWidth] = useMeasuredWidth();
+  const [width, measureWidth] = useChartWidth();
   const layout = useMemo(
     () => layOutLineChart(points, trendPoints ?? [], { width, height, target }),
     [points, trendPoints, width, height, target],

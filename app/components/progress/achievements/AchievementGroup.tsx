@@ -5,11 +5,11 @@ import { formatAchievementName } from '../../../locales/achievement-formats';
 import { formatDate } from '../../../locales/date-formats';
 import { spacing } from '../../../theme/tokens';
 import { Card } from '../../common/Card';
-import { PressableScale } from '../../common/PressableScale';
 import { SectionHeader } from '../../common/SectionHeader';
 import { Column } from '../../common/Stack';
 import { Text } from '../../common/Text';
 import { AchievementBadge } from '../../records/AchievementBadge';
+import { FlatPressable } from '../../workout/logger/FlatPressable';
 import { formatAchievementProgress } from './achievement-text';
 import { AchievementProgressBar } from './AchievementProgressBar';
 
@@ -25,7 +25,7 @@ function AchievementTile({ achievement, onPress }: { achievement: AchievementSta
   const date = achievement.unlockDate && formatDate(achievement.unlockDate, 'withYear');
   const status = date ? t('progress.achievements.unlockedOn', { date }) : formatAchievementProgress(achievement);
   return (
-    <PressableScale aria-label={`${name}, ${status}`} onPress={onPress} style={styles.tile}>
+    <FlatPressable aria-label={`${name}, ${status}`} onPress={onPress} style={styles.tile}>
       <AchievementBadge achievement={achievement} isLocked={!date} size={68} />
       <Text
         variant="label"
@@ -44,7 +44,7 @@ function AchievementTile({ achievement, onPress }: { achievement: AchievementSta
           <AchievementProgressBar achievement={achievement} />
         </Column>
       )}
-    </PressableScale>
+    </FlatPressable>
   );
 }
 

@@ -2,7 +2,7 @@ import { getMonth, type LocalDate } from '@ironweek/core/dates/local-date';
 import type { RecordHistory } from '@ironweek/core/records/record-history';
 import { sumBy } from 'es-toolkit/math';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatDate } from '../../../locales/date-formats';
@@ -39,6 +39,9 @@ export function SessionCalendar({
   const selectedDate = selection === month ? null : selection;
   const monthSummaries = useMemo(() => summaries.filter(({ date }) => date.startsWith(month)), [summaries, month]);
   const listSessionsOn = (date: LocalDate) => monthSummaries.filter((summary) => summary.date === date);
+  const listedSummaries = selectedDate ? listSessionsOn(selectedDate) : monthSummaries;
+  // The sessions render after the month is painted.
+  const isFirstRenderDone = useDeferredValue(true, false);
 
   function getActivity(date: LocalDate): DayActivity {
     const sessions = listSessionsOn(date);
@@ -72,13 +75,15 @@ export function SessionCalendar({
   return (
     <SessionList
       {...listProps}
-      summaries={selectedDate ? listSessionsOn(selectedDate) : monthSummaries}
+      summaries={isFirstRenderDone ? listedSummaries : []}
       title={selectedDate ? formatDate(selectedDate, 'withWeekday') : undefined}
       ListHeaderComponent={calendar}
       ListEmptyComponent={
-        <Text color="textSecondary" align="center" style={styles.empty}>
-          {t(selectedDate ? 'progress.history.emptyDay' : 'progress.history.emptyMonth')}
-        </Text>
+        listedSummaries.length > 0 ? null : (
+          <Text color="textSecondary" align="center" style={styles.empty}>
+            {t(selectedDate ? 'progress.history.emptyDay' : 'progress.history.emptyMonth')}
+          </Text>
+        )
       }
       ListFooterComponent={
         selectedDate && onAddSession ? (
