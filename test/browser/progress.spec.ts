@@ -82,7 +82,7 @@ test('charts each load type by its own measure, in lb, and shares an image', asy
   expect((await download).suggestedFilename()).toMatch(/^ironweek-.*\.png$/);
 });
 
-test('adds a workout on a calendar day offline, then saves it as a routine and repeats it', async ({
+test('adds a workout on a calendar day offline and deletes it, then saves another as a routine and repeats it', async ({
   page,
   phone,
   user,
@@ -106,6 +106,9 @@ test('adds a workout on a calendar day offline, then saves it as a routine and r
   await expect(pendingCards).toHaveCount(1);
   await phone.goOnline();
   await expect(pendingCards).toHaveCount(0);
+
+  await workout.pressButtons(/^Workout .* × /, 'Edit workout', 'Delete workout');
+  await expect(selectedDay).toHaveAccessibleName(/1 workout, 3 records$/);
 
   await workout.pressButtons(/^Morning/, 'More options', 'Save as a routine');
   await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Morning');

@@ -28,7 +28,7 @@ export function SessionLink({ session, onOpen }: { session: SessionSummary; onOp
         }
         onPress={() => {
           onOpen?.();
-          navigation.navigate('SessionEditor', { sessionId: session.id });
+          navigation.navigate('SessionDetail', { sessionId: session.id });
         }}
       />
     </Card>

@@ -53,11 +53,17 @@ export function ExerciseDetailScreen({ route, navigation }: ScreenProps<'Exercis
       footer={<ExerciseFooter exercise={exercise} />}
     >
       <ExerciseDemonstration exerciseId={exerciseId} />
-      <ExerciseRecordsCard exerciseId={exerciseId} />
+      <ExerciseRecordsCard
+        exerciseId={exerciseId}
+        onPress={() => navigation.navigate('ExerciseProgress', { exerciseId })}
+      />
       {isFirstRenderDone && (
         <>
           {demonstratedExercise && <TechniqueGuide exercise={demonstratedExercise} />}
-          <ExerciseHistoryCard exerciseId={exerciseId} />
+          <ExerciseHistoryCard
+            exerciseId={exerciseId}
+            onSelectSession={(sessionId) => navigation.navigate('SessionDetail', { sessionId })}
+          />
           <ExerciseFacts exercise={exercise} />
           <AlternativeList exercise={exercise} loadsActiveInjury={warning?.status === 'active'} />
           <Text variant="caption" color="textMuted" align="center">

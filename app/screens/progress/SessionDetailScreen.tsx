@@ -1,18 +1,18 @@
+import { useFocusEffect } from '@react-navigation/native';
 import Repeat from 'lucide-react-native/icons/repeat';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '../../components/common/BackHeader';
 import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
 import { SessionDetail } from '../../components/progress/session/SessionDetail';
 import { SyncBadge } from '../../components/sync/SyncBadge';
-import { deleteSessionWithUndo } from '../../components/workout/session-actions';
 import { SessionLoadState } from '../../components/workout/SessionLoadState';
 import { useStartWorkout } from '../../hooks/use-start-workout';
 import { useTrainingLog } from '../../hooks/use-training-log';
 import { formatRelativeDate, formatTime } from '../../locales/date-formats';
 import type { ScreenProps } from '../../navigation/param-lists';
-import { useSession } from '../../store/sessions';
+import { useSession, useSessionSummary } from '../../store/sessions';
 import { SessionMenu } from './SessionMenu';
 
 export function SessionDetailScreen({ navigation, route }: ScreenProps<'SessionDetail'>) {
@@ -21,16 +21,18 @@ export function SessionDetailScreen({ navigation, route }: ScreenProps<'SessionD
   const { history, display, onSelectExercise } = useTrainingLog();
   const { session, ...load } = useSession(sessionId);
   const startWorkout = useStartWorkout();
-  const [isDeleting, setIsDeleting] = useState(false);
-
-  async function deleteSession() {
-    setIsDeleting(true);
-    if (await deleteSessionWithUndo(sessionId)) navigation.goBack();
-    else setIsDeleting(false);
-  }
+  const isStored = useSessionSummary(sessionId) !== undefined;
+  const [wasStored] = useState(isStored);
+  const isDeleted = wasStored && !isStored;
+  // The deletion can also come from the editor above this screen.
+  useFocusEffect(
+    useCallback(() => {
+      if (isDeleted) navigation.goBack();
+    }, [isDeleted, navigation]),
+  );
 
   if (!session) {
-    return <Screen header={<BackHeader />}>{!isDeleting && <SessionLoadState {...load} />}</Screen>;
+    return <Screen header={<BackHeader />}>{!isDeleted && <SessionLoadState {...load} />}</Screen>;
   }
 
   const title = session.name ?? t('workout.defaultName');
@@ -40,7 +42,7 @@ export function SessionDetailScreen({ navigation, route }: ScreenProps<'SessionD
         <BackHeader
           title={title}
           subtitle={`${formatRelativeDate(session.date, display.today, 'withWeekday')} · ${formatTime(session.startedAt)}`}
-          actions={<SessionMenu sessionId={sessionId} title={title} onDelete={() => void deleteSession()} />}
+          actions={<SessionMenu sessionId={sessionId} title={title} />}
         />
       }
       footer={

@@ -1,21 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import ListPlus from 'lucide-react-native/icons/list-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
+import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '../../components/common/ActionSheet';
 import { IconButton } from '../../components/common/IconButton';
+import { deleteSessionWithUndo } from '../../components/workout/session-actions';
 
 interface SessionMenuProps {
   sessionId: string;
   title: string;
-  onDelete: () => void;
 }
 
 /** The header actions of a session's detail screen. */
-export function SessionMenu({ sessionId, title, onDelete }: SessionMenuProps) {
+export function SessionMenu({ sessionId, title }: SessionMenuProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isOpen, setIsOpen] = useState(false);
@@ -34,10 +35,20 @@ export function SessionMenu({ sessionId, title, onDelete }: SessionMenuProps) {
         actions={[
           {
             label: t('workout.celebration.saveAsRoutine'),
-            icon: ListPlus,
+            icon: ClipboardList,
             onPress: () => navigation.navigate('RoutineEditor', { sourceSessionId: sessionId }),
           },
-          { label: t('workout.editor.delete'), icon: Trash, isDestructive: true, onPress: onDelete },
+          {
+            label: t('progress.session.post'),
+            icon: Users,
+            onPress: () => navigation.navigate('PostComposer', { sessionId }),
+          },
+          {
+            label: t('workout.editor.delete'),
+            icon: Trash,
+            isDestructive: true,
+            onPress: () => void deleteSessionWithUndo(sessionId),
+          },
         ]}
       />
     </>
