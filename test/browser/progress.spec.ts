@@ -100,6 +100,7 @@ test('adds a workout on a calendar day offline and deletes it, then saves anothe
 
   await workout.pressButtons(/^Add a workout on/);
   await workout.addExercise('Bench press');
+  await workout.tickSets(1);
   await workout.pressButtons('Save');
   await expect(selectedDay).toHaveAccessibleName(/2 workouts, 3 records$/);
   const pendingCards = getSessionCards(page).filter({ hasText: 'Waiting to sync' });

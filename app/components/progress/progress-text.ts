@@ -16,11 +16,25 @@ export function formatCount(noun: 'workout' | 'record', count: number): string {
   return i18n.t(`progress.${noun}Count`, { count, value: formatNumber(count) });
 }
 
-export function formatTotalParts(field: keyof SessionTotals, value: number, unit: WeightUnit): ValueParts {
-  if (field === 'volumeKg')
-    return { value: formatWeightValue(value, unit, 0), unit: i18n.t(`taxonomy.weightUnit.${unit}`) };
-  if (field === 'durationSec' && value > 0) return { value: formatDuration(value) };
-  return { value: formatNumber(value, 1) };
+/** A total of sessions, or of one exercise's sets. */
+export type TotalField = keyof SessionTotals | 'reps' | 'holdSec' | 'distanceM';
+
+export function formatTotalParts(field: TotalField, value: number, unit: WeightUnit): ValueParts {
+  switch (field) {
+    case 'volumeKg':
+      return { value: formatWeightValue(value, unit, 0), unit: i18n.t(`taxonomy.weightUnit.${unit}`) };
+    case 'durationSec':
+      return { value: value > 0 ? formatDuration(value) : formatNumber(0) };
+    case 'reps':
+      return formatMeasureParts('max_reps', value, unit);
+    case 'holdSec':
+      return formatMeasureParts('max_duration', value, unit);
+    case 'distanceM':
+      return formatMeasureParts('max_distance', value, unit);
+    case 'sessionCount':
+    case 'setCount':
+      return { value: formatNumber(value, 1) };
+  }
 }
 
 /** The set that achieved `record`: `82.5 kg × 6`. */
@@ -46,7 +60,7 @@ interface AxisUnit {
 
 const SECONDS_PER_HOUR = 3600;
 
-export function getAxisUnit(quantity: Measure | keyof SessionTotals, unit: WeightUnit): AxisUnit {
+export function getAxisUnit(quantity: Measure | TotalField, unit: WeightUnit): AxisUnit {
   switch (quantity) {
     case 'volumeKg':
     case 'est_1rm':

@@ -10,6 +10,7 @@ type ExerciseRow = [
   volumeKg: number,
   bestSets: BestSet[],
   name: string | null,
+  totalAmount: number,
 ];
 
 export type SummaryRow = [
@@ -25,13 +26,21 @@ export type SummaryRow = [
   exercises: ExerciseRow[],
 ];
 
-function encodeExercise({ exerciseId, loadType, setCount, volumeKg, bestSets, name }: ExerciseSummary): ExerciseRow {
-  return [exerciseId, loadType, setCount, volumeKg, bestSets, name ?? null];
+function encodeExercise(exercise: ExerciseSummary): ExerciseRow {
+  const { exerciseId, loadType, setCount, volumeKg, bestSets, name, totalAmount } = exercise;
+  return [exerciseId, loadType, setCount, volumeKg, bestSets, name ?? null, totalAmount];
 }
 
 // The decoders index their rows: Babel compiles array destructuring to a helper that is slow over a long history.
 function decodeExercise(row: ExerciseRow): ExerciseSummary {
-  const summary = { exerciseId: row[0], loadType: row[1], setCount: row[2], volumeKg: row[3], bestSets: row[4] };
+  const summary = {
+    exerciseId: row[0],
+    loadType: row[1],
+    setCount: row[2],
+    volumeKg: row[3],
+    bestSets: row[4],
+    totalAmount: row[6],
+  };
   return row[5] === null ? summary : { ...summary, name: row[5] };
 }
 

@@ -17,6 +17,8 @@ export interface ExerciseSummary {
   loadType: LoadType;
   setCount: number;
   volumeKg: number;
+  /** The repetitions, seconds or metres of all counted sets. */
+  totalAmount: number;
   /** The best load for each distinct amount, best load first. */
   bestSets: BestSet[];
 }
@@ -59,6 +61,7 @@ export function summarizeExercise(exerciseId: string, loadType: LoadType, sets: 
       sumBy(countedSets, (set) => computeSetVolumeKg(set, loadType)),
       3,
     ),
+    totalAmount: sumBy(rankedSets, ([, amount]) => amount),
     bestSets: uniqBy(rankedSets, ([, amount]) => amount),
   };
 }

@@ -9,14 +9,23 @@ import { Text } from '../../common/Text';
 import { formatTotalParts } from '../progress-text';
 import { TotalsChart } from '../TotalsChart';
 
-/** The volume of each entry, or its set count when the last entry moved no load. Renders nothing without entries. */
+const AMOUNT_FIELDS = {
+  external: 'reps',
+  bodyweight: 'reps',
+  assisted: 'reps',
+  duration: 'holdSec',
+  distance: 'distanceM',
+} as const;
+
+/** The volume of each entry, or its total amount when the last entry moved no load. Renders nothing without entries. */
 export function WorkloadCard({ entries, unit }: { entries: readonly ExerciseEntry[]; unit: WeightUnit }) {
   const { t } = useTranslation();
   const lastExercise = entries.at(-1)?.exercise;
-  const field = lastExercise?.volumeKg ? 'volumeKg' : 'setCount';
+  const field = lastExercise?.volumeKg === 0 ? AMOUNT_FIELDS[lastExercise.loadType] : 'volumeKg';
+  const valueKey = field === 'volumeKg' ? field : 'totalAmount';
   const points = useMemo(
-    () => entries.map(({ date, exercise }) => ({ date, value: exercise[field] })),
-    [entries, field],
+    () => entries.map(({ date, exercise }) => ({ date, value: exercise[valueKey] })),
+    [entries, valueKey],
   );
   if (!lastExercise) return null;
 
@@ -25,7 +34,7 @@ export function WorkloadCard({ entries, unit }: { entries: readonly ExerciseEntr
     <Card>
       <Row wrap justify="space-between">
         <Text color="textSecondary">{label}</Text>
-        <Stat {...formatTotalParts(field, lastExercise[field], unit)} />
+        <Stat {...formatTotalParts(field, lastExercise[valueKey], unit)} />
       </Row>
       <TotalsChart label={label} field={field} unit={unit} points={points} height={104} />
     </Card>

@@ -42,6 +42,7 @@ export const exerciseSummaries = pgTable(
     loadType: text().$type<LoadType>().notNull(),
     setCount: integer().notNull(),
     volumeKg: doublePrecision().notNull(),
+    totalAmount: doublePrecision().notNull(),
     estimatedOneRepMaxKg: doublePrecision(),
     bestSets: jsonb().$type<BestSet[]>().notNull(),
   },
