@@ -10,7 +10,7 @@ import { formatTotalParts, getAxisUnit, type TotalField } from './progress-text'
 
 const AXIS_FORMATTERS: Partial<Record<TotalField, (value: number) => string>> = {
   durationSec: (hours) => i18n.t('common.duration.hours', { hours: formatNumber(hours) }),
-  holdSec: formatTimer,
+  holdSec: (minutes) => formatTimer(Math.round(minutes * 60)),
 };
 
 interface TotalsChartProps extends Pick<ChartProps, 'label' | 'points' | 'height'> {

@@ -72,6 +72,8 @@ export function getAxisUnit(quantity: Measure | TotalField, unit: WeightUnit): A
         convertToAxis: (seconds) => seconds / SECONDS_PER_HOUR,
         convertFromAxis: (hours) => hours * SECONDS_PER_HOUR,
       };
+    case 'holdSec':
+      return { convertToAxis: (seconds) => seconds / 60, convertFromAxis: (minutes) => Math.round(minutes * 60) };
     default:
       return { convertToAxis: identity, convertFromAxis: identity };
   }

@@ -24,7 +24,7 @@ export function SessionDetailScreen({ navigation, route }: ScreenProps<'SessionD
   const isStored = useSessionSummary(sessionId) !== undefined;
   const [wasStored] = useState(isStored);
   const isDeleted = wasStored && !isStored;
-  // The deletion can also come from the editor above this screen.
+  // The deletion can also come from another phone, or from a screen above this one.
   useFocusEffect(
     useCallback(() => {
       if (isDeleted) navigation.goBack();

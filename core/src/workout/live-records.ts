@@ -1,7 +1,8 @@
 import { uniqBy } from 'es-toolkit/array';
 import { deriveSessionRecords, type CurrentRecords } from '../records/personal-records';
+import { findRecordSet } from '../records/record-set';
 import { summarizeExercise } from '../sessions/session-summary';
-import { getSetAmount, isCountedSet } from '../sessions/set-rules';
+import { isCountedSet } from '../sessions/set-rules';
 import type { WorkoutDraft } from './draft';
 import { convertToSetValues } from './finish';
 import { rankRecords, type RankedRecord } from './record-significance';
@@ -21,10 +22,7 @@ export function findLiveRecords(draft: WorkoutDraft, priorRecords: CurrentRecord
     );
 
     for (const record of rankRecords(records, priorRecords)) {
-      const amount = record.kind === 'max_duration' ? record.value : record.reps;
-      const recordSet = countedSets.find(
-        (set) => set.weightKg === record.weightKg && getSetAmount(set, loadType) === amount,
-      );
+      const recordSet = findRecordSet(countedSets, loadType, record);
       if (recordSet && !recordsBySetKey.has(recordSet.key)) recordsBySetKey.set(recordSet.key, record);
     }
   }

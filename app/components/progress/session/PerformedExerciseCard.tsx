@@ -30,7 +30,7 @@ function PerformedSetRow({ set, loadType, unit }: { set: AnnotatedSet; loadType:
   const { type, ordinal, records } = set;
   const isRecord = records.length > 0;
   const valuesText = formatSet(set, loadType, unit);
-  const rpeText = set.rpe ? t('workout.pad.rpeValue', { value: formatNumber(set.rpe) }) : null;
+  const rpeText = set.rpe ? t('progress.session.rpe', { value: formatNumber(set.rpe) }) : null;
   const recordsText = records
     .map((record) =>
       record.kind === 'est_1rm' ? formatRecordWithKind(record, unit) : t(`workout.records.shortKind.${record.kind}`),

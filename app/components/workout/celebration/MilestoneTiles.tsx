@@ -1,4 +1,5 @@
 import { ACHIEVEMENT_DEFINITIONS } from '@ironweek/core/achievements/achievements';
+import { useNavigation } from '@react-navigation/native';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Flame from 'lucide-react-native/icons/flame';
 import type { ReactNode } from 'react';
@@ -27,8 +28,9 @@ function Tile({
   title: string;
   caption?: string;
 }) {
+  const navigation = useNavigation();
   return (
-    <Card accessible style={styles.tile}>
+    <Card onPress={() => navigation.navigate('Achievements')} style={styles.tile}>
       <Row justify="space-between" style={styles.top}>
         {emblem}
         {note}

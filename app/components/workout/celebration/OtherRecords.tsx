@@ -1,44 +1,24 @@
 import type { RankedRecord } from '@ironweek/core/workout/record-significance';
+import { useNavigation } from '@react-navigation/native';
 import { groupBy } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 import { useWeightFormat } from '../../../hooks/use-weight-format';
-import {
-  formatRecordGain,
-  formatRecordParts,
-  formatRecordWithKind,
-  joinValueParts,
-  preventLineBreaks,
-} from '../../../locales/record-formats';
+import { formatRecordWithKind, preventLineBreaks } from '../../../locales/record-formats';
 import { Badge } from '../../common/Badge';
 import { ListGroup } from '../../common/ListGroup';
 import { ListRow } from '../../common/ListRow';
-import { Column } from '../../common/Stack';
-import { Stat } from '../../common/Stat';
-import { Text } from '../../common/Text';
 import { ExerciseThumbnail } from '../../exercises/ExerciseThumbnail';
+import { RecordValue } from '../../records/RecordValue';
 import { getExerciseName } from '../exercise-name';
-
-function RecordValue({ record }: { record: RankedRecord }) {
-  const { unit } = useWeightFormat();
-  const gain = formatRecordGain(record, unit);
-  return (
-    <Column align="flex-end">
-      <Stat {...formatRecordParts(record.kind, record.value, unit)} />
-      {gain && (
-        <Text variant="caption" weight="semibold" color={record.significance === 'major' ? 'record' : 'textSecondary'}>
-          {joinValueParts(gain)}
-        </Text>
-      )}
-    </Column>
-  );
-}
 
 /** One row for each improved record, then one quieter row for all first records of an exercise. */
 export function OtherRecords({ records }: { records: readonly RankedRecord[] }) {
   const { t } = useTranslation();
   const { unit } = useWeightFormat();
+  const navigation = useNavigation();
   if (records.length === 0) return null;
 
+  const openProgress = (exerciseId: string) => navigation.navigate('ExerciseProgress', { exerciseId });
   const firstRecordsByExerciseId = groupBy(
     records.filter(({ significance }) => significance === 'first'),
     ({ exerciseId }) => exerciseId,
@@ -57,7 +37,8 @@ export function OtherRecords({ records }: { records: readonly RankedRecord[] }) 
                 ? `workout.records.kind.${record.kind}`
                 : 'workout.celebration.lighterLoad',
             )}
-            trailing={<RecordValue record={record} />}
+            trailing={<RecordValue record={record} unit={unit} isMinor={record.significance !== 'major'} />}
+            onPress={() => openProgress(record.exerciseId)}
           />
         ))}
       {Object.entries(firstRecordsByExerciseId).map(([exerciseId, firstRecords]) => (
@@ -67,6 +48,7 @@ export function OtherRecords({ records }: { records: readonly RankedRecord[] }) 
           title={getExerciseName({ exerciseId })}
           subtitle={firstRecords.map((record) => preventLineBreaks(formatRecordWithKind(record, unit))).join(' · ')}
           trailing={<Badge label={t('workout.celebration.firstRecords')} />}
+          onPress={() => openProgress(exerciseId)}
         />
       ))}
     </ListGroup>
