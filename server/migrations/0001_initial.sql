@@ -217,6 +217,7 @@ CREATE TABLE "exercise_summaries" (
 	"load_type" text NOT NULL,
 	"set_count" integer NOT NULL,
 	"volume_kg" double precision NOT NULL,
+	"total_amount" double precision NOT NULL,
 	"estimated_one_rep_max_kg" double precision,
 	"best_sets" jsonb NOT NULL,
 	CONSTRAINT "exercise_summaries_session_id_position_pk" PRIMARY KEY("session_id","position")
