@@ -1,9 +1,17 @@
 import { minBy, uniq } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 
-import { createVolume, getSoleFrame, LIMB_SEGMENTS, TRUNK_SEGMENTS, type Segment } from '../body/body-volumes';
+import {
+  createVolume,
+  getSoleFrame,
+  LIMB_SEGMENTS,
+  SOLE_THICKNESS,
+  TRUNK_SEGMENTS,
+  type Segment,
+} from '../body/body-volumes';
 import { createGapFunction, measureExtent } from '../body/volume';
 import { approximateSolid } from '../equipment/solid-spheres';
+import { translateFrame } from '../geometry/frame';
 import { getItem, measureRange } from '../geometry/scalar';
 import type { Stage } from '../scene/stage';
 import { FOOT_STATIONS, SIDES, type Side, type Skeleton } from '../solver/skeleton';
@@ -29,7 +37,14 @@ function measureHeight(body: Skeleton, segment: Segment, side: Side): number {
   );
 }
 
+/** The volume of a foot is the shoe's upper, so it is lowered to reach the underside of the sole. */
+function createSoleGapFunction(body: Skeleton, side: Side) {
+  const foot = translateFrame(body[side].foot, [0, -SOLE_THICKNESS, 0]);
+  return createGapFunction(createVolume({ ...body, [side]: { ...body[side], foot } }, 'foot', side));
+}
+
 function measureContacts({ body, parts }: Stage) {
+  const soleGapFunctions = SIDES.map((side) => createSoleGapFunction(body, side));
   const bodyParts = BODY_PARTS.map((part) => ({
     ...part,
     measureGap: createGapFunction(createVolume(body, part.segment, part.side)),
@@ -41,9 +56,10 @@ function measureContacts({ body, parts }: Stage) {
       segment,
       gap: Math.min(...spheres.map(measureGap)),
     }));
+    const soleGaps = soleGapFunctions.flatMap((measureGap) => spheres.map(measureGap));
     return {
       height: Math.min(...spheres.map(({ center, radius }) => center[1] - radius)),
-      supportGap: role === 'contact' ? Math.min(...gaps.map(({ gap }) => gap)) : Infinity,
+      supportGap: role === 'contact' ? Math.min(...gaps.map(({ gap }) => gap), ...soleGaps) : Infinity,
       // A hand encloses what it holds.
       nearest: minBy(
         gaps.filter(({ segment }) => segment !== 'hand'),
