@@ -5,6 +5,7 @@ import { parseArgs } from 'node:util';
 
 import { chunk } from 'es-toolkit/array';
 
+import type { Tempo } from '../../exercises/phase-timeline';
 import { loadPoses } from '../build/load-poses';
 import { encodeLottie, MAX_FILE_BYTES } from '../encoding/lottie';
 import { findSampleIndex } from '../motion/timeline';
@@ -16,6 +17,11 @@ import { findViolations } from '../validation/find-violations';
 
 const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../../../output/contact-sheets', import.meta.url));
 const SWEEP_YAWS = [-75, -50, -25, 0, 20, 40, 60, 80];
+const PROGRESS_VALUES_BY_TEMPO: Partial<Record<Tempo, number[]>> = {
+  alternating: [0, 0.5, 1, -1],
+  cyclic: [0, 0.15, 0.35, 0.5],
+  sequence: [0, 0.25, 0.4, 0.65],
+};
 const LABEL_SUFFIXES: Record<AnimationVariant, string> = {
   animation: '',
   secondAngleAnimation: ' (angle)',
@@ -36,8 +42,7 @@ const formatLabel = ({ exercise, variant }: Clip): string => exercise.id + LABEL
 
 function listMovementCells(clip: Clip, scene: Scene): SheetCell[] {
   const { tempo } = clip.exercise;
-  const loopProgressValues = tempo === 'cyclic' ? [0, 0.15, 0.35, 0.5] : [0, 0.5, 1, -1];
-  const progressValues = tempo === 'cyclic' || tempo === 'alternating' ? loopProgressValues : [0, 0.35, 0.65, 1];
+  const progressValues = PROGRESS_VALUES_BY_TEMPO[tempo] ?? [0, 0.35, 0.65, 1];
   return progressValues.map((progress, index) => ({
     label: index === 0 ? formatLabel(clip) : `${Math.round(progress * 100)}%`,
     scene,

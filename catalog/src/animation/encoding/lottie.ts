@@ -1,7 +1,7 @@
 import { round } from 'es-toolkit/math';
 import { strToU8, zipSync } from 'fflate';
 
-import { countLoopFrames, FRAMES_PER_SECOND, type Tempo } from '../../exercises/phase-timeline';
+import { countLoopFrames, FRAMES_PER_SECOND, isPeriodicTempo, type Tempo } from '../../exercises/phase-timeline';
 import { findSampleIndex, listTimelineKeyframes } from '../motion/timeline';
 import type { Scene } from '../scene/build-scene';
 import { LINEAR_EASING, type Easing } from './fit-keyframes';
@@ -28,7 +28,7 @@ const ARCHIVE_TIME = '2020-01-01T00:00:00';
 
 /** The motion is stored once, in a precomposition. This layer's time remapping plays it out and back at `tempo`. */
 function encodeTimelineLayer(tempo: Tempo) {
-  const easing = tempo === 'cyclic' ? LINEAR_EASING : SMOOTHSTEP_EASING;
+  const easing = isPeriodicTempo(tempo) ? LINEAR_EASING : SMOOTHSTEP_EASING;
   const frameCount = countLoopFrames(tempo);
   const keyframes = listTimelineKeyframes(tempo).map(({ frame, progress }) =>
     encodeKeyframe(

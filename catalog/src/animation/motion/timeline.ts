@@ -1,4 +1,4 @@
-import { countLoopFrames, PHASE_FRAME_COUNTS, type Tempo } from '../../exercises/phase-timeline';
+import { countLoopFrames, isPeriodicTempo, PHASE_FRAME_COUNTS, type Tempo } from '../../exercises/phase-timeline';
 import { linspace } from '../geometry/scalar';
 
 const SAMPLE_COUNT = 21;
@@ -12,7 +12,7 @@ export interface TimelineKeyframe {
 /** Progress runs over 0..1. An alternating motion extends it to -1; negative values are the mirrored repetition. */
 export function listProgressSamples(
   tempo: Tempo,
-  sampleCount = tempo === 'cyclic' ? CYCLIC_SAMPLE_COUNT : SAMPLE_COUNT,
+  sampleCount = isPeriodicTempo(tempo) ? CYCLIC_SAMPLE_COUNT : SAMPLE_COUNT,
 ): number[] {
   return tempo === 'alternating' ? linspace(-1, 1, 2 * sampleCount - 1) : linspace(0, 1, sampleCount);
 }
@@ -26,7 +26,7 @@ export function findSampleIndex(tempo: Tempo, progress: number): number {
 /** Maps the frames of one loop to progress. */
 export function listTimelineKeyframes(tempo: Tempo): TimelineKeyframe[] {
   const keyframes = [{ frame: 0, progress: 0 }];
-  if (tempo === 'cyclic') return [...keyframes, { frame: countLoopFrames(tempo), progress: 1 }];
+  if (isPeriodicTempo(tempo)) return [...keyframes, { frame: countLoopFrames(tempo), progress: 1 }];
   let frame = 0;
   PHASE_FRAME_COUNTS[tempo].forEach((frameCount, phaseIndex) => {
     if (tempo === 'alternating') keyframes.push({ frame: frame + frameCount / 2, progress: phaseIndex === 0 ? 1 : -1 });

@@ -1,4 +1,4 @@
-import type { Tempo } from '../../exercises/phase-timeline';
+import { isPeriodicTempo, type Tempo } from '../../exercises/phase-timeline';
 import type { PropContext, PropPart } from '../equipment/prop';
 import { createCamera } from '../geometry/camera';
 import type { Shot } from '../motion/pose';
@@ -10,7 +10,7 @@ export interface Stage extends PropContext {
 }
 
 export function solveStages(shot: Shot, tempo: Tempo, progressValues: number[]): Stage[] {
-  const solveBody = (progress: number) => solveSkeleton(shot, progress, tempo === 'cyclic');
+  const solveBody = (progress: number) => solveSkeleton(shot, progress, isPeriodicTempo(tempo));
   const keyBodies = [solveBody(0), solveBody(0.5), solveBody(1)] as const;
   const camera = createCamera(shot.camera);
   return progressValues.map((progress) => {

@@ -1,6 +1,7 @@
 import type { MovementPattern } from '@ironweek/core/exercises/taxonomy';
 import { maxBy } from 'es-toolkit/array';
 
+import { isPeriodicTempo } from '../../exercises/phase-timeline';
 import { getBarLine } from '../equipment/bars';
 import { getItem, measureRange } from '../geometry/scalar';
 import { measureDistance, type Vector } from '../geometry/vector';
@@ -119,7 +120,7 @@ const checkContinuity: Invariant = (stages) =>
   );
 
 const checkLoopClosure: Invariant = (stages, { exercise: { tempo }, shot }) => {
-  if (tempo === 'cyclic') {
+  if (isPeriodicTempo(tempo)) {
     return checkMaximum(
       stages.slice(-1),
       0.1,

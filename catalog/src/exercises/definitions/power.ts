@@ -52,12 +52,8 @@ const jumpSquat: ExerciseDefinition = {
   loadType: 'bodyweight',
   stressedBodyAreas: ['knee', 'hip', 'groin', 'hamstring', 'calf', 'ankle', 'lower_back'],
   difficulty: 'intermediate',
-  cues: {
-    Jump: 'Drive up as fast as you can',
-    Flight: 'Stretch tall in the air',
-    Land: 'Softly, sinking into a squat',
-    Load: 'Chest up, knees over your toes',
-  },
+  tempo: 'cyclic',
+  cues: { Jump: 'Drive up fast and stretch tall', Land: 'Sink softly, knees over your toes' },
   setupSteps: ['Stand shoulder-width on a firm, non-slip floor.', 'Sink into a half squat with your arms back.'],
   mistakes: {
     'Landing with stiff legs': 'Land quietly and bend your hips and knees.',
@@ -107,6 +103,7 @@ export const POWER_DEFINITIONS: ExerciseDefinition[] = [
     id: 'box-jump',
     name: 'Box jump',
     equipment: ['box'],
+    tempo: 'sequence',
     cues: {
       Jump: 'Swing your arms, land softly',
       Stand: 'Both feet fully on the box',
