@@ -82,7 +82,7 @@ export function createHandle(side: Side, length = 16): Prop {
 /** A padded cylinder. Rest it on a limb with `atSurface(location, ROLLER_RADIUS)`. */
 export function createRoller(
   center: Anchor,
-  { length = 44, axis = Z_AXIS }: { length?: number; axis?: Vector } = {},
+  { length = 44, axis = Z_AXIS, radius = ROLLER_RADIUS }: { length?: number; axis?: Vector; radius?: number } = {},
 ): Prop {
   return (context) => [
     {
@@ -93,7 +93,7 @@ export function createRoller(
           kind: 'cylinder',
           center: resolveAnchor(center, context),
           axis,
-          radius: ROLLER_RADIUS,
+          radius,
           length,
           color: PALETTE.padShade,
           faceColor: PALETTE.pad,

@@ -54,8 +54,15 @@ describe('range of motion', () => {
     expect(Math.abs(measureGap({ center: getBarLine(stage).origin, radius: BAR_RADIUS }))).toBeLessThan(1);
   });
 
-  it('starts the deadlift with the plates on the floor', () => {
-    expect(getBarLine(solveStage('barbell-deadlift', 0)).origin[1]).toBeCloseTo(PLATE_RADIUS, 0);
+  it.each([
+    'barbell-deadlift',
+    'sumo-deadlift',
+    'trap-bar-deadlift',
+    'deficit-deadlift',
+    'power-clean',
+    'power-snatch',
+  ])('starts %s with the plates on the floor', (exerciseId) => {
+    expect(getBarLine(solveStage(exerciseId, 0)).origin[1]).toBeCloseTo(PLATE_RADIUS, 0);
   });
 
   it('ends the pull-up with the chin above the bar', () => {
