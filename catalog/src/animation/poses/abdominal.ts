@@ -122,7 +122,7 @@ export const poses: PoseTable = {
     spine: { flexion: { 0: 0, 0.35: 42, 1: 26 } },
     neck: [-8, 10, 0],
     legs: { ...SUPINE_ON_FLOOR.legs, sole: [60, 0, 12] },
-    thumbnailProgress: 0.7,
+    thumbnailProgress: 0.85,
   },
   'decline-crunch': {
     ...crunch,
@@ -192,7 +192,7 @@ export const poses: PoseTable = {
     neck: 14,
     legs: { sole: [72, 0, 11], toeRaise: 35 },
     arms: { grip: [44, -22, 3.5], space: 'chest', elbowOut: 40 },
-    thumbnailProgress: 1,
+    thumbnailProgress: -1,
   },
   'bicycle-crunch': {
     ...crunch,
@@ -202,7 +202,7 @@ export const poses: PoseTable = {
     legs: { hip: [90, 116], knee: [92, 108], plantarFlexion: 20 },
     leftLeg: { hip: [90, 22], knee: [92, 6], plantarFlexion: 20 },
     arms: { grip: [-2, 19, 10], space: 'chest', pole: [0.55, 0, 1], isHandOpen: true },
-    thumbnailProgress: -1,
+    thumbnailProgress: 1,
   },
   'cable-twist': {
     camera: [74, 14],

@@ -117,6 +117,7 @@ export const poses: PoseTable = {
     legs: { sole: [0, 0, 24], toeOut: 18 },
     arms: { hang: [[6, 10, 18], 4.5], protraction: 3, thumb: 'inward' },
     equipment: [createKettlebell('center')],
+    thumbnailProgress: 0.5,
   },
   'barbell-romanian-deadlift': romanianDeadlift,
   'dumbbell-romanian-deadlift': {

@@ -127,7 +127,7 @@ export const poses: PoseTable = {
     camera: [38, 18],
     legs: { hip: 76, knee: 88, abduction: [0, 38] },
     equipment: [createThighMachine('outside'), createWeightStack({ position: [-72, 4], height: 115 })],
-    thumbnailProgress: 1,
+    thumbnailProgress: 0.5,
   },
   'machine-hip-adduction': {
     ...inThighMachine,

@@ -87,6 +87,7 @@ export const poses: PoseTable = {
   'seated-leg-curl': {
     ...seatedLegCurl,
     secondCamera: [34, 4],
+    thumbnailProgress: 0.35,
     mistake: {
       legs: { ...seatedLegCurl.legs, knee: [8, 50] },
       traces: ankleTrace,

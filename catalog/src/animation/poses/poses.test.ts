@@ -1,6 +1,8 @@
 import { groupBy } from 'es-toolkit/array';
 import { describe, expect, it } from 'vitest';
 
+import { CATALOG_EXERCISES } from '../../exercises/exercise-catalog';
+import { MOST_LOGGED_EXERCISE_IDS } from '../../exercises/popularity';
 import { createVolume } from '../body/body-volumes';
 import { createGapFunction } from '../body/volume';
 import { loadPoses } from '../build/load-poses';
@@ -18,6 +20,21 @@ function solveStage(exerciseId: string, progress: number) {
   const { exercise, pose } = entries.find((entry) => entry.exercise.id === exerciseId)!;
   return solveStages(pose, exercise.tempo, [progress])[0]!;
 }
+
+describe('catalog coverage', () => {
+  const poseById = new Map(entries.map(({ exercise, pose }) => [exercise.id, pose]));
+
+  it('has a pose for every exercise', () => {
+    expect(CATALOG_EXERCISES.map(({ id }) => id).filter((id) => !poseById.has(id))).toEqual([]);
+  });
+
+  it.each(MOST_LOGGED_EXERCISE_IDS)('has a second camera and a mistake for %s', (exerciseId) => {
+    const { camera, secondCamera, mistake } = poseById.get(exerciseId)!;
+    expect(secondCamera).toBeDefined();
+    expect(secondCamera).not.toEqual(camera);
+    expect(mistake).toBeDefined();
+  });
+});
 
 describe('every pose', () => {
   const clips = entries.flatMap(listClips).filter(({ variant }) => variant !== 'secondAngleAnimation');
@@ -63,6 +80,11 @@ describe('range of motion', () => {
     'power-snatch',
   ])('starts %s with the plates on the floor', (exerciseId) => {
     expect(getBarLine(solveStage(exerciseId, 0)).origin[1]).toBeCloseTo(PLATE_RADIUS, 0);
+  });
+
+  it('steps down from the box jump one foot at a time', () => {
+    const { left, right } = solveStage('box-jump', 0.7).body;
+    expect(right.foot.origin[1] - left.foot.origin[1]).toBeGreaterThan(30);
   });
 
   it('ends the pull-up with the chin above the bar', () => {

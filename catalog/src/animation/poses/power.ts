@@ -127,7 +127,7 @@ export const poses: PoseTable = {
     },
     arms: { elevation: [-44, 104, -44], abduction: 10, elbow: [12, 42, 12], space: 'shoulders' },
     isAirborne: true,
-    thumbnailProgress: 0.25,
+    thumbnailProgress: 0.5,
   },
   'box-jump': {
     camera: [0, 0],

@@ -44,6 +44,7 @@ const gobletSquat = {
   lean: [0, 18, 26],
   neck: [0, -14],
   arms: { grip: [23, -4, 7], space: 'chest', pole: [0, -1, 0.1] },
+  thumbnailProgress: 0.7,
 } satisfies Pose;
 
 /** `depth` is the vertical travel of the sled, in centimetres. */

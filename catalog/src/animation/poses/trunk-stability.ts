@@ -35,7 +35,7 @@ export const poses: PoseTable = {
     leftLeg: { ...tabletopLeg, hip: [90, 10], knee: [90, 5] },
     arms: { ...verticalArm, elevation: [90, 170] },
     leftArm: verticalArm,
-    thumbnailProgress: 0.9,
+    thumbnailProgress: -0.8,
   },
   'side-plank': {
     camera: [78, 10],
