@@ -1,4 +1,5 @@
 import { beginTouchDrag } from '../browser/support/planner';
+import { buildEntity } from '../fixtures/entities';
 import { defineScreens } from './support/define-screens';
 
 defineScreens('planner', [
@@ -24,9 +25,24 @@ defineScreens('planner', [
       // Keeps the move from reaching the shared demo account.
       await phone.blockApi();
       await releaseTouch();
-      await capture('moved');
+      await page.getByRole('button', { name: 'Repeat every week' }).waitFor();
+      await page.getByRole('button', { name: 'Adapt routine' }).click();
+      await page.getByRole('button', { name: /Legs \(adapted\), Planned/ }).waitFor();
+      await capture('adjusted');
       await page.getByRole('button', { name: 'Previous week' }).click();
       await page.getByRole('button', { name: /^Injuries/ }).scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'plan-my-week-fewer-days',
+    login: 'none',
+    async steps({ page, phone, createUser }) {
+      const user = await createUser({ trainingDaysPerWeek: 5 });
+      const injury = buildEntity('injury', { bodyArea: 'shoulder', status: 'active' });
+      await user.put(`/injuries/${injury.id}`, injury);
+      await phone.open(user);
+      await page.getByRole('button', { name: 'Plan my week' }).click();
+      await page.getByText('3 days instead of 5').waitFor();
     },
   },
   {

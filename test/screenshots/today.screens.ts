@@ -1,4 +1,5 @@
-import { pressButtons } from '../browser/support/planner';
+import { pressButtons, seedPlan } from '../browser/support/planner';
+import { WorkoutPage } from '../browser/support/workout-page';
 import { defineScreens } from './support/define-screens';
 
 defineScreens('today', [
@@ -17,7 +18,7 @@ defineScreens('today', [
     },
   },
   {
-    name: 'finished',
+    name: 'rest',
     login: 'new',
     async steps({ page, capture }) {
       await capture('no-plan');
@@ -31,13 +32,28 @@ defineScreens('today', [
       await page.getByRole('button', { name: "Change today's plan" }).click();
       await page.getByRole('radio', { name: 'Rest' }).click();
       await page.getByRole('heading', { name: 'Rest day' }).waitFor();
-      await capture('rest');
-      await pressButtons(page, 'Train anyway', 'Full body B');
-      await page.getByRole('checkbox', { name: 'Set 1 done' }).first().click();
+    },
+  },
+  {
+    name: 'save-as-routine',
+    login: 'none',
+    async steps({ page, phone, createUser, capture }) {
+      const user = await createUser();
+      const workout = new WorkoutPage(page);
+      await seedPlan(user, phone, [null, null, null, 'legs', null, 'push', null], [-7, -5]);
+      await phone.open(user);
+      await pressButtons(page, "Today's options", 'Start another routine', 'push');
+      await workout.tickSets(1);
       await pressButtons(page, 'Finish', 'Save ticked sets only');
       await page.getByRole('button', { name: 'Swap days' }).scrollIntoViewIfNeeded();
       await capture('swap-offer');
       await pressButtons(page, 'Swap days', 'Done');
+      await page.getByText('Next: legs').waitFor();
+      await capture('finished');
+      await pressButtons(page, "Today's options", 'Start empty workout');
+      await workout.addExercise('Bench press');
+      await workout.tickSets(1);
+      await pressButtons(page, 'Finish', 'Save as routine');
     },
   },
 ]);

@@ -127,6 +127,7 @@ export const planner = {
     dayCount_one: '{{count}} day a week',
     dayCount_other: '{{count}} days a week',
     split: {
+      restricted: 'Around your injuries',
       full_body: 'Full body',
       upper_lower: 'Upper / lower',
       push_pull_legs: 'Push / pull / legs',

@@ -14,7 +14,8 @@ import {
 } from './suggest-routine';
 import { areAdjacentWeekdays, dropBusiestWeekday, orderWeekdays, spaceWeekdays } from './training-weekdays';
 
-export type SplitKind = 'full_body' | 'upper_lower' | 'push_pull_legs' | 'hybrid';
+/** `restricted` is a full-body split from which injuries removed one half of the body. */
+export type SplitKind = 'restricted' | 'full_body' | 'upper_lower' | 'push_pull_legs' | 'hybrid';
 
 export interface WeekSuggestionOptions extends SuggestionOptions {
   /** A number of days, which are spaced from `startWeekday`, or the weekdays on which the user can train. */
@@ -161,7 +162,10 @@ export function suggestWeek({
   for (let dayCount = requestedDayCount; dayCount > 0; dayCount--) {
     for (const split of SPLITS.filter(({ focuses }) => focuses.length === dayCount)) {
       const days = fillSplit(split, weekdays, rankedExercises, profile);
-      if (days) return { split: split.kind, routines: mergeIntoRoutines(days, profile), dayCount, requestedDayCount };
+      if (!days) continue;
+      const routines = mergeIntoRoutines(days, profile);
+      const isRestricted = split.kind === 'full_body' && routines.every(({ focus }) => focus !== 'full_body');
+      return { split: isRestricted ? 'restricted' : split.kind, routines, dayCount, requestedDayCount };
     }
     weekdays =
       typeof trainingDays === 'number'
