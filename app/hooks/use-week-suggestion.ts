@@ -16,7 +16,6 @@ import { useTrainingProfile } from './use-training-profile';
 export interface WeekSuggestionState {
   week: SuggestedWeek;
   selectedWeekdays: readonly number[];
-  isApplying: boolean;
   toggleWeekday: (weekday: number) => void;
   replaceItems: (routineIndex: number, items: RoutineItem[]) => void;
   regenerateWeek: () => void;
@@ -35,7 +34,6 @@ export function useWeekSuggestion(): WeekSuggestionState {
   const { today, sessionsByDate } = usePlannerContext();
   const [seed, setSeed] = useState(0);
   const [pickedWeekdays, setPickedWeekdays] = useState<number[] | null>(null);
-  const [isApplying, setIsApplying] = useState(false);
   const startWeekday = getWeekday(addDays(today, sessionsByDate.has(today) ? 1 : 0));
   const trainingDays = pickedWeekdays ?? trainingDaysPerWeek;
 
@@ -46,21 +44,17 @@ export function useWeekSuggestion(): WeekSuggestionState {
   const [week, setWeek] = useEditableSuggestion(generatedWeek);
   const selectedWeekdays = pickedWeekdays ?? week.routines.flatMap((routine) => routine.weekdays);
 
-  async function saveWeek(undoMessage?: string) {
-    setIsApplying(true);
+  function saveWeek(undoMessage?: string) {
     const schedule = week.routines.map((suggested) => ({
       routine: { id: generateId(), name: getSuggestedName(suggested), items: suggested.items },
       weekdays: suggested.weekdays,
     }));
-    const isSaved = await commitPlanChanges(applyWeek(getPlannerContext(), schedule), undoMessage);
-    setIsApplying(false);
-    return isSaved;
+    return commitPlanChanges(applyWeek(getPlannerContext(), schedule), undoMessage);
   }
 
   return {
     week,
     selectedWeekdays,
-    isApplying,
     saveWeek,
     toggleWeekday: (weekday) => setPickedWeekdays(xor(selectedWeekdays, [weekday])),
     replaceItems: (routineIndex, items) =>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
 import { StepHeading } from '../../components/onboarding/StepHeading';
+import { ApplyWeekButton } from '../../components/planner/ApplyWeekButton';
 import { PlanPreview } from '../../components/planner/PlanPreview';
 import { useWeekSuggestion } from '../../hooks/use-week-suggestion';
 
@@ -17,22 +18,8 @@ export function FirstPlanStep({ header, onDone }: FirstPlanStepProps) {
   const { t } = useTranslation();
   const suggestion = useWeekSuggestion();
 
-  async function applyPlan() {
-    if (await suggestion.saveWeek()) onDone();
-  }
-
   return (
-    <Screen
-      header={header}
-      footer={
-        <Button
-          label={t('planner.planWeek.apply')}
-          disabled={suggestion.week.dayCount === 0}
-          isLoading={suggestion.isApplying}
-          onPress={applyPlan}
-        />
-      }
-    >
+    <Screen header={header} footer={<ApplyWeekButton suggestion={suggestion} onApplied={onDone} />}>
       <StepHeading title={t('planner.planWeek.previewTitle')} subtitle={t('planner.planWeek.previewSubtitle')} />
       <PlanPreview suggestion={suggestion} />
       <Button variant="ghost" size="medium" label={t('planner.planWeek.skip')} onPress={onDone} />

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '../../components/common/BackHeader';
-import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
 import { Text } from '../../components/common/Text';
+import { ApplyWeekButton } from '../../components/planner/ApplyWeekButton';
 import { PlanPreview } from '../../components/planner/PlanPreview';
 import { TrainingProfilePills } from '../../components/routines/TrainingProfilePills';
 import { useWeekSuggestion } from '../../hooks/use-week-suggestion';
@@ -14,19 +14,14 @@ export function PlanWeekScreen({ navigation }: ScreenProps<'PlanWeek'>) {
   const suggestion = useWeekSuggestion();
   const hasPlan = useEntities('planVersion').length > 0;
 
-  async function applyPlan() {
-    if (await suggestion.saveWeek(t('planner.toast.planApplied'))) navigation.popToTop();
-  }
-
   return (
     <Screen
       header={<BackHeader title={t('planner.planWeek.title')} />}
       footer={
-        <Button
-          label={t('planner.planWeek.apply')}
-          disabled={suggestion.week.dayCount === 0}
-          isLoading={suggestion.isApplying}
-          onPress={applyPlan}
+        <ApplyWeekButton
+          suggestion={suggestion}
+          undoMessage={t('planner.toast.planApplied')}
+          onApplied={() => navigation.popToTop()}
         />
       }
     >

@@ -4,7 +4,6 @@ import { getRoutineSchedule } from '@ironweek/core/planner/routine-schedule';
 import { sortRoutines } from '@ironweek/core/routines/routine-name';
 import type { RoutineFields } from '@ironweek/core/routines/schemas';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { partition } from 'es-toolkit/array';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Copy from 'lucide-react-native/icons/copy';
@@ -15,7 +14,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { ActionSheet } from '../../components/common/ActionSheet';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
@@ -112,12 +111,12 @@ export function RoutinesSection() {
           <Button variant="ghost" size="medium" label={t('routines.empty.buildOwn')} onPress={() => openEditor()} />
         </EmptyState>
       ) : (
-        <FlashList
+        <FlatList
           data={routines}
           keyExtractor={(routine) => routine.id}
           renderItem={renderRoutine}
           ItemSeparatorComponent={RowGap}
-          maintainVisibleContentPosition={{ disabled: true }}
+          initialNumToRender={4}
           contentContainerStyle={styles.content}
           ListHeaderComponent={
             <Card padding="none" style={styles.header}>
