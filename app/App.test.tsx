@@ -6,10 +6,11 @@ import { BENCH_PRESS_ID, buildSet } from '@ironweek/test/fixtures/training-histo
 import { buildDraftWithSets, DRAFT_IDENTITY } from '@ironweek/test/fixtures/workout-drafts';
 import { createFakeAdapters } from '@ironweek/test/fakes/fake-adapters';
 // The `pure` entry does not unmount after each test, so the app starts once.
-import { act, render, screen } from '@testing-library/react-native/pure';
+import { act, fireEvent, render, screen } from '@testing-library/react-native/pure';
 import axios, { AxiosError } from 'axios';
 
 import { App } from './App';
+import * as workoutHeaderModule from './components/workout/live/WorkoutHeader';
 import { features } from './navigation/features';
 import { navigationRef } from './navigation/navigation-ref';
 import { profileSetupScreens, signedOutScreens } from './navigation/routes/onboarding';
@@ -131,4 +132,29 @@ describe('with a routine, a session and an open workout', () => {
   });
 
   defineRouteTests(features.flatMap((feature) => Object.keys(feature.screens)));
+
+  it('says that purchases are unavailable without a billing adapter', async () => {
+    await expectRouteToRender('Premium');
+
+    expect(screen.queryByText('Purchases are unavailable')).not.toBeNull();
+    expect(screen.queryByRole('button', { name: /Unlock|Restore/ })).toBeNull();
+  });
+
+  it('reports a rendering error, and reopens the workout with its draft on a retry', async () => {
+    const { draft } = workoutDraftStore.getState();
+    const error = new Error('WorkoutHeader failed');
+    jest.mocked(console.error).mockImplementationOnce(() => undefined);
+    const headerSpy = jest.spyOn(workoutHeaderModule, 'WorkoutHeader').mockImplementation(() => {
+      throw error;
+    });
+    await runUntilSettled(() => navigationRef.resetRoot({ routes: [{ name: 'Settings' }, { name: 'ActiveWorkout' }] }));
+    headerSpy.mockRestore();
+    expect(captureError).toHaveBeenCalledWith(error);
+    expect(screen.queryByRole('button', { name: 'Back' })).not.toBeNull();
+
+    await runUntilSettled(() => fireEvent.press(screen.getByRole('button', { name: 'Try again' })));
+
+    expect(screen.queryByRole('button', { name: 'Finish' })).not.toBeNull();
+    expect(workoutDraftStore.getState().draft).toEqual(draft);
+  });
 });

@@ -13,7 +13,7 @@ export interface ToggleRowProps extends Pick<ListRowProps, 'title' | 'icon' | 'd
 const THUMB_TRAVEL = 20;
 
 /** A row that is one switch: the whole row is the touch target, and `title` is its accessible name. */
-export function ToggleRow({ value, onChange, ...props }: ToggleRowProps) {
+export function ToggleRow({ value, onChange, style, ...props }: ToggleRowProps) {
   const styles = useStyles();
   const transitionDuration = useReducedMotion() ? 0 : durationsMs.normal;
   return (
@@ -23,8 +23,9 @@ export function ToggleRow({ value, onChange, ...props }: ToggleRowProps) {
       aria-checked={value}
       accessibilityHint={props.subtitle}
       onPress={() => onChange(!value)}
+      style={[styles.row, style]}
       trailing={
-        <View style={[styles.track, value && styles.checkedTrack]}>
+        <View style={[styles.track, value && styles.checkedTrack, props.disabled && styles.disabledTrack]}>
           <Animated.View
             style={[
               styles.thumb,
@@ -43,6 +44,9 @@ export function ToggleRow({ value, onChange, ...props }: ToggleRowProps) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  // A disabled row dims only its switch, because `subtitle` may give the reason.
+  row: { opacity: 1 },
+  disabledTrack: { opacity: 0.35 },
   track: { width: 51, padding: 2, borderRadius: radii.pill, backgroundColor: colors.borderStrong },
   checkedTrack: { backgroundColor: colors.accent },
   thumb: { width: 27, height: 27, borderRadius: radii.pill, backgroundColor: colors.thumb },

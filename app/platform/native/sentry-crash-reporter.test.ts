@@ -2,7 +2,7 @@ import * as Sentry from '@sentry/react-native';
 
 import { createSentryCrashReporter } from './sentry-crash-reporter';
 
-// In development, this integration posts each stack to Metro.
+// With `__DEV__` set, the SDK posts each stack to Metro.
 Object.assign(globalThis, { __DEV__: false });
 
 const HEALTH_TEXT = 'torn meniscus 82.45kg';
@@ -34,7 +34,7 @@ describe('with a DSN', () => {
   let captureError: (error: unknown) => void;
 
   beforeAll(() => {
-    const reporter = createSentryCrashReporter('https://key@sentry.invalid/1');
+    const reporter = createSentryCrashReporter('http://key@127.0.0.1:0/1');
     captureError = (error) => reporter.captureError(error);
   });
   afterAll(() => Sentry.close());

@@ -2,9 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, StyleSheet } from 'react-native';
-import { Emblem } from '../../components/account/Emblem';
 import { getBiometricIcon, useBiometricAvailability } from '../../components/account/lock/use-biometric-availability';
 import { Button } from '../../components/common/Button';
+import { Emblem } from '../../components/common/Emblem';
 import { showFailureToast } from '../../components/common/failure-toast';
 import { Screen } from '../../components/common/Screen';
 import { Column } from '../../components/common/Stack';
@@ -64,7 +64,7 @@ export function LockScreen() {
         <Logo width={56} />
       </Column>
       <Column justify="center" style={styles.content}>
-        <Emblem icon={getBiometricIcon(availability)} tone="accent" />
+        <Emblem icon={getBiometricIcon(availability)} tone="accent" size={80} />
         <Text role="heading" variant="title" align="center" style={styles.title}>
           {t('account.lock.title')}
         </Text>

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { i18n } from '../../../locales/i18n';
-import { redeemPendingReceipts, useHasPendingReceipt } from '../../../store/premium';
+import { redeemPendingReceipts } from '../../../store/premium';
 import { useSyncStatus } from '../../../store/sync-status';
 import { showErrorToast, showToast } from '../../common/toast';
 import { getAccountErrorMessage } from '../account-errors';
@@ -12,10 +12,9 @@ async function redeemAndAnnounce(): Promise<void> {
 
 /** Sends a pending receipt at launch and after every sync, since a completed sync shows that the server is reachable. */
 export function PendingReceiptRetry() {
-  const hasPendingReceipt = useHasPendingReceipt();
   const lastSyncedAtMs = useSyncStatus((status) => status.lastSyncedAtMs);
   useEffect(() => {
-    if (hasPendingReceipt) redeemAndAnnounce().catch((error: unknown) => showErrorToast(getAccountErrorMessage(error)));
-  }, [hasPendingReceipt, lastSyncedAtMs]);
+    redeemAndAnnounce().catch((error: unknown) => showErrorToast(getAccountErrorMessage(error)));
+  }, [lastSyncedAtMs]);
   return null;
 }

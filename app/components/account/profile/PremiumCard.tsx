@@ -3,7 +3,7 @@ import Crown from 'lucide-react-native/icons/crown';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '../../../store/account';
 import { Card } from '../../common/Card';
-import { IconTile } from '../../common/IconTile';
+import { Emblem } from '../../common/Emblem';
 import { ListRow } from '../../common/ListRow';
 
 export function PremiumCard() {
@@ -13,7 +13,7 @@ export function PremiumCard() {
   return (
     <Card tone="record" padding="none">
       <ListRow
-        leading={<IconTile icon={Crown} tone="record" />}
+        leading={<Emblem icon={Crown} tone="record" size={36} />}
         title={t('account.premium.name')}
         subtitle={t('account.premium.teaser')}
         value={premium ? t('account.premium.active') : undefined}

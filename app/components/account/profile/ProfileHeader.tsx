@@ -52,7 +52,7 @@ export function ProfileHeader() {
   const { id, displayName, level, goal } = useUser();
   return (
     <Row gap="lg" style={styles.header}>
-      <AvatarPicker size={80} />
+      <AvatarPicker />
       <Column flex={1} gap="xxs">
         <Text role="heading" variant="value" numberOfLines={2}>
           {displayName}

@@ -1,0 +1,33 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet, View } from 'react-native';
+import { darkTheme, type Tone } from '../../theme/themes';
+import { radii } from '../../theme/tokens';
+import { useTheme } from '../../theme/use-theme';
+
+interface EmblemProps {
+  icon: LucideIcon;
+  tone: Tone;
+  /** The diameter of the disc. */
+  size?: number;
+  isSolid?: boolean;
+}
+
+/** A decorative icon on a disc with a halo. */
+export function Emblem({ icon: Glyph, tone, size = 64, isSolid = true }: EmblemProps) {
+  const { colors, tints } = useTheme();
+  // The light theme's tones are darkened for text; a solid disc stays bright in both themes.
+  const discColors = isSolid ? darkTheme.colors : colors;
+  const backgroundColor = isSolid ? discColors[tone] : tints[tone];
+  return (
+    <View style={[styles.halo, { padding: size / 8, backgroundColor: tints[tone] }]}>
+      <View style={[styles.disc, { width: size, height: size, backgroundColor, borderColor: discColors[tone] }]}>
+        <Glyph aria-hidden color={discColors[isSolid ? 'onAccent' : tone]} size={size / 2} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  halo: { alignSelf: 'center', borderRadius: radii.pill },
+  disc: { alignItems: 'center', justifyContent: 'center', borderWidth: 1.5, borderRadius: radii.pill },
+});
