@@ -47,7 +47,6 @@ export const progress = {
   },
   session: {
     repeat: 'Repeat workout',
-    post: 'Post to the community',
     records_one: 'Record',
     records_other: 'Records',
     rpe: 'RPE {{value}}',

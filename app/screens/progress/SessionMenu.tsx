@@ -3,7 +3,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import Users from 'lucide-react-native/icons/users';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '../../components/common/ActionSheet';
@@ -39,8 +39,8 @@ export function SessionMenu({ sessionId, title }: SessionMenuProps) {
             onPress: () => navigation.navigate('RoutineEditor', { sourceSessionId: sessionId }),
           },
           {
-            label: t('progress.session.post'),
-            icon: Users,
+            label: t('community.composer.postWorkout'),
+            icon: UsersRound,
             onPress: () => navigation.navigate('PostComposer', { sessionId }),
           },
           {

@@ -51,12 +51,6 @@ export function getExerciseBest(exercise: ExercisePerformance, kind: RecordKind)
   return best;
 }
 
-/** Returns the heaviest load lifted for at least `reps` repetitions, or null when there is none. */
-export function getBestWeightKgForReps(exercise: ExercisePerformance, reps: number): number | null {
-  if (!RECORD_KINDS_BY_LOAD_TYPE[exercise.loadType].includes('max_weight')) return null;
-  return exercise.bestSets.find(([weightKg, amount]) => weightKg > 0 && amount >= reps)?.[0] ?? null;
-}
-
 export function isWeightKind(kind: RecordKind): boolean {
   return kind !== 'max_reps' && kind !== 'max_duration';
 }
