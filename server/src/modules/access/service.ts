@@ -47,11 +47,13 @@ export async function canAccess(executor: Executor, viewer: Viewer, resource: Pr
         (await canSeePost(executor, viewer, ownerId, resource.postId)) ||
         canReviewPhoto(executor, viewer, ownerId, resource.postId)
       );
+    case 'client':
     case 'workouts':
     case 'metrics':
     case 'injuries':
     case 'nutrition':
-      return (await canSeeUser(executor, viewer, ownerId)) && canCoachAccess(executor, viewer.id, resource);
+    case 'routine_assignment':
+      return canCoachAccess(executor, viewer.id, resource);
     default:
       return false;
   }

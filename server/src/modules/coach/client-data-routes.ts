@@ -1,0 +1,103 @@
+import { clientNutritionSchema, clientTrainingSchema, sessionSummarySchema } from '@ironweek/core/coach/clients';
+import { uuidSchema } from '@ironweek/core/common/field-schemas';
+import { createPageSchema } from '@ironweek/core/common/pagination';
+import { waterLogSchema } from '@ironweek/core/hydration/schemas';
+import { injurySchema } from '@ironweek/core/injuries/schemas';
+import { dailyMetricSchema } from '@ironweek/core/metrics/schemas';
+import { sessionSchema } from '@ironweek/core/sessions/schemas';
+import type { z } from 'zod';
+import { idParamsSchema } from '../../common/route-schemas';
+import type { Executor } from '../../database/database';
+import type { ServerContext } from '../../server-context';
+import type { ApiServer } from '../../server-module';
+import type { ScopedKind } from '../access/coach-rules';
+import type { Viewer } from '../access/service';
+import { datedPageQuerySchema, getQueryRange } from '../sync/entity-routes';
+import { listEntityPage } from '../sync/queries';
+import { authorizeView } from './client-access';
+import {
+  getClientNutrition,
+  getClientTraining,
+  getCompletedSession,
+  listCompletedSessions,
+  listSessionSummaries,
+  type RangeQuery,
+} from './client-data';
+
+interface ClientList {
+  kind: ScopedKind;
+  response: z.ZodType;
+  readPage(executor: Executor, clientId: string, query: RangeQuery, coach: Viewer): Promise<unknown>;
+}
+
+/** By the last segment of the path. */
+const CLIENT_LISTS: Record<string, ClientList> = {
+  sessions: { kind: 'workouts', response: createPageSchema(sessionSchema), readPage: listCompletedSessions },
+  'session-summaries': {
+    kind: 'workouts',
+    response: createPageSchema(sessionSummarySchema),
+    readPage: listSessionSummaries,
+  },
+  metrics: {
+    kind: 'metrics',
+    response: createPageSchema(dailyMetricSchema),
+    readPage: (executor, clientId, query) => listEntityPage(executor, clientId, 'metric', query),
+  },
+  injuries: {
+    kind: 'injuries',
+    response: createPageSchema(injurySchema),
+    readPage: (executor, clientId, { cursor, limit }) =>
+      listEntityPage(executor, clientId, 'injury', { cursor, limit }),
+  },
+  nutrition: { kind: 'nutrition', response: clientNutritionSchema, readPage: getClientNutrition },
+  water: {
+    kind: 'nutrition',
+    response: createPageSchema(waterLogSchema),
+    readPage: (executor, clientId, query) => listEntityPage(executor, clientId, 'water', query),
+  },
+};
+
+export function registerClientDataRoutes(app: ApiServer, { database }: ServerContext): void {
+  for (const [segment, list] of Object.entries(CLIENT_LISTS)) {
+    const schema = {
+      summary: `List a client's ${segment.replace('-', ' ')}, latest first`,
+      params: idParamsSchema,
+      querystring: datedPageQuerySchema,
+      response: { 200: list.response },
+    };
+    app.get(`/coach/clients/:id/${segment}`, { schema }, async ({ user, params, query }) => {
+      await authorizeView(database, user, params.id, list.kind);
+      return list.readPage(database, params.id, { ...query, ...getQueryRange(query) }, user);
+    });
+  }
+
+  app.get(
+    '/coach/clients/:id/sessions/:sessionId',
+    {
+      schema: {
+        summary: "Get a client's completed session",
+        params: idParamsSchema.extend({ sessionId: uuidSchema }),
+        response: { 200: sessionSchema },
+      },
+    },
+    async ({ user, params }) => {
+      await authorizeView(database, user, params.id, 'workouts');
+      return getCompletedSession(database, params.id, params.sessionId);
+    },
+  );
+
+  app.get(
+    '/coach/clients/:id/training',
+    {
+      schema: {
+        summary: "Get a client's streak, plan adherence and logged custom exercises",
+        params: idParamsSchema,
+        response: { 200: clientTrainingSchema },
+      },
+    },
+    async ({ user, params }) => {
+      await authorizeView(database, user, params.id, 'workouts');
+      return getClientTraining(database, params.id);
+    },
+  );
+}
