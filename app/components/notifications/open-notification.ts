@@ -9,8 +9,9 @@ import { syncNow } from '../../store/sync-status';
 export function openNotification({ type, actorId, postId }: NotificationLink): void {
   switch (type) {
     case 'follow':
-    case 'coach_connected':
       return navigationRef.navigate('UserProfile', { userId: actorId });
+    case 'coach_connected':
+      return navigationRef.navigate('Client', { clientId: actorId });
     case 'reaction':
     case 'comment':
       return postId ? navigationRef.navigate('PostDetail', { postId }) : navigationRef.navigate('Inbox');

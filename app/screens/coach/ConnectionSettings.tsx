@@ -1,0 +1,64 @@
+import type { CoachLink } from '@ironweek/core/coach/links';
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { formatInstantDate, showCoachErrorToast } from '../../components/coach/coach-text';
+import { CoachIdentity } from '../../components/coach/link/CoachIdentity';
+import { PrivacyNote } from '../../components/coach/link/PrivacyNote';
+import { ScopeToggles } from '../../components/coach/link/ScopeToggles';
+import { BackHeader } from '../../components/common/BackHeader';
+import { Button } from '../../components/common/Button';
+import { requestConfirmation } from '../../components/common/confirmation';
+import { Screen } from '../../components/common/Screen';
+import { showToast } from '../../components/common/toast';
+import { disconnectCoach, useConsentMutation } from '../../services/api/coach-link';
+
+export function ConnectionSettings({ link }: { link: CoachLink }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { coach, coachId, consentedAt } = link;
+  const name = coach.displayName;
+  const consent = useConsentMutation(showCoachErrorToast);
+  const disconnection = useMutation({
+    mutationFn: disconnectCoach,
+    onError: showCoachErrorToast,
+    onSuccess() {
+      showToast({ message: t('coach.connection.disconnected', { name }) });
+      if (navigation.isFocused()) navigation.goBack();
+    },
+  });
+
+  async function confirmDisconnection() {
+    const isConfirmed = await requestConfirmation({
+      title: t('coach.connection.confirmTitle', { name }),
+      message: t('coach.connection.confirmMessage'),
+      confirmLabel: t('coach.connection.disconnect'),
+      isDestructive: true,
+    });
+    if (isConfirmed) disconnection.mutate();
+  }
+
+  const footer = (
+    <Button
+      variant="secondary"
+      tone="error"
+      label={t('coach.connection.disconnect')}
+      isLoading={disconnection.isPending}
+      onPress={confirmDisconnection}
+    />
+  );
+  return (
+    <Screen header={<BackHeader title={t('coach.connection.title')} />} footer={footer}>
+      <CoachIdentity
+        coach={coach}
+        caption={consentedAt && t('coach.connection.since', { date: formatInstantDate(consentedAt) })}
+      />
+      <ScopeToggles
+        link={link}
+        scopes={consent.isPending ? consent.variables.scopes : link.scopes}
+        onChange={(scopes) => consent.mutate({ coachId, scopes })}
+      />
+      <PrivacyNote text={t('coach.connection.privacy')} />
+    </Screen>
+  );
+}

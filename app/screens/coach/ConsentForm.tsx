@@ -1,0 +1,55 @@
+import { formatInviteCode } from '@ironweek/core/coach/invite-codes';
+import { PRESELECTED_SCOPES, type CoachLink } from '@ironweek/core/coach/links';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getFirstName, showCoachErrorToast } from '../../components/coach/coach-text';
+import { CoachIdentity } from '../../components/coach/link/CoachIdentity';
+import { LinkHeading } from '../../components/coach/link/LinkHeading';
+import { PrivacyNote } from '../../components/coach/link/PrivacyNote';
+import { ScopeToggles } from '../../components/coach/link/ScopeToggles';
+import { BackHeader } from '../../components/common/BackHeader';
+import { Button } from '../../components/common/Button';
+import { Screen } from '../../components/common/Screen';
+import { Column } from '../../components/common/Stack';
+import { showToast } from '../../components/common/toast';
+import { useConsentMutation } from '../../services/api/coach-link';
+
+/** Declining sends nothing, so the link keeps awaiting consent. */
+export function ConsentForm({ link }: { link: CoachLink }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [scopes, setScopes] = useState(PRESELECTED_SCOPES);
+  const name = getFirstName(link.coach);
+  const { mutate, isPending } = useConsentMutation(showCoachErrorToast, () =>
+    showToast({ message: t('coach.consent.connected', { name }), tone: 'success' }),
+  );
+
+  const footer = (
+    <Column gap="xs">
+      <Button
+        label={t('coach.consent.agree')}
+        isLoading={isPending}
+        onPress={() => mutate({ coachId: link.coachId, scopes })}
+      />
+      <Button
+        variant="ghost"
+        size="medium"
+        label={t('common.notNow')}
+        disabled={isPending}
+        onPress={() => navigation.goBack()}
+      />
+    </Column>
+  );
+  return (
+    <Screen header={<BackHeader title={t('coach.code.title')} />} footer={footer}>
+      <CoachIdentity
+        coach={link.coach}
+        caption={t('coach.consent.coachWithCode', { code: formatInviteCode(link.code) })}
+      />
+      <LinkHeading title={t('coach.consent.heading')} message={t('coach.consent.intro', { name })} />
+      <ScopeToggles link={link} scopes={scopes} onChange={setScopes} />
+      <PrivacyNote text={t('coach.consent.privacy')} />
+    </Screen>
+  );
+}
