@@ -1,23 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { expectError } from '@ironweek/test/server/expect-error';
+import { recordRoutesOfNextServer } from '@ironweek/test/server/record-routes';
 import { createTestServer } from '@ironweek/test/server/test-server';
 import { createTestUser, TEST_PASSWORD } from '@ironweek/test/server/test-user';
 import { sql } from 'drizzle-orm';
-import type { FastifyInstance, InjectOptions, RouteOptions } from 'fastify';
+import type { InjectOptions } from 'fastify';
 import { describe, expect, it } from 'vitest';
 import { publicRoutes } from './middleware/authentication';
 
 const ALLOWED_ORIGIN = 'https://preview.example.com';
 const HEALTH_VALUE = 'torn meniscus';
-const routes: RouteOptions[] = [];
+const routes = recordRoutesOfNextServer();
 const logLines: string[] = [];
-
-function recordRoutes(message: unknown): void {
-  (message as { fastify: FastifyInstance }).fastify.addHook('onRoute', (route) => void routes.push(route));
-  unsubscribe('fastify.initialization', recordRoutes);
-}
-subscribe('fastify.initialization', recordRoutes);
 
 const server = await createTestServer({
   environment: { LOG_LEVEL: 'info', CORS_ORIGINS: ALLOWED_ORIGIN },
