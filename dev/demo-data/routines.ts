@@ -9,7 +9,7 @@ type ItemRow = [
   extraFields?: Partial<RoutineItem>,
 ];
 
-function defineRoutine(serialNumber: number, name: string, rows: ItemRow[]): RoutineFields {
+export function defineRoutine(serialNumber: number, name: string, rows: ItemRow[]): RoutineFields {
   return {
     id: `d0000000-0000-4000-8000-00000000010${serialNumber}`,
     name,

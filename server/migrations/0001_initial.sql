@@ -34,6 +34,36 @@ CREATE TABLE "users" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "assigned_versions" (
+	"coach_id" uuid NOT NULL,
+	"trainee_id" uuid NOT NULL,
+	"routine_id" uuid NOT NULL,
+	"routine_updated_at" timestamp (3) with time zone NOT NULL,
+	"assigned_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "assigned_versions_coach_id_trainee_id_routine_id_pk" PRIMARY KEY("coach_id","trainee_id","routine_id")
+);
+--> statement-breakpoint
+CREATE TABLE "coach_links" (
+	"trainee_id" uuid NOT NULL,
+	"coach_id" uuid NOT NULL,
+	"state" text NOT NULL,
+	"scopes" text[] DEFAULT '{}' NOT NULL,
+	"code" text NOT NULL,
+	"code_entered_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"consented_at" timestamp (3) with time zone,
+	"last_viewed_at" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	CONSTRAINT "coach_links_trainee_id_coach_id_pk" PRIMARY KEY("trainee_id","coach_id"),
+	CONSTRAINT "coach_links_distinct_users_check" CHECK (trainee_id <> coach_id),
+	CONSTRAINT "coach_links_consent_check" CHECK (case when state = 'active' then consented_at is not null else scopes = '{}' end)
+);
+--> statement-breakpoint
+CREATE TABLE "invite_codes" (
+	"code" text PRIMARY KEY NOT NULL,
+	"coach_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"revoked" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "blocks" (
 	"blocker_id" uuid NOT NULL,
 	"blocked_id" uuid NOT NULL,
@@ -256,6 +286,11 @@ CREATE TABLE "synced_entities" (
 --> statement-breakpoint
 ALTER TABLE "logins" ADD CONSTRAINT "logins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_login_id_logins_id_fk" FOREIGN KEY ("login_id") REFERENCES "public"."logins"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assigned_versions" ADD CONSTRAINT "assigned_versions_coach_id_users_id_fk" FOREIGN KEY ("coach_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assigned_versions" ADD CONSTRAINT "assigned_versions_trainee_id_users_id_fk" FOREIGN KEY ("trainee_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coach_links" ADD CONSTRAINT "coach_links_trainee_id_users_id_fk" FOREIGN KEY ("trainee_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coach_links" ADD CONSTRAINT "coach_links_coach_id_users_id_fk" FOREIGN KEY ("coach_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invite_codes" ADD CONSTRAINT "invite_codes_coach_id_users_id_fk" FOREIGN KEY ("coach_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -294,6 +329,10 @@ CREATE INDEX "refresh_tokens_login_id_index" ON "refresh_tokens" USING btree ("l
 CREATE UNIQUE INDEX "users_email_index" ON "users" USING btree ("email") WHERE status <> 'deleting';--> statement-breakpoint
 CREATE INDEX "users_search_name_index" ON "users" USING gin ("search_name" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "users_deleting_index" ON "users" USING btree ("id") WHERE status = 'deleting';--> statement-breakpoint
+CREATE INDEX "assigned_versions_trainee_id_index" ON "assigned_versions" USING btree ("trainee_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "coach_links_one_active_index" ON "coach_links" USING btree ("trainee_id") WHERE state = 'active';--> statement-breakpoint
+CREATE INDEX "coach_links_coach_id_index" ON "coach_links" USING btree ("coach_id","state");--> statement-breakpoint
+CREATE INDEX "invite_codes_coach_id_index" ON "invite_codes" USING btree ("coach_id","expires_at");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE INDEX "comments_post_index" ON "comments" USING btree ("post_id","created_at","id","author_id","hidden");--> statement-breakpoint
 CREATE INDEX "comments_author_id_index" ON "comments" USING btree ("author_id");--> statement-breakpoint
