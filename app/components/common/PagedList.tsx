@@ -1,16 +1,16 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { PagedQuery } from '../../services/api/paged-query';
 import { useIsOnline } from '../../store/sync-status';
 import { spacing } from '../../theme/tokens';
-import { useTheme } from '../../theme/use-theme';
 import { Banner } from './Banner';
 import { QueryState } from './QueryState';
 import { SkeletonList } from './Skeleton';
 import { Column } from './Stack';
+import { useRefreshControl } from './use-refresh-control';
 
 interface PagedListProps<Item> {
   ref?: Ref<FlashListRef<Item>>;
@@ -38,16 +38,9 @@ export function PagedList<Item>({
   onRefresh,
 }: PagedListProps<Item>) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const isOnline = useIsOnline();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshControl = useRefreshControl(() => Promise.allSettled([query.reloadFirstPage(), onRefresh?.()]));
   const skeletonHeight = variant === 'cards' ? 220 : 56;
-
-  function refreshList() {
-    if (!isOnline) return;
-    setIsRefreshing(true);
-    void Promise.allSettled([query.reloadFirstPage(), onRefresh?.()]).then(() => setIsRefreshing(false));
-  }
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
@@ -57,7 +50,7 @@ export function PagedList<Item>({
     <Banner tone="warning" title={title} action={{ label: t('common.retry'), onPress }} />
   );
   const notice = isOnline
-    ? query.isRefetchError && renderFailure(t('community.list.refreshFailed'), refreshList)
+    ? query.isRefetchError && renderFailure(t('community.list.refreshFailed'), refreshControl.startRefresh)
     : query.data && <Banner tone="warning" icon={WifiOff} title={t('common.offline.title')} />;
 
   return (
@@ -87,15 +80,7 @@ export function PagedList<Item>({
             renderFailure(t('community.list.loadMoreFailed'), loadNextPage)}
         </>
       }
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={refreshList}
-          tintColor={colors.textSecondary}
-          colors={[colors.accent]}
-          progressBackgroundColor={colors.raised}
-        />
-      }
+      refreshControl={refreshControl.element}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1.5}
       // By default, FlashList keeps a prepended item above the visible area.

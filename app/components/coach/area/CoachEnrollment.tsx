@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { enrollAsCoach } from '../../../services/api/coach-area';
 import { spacing } from '../../../theme/tokens';
-import { Emblem } from '../../account/Emblem';
 import { BackHeader } from '../../common/BackHeader';
 import { Button } from '../../common/Button';
 import { IconTile } from '../../common/IconTile';
@@ -34,7 +33,7 @@ export function CoachEnrollment() {
       footer={<Button label={t('coach.enrollment.enroll')} isLoading={isPending} onPress={() => mutate()} />}
     >
       <Column align="center" gap="sm" style={styles.introduction}>
-        <Emblem icon={Users} tone="accent" />
+        <IconTile icon={Users} tone="accent" size={72} />
         <Text role="heading" variant="title" align="center">
           {t('coach.enrollment.heading')}
         </Text>
