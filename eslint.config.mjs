@@ -26,6 +26,34 @@ const generatorPattern = {
   message: 'The animation generator and the food data stay out of the app bundle.',
 };
 
+const missingOnPhone = { message: 'It passes the type check and runs in a browser, but is undefined on Hermes.' };
+
+/** Rules for the code that runs on a phone. */
+const phoneRules = {
+  'no-restricted-globals': [
+    'error',
+    ...['Buffer', 'crypto', 'document', 'indexedDB', 'localStorage', 'location', 'sessionStorage'].map((name) => ({
+      name,
+      ...missingOnPhone,
+    })),
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...['DisplayNames', 'DurationFormat', 'ListFormat', 'RelativeTimeFormat', 'Segmenter', 'supportedValuesOf'].map(
+      (property) => ({ object: 'Intl', property, ...missingOnPhone }),
+    ),
+    { property: 'formatRange', ...missingOnPhone },
+  ],
+  'no-restricted-syntax': [
+    'error',
+    {
+      selector:
+        ':matches(CallExpression[callee.name="memo"], FunctionDeclaration[id.name=/^use/]) CallExpression[callee.name="useEffectEvent"]',
+      message: 'React 19.2 never updates useEffectEvent in a memo component, or in a hook that one calls.',
+    },
+  ],
+};
+
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '**/.cache/', '**/test-results/', 'catalog/generated/', 'output/']),
   { files: ['app/**', 'dev/app/**', 'test/**/*.tsx'], extends: [expoConfig] },
@@ -64,6 +92,7 @@ export default defineConfig(
   },
   { files: ['**/*.{js,cjs}', ...testFiles], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: testFiles, rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
+  { files: ['{app,core/src,catalog/src/exercises}/**/*.{ts,tsx}'], ignores: testFiles, rules: phoneRules },
   restrictImports({
     files: ['core/**'],
     workspaces: ['catalog', 'server', 'app', 'dev', 'test'],

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { User } from '@ironweek/core/accounts/user';
+import { findNativeTreeFaults } from '@ironweek/test/app/native-tree-faults';
 import { buildEntity } from '@ironweek/test/fixtures/entities';
 import { BENCH_PRESS_ID, buildSet } from '@ironweek/test/fixtures/training-history';
 import { buildDraftWithSets, DRAFT_IDENTITY } from '@ironweek/test/fixtures/workout-drafts';
@@ -63,18 +64,12 @@ async function runUntilSettled(action: () => unknown): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(1500));
 }
 
-/** Returns the strings that are children of a View, which a browser renders but a phone rejects. */
-function findUnwrappedText(): unknown[] {
-  const views = screen.UNSAFE_root.findAll(({ type }) => (type as string) === 'View');
-  return views.flatMap(({ children }) => children.filter((child) => typeof child === 'string'));
-}
-
 async function expectRouteToRender(name: string, params: object = routeParams): Promise<void> {
   await runUntilSettled(() => navigationRef.resetRoot({ routes: [{ name, params }] }));
 
   expect(captureError.mock.calls).toEqual([]);
   expect(jest.mocked(console.error).mock.calls).toEqual([]);
-  expect(findUnwrappedText()).toEqual([]);
+  expect(findNativeTreeFaults(screen.UNSAFE_root)).toEqual([]);
   expect(screen.queryAllByText(/\w/)).not.toHaveLength(0);
 }
 

@@ -68,7 +68,8 @@ const baseExpoConfig = {
     ['expo-local-authentication', { faceIDPermission: 'Ironweek uses Face ID to unlock your training log.' }],
     // Excludes the tokens from Android's device-to-device transfer, which ignores `allowBackup`.
     'expo-secure-store',
-    'expo-localization',
+    // The texts are English, so a right-to-left phone must not mirror the number pad, charts and scrubber.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-build-properties', { android: { extraMavenRepos: [path.join(notifeeDirectory, 'android/libs')] } }],
     [require.resolve('./with-async-storage-size'), { sizeMb: 256 }],
     [require.resolve('./with-notification-icon'), { image: `${ASSET_DIRECTORY}/notification-icon.png` }],

@@ -35,7 +35,8 @@ export function RootNavigator() {
   return (
     <>
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        // From iOS 26, a swipe anywhere goes back by default, which would take the drags of scrubbers and charts.
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
         screenLayout={({ navigation, children }) => (
           <ErrorBoundary renderHeader={() => navigation.canGoBack() && <BackHeader />}>{children}</ErrorBoundary>
         )}

@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactNode, useEffect } from 'react';
-import { useColorScheme } from 'react-native';
+import { Appearance, useColorScheme } from 'react-native';
 import { useThemePreference } from './theme-preference';
 import { darkTheme, lightTheme } from './themes';
 import { ThemeContext } from './use-theme';
@@ -14,6 +14,11 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
   useEffect(() => {
     void setBackgroundColorAsync(theme.colors.page);
   }, [theme]);
+
+  useEffect(() => {
+    // Applies the preference to system dialogs and the share sheet. react-native-web lacks the method.
+    Appearance.setColorScheme?.(preference === 'system' ? 'unspecified' : preference);
+  }, [preference]);
 
   return (
     <ThemeContext value={theme}>

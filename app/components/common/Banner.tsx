@@ -4,6 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useVoiceOverAnnouncement } from '../../hooks/use-voice-over-announcement';
 import type { Tone } from '../../theme/themes';
 import { spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/use-theme';
@@ -26,6 +27,7 @@ interface BannerProps {
 export function Banner({ title, message, tone = 'accent', icon, action, onDismiss }: BannerProps) {
   const { t } = useTranslation();
   const { tintBorders } = useTheme();
+  useVoiceOverAnnouncement(tone === 'error' ? title : undefined);
   const defaultIcon = tone === 'warning' || tone === 'error' ? TriangleAlert : Info;
   return (
     <Card

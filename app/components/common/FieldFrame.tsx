@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { useVoiceOverAnnouncement } from '../../hooks/use-voice-over-announcement';
 import { createStyles } from '../../theme/create-styles';
 import { fontFamilies, radii, sizes, spacing } from '../../theme/tokens';
 import { Text } from './Text';
@@ -23,6 +24,7 @@ export function FieldFrame({
   children,
 }: FieldFrameProps & { children: ReactNode }) {
   const styles = useFieldStyles();
+  useVoiceOverAnnouncement(error && `${label}, ${error}`);
   return (
     <View style={[styles.frame, style]}>
       {!isLabelHidden && (

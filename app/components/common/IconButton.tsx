@@ -37,7 +37,7 @@ export function IconButton({
   ];
   return (
     <PressableScale aria-label={label} style={[styles.target, style]} {...props}>
-      <View style={[styles.circle, { width: size, height: size, backgroundColor }]}>
+      <View collapsable={false} style={[styles.circle, { width: size, height: size, backgroundColor }]}>
         <Icon icon={icon} color={color ?? ICON_COLORS[variant]} size={iconSize} isFilled={isIconFilled} />
       </View>
     </PressableScale>

@@ -1,9 +1,12 @@
-import { type ReactNode, useState } from 'react';
+import { createContext, type ReactNode, useState } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { durationsMs } from '../../theme/tokens';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+
+/** True for the content of a control, which a screen reader reads as that control's name. */
+export const ControlContentContext = createContext(false);
 
 export interface PressableScaleProps extends Omit<PressableProps, 'style' | 'children'> {
   style?: StyleProp<ViewStyle>;
@@ -17,6 +20,7 @@ export function PressableScale({
   style,
   onPressIn,
   onPressOut,
+  children,
   ...props
 }: PressableScaleProps) {
   const [isPressed, setIsPressed] = useState(false);
@@ -45,6 +49,8 @@ export function PressableScale({
         isActive && { opacity: 0.8 },
       ]}
       {...props}
-    />
+    >
+      <ControlContentContext value>{children}</ControlContentContext>
+    </AnimatedPressable>
   );
 }

@@ -48,7 +48,7 @@ export function SegmentedControl<Value extends string | number>({
             onPress={() => onChange(option.value)}
             style={styles.segment}
           >
-            <View style={[styles.surface, isSelected && styles.selected]}>
+            <View collapsable={false} style={[styles.surface, isSelected && styles.selected]}>
               {option.icon && <Icon icon={option.icon} color={option.iconColor ?? color} size={sizes.iconSmall} />}
               <Text
                 color={color}

@@ -7,6 +7,7 @@ import { requestConfirmation } from './confirmation';
 import { ListRow } from './ListRow';
 import { OverlayHost } from './overlays/OverlayHost';
 import { ReorderList } from './ReorderList';
+import { Sheet } from './Sheet';
 
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
 
@@ -26,6 +27,15 @@ function ExerciseList() {
 const getButton = (name: string) => screen.getByRole('button', { name });
 const listHandleNames = () =>
   screen.queryAllByRole('button', { name: /^Reorder/ }).map((handle) => handle.props.accessibilityLabel);
+
+const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+
+async function performBackAction(sheetTitle: string): Promise<void> {
+  await act(async () => {
+    if (Platform.OS === 'android') (addBackListener.mock.lastCall![1] as () => void)();
+    else fireEvent(screen.getByLabelText(sheetTitle), 'accessibilityEscape');
+  });
+}
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -52,16 +62,24 @@ it('moves a row through accessibility actions, but not past the end', () => {
 });
 
 it("cancels only the topmost sheet on the platform's back action", async () => {
-  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
   const onSettled = jest.fn();
   fireEvent.press(getButton('Reorder Dip'));
   act(() => void requestConfirmation({ title: 'Delete routine?', confirmLabel: 'Delete' }).then(onSettled));
 
-  await act(async () => {
-    if (Platform.OS === 'android') (addBackListener.mock.lastCall![1] as () => void)();
-    else fireEvent(screen.getByLabelText('Delete routine?'), 'accessibilityEscape');
-  });
+  await performBackAction('Delete routine?');
 
   expect(onSettled).toHaveBeenCalledWith(false);
   expect(screen.queryByRole('button', { name: 'Move to top' })).not.toBeNull();
+});
+
+it("calls the owner's latest onClose on the platform's back action", async () => {
+  const [closeSheet, confirmDiscard] = [jest.fn(), jest.fn()];
+  screen.unmount();
+  render(<Sheet isOpen title="Note" onClose={closeSheet} />, { wrapper: OverlayHost });
+  screen.rerender(<Sheet isOpen title="Note" onClose={confirmDiscard} />);
+
+  await performBackAction('Note');
+
+  expect(confirmDiscard).toHaveBeenCalledTimes(1);
+  expect(closeSheet).not.toHaveBeenCalled();
 });

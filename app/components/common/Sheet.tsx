@@ -10,13 +10,14 @@ export interface SheetProps extends SheetContent {
 /**
  * A modal bottom sheet. Its children mount when it opens and render in `SheetHost`, where they have the app's providers
  * and the screen's navigation, but no context that the screen itself provides. It keeps its last content while closing.
+ * The children update one commit after the owner, so they must hold a text field's state: a late value moves the caret.
  */
 export function Sheet({ isOpen, ...content }: SheetProps) {
   const ownerId = useId();
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
 
-  // A layout effect updates the host before paint. A passive effect would move the caret of a controlled input.
+  // A layout effect updates the host before paint.
   useLayoutEffect(() => {
     if (isOpen) openSheet({ ownerId, content, navigation, route });
   });

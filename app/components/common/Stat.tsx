@@ -1,5 +1,7 @@
+import { use } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import type { ColorName } from '../../theme/themes';
+import { ControlContentContext } from './PressableScale';
 import { Text } from './Text';
 
 interface StatProps {
@@ -15,8 +17,10 @@ interface StatProps {
 
 /** A large number with a small unit. */
 export function Stat({ value, unit, label, variant = 'value', color, align = 'left', style }: StatProps) {
+  // TalkBack omits an accessible view from the name of the enclosing control.
+  const isInControl = use(ControlContentContext);
   return (
-    <View accessible style={style}>
+    <View accessible={!isInControl} style={style}>
       <Text variant={variant} color={color} align={align} isFixedLayout>
         {value}
         {unit ? (

@@ -1,4 +1,5 @@
-import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+import { createContext, use } from 'react';
+import { Platform, Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 import type { ColorName } from '../../theme/themes';
 import { FIXED_LAYOUT_FONT_SCALE, fontFamilies, type FontWeight } from '../../theme/tokens';
 import { type TextVariant, typography } from '../../theme/typography';
@@ -15,6 +16,8 @@ export interface TextProps extends NativeTextProps {
 
 const MAX_FONT_SCALE = 2;
 
+const NestedTextContext = createContext(false);
+
 // Inter's tabular feature also widens the hyphen, which splits words such as "Pull-up".
 function containsHyphen(children: unknown): boolean {
   return Array.isArray(children)
@@ -29,24 +32,33 @@ export function Text({
   align,
   isFixedLayout = false,
   style,
+  children,
   ...props
 }: TextProps) {
   const { colors } = useTheme();
   const isCapped = isFixedLayout || typography[variant].fontSize >= typography.title.fontSize;
+  // Android gives a line the height of its last span, so a small unit would clip the large number before it.
+  const inheritsLineHeight = Platform.OS === 'android' && use(NestedTextContext);
   return (
     <NativeText
       maxFontSizeMultiplier={isCapped ? FIXED_LAYOUT_FONT_SCALE : MAX_FONT_SCALE}
       style={[
-        !containsHyphen(props.children) && styles.tabular,
+        !containsHyphen(children) && styles.tabular,
         typography[variant],
         { color: colors[color] },
         weight && { fontFamily: fontFamilies[weight] },
         align && { textAlign: align },
         style,
+        inheritsLineHeight && styles.inheritedLineHeight,
       ]}
       {...props}
-    />
+    >
+      {typeof children === 'object' ? <NestedTextContext value>{children}</NestedTextContext> : children}
+    </NativeText>
   );
 }
 
-const styles = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({
+  tabular: { fontVariant: ['tabular-nums'] },
+  inheritedLineHeight: { lineHeight: undefined },
+});

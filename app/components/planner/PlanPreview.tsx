@@ -75,7 +75,7 @@ export function PlanPreview({ suggestion }: { suggestion: WeekSuggestionState })
               style={styles.summary}
             >
               <Row justify="space-between">
-                <Text variant="overline" color="accent">
+                <Text variant="overline" color="accent" style={styles.weekdays}>
                   {routine.weekdays
                     .map((weekday) => (weekday === currentWeekday ? t('common.today') : formatWeekday(weekday)))
                     .join(' · ')}
@@ -95,5 +95,6 @@ export function PlanPreview({ suggestion }: { suggestion: WeekSuggestionState })
 }
 
 const styles = StyleSheet.create({
+  weekdays: { flex: 1 },
   summary: { gap: spacing.xxs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

@@ -26,6 +26,7 @@ function DayMark({ day: { date, state, isToday, countsForStreak } }: { day: DayV
   const tone = countsForStreak ? 'success' : state === 'missed' ? 'error' : isToday ? 'accent' : undefined;
   return (
     <View
+      collapsable={false}
       style={[
         styles.mark,
         state === 'planned' && styles.planned,

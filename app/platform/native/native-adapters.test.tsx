@@ -1,5 +1,5 @@
 import SystemPicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import * as LocalAuthentication from 'expo-local-authentication';
 import * as ScreenCapture from 'expo-screen-capture';
@@ -9,6 +9,8 @@ import LottieView from 'lottie-react-native';
 import { Platform, Text } from 'react-native';
 import { makeMutable } from 'react-native-reanimated';
 
+import { SheetHost } from '../../components/common/overlays/SheetHost';
+import '../../locales/i18n';
 import { createNativeAdapters } from './native-adapters';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
@@ -16,6 +18,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: () => null,
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
 jest.mock('@sentry/react-native', () => ({}));
 jest.mock('expo-local-authentication');
 jest.mock('expo-screen-capture');
@@ -127,12 +130,17 @@ it("opens the platform's date picker and reports the selected date", () => {
     >
       <Text>1 March</Text>
     </adapters.DateTimePicker>,
+    { wrapper: SheetHost },
   );
 
   fireEvent.press(screen.getByRole('button', { name: 'Start date' }));
   const pickerProps =
     Platform.OS === 'android' ? openDialog.mock.calls[0]![0] : screen.UNSAFE_getByType(SystemPicker).props;
-  pickerProps.onValueChange({}, selectedDate);
+  act(() => pickerProps.onValueChange({}, selectedDate));
+  if (Platform.OS === 'ios') {
+    expect(onChange).not.toHaveBeenCalled();
+    fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+  }
 
   expect(onChange).toHaveBeenCalledWith(selectedDate);
 });

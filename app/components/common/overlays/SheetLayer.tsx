@@ -2,6 +2,7 @@ import { NavigationContext, NavigationRouteContext } from '@react-navigation/nat
 import { memo, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAndroidBackButton } from '../../../hooks/use-android-back-button';
 import { durationsMs } from '../../../theme/tokens';
 import { removeSheet, setSheetSuspended, type SheetEntry } from './sheet-store';
@@ -15,6 +16,7 @@ interface SheetLayerProps {
 /** Connects one sheet to its screen's navigation, the back button and the keyboard. */
 export const SheetLayer = memo(function SheetLayer({ entry, isTopmost }: SheetLayerProps) {
   const { key, ownerId, status, content, navigation, route } = entry;
+  const insets = useSafeAreaInsets();
 
   useEffect(() => navigation?.addListener('blur', () => setSheetSuspended(ownerId, true)), [navigation, ownerId]);
   useEffect(() => navigation?.addListener('focus', () => setSheetSuspended(ownerId, false)), [navigation, ownerId]);
@@ -31,9 +33,11 @@ export const SheetLayer = memo(function SheetLayer({ entry, isTopmost }: SheetLa
   return (
     <View
       aria-hidden={!isTopmost}
+      collapsable={false}
       style={[StyleSheet.absoluteFill, !isTopmost && styles.inactive, status === 'suspended' && styles.suspended]}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      {/* The keyboard covers the padding that the panel keeps for the home indicator. */}
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.fill}>
         <View style={styles.fill}>
           <NavigationContext value={navigation}>
             <NavigationRouteContext value={route}>

@@ -1,4 +1,4 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,8 +11,11 @@ import { IconButton } from '../IconButton';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
 import type { SheetContent } from './sheet-store';
+import { SheetScrollView } from './SheetScrollView';
 
 const FULL_SNAP_POINTS = ['100%'];
+// Above both platforms' touch slop, so that a horizontal list or a picker wheel in the sheet takes the drag first.
+const PAN_ACTIVATION_OFFSETS: [number, number] = [-14, 14];
 const ANIMATION_CONFIG = { duration: 250, easing: Easing.out(Easing.cubic) };
 
 // The library's own background and handle are announced as sliders named "Bottom Sheet".
@@ -107,7 +110,7 @@ export function SheetPanel({
         // Over-drag pads the sheet below the screen, and focusing a field can scroll that padding into view.
         enableOverDrag={false}
         overDragResistanceFactor={0}
-        enableBlurKeyboardOnGesture
+        activeOffsetY={PAN_ACTIVATION_OFFSETS}
         topInset={insets.top + spacing.md}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
@@ -116,7 +119,7 @@ export function SheetPanel({
         accessibilityLabel={null}
         onClose={handleSwipeClosed}
       >
-        {isFull ? dialog : <BottomSheetScrollView keyboardShouldPersistTaps="handled">{dialog}</BottomSheetScrollView>}
+        {isFull ? dialog : <SheetScrollView>{dialog}</SheetScrollView>}
       </BottomSheet>
     </>
   );

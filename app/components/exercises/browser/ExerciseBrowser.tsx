@@ -3,6 +3,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useCallback, useDeferredValue, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { Exercise } from '../../../hooks/use-exercise-lookup';
 import { spacing } from '../../../theme/tokens';
@@ -42,6 +43,8 @@ export function ExerciseBrowser({ columnCount = 1, renderExercise, onCreate, ...
     filter,
     options,
   );
+  // On a small phone, the filters and the keyboard together would leave a sheet no room for results.
+  const areFiltersHidden = useKeyboardState(({ isVisible }) => isVisible && options.scope !== 'library');
   // The results paint first.
   const footerQuery = useDeferredValue(query);
   const noMatchKey = hiddenCount > 0 ? 'filtered' : 'all';
@@ -65,12 +68,14 @@ export function ExerciseBrowser({ columnCount = 1, renderExercise, onCreate, ...
         onFocus={prepareIndex}
         style={styles.search}
       />
-      <FilterBar
-        filter={filter}
-        hasCustomCollection={options.scope !== 'catalog'}
-        resultCount={exercises.length}
-        onChange={updateFilter}
-      />
+      {!areFiltersHidden && (
+        <FilterBar
+          filter={filter}
+          hasCustomCollection={options.scope !== 'catalog'}
+          resultCount={exercises.length}
+          onChange={updateFilter}
+        />
+      )}
       <FlashList
         ref={listRef}
         data={exercises}

@@ -62,6 +62,8 @@ export function SessionDetailsCard({ logger, durationMs, onDurationChange }: Ses
             label={t('workout.editor.duration')}
             unit={t('workout.editor.minutes')}
             kind="integer"
+            // A tap on the logger keeps the keyboard open, and the number pad of iOS has no key that closes it.
+            enterKeyHint="done"
             min={0}
             max={MAX_SESSION_DURATION_MIN}
             value={durationMs === null ? null : Math.round(durationMs / MS_PER_MINUTE)}

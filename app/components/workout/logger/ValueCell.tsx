@@ -31,6 +31,8 @@ interface ValueCellProps {
 }
 
 const MAX_FULL_SIZE_LENGTH = 5;
+// Android reads a text colour of 0, which `transparent` is, as unset and draws black.
+const INVISIBLE_TEXT_COLOR = '#FFFFFF00';
 
 function formatCellText({ field, value, unit }: ValueCellProps, typedText: string | null = null): string {
   if (field === 'durationSec')
@@ -47,7 +49,7 @@ function CellText({ text, color, isSelected }: { text: string; color?: ColorName
       variant="heading"
       color={color}
       numberOfLines={1}
-      adjustsFontSizeToFit
+      allowFontScaling={text.length < MAX_FULL_SIZE_LENGTH}
       isFixedLayout
       style={[text.length > MAX_FULL_SIZE_LENGTH ? styles.longText : styles.text, isSelected && styles.selection]}
     >
@@ -77,7 +79,7 @@ function ActiveCell({ edit, ...props }: ValueCellProps & { edit: FieldEdit }) {
       <TextInput
         aria-label={label}
         placeholder={text}
-        placeholderTextColor="transparent"
+        placeholderTextColor={INVISIBLE_TEXT_COLOR}
         value={edit.text ?? ''}
         autoFocus
         caretHidden
@@ -133,5 +135,5 @@ const useStyles = createStyles(({ colors, tints }) => ({
     backgroundColor: applyOpacity(colors.accent, 0.3),
   },
   caret: { width: 2, height: 20, marginLeft: 1, borderRadius: 1, backgroundColor: colors.accent },
-  input: { width: '100%', outlineStyle: 'solid', outlineWidth: 0, color: 'transparent', fontSize: 16 },
+  input: { width: '100%', outlineStyle: 'solid', outlineWidth: 0, color: INVISIBLE_TEXT_COLOR, fontSize: 16 },
 }));
