@@ -87,7 +87,7 @@ function summarizeErrors(estimateKcal: (plate: (typeof plates)[number]) => numbe
   return {
     'mean absolute error (kcal)': round(absoluteErrorKcal),
     'as % of the mean': round((100 * absoluteErrorKcal) / meanKcal, 1),
-    'bias (kcal)': round(mean(errorsKcal)),
+    'bias (kcal)': round(mean(errorsKcal)) || 0,
   };
 }
 
