@@ -43,6 +43,14 @@ export const macrosSchema = z.object({
 });
 export type Macros = z.infer<typeof macrosSchema>;
 
+/** A sum of entries, which can exceed the limits of one. */
+export const macroTotalsSchema = z.object({
+  kcal: z.number(),
+  proteinG: z.number(),
+  carbsG: z.number(),
+  fatG: z.number(),
+});
+
 export const mealTypeSchema = z.enum(['breakfast', 'lunch', 'dinner', 'snack']);
 export type MealType = z.infer<typeof mealTypeSchema>;
 

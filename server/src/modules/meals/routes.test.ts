@@ -52,6 +52,13 @@ describe('PUT /meals/:id', () => {
     expect((await putMeal(snapshot)).body).toMatchObject(snapshot);
   });
 
+  it('keeps the snapshot fields that were sent and computes the others', async () => {
+    expect((await putMeal({ foodId: COOKED_RICE_ID, label: 'My rice' })).body).toMatchObject({
+      label: 'My rice',
+      kcal: 260,
+    });
+  });
+
   it('refuses an entry without a food or a complete snapshot', async () => {
     expectError(await putMeal({ label: 'Rice', kcal: 260 }), 'invalid_request');
     expectError(await putMeal({ foodId: 'usda-99999' }), 'not_found');
@@ -77,6 +84,12 @@ describe('GET /meals', () => {
       items: [{ date: '2027-02-01', kcal: 260 }],
       totals: { kcal: 780, proteinG: 16.14, carbsG: 169.02, fatG: 1.68 },
     });
+  });
+
+  it('returns totals above the limits of one entry', async () => {
+    for (const date of ['2027-03-01', '2027-03-02']) await putMeal({ foodId: 'usda-04053', grams: 5000, date });
+
+    expect((await user.get('/meals?from=2027-03-01')).body).toMatchObject({ totals: { kcal: 88_400, fatG: 10_000 } });
   });
 
   it('returns zero totals for an empty day', async () => {

@@ -1,5 +1,5 @@
 import { createPageSchema } from '@ironweek/core/common/pagination';
-import { macrosSchema } from '@ironweek/core/nutrition/schemas';
+import { macroTotalsSchema } from '@ironweek/core/nutrition/schemas';
 import { idParamsSchema } from '../../common/route-schemas';
 import type { ServerModule } from '../../server-module';
 import {
@@ -37,7 +37,7 @@ export const mealsModule: ServerModule = {
         schema: {
           summary: 'List meal entries, latest first, with the totals of all pages',
           querystring: datedPageQuerySchema,
-          response: { 200: createPageSchema(entityResponse).extend({ totals: macrosSchema }) },
+          response: { 200: createPageSchema(entityResponse).extend({ totals: macroTotalsSchema }) },
         },
       },
       async ({ user, query }) => ({

@@ -12,7 +12,7 @@ const SNAPSHOT_FIELDS = { label: true, source: true, kcal: true, proteinG: true,
 
 export const mealRequestSchema = mealEntrySchema.partial(SNAPSHOT_FIELDS);
 
-/** Keeps a complete snapshot as it was sent, whatever became of its food. Otherwise computes one from `foodId`. */
+/** Keeps a complete snapshot as it was sent, whatever became of its food. Missing fields come from `foodId`. */
 export async function completeMealEntry(
   executor: Executor,
   userId: string,
@@ -26,7 +26,7 @@ export async function completeMealEntry(
       `a meal entry needs foodId, or all of ${Object.keys(SNAPSHOT_FIELDS).join(', ')}`,
     );
   const food = await getFood(executor, userId, request.foodId);
-  return { ...request, ...createSnapshot(createOptionFromFood(food, food.ownerId ? 'custom' : 'catalog'), request) };
+  return { ...createSnapshot(createOptionFromFood(food, food.ownerId ? 'custom' : 'catalog'), request), ...request };
 }
 
 function sumField(field: keyof Macros) {
