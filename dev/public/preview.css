@@ -121,3 +121,12 @@ body {
 .preview-panel :is(p, small) {
   color: var(--secondary-text);
 }
+
+/*
+ * A covered screen keeps its layout, as on a phone. Under the stack's `display: none`, FlashList measures every row
+ * as 0 high and mounts hundreds of them.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
