@@ -53,6 +53,7 @@ test('settings changed offline survive a relaunch and reach the server', async (
   await expect(page.getByRole('radio', { name: 'Light' })).toBeChecked();
   await expect(getButton(page, 'Sync All synced')).toBeVisible();
   await pressButtons(page, 'Sign out');
+  await getButton(page.getByRole('dialog'), 'Sign out').click();
   await expect(getButton(page, 'Get started')).toBeVisible();
 });
 

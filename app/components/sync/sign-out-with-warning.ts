@@ -11,7 +11,13 @@ async function confirmSignOut(): Promise<boolean> {
   const { pendingCount, failedCount } = getQueueCounts();
   const count = pendingCount + failedCount;
   const hasDraft = workoutDraftStore.getState().draft !== null;
-  if (count === 0 && !hasDraft) return true;
+  if (count === 0 && !hasDraft) {
+    return requestConfirmation({
+      title: i18n.t('account.settings.signOutTitle'),
+      message: i18n.t('account.settings.signOutMessage'),
+      confirmLabel: i18n.t('account.settings.signOut'),
+    });
+  }
   return requestConfirmation({
     title: hasDraft ? i18n.t('sync.signOut.draftTitle') : i18n.t('sync.signOut.title', { count }),
     message: compact([
@@ -24,7 +30,7 @@ async function confirmSignOut(): Promise<boolean> {
   });
 }
 
-/** Signs out, after a confirmation if a workout is in progress or anything has not synced. Shows its own errors. */
+/** Signs out, after a confirmation that warns of a workout in progress and of unsynced changes. Shows its own errors. */
 export async function signOutWithWarning(): Promise<void> {
   if (await confirmSignOut()) await signOut().catch((error: unknown) => showErrorToast(getErrorMessage(error)));
 }

@@ -1,6 +1,11 @@
-import * as Sentry from '@sentry/react-native';
+import type * as SentryModule from '@sentry/react-native';
 
-import { createSentryCrashReporter } from './sentry-crash-reporter';
+import type * as ReporterModule from './sentry-crash-reporter';
+
+// The SDK starts an interval as it loads, which would delay Jest's exit.
+jest.useFakeTimers({ advanceTimers: true });
+const Sentry = jest.requireActual<typeof SentryModule>('@sentry/react-native');
+const { createSentryCrashReporter } = jest.requireActual<typeof ReporterModule>('./sentry-crash-reporter');
 
 // With `__DEV__` set, the SDK posts each stack to Metro.
 Object.assign(globalThis, { __DEV__: false });

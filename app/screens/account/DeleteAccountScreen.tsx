@@ -1,5 +1,6 @@
 import { DELETION_CONFIRMATION } from '@ironweek/core/accounts/credentials';
 import { useMutation } from '@tanstack/react-query';
+import { compact } from 'es-toolkit/array';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Handshake from 'lucide-react-native/icons/handshake';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
@@ -68,7 +69,9 @@ export function DeleteAccountScreen() {
   return (
     <Screen header={<BackHeader title={t('account.deletion.title')} />} footer={footer}>
       <StepHeading title={t('account.deletion.headline')} subtitle={t('account.deletion.subtitle', { email })} />
-      <ListGroup footnote={premium ? t('account.deletion.premiumNote') : undefined}>
+      <ListGroup
+        footnote={compact([t('account.deletion.exportNote'), premium && t('account.deletion.premiumNote')]).join(' ')}
+      >
         {EFFECTS.map(({ key, icon }) => (
           <ListRow
             key={key}

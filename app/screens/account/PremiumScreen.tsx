@@ -52,7 +52,7 @@ export function PremiumScreen({ navigation }: ScreenProps<'Premium'>) {
           <FittedIllustration />
         )}
         <Column gap="sm">
-          <Text role="heading" variant="display" align="center">
+          <Text role="heading" variant="title" align="center">
             {t(premium ? 'account.premium.activeHeadline' : 'account.premium.headline')}
           </Text>
           <Text variant="bodyLarge" color="textSecondary" align="center">

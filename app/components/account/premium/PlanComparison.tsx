@@ -31,7 +31,7 @@ function FeatureRow({ feature, free, premium }: { feature: string; free?: string
   const included = t('account.premium.included');
   const label = t('account.premium.comparison', { feature, free: free ?? included, premium: premium ?? included });
   return (
-    <Row accessible role="group" aria-label={label} style={styles.row}>
+    <Row accessible tabIndex={0} role="group" aria-label={label} style={styles.row}>
       <Text weight={premium ? 'semibold' : undefined} style={styles.feature}>
         {feature}
       </Text>
@@ -62,7 +62,7 @@ export function PlanComparison() {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingLeft: spacing.lg, paddingRight: spacing.sm, paddingVertical: spacing.md },
+  row: { paddingLeft: spacing.lg, paddingRight: spacing.sm, paddingVertical: 10 },
   feature: { flex: 1 },
   cell: { width: 82 },
 });
