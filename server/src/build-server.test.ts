@@ -47,6 +47,7 @@ describe('routes', () => {
     expect((await server.get('/openapi.json')).body).toMatchObject({
       paths: {
         '/auth/login': { post: { security: [] } },
+        '/media/{id}': { get: { responses: { 200: { content: { 'image/jpeg': {} } } } } },
         '/me': { get: { security: [{ accessToken: [] }] }, delete: { requestBody: {} } },
         '/media': { post: { requestBody: { content: { 'multipart/form-data': { schema: { required: ['file'] } } } } } },
       },
@@ -77,11 +78,14 @@ describe('errors', () => {
     expectError(await injectRequest(request), expectedCode);
   });
 
-  it('do not include a bodiless request that declares JSON', async () => {
-    const headers = { authorization: `Bearer ${user.accessToken}`, 'content-type': 'application/json' };
+  it.each(['application/json', 'application/x-www-form-urlencoded'])(
+    'do not include a bodiless request that declares %s',
+    async (contentType) => {
+      const headers = { authorization: `Bearer ${user.accessToken}`, 'content-type': contentType };
 
-    expect((await server.app.inject({ method: 'DELETE', url: '/me/other-logins', headers })).statusCode).toBe(204);
-  });
+      expect((await server.app.inject({ method: 'DELETE', url: '/me/other-logins', headers })).statusCode).toBe(204);
+    },
+  );
 });
 
 describe('the log', () => {

@@ -15,9 +15,10 @@ export async function registerOpenApi(app: ApiServer): Promise<void> {
       components: { securitySchemes: { accessToken: { type: 'http', scheme: 'bearer' } } },
     },
     transform: (document) => {
-      const { schema = {}, route, url } = document;
+      const { schema: { produces = ['application/json'], ...schema } = {}, route, url } = document;
       const security = publicRoutes.has(`${String(route.method)} ${url}`) ? [] : [{ accessToken: [] }];
-      const response = Object.assign({ default: errorResponseSchema }, schema.response);
+      const content = Object.fromEntries(produces.map((contentType) => [contentType, { schema: z.unknown() }]));
+      const response = Object.assign({ default: errorResponseSchema }, schema.response ?? { 200: { content } });
       const body = schema.consumes?.includes('multipart/form-data') ? z.object({ file: z.file() }) : schema.body;
       return jsonSchemaTransform({ ...document, schema: { ...schema, body, security, response } });
     },

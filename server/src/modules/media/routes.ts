@@ -24,7 +24,7 @@ export const mediaModule: ServerModule = {
 
     app.get(
       '/media/:id',
-      { schema: { summary: 'Get a photo as JPEG', params: idParamsSchema } },
+      { schema: { summary: 'Get a photo', produces: ['image/jpeg'], params: idParamsSchema } },
       async (request, reply) => {
         const { content, isCacheable } = await readMedia(context, request.user, request.params.id);
         const etag = `"${request.params.id}"`;
