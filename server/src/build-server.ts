@@ -1,13 +1,14 @@
 import Fastify, { LogController } from 'fastify';
-import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Config } from './config/config';
-import { connectDatabase } from './database/database';
+import { connectDatabase, setLockTimeouts } from './database/database';
 import { createJobQueue } from './jobs/job-queue';
 import { registerAuthentication } from './middleware/authentication';
 import { registerBodyParsers } from './middleware/body-parsers';
 import { handleError, handleUnknownRoute } from './middleware/error-handler';
 import { registerRequestLogging, serializeError } from './middleware/logging';
 import { registerOpenApi } from './middleware/openapi';
+import { compileRequestValidator } from './middleware/request-validation';
 import { registerSecurityHeaders } from './middleware/security-headers';
 import { serverModules } from './modules/registry';
 import type { ServerAdapters, ServerContext } from './server-context';
@@ -42,7 +43,7 @@ export async function buildServer({ config, adapters, logStream }: ServerOptions
     frameworkErrors: handleError,
   }).withTypeProvider<ZodTypeProvider>();
 
-  const database = connectDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE);
+  const database = connectDatabase(config.DATABASE_URL, { max: config.DATABASE_POOL_SIZE, onConnect: setLockTimeouts });
   const jobQueue = createJobQueue(database, config.RUN_JOBS);
   const context: ServerContext = { config, adapters, database, jobQueue, logger: app.log, modules: serverModules };
   app.decorate('context', context);
@@ -53,7 +54,7 @@ export async function buildServer({ config, adapters, logStream }: ServerOptions
   });
   app.addHook('onClose', () => jobQueue.stop().finally(() => database.$client.end()));
 
-  app.setValidatorCompiler(validatorCompiler);
+  app.setValidatorCompiler(compileRequestValidator);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleUnknownRoute);

@@ -1,8 +1,8 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import { ApiError } from '../common/api-error';
 
-// Socket errors, then the SQLSTATE classes for connections, rollbacks, exhausted resources and operator intervention.
-const TRANSIENT_CODE = /^(E(CONN|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN)|08|40|53|57)/;
+// Socket errors, then the SQLSTATEs of connections, rollbacks, exhausted resources, lock timeouts and operator intervention.
+const TRANSIENT_CODE = /^(E(CONN|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN)|08|40|53|55P03|57)/;
 // node-postgres raises these without a code.
 const TRANSIENT_MESSAGE = /^(Connection terminated|timeout exceeded when trying to connect|Client .* is not queryable)/;
 const INVALID_VALUE_CODE = /^(22|23514)/;

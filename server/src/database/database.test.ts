@@ -5,7 +5,7 @@ import { createTestUser } from '@ironweek/test/server/test-user';
 import { sql } from 'drizzle-orm';
 import type { Client, PoolClient } from 'pg';
 import { expect, it, onTestFinished } from 'vitest';
-import { updateUser } from '../modules/accounts/users';
+import { lockUser, updateUser } from '../modules/accounts/users';
 import { connectDatabase } from './database';
 
 const server = await createTestServer({
@@ -17,6 +17,12 @@ const server = await createTestServer({
         await transaction.execute(sql`select pg_terminate_backend(pg_backend_pid())`);
       }),
     );
+    app.post('/blocked-write', (request) =>
+      app.context.database.transaction(async (transaction) => {
+        await transaction.execute(sql`set local lock_timeout = 1`);
+        await lockUser(transaction, request.user.id);
+      }),
+    );
   },
 });
 const user = await createTestUser(server);
@@ -26,6 +32,17 @@ it('answers 503 and rolls back when the connection is cut during a transaction',
   for (let index = 0; index < 3; index++) expectError(await user.post('/interrupted-write'), 'service_unavailable');
 
   expect((await user.get('/me')).body).toMatchObject({ displayName: user.displayName });
+});
+
+it('bounds the time for which a connection waits for a lock, or holds one while idle', async () => {
+  const { rows } = await server.database.execute(sql`
+    select current_setting('lock_timeout') as waiting, current_setting('idle_in_transaction_session_timeout') as idle`);
+  expect(rows).toEqual([{ waiting: '30s', idle: '1min' }]);
+
+  await server.database.transaction(async (transaction) => {
+    await lockUser(transaction, user.id);
+    expectError(await user.post('/blocked-write'), 'service_unavailable');
+  });
 });
 
 it('releases a connection that is cut before BEGIN', async () => {

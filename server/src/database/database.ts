@@ -36,13 +36,18 @@ async function runTransaction<Result>(pool: pg.Pool, run: (transaction: Executor
   }
 }
 
+/** Without these, a process that stalls inside a transaction keeps its locks, and their waiters fill every other pool. */
+export function setLockTimeouts(client: pg.ClientBase): unknown {
+  return client.query(`set lock_timeout = '30s'; set idle_in_transaction_session_timeout = '60s'`);
+}
+
 /** Connections open on demand. Close them with `database.$client.end()`. */
-export function connectDatabase(databaseUrl: string, poolSize?: number): Database {
+export function connectDatabase(databaseUrl: string, options?: pg.PoolConfig): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
-    max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    ...options,
   });
   // An unhandled `error` event ends the process. The pool discards a cut connection, and its pending query rejects.
   pool.on('error', noop);
