@@ -103,6 +103,7 @@ export const sync = {
     forbidden: "You don't have access to this.",
     not_found: "This isn't available any more.",
     conflict: 'This clashes with something already saved in your account.',
+    entity_limit_reached: "You've reached the limit for these. Delete some you no longer need, then try again.",
     payload_too_large: 'This is too large to send.',
     rate_limited: 'Too many attempts. Wait a few minutes and try again.',
     invalid_credentials: "That email and password don't match.",

@@ -1,1 +1,1 @@
-export const syncErrorStatuses = {} as const;
+export const syncErrorStatuses = { entity_limit_reached: 409 } as const;

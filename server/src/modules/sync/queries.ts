@@ -27,11 +27,11 @@ export function matchEntities(userId: string | Placeholder, type: EntityType): S
   return and(eq(syncedEntities.userId, userId), eq(syncedEntities.type, type), isNotNull(syncedEntities.entity));
 }
 
-// One lookup per key: with stale statistics, as after an import, `key = any(…)` scans all of the user's rows.
 export function matchDateRange({ from, to }: DateRange): SQL | undefined {
   return and(from ? gte(syncedEntities.date, from) : undefined, to ? lte(syncedEntities.date, to) : undefined);
 }
 
+// One lookup per key: with stale statistics, as after an import, `key = any(…)` scans all of the user's rows.
 const getVersionsQuery = definePreparedQuery((executor) => {
   const { userId, type, key, updatedAt, entity } = syncedEntities;
   const version = executor

@@ -17,6 +17,7 @@ import { entityHooks } from './entity-hooks';
 import { findVersions } from './queries';
 import { syncedEntities } from './tables';
 import type { AppliedChange, EntityOwner, WriteContext, WriteOrigin } from './write-context';
+import { checkEntityCount, checkUpdatedAt } from './write-limits';
 
 // The update locks the user's row, so one user's writes commit in revision order.
 const getReserveRevisionsQuery = definePreparedQuery((executor) =>
@@ -108,6 +109,8 @@ async function applyChanges<Type extends EntityType>(
     if (translateDatabaseError(error)?.code !== 'conflict') throw error;
     throw new ApiError('conflict', `the id of the ${type} belongs to another user`);
   });
+  const hasInsertion = appliedChanges.some((change) => change.entity && !change.previousEntity);
+  if (origin === 'client' && hasInsertion) await checkEntityCount(transaction, userId, type);
   if (appliedChanges.length > 0) await hooks?.handleChanges?.(context, appliedChanges);
   return versions;
 }
@@ -118,6 +121,7 @@ export async function applyClientChange<Type extends EntityType>(
   userId: string,
   change: EntityChange<Type>,
 ): Promise<EntityVersion<Type>> {
+  checkUpdatedAt(change.updatedAt);
   const versions = await applyChanges(transaction, { userId, type: change.type, origin: 'client' }, [change]);
   return versions.get(change.key) ?? change;
 }
