@@ -65,6 +65,17 @@ describe('rate limits', async () => {
 });
 
 describe('an attached workout', () => {
+  it.each([
+    ['2020-01-01T00:00:00.000Z', 0],
+    [null, null],
+  ])('with the endedAt %s has the durationSec %s', async (endedAt, durationSec) => {
+    const author = await createTestUser(server);
+    await author.put('/me/privacy', { showWorkouts: true });
+    const post = await publishPost(author, { sessionId: await saveBenchSession(author, 60, { endedAt }) });
+
+    expect(post.workout).toMatchObject({ durationSec });
+  });
+
   it('follows the privacy settings at each read, and never has notes', async () => {
     const author = await createTestUser(server);
     const notes = 'private-marker';

@@ -16,11 +16,12 @@ function buildLimitClause(limit: ItemLimit): SQL {
 /** The current row of `sessionSummaries` as a `SharedWorkout`. */
 export function buildSharedWorkout(exerciseLimit: ItemLimit): SQL<SharedWorkout> {
   const { exerciseId, name, loadType, setCount, bestSets, position } = exerciseSummaries;
+  const { startedAt, endedAt } = sessionSummaries;
   const fromExercises = sql`from ${exerciseSummaries} where ${exerciseSummaries.sessionId} = ${sessionSummaries.id}`;
   return buildJsonObject<SharedWorkout>({
     name: sessionSummaries.name,
     date: sessionSummaries.date,
-    durationSec: sql`round(date_part('epoch', ${sessionSummaries.endedAt} - ${sessionSummaries.startedAt}))`,
+    durationSec: sql`round(date_part('epoch', ${endedAt} - least(${startedAt}, ${endedAt})))`,
     setCount: sessionSummaries.setCount,
     volumeKg: sessionSummaries.volumeKg,
     exerciseCount: sql`(select count(*) ${fromExercises})`,
