@@ -67,6 +67,8 @@ export function createReport(database: Database, reporter: Viewer, request: Repo
  * a post which they hid is still reviewed.
  */
 export async function removeUserFromReports(transaction: Executor, userId: string): Promise<void> {
+  // Two users who reported each other would otherwise lock the same rows in opposite orders.
+  await lockKey(transaction, 'report-removal');
   await transaction.delete(reports).where(eq(reports.targetUserId, userId));
   await transaction.update(reports).set({ reporterId: null, note: null }).where(eq(reports.reporterId, userId));
 }

@@ -6,6 +6,7 @@ import { listAllItems } from '@ironweek/test/server/list-all-items';
 import { uploadTestPhoto } from '@ironweek/test/server/test-photos';
 import { createTestServer } from '@ironweek/test/server/test-server';
 import { createTestUser } from '@ironweek/test/server/test-user';
+import { sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 
 const server = await createTestServer();
@@ -128,4 +129,19 @@ describe('moderation', () => {
       { action: 'suspend', ...parties },
     ]);
   });
+});
+
+it('deletes two accounts that reported each other at the same time', async () => {
+  const [first, second] = await Promise.all([createTestUser(server), createTestUser(server)]);
+  await Promise.all([sendReport(first, 'user', second.id), sendReport(second, 'user', first.id)]);
+  const waitingSessions = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+
+  const deletions = await server.database.transaction(async (transaction) => {
+    await transaction.execute(sql`select from reports for share`);
+    const responses = [first, second].map((user) => user.delete('/me', { confirmation: 'DELETE' }));
+    await expect.poll(async () => (await server.database.execute(waitingSessions)).rowCount).toBe(2);
+    return responses;
+  });
+
+  expect(await Promise.all(deletions)).toMatchObject([{ status: 204 }, { status: 204 }]);
 });
