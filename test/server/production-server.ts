@@ -44,15 +44,23 @@ async function linkDependencies(directory: string): Promise<void> {
 }
 
 function buildProcessOptions(directory: string, environment: Environment) {
-  return { cwd: directory, env: { ...environment, NODE_ENV: 'production' as const, NODE_PRESERVE_SYMLINKS: '1' } };
+  return {
+    cwd: directory,
+    env: {
+      ...environment,
+      NODE_ENV: 'production' as const,
+      NODE_PRESERVE_SYMLINKS: '1',
+      PATH: dirname(process.execPath),
+    },
+  };
 }
 
 async function startProcess(directory: string, environment: Environment): Promise<ServerProcess> {
   const { scripts } = JSON.parse(await readFile(join(directory, 'package.json'), 'utf8')) as {
     scripts: { start: string };
   };
-  const nodeArguments = scripts.start.split(' ').slice(1);
-  const child = spawn(process.execPath, nodeArguments, buildProcessOptions(directory, environment));
+  // As npm does, this runs the script in a shell and sends signals to that shell's process.
+  const child = spawn(scripts.start, { ...buildProcessOptions(directory, environment), shell: true });
   const exited = once(child, 'exit');
   const errorOutput = text(child.stderr);
   async function stop() {
