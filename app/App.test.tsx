@@ -22,6 +22,7 @@ import { workoutDraftStore } from './store/workout-draft';
 
 const user: User = {
   id: randomUUID(),
+  authId: 'lifter@example.com',
   email: 'lifter@example.com',
   displayName: 'Test Lifter',
   avatarUrl: null,

@@ -10,6 +10,7 @@ export async function storeLogin(adapters: PlatformAdapters, overrides: Partial<
   const createdAt = new Date().toISOString();
   const user: User = {
     id: randomUUID(),
+    authId: 'lifter@example.com',
     email: 'lifter@example.com',
     displayName: 'Test Lifter',
     avatarUrl: null,

@@ -12,6 +12,8 @@ export const timeZoneSchema = z.string().max(64).refine(isValidTimeZone, 'timeZo
 
 export const userSchema = z.object({
   id: uuidSchema,
+  /** The identifier with which the account signs in, which is its email. */
+  authId: z.string(),
   email: z.string(),
   displayName: displayNameSchema,
   avatarUrl: z.string().nullable(),

@@ -64,7 +64,7 @@ describe('POST /auth/login', () => {
       password: TEST_PASSWORD,
     });
 
-    expect(response.body).toMatchObject({ user: { id: user.id } });
+    expect(response.body).toMatchObject({ user: { id: user.id, authId: user.email } });
   });
 
   it('accepts another Unicode composition of the password', async () => {

@@ -5,7 +5,7 @@ import { consumeRateLimit, refundRateLimit, type RateLimit } from '../rate-limit
 import { createLogin } from './logins';
 import { hashNewPassword, verifyPassword } from './password-hashing';
 import { users } from './tables';
-import { findUserByEmail, lockUser, normalizeName } from './users';
+import { findUserByEmail, lockUser, normalizeName, userFields } from './users';
 
 const SIGN_UP_LIMIT: RateLimit = { name: 'sign-up', maxAttempts: 30, windowSec: 3600 };
 const SIGN_IN_ADDRESS_LIMIT: RateLimit = { name: 'sign-in-address', maxAttempts: 50, windowSec: 900 };
@@ -22,7 +22,7 @@ export async function signUp(context: ServerContext, request: SignUpRequest, add
       .insert(users)
       .values({ email, passwordHash, displayName, searchName: normalizeName(displayName), timeZone })
       .onConflictDoNothing()
-      .returning();
+      .returning(userFields);
     if (!user) throw new ApiError('email_taken', 'email already has an account');
     return { ...(await createLogin(transaction, context.config, user.id)), user };
   });
