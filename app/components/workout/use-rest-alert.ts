@@ -7,6 +7,7 @@ import type { NotificationSchedule } from '../../platform/local-notifications';
 import { usePlatform } from '../../platform/PlatformProvider';
 import { useWorkoutDraft, workoutDraftStore } from '../../store/workout-draft';
 import { useWorkoutPreferences } from '../../store/workout-preferences';
+import { offerExactAlarms } from './exact-alarm-offer';
 import { playHaptic } from './haptics';
 import { formatSetName } from './set-labels';
 
@@ -37,8 +38,9 @@ export function useRestAlert(): void {
       await notifications.cancelGroup('rest_timer');
       if (alertAtMs === undefined || alertAtMs <= Date.now()) return;
       const permission = await notifications.requestPermission();
-      if (isCurrent && permission === 'granted')
-        await notifications.replaceGroup('rest_timer', buildSchedule(alertAtMs));
+      if (!isCurrent || permission !== 'granted') return;
+      await notifications.replaceGroup('rest_timer', buildSchedule(alertAtMs));
+      await offerExactAlarms(notifications);
     }
     // The timer on screen works without its notification.
     updateNotification().catch(noop);
