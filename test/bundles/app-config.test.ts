@@ -41,6 +41,10 @@ describe('the native configuration', () => {
     expect(nativeConfig.ios.infoPlist.NSAppTransportSecurity).toMatchObject({ NSAllowsArbitraryLoads: false });
   });
 
+  it('keeps the layout left-to-right', () => {
+    expect(nativeConfig.ios.infoPlist.ExpoLocalization_supportsRTL).toBe(false);
+  });
+
   it('requests only the expected Android permissions', () => {
     const permissions = nativeConfig.android.manifest.manifest['uses-permission']
       .filter(({ $ }) => $['tools:node'] !== 'remove')

@@ -45,6 +45,7 @@ function MonthDay({ date, today, selectedDate, getActivity, onSelectDate }: Mont
       style={styles.cell}
     >
       <View
+        collapsable={false}
         style={[styles.day, isTrained && styles.trained, date === today && styles.today, isSelected && styles.selected]}
       >
         <Text
