@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Sheet } from '../../common/Sheet';
 import { FoodAmountSheet } from '../FoodAmountSheet';
 import { FoodBrowser } from '../search/FoodBrowser';
+import type { FoodOptionHandlers } from '../search/FoodOptionList';
 
 interface MissingFoodSheetProps {
   meal: MealType;
@@ -12,10 +13,14 @@ interface MissingFoodSheetProps {
   onClose: () => void;
 }
 
+function FoodSearch(props: FoodOptionHandlers & { meal: MealType }) {
+  const [query, setQuery] = useState('');
+  return <FoodBrowser {...props} query={query} onChangeQuery={setQuery} />;
+}
+
 /** Searches for a food that the scan missed. */
 export function MissingFoodSheet({ meal, onAdd, onClose }: MissingFoodSheetProps) {
   const { t } = useTranslation();
-  const [query, setQuery] = useState('');
   const [selectedOption, setSelectedOption] = useState<FoodOption | null>(null);
 
   function addFood(food: FoodSnapshot) {
@@ -26,13 +31,7 @@ export function MissingFoodSheet({ meal, onAdd, onClose }: MissingFoodSheetProps
   return (
     <>
       <Sheet isOpen layout="full" title={t('nutrition.scan.addItem')} onClose={onClose}>
-        <FoodBrowser
-          meal={meal}
-          query={query}
-          onChangeQuery={setQuery}
-          onSelect={setSelectedOption}
-          onQuickAdd={(option) => addFood(createSnapshot(option))}
-        />
+        <FoodSearch meal={meal} onSelect={setSelectedOption} onQuickAdd={(option) => addFood(createSnapshot(option))} />
       </Sheet>
       {selectedOption && (
         <FoodAmountSheet
