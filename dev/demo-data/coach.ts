@@ -54,8 +54,8 @@ async function saveWeightLoss({ database, today, random }: DemoContext, client: 
 
 export const loadCoachDemoData: DemoDataLoader = async (context) => {
   const { coach, trainee, database } = context;
-  const [priya, marcus, sofia] = context.lifters;
-  if (!priya || !marcus || !sofia) throw new Error('the coach demo data needs three lifters');
+  const [priya, , sofia, jonas] = context.lifters;
+  if (!priya || !jonas || !sofia) throw new Error('the coach demo data needs three lifters');
   for (const { id, ...fields } of Object.values(coachRoutines)) {
     await coach.put(`/routines/${id}`, { ...fields, updatedAt: coach.createdAt });
   }
@@ -64,7 +64,7 @@ export const loadCoachDemoData: DemoDataLoader = async (context) => {
   const links: [client: DemoUser, daysAgo: number, scopes: CoachScope[]][] = [
     [trainee, 63, COACH_SCOPES],
     [priya, 41, ['view_workouts', 'view_injuries', 'assign_routines']],
-    [marcus, 36, ['view_workouts', 'assign_routines']],
+    [jonas, 36, ['view_workouts', 'assign_routines']],
     [sofia, 12, ['view_metrics']],
   ];
   for (const [client, daysAgo, scopes] of links) {
@@ -76,7 +76,7 @@ export const loadCoachDemoData: DemoDataLoader = async (context) => {
 
   await assignRoutine(context, trainee, coachRoutines.hinge.id);
   await planAssignedRoutine(context, priya, 0);
-  await planAssignedRoutine(context, marcus, 2);
+  await planAssignedRoutine(context, jonas, 2);
   await saveWeightLoss(context, sofia);
   for (const list of ['sessions', 'injuries']) await coach.get(`/coach/clients/${trainee.id}/${list}`);
 };

@@ -21,7 +21,7 @@ export const coach = {
     intro: "Next you'll see who it's from and choose what they can see.",
     label: 'Invitation code',
     placeholder: 'XXXX-XXXX',
-    hint: 'A code works for {{count}} days. Ask your coach for a new one after that.',
+    hint: 'Codes last {{count}} days. Your coach can always send a new one.',
   },
   scopes: {
     canSee: '{{name}} can see',
@@ -34,7 +34,7 @@ export const coach = {
       assign_routines: 'Assign routines',
     },
     description: {
-      view_workouts: 'Sets, notes, records and streak',
+      view_workouts: 'Sets, notes, records, missed days',
       view_metrics: 'Weight, sleep, energy, heart rate',
       view_injuries: 'Body area, status and treatments',
       view_nutrition: 'Meals, plate photos and water',

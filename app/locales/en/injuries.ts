@@ -2,7 +2,7 @@ export const injuries = {
   title: 'Injuries',
   add: 'Add injury',
   editTitle: 'Edit injury',
-  warning: { active: 'Loads injured {{areas}}', recovering: 'Go easy on your {{areas}}' },
+  warning: { active: 'Loads injured {{areas}}', recovering: 'Go easy on the {{areas}}' },
   status: { active: 'Active', recovering: 'Recovering', resolved: 'Resolved' },
   statusEffect: {
     active: 'Exercises that load this area get a warning and are left out of suggestions.',
