@@ -21,7 +21,7 @@ export const coach = {
     intro: "Next you'll see who it's from and choose what they can see.",
     label: 'Invitation code',
     placeholder: 'XXXX-XXXX',
-    hint: 'Codes last {{count}} days. Your coach can always send a new one.',
+    hint: 'A code works for {{count}} days.',
   },
   scopes: {
     canSee: '{{name}} can see',

@@ -55,14 +55,14 @@ export const progress = {
   },
   records: {
     title: 'Records',
-    search: 'Search your exercises',
+    search: 'Search logged exercises',
     order: 'Order',
     recent: 'Last trained',
     alphabetical: 'A to Z',
     emptyTitle: 'No records yet',
     emptyMessage: 'The first time you log an exercise sets the mark to beat.',
     noMatchTitle: 'No match',
-    noMatchMessage: "You haven't logged an exercise with that name.",
+    noMatchMessage: 'No logged exercise has that name.',
   },
   exercise: {
     emptyTitle: 'Nothing logged yet',
@@ -92,7 +92,7 @@ export const progress = {
     none: 'Not yet',
     row_one: 'Best for {{reps}} rep: {{weight}}, {{date}}',
     row_other: 'Best for {{reps}} reps: {{weight}}, {{date}}',
-    strongest: 'your strongest set',
+    strongest: 'strongest set',
   },
   achievements: {
     title: 'Achievements',

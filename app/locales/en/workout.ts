@@ -235,7 +235,7 @@ export const workout = {
     lastTime: 'Last time',
     change: 'Change',
     streak: '{{count}}-day streak',
-    longestStreak: 'Your longest is {{count}}',
+    longestStreak: 'Longest so far: {{count}}',
     longestYet: 'Your longest yet',
     streakStarted: 'Day one is done',
     unlocked: 'Unlocked',

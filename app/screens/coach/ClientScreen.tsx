@@ -63,7 +63,12 @@ function ClientSections({ client }: { client: Client }) {
   );
   return (
     <Screen header={header} footer={footer} layout="fixed">
-      <ScrollView key={scope} refreshControl={refreshControl.element} contentContainerStyle={styles.content}>
+      <ScrollView
+        key={scope}
+        tabIndex={0}
+        refreshControl={refreshControl.element}
+        contentContainerStyle={styles.content}
+      >
         {scopes.includes(scope) ? (
           <SelectedSection client={client} />
         ) : (

@@ -3,6 +3,7 @@ import { PRESELECTED_SCOPES, type CoachLink } from '@ironweek/core/coach/links';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { getFirstName, showCoachErrorToast } from '../../components/coach/coach-text';
 import { CoachIdentity } from '../../components/coach/link/CoachIdentity';
 import { LinkHeading } from '../../components/coach/link/LinkHeading';
@@ -25,8 +26,9 @@ export function ConsentForm({ link }: { link: CoachLink }) {
     showToast({ message: t('coach.consent.connected', { name }), tone: 'success' }),
   );
 
-  const footer = (
-    <Column gap="xs">
+  // The buttons scroll with the content, so that a small screen shows every switch before them.
+  const buttons = (
+    <Column gap="xs" style={styles.buttons}>
       <Button
         label={t('coach.consent.agree')}
         isLoading={isPending}
@@ -42,7 +44,7 @@ export function ConsentForm({ link }: { link: CoachLink }) {
     </Column>
   );
   return (
-    <Screen header={<BackHeader title={t('coach.code.title')} />} footer={footer}>
+    <Screen header={<BackHeader title={t('coach.code.title')} />}>
       <CoachIdentity
         coach={link.coach}
         caption={t('coach.consent.coachWithCode', { code: formatInviteCode(link.code) })}
@@ -50,6 +52,9 @@ export function ConsentForm({ link }: { link: CoachLink }) {
       <LinkHeading title={t('coach.consent.heading')} message={t('coach.consent.intro', { name })} />
       <ScopeToggles link={link} scopes={scopes} onChange={setScopes} />
       <PrivacyNote text={t('coach.consent.privacy')} />
+      {buttons}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { marginTop: 'auto' } });

@@ -27,6 +27,6 @@ export async function openProgress(phone: Phone, linkName?: ProgressLinkName): P
 
 /** Opens the progress of an exercise from the record list. */
 export async function selectLoggedExercise(page: Page, name: string): Promise<void> {
-  await page.getByRole('searchbox', { name: 'Search your exercises' }).fill(name);
+  await page.getByRole('searchbox', { name: 'Search logged exercises' }).fill(name);
   await getExerciseItem(page, name).click();
 }
