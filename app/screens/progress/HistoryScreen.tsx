@@ -14,6 +14,7 @@ import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { OwnSessionCard } from '../../components/progress/history/OwnSessionCard';
 import { SessionCalendar } from '../../components/progress/history/SessionCalendar';
 import { SessionList } from '../../components/progress/history/SessionList';
+import { ImportHistoryButton } from '../../components/transfer/ImportHistoryButton';
 import { getExerciseName } from '../../components/workout/exercise-name';
 import { useFirstWeekday } from '../../hooks/use-first-weekday';
 import { useTrainingLog } from '../../hooks/use-training-log';
@@ -49,7 +50,7 @@ export function HistoryScreen({ navigation, route }: ScreenProps<'History'>) {
           title={t('progress.history.emptyTitle')}
           message={t('progress.history.emptyMessage')}
           action={{ label: addLabel, onPress: addSession }}
-        />
+        ><ImportHistoryButton /></EmptyState>
       </Screen>
     );
   }

@@ -12,6 +12,7 @@ import { RecentActivity } from '../../components/progress/overview/RecentActivit
 import { RecentMusclesCard } from '../../components/progress/overview/RecentMusclesCard';
 import { WeeklyTotalsCard } from '../../components/progress/overview/WeeklyTotalsCard';
 import { WeekSummaryCard } from '../../components/progress/overview/WeekSummaryCard';
+import { ImportHistoryButton } from '../../components/transfer/ImportHistoryButton';
 import { useAchievements } from '../../hooks/use-achievements';
 import { useFirstWeekday } from '../../hooks/use-first-weekday';
 import { useStartWorkout } from '../../hooks/use-start-workout';
@@ -58,7 +59,7 @@ export function ProgressSection() {
             title={t('progress.overview.emptyTitle')}
             message={t('progress.overview.emptyMessage')}
             action={{ label: t('progress.startWorkout'), onPress: startWorkout }}
-          />
+          ><ImportHistoryButton /></EmptyState>
         </>
       )}
     </ScrollView>

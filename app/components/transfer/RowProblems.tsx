@@ -1,0 +1,52 @@
+import type { AdjustedRow, ImportReport, SkippedRow } from '@ironweek/core/transfer/schemas';
+import { FlashList } from '@shopify/flash-list';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Icon } from '../common/Icon';
+import { ListGroup } from '../common/ListGroup';
+import { ListRow } from '../common/ListRow';
+import { Sheet } from '../common/Sheet';
+
+interface ProblemListProps {
+  kind: 'skipped' | 'adjusted';
+  rows: (SkippedRow | AdjustedRow)[];
+  totalCount: number;
+}
+
+function ProblemList({ kind, rows, totalCount }: ProblemListProps) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const title = t(`transfer.rows.${kind}`, { count: totalCount });
+  const unlistedCount = totalCount - rows.length;
+  return (
+    <>
+      <ListRow leading={kind === 'skipped' ? <Icon icon={TriangleAlert} color="warning" /> : <Icon icon={Info} />} title={title} onPress={() => setIsOpen(true)} />
+      <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={title} subtitle={t(`transfer.rows.${kind}Hint`)} layout="full">
+        <FlashList
+          data={rows}
+          renderItem={({ item: { line, reason, value } }) => (
+            <ListRow
+              title={t(`transfer.rows.reasons.${reason}`)}
+              subtitle={value ? t('transfer.rows.lineWithValue', { line, value }) : t('transfer.rows.line', { line })}
+            />
+          )}
+          ListFooterComponent={unlistedCount > 0 ? <ListRow title={t('transfer.rows.more', { count: unlistedCount })} /> : null}
+        />
+      </Sheet>
+    </>
+  );
+}
+
+/** Links to the lists of skipped and adjusted rows. Renders nothing for a clean file. */
+export function RowProblems({ report }: { report: ImportReport }) {
+  const { skippedRows, skippedRowCount, adjustedRows, adjustedRowCount } = report;
+  if (skippedRowCount + adjustedRowCount === 0) return null;
+  return (
+    <ListGroup>
+      {skippedRowCount > 0 && <ProblemList kind="skipped" rows={skippedRows} totalCount={skippedRowCount} />}
+      {adjustedRowCount > 0 && <ProblemList kind="adjusted" rows={adjustedRows} totalCount={adjustedRowCount} />}
+    </ListGroup>
+  );
+}
