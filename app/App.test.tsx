@@ -51,6 +51,7 @@ const routeParams: Record<string, unknown> = {
   date: DRAFT_IDENTITY.date,
   email: user.email,
   exerciseId: BENCH_PRESS_ID,
+  file: { uri: 'file:///strong.csv', fileName: 'strong.csv', mimeType: 'text/csv' },
   list: 'followers',
   postId: randomUUID(),
   meal: 'lunch',

@@ -2,6 +2,7 @@
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { getDeviceLocale } from './device-locale';
 import { englishMessages } from './english-messages';
 
 declare module 'i18next' {
@@ -20,3 +21,6 @@ void i18n.use(initReactI18next).init({
   initAsync: false,
   interpolation: { escapeValue: false },
 });
+
+// The built-in `{{count, number}}` follows `lng`, not the device.
+i18n.services.formatter?.add('number', (value: number) => value.toLocaleString(getDeviceLocale()));

@@ -32,13 +32,20 @@ interface ExerciseMatchListProps {
 }
 
 function TargetThumbnail({ exerciseId }: { exerciseId: string | null }) {
-  return exerciseId ? <ExerciseThumbnail exerciseId={exerciseId} size={THUMBNAIL_SIZE} /> : <IconTile icon={Plus} size={THUMBNAIL_SIZE} />;
+  return exerciseId ? (
+    <ExerciseThumbnail exerciseId={exerciseId} size={THUMBNAIL_SIZE} />
+  ) : (
+    <IconTile icon={Plus} size={THUMBNAIL_SIZE} />
+  );
 }
 
 /** A row stays in the section of its automatic match, so that nothing moves after a choice. */
 function listItems(matches: ExerciseMatch[]): (ExerciseMatch | 'unmatched' | 'matched')[] {
   const [unmatched, matched] = partition(matches, ({ exerciseId }) => exerciseId === null);
-  const sections = [['unmatched', unmatched], ['matched', matched]] as const;
+  const sections = [
+    ['unmatched', unmatched],
+    ['matched', matched],
+  ] as const;
   return sections.flatMap(([heading, rows]) => (rows.length > 0 ? [heading, ...rows] : []));
 }
 
@@ -48,7 +55,8 @@ export function ExerciseMatchList({ matches, chosenMatches, onChange }: Exercise
   const [editedMatch, setEditedMatch] = useState<ExerciseMatch>();
   const [openSheet, setOpenSheet] = useState<'options' | 'picker' | null>(null);
   const closeSheet = () => setOpenSheet(null);
-  const getTargetId = ({ name, exerciseId }: ExerciseMatch) => (chosenMatches.has(name) ? (chosenMatches.get(name) ?? null) : exerciseId);
+  const getTargetId = ({ name, exerciseId }: ExerciseMatch) =>
+    chosenMatches.has(name) ? (chosenMatches.get(name) ?? null) : exerciseId;
   const findTargetName = (exerciseId: string | null) => (exerciseId ? lookupExercise(exerciseId)?.name : undefined);
 
   function chooseTarget(exerciseId: string | null) {
@@ -104,11 +112,27 @@ export function ExerciseMatchList({ matches, chosenMatches, onChange }: Exercise
           )
         }
       />
-      <Sheet isOpen={openSheet === 'options'} onClose={closeSheet} title={editedMatch?.name ?? ''} subtitle={t('transfer.matches.sheetSubtitle')}>
-        <Column role="radiogroup" aria-label={t('transfer.matches.sheetSubtitle')}>{editedMatch && renderOptions(editedMatch)}</Column>
-        <Button variant="secondary" icon={Search} label={t('transfer.matches.search')} onPress={() => setOpenSheet('picker')} />
+      <Sheet
+        isOpen={openSheet === 'options'}
+        onClose={closeSheet}
+        title={editedMatch?.name ?? ''}
+        subtitle={t('transfer.matches.sheetSubtitle')}
+      >
+        <Column role="radiogroup" aria-label={t('transfer.matches.sheetSubtitle')}>
+          {editedMatch && renderOptions(editedMatch)}
+        </Column>
+        <Button
+          variant="secondary"
+          icon={Search}
+          label={t('transfer.matches.search')}
+          onPress={() => setOpenSheet('picker')}
+        />
       </Sheet>
-      <ExercisePicker isOpen={openSheet === 'picker'} onClose={closeSheet} onSelect={([exerciseId]) => chooseTarget(exerciseId)} />
+      <ExercisePicker
+        isOpen={openSheet === 'picker'}
+        onClose={closeSheet}
+        onSelect={([exerciseId]) => chooseTarget(exerciseId)}
+      />
     </>
   );
 }

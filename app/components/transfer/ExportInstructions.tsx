@@ -30,7 +30,9 @@ export function ExportInstructions() {
           {steps.map((step, index) => (
             <Row key={step} gap="md">
               <View style={styles.stepNumber}>
-                <Text color="accent" weight="semibold" isFixedLayout>{index + 1}</Text>
+                <Text color="accent" weight="semibold" isFixedLayout>
+                  {index + 1}
+                </Text>
               </View>
               <Text style={styles.stepText}>{t(`transfer.start.steps.${step}`)}</Text>
             </Row>
@@ -42,6 +44,13 @@ export function ExportInstructions() {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  stepNumber: { width: 32, height: 32, borderRadius: radii.pill, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.raised },
+  stepNumber: {
+    width: 32,
+    height: 32,
+    borderRadius: radii.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.raised,
+  },
   stepText: { flex: 1 },
 }));

@@ -32,7 +32,11 @@ export function FlaggedValueList({ report, confirmedLines, onChange }: FlaggedVa
     return (
       <ToggleRow
         title={t('transfer.flags.row', { value: formatSetField(field, value, units), exercise: exerciseName })}
-        subtitle={bestValue === null ? dateText : t('transfer.flags.withBest', { date: dateText, best: formatSetField(field, bestValue, units) })}
+        subtitle={
+          bestValue === null
+            ? dateText
+            : t('transfer.flags.withBest', { date: dateText, best: formatSetField(field, bestValue, units) })
+        }
         value={confirmedLines.includes(line)}
         onChange={() => onChange(xor(confirmedLines, [line]))}
       />
@@ -46,10 +50,20 @@ export function FlaggedValueList({ report, confirmedLines, onChange }: FlaggedVa
       ListHeaderComponent={
         <Column gap="md" style={styles.header}>
           <Text color="textSecondary">{t('transfer.flags.message')}</Text>
-          {unlistedCount > 0 && <Banner tone="warning" icon={TriangleAlert} title={t('transfer.flags.overflow', { count: unlistedCount })} />}
+          {unlistedCount > 0 && (
+            <Banner
+              tone="warning"
+              icon={TriangleAlert}
+              title={t('transfer.flags.overflow', { count: unlistedCount })}
+            />
+          )}
           {lines.length > 1 && (
             <ListGroup>
-              <ToggleRow title={t('transfer.flags.countAll')} value={lines.every((line) => confirmedLines.includes(line))} onChange={(isOn) => onChange(isOn ? lines : [])} />
+              <ToggleRow
+                title={t('transfer.flags.countAll')}
+                value={lines.every((line) => confirmedLines.includes(line))}
+                onChange={(isOn) => onChange(isOn ? lines : [])}
+              />
             </ListGroup>
           )}
         </Column>

@@ -5,5 +5,12 @@ import { Button } from '../common/Button';
 export function ImportHistoryButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  return <Button variant="ghost" size="medium" label={t('transfer.importLink')} onPress={() => navigation.navigate('Import')} />;
+  return (
+    <Button
+      variant="ghost"
+      size="medium"
+      label={t('transfer.importLink')}
+      onPress={() => navigation.navigate('Import')}
+    />
+  );
 }

@@ -12,7 +12,11 @@ export function DateOrderQuestion(props: OptionsProps) {
   return <ImportQuestion name="dateOrder" hint={t('transfer.options.dateHint')} {...props} />;
 }
 
-export function ImportPreview({ report, fileName, ...props }: OptionsProps & { report: ImportReport; fileName: string }) {
+export function ImportPreview({
+  report,
+  fileName,
+  ...props
+}: OptionsProps & { report: ImportReport; fileName: string }) {
   const { t } = useTranslation();
   const { weightExample, duplicateSessionCount, sessionCount } = report;
   return (
@@ -22,11 +26,16 @@ export function ImportPreview({ report, fileName, ...props }: OptionsProps & { r
       {sessionCount > 0 && weightExample && (
         <ImportQuestion
           name="weightUnit"
-          hint={t('transfer.options.weightHint', { weight: formatNumber(weightExample.weight), exercise: weightExample.exerciseName })}
+          hint={t('transfer.options.weightHint', {
+            weight: formatNumber(weightExample.weight),
+            exercise: weightExample.exerciseName,
+          })}
           {...props}
         />
       )}
-      {sessionCount > 0 && report.needsDistanceUnit && <ImportQuestion name="distanceUnit" hint={t('transfer.options.distanceHint')} {...props} />}
+      {sessionCount > 0 && report.needsDistanceUnit && (
+        <ImportQuestion name="distanceUnit" hint={t('transfer.options.distanceHint')} {...props} />
+      )}
       {duplicateSessionCount > 0 && (
         <Banner
           icon={CopyCheck}

@@ -28,15 +28,23 @@ export function ImportSummaryCard({ report, fileName }: { report: ImportReport; 
         <Row gap="md">
           <IconTile icon={FileSpreadsheet} tone="accent" />
           <Column flex={1}>
-            <Text variant="heading">{t('transfer.preview.source', { source: t(`transfer.formats.${report.format}`) })}</Text>
-            <Text color="textSecondary" numberOfLines={1}>{fileName}</Text>
+            <Text variant="heading">
+              {t('transfer.preview.source', { source: t(`transfer.formats.${report.format}`) })}
+            </Text>
+            <Text color="textSecondary" numberOfLines={1}>
+              {fileName}
+            </Text>
           </Column>
-          {report.statedWeightUnits.map((unit) => <Badge key={unit} label={unit} />)}
+          {report.statedWeightUnits.map((unit) => (
+            <Badge key={unit} label={unit} />
+          ))}
         </Row>
         {report.sessionCount > 0 && (
           <>
             <Row gap="lg" justify="space-between" wrap>
-              {counts.map(([name, count]) => <Stat key={name} variant="display" value={formatNumber(count)} label={t(`transfer.preview.${name}`)} />)}
+              {counts.map(([name, count]) => (
+                <Stat key={name} variant="display" value={formatNumber(count)} label={t(`transfer.preview.${name}`)} />
+              ))}
             </Row>
             <Divider />
             <Row gap="sm" wrap>

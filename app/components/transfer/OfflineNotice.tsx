@@ -4,5 +4,7 @@ import { Banner } from '../common/Banner';
 
 export function OfflineNotice() {
   const { t } = useTranslation();
-  return <Banner tone="warning" icon={WifiOff} title={t('common.offline.title')} message={t('common.offline.message')} />;
+  return (
+    <Banner tone="warning" icon={WifiOff} title={t('common.offline.title')} message={t('common.offline.message')} />
+  );
 }

@@ -22,7 +22,14 @@ function PastImportRow({ id, format, sessionCount, setCount, createdAt }: PastIm
       title={description}
       subtitle={`${date} · ${t('transfer.setCount', { count: setCount })}`}
       action={
-        <Button variant="ghost" size="medium" label={t('common.undo')} aria-label={t('transfer.past.undoLabel', { description })} isLoading={isUndoing} onPress={() => void requestUndo(id, sessionCount)} />
+        <Button
+          variant="ghost"
+          size="medium"
+          label={t('common.undo')}
+          aria-label={t('transfer.past.undoLabel', { description })}
+          isLoading={isUndoing}
+          onPress={() => void requestUndo(id, sessionCount)}
+        />
       }
     />
   );
@@ -38,8 +45,17 @@ export function PastImports() {
   if (!query.data?.length) return null;
   return (
     <ListGroup title={t('transfer.past.title')}>
-      {query.data.map((pastImport) => <PastImportRow key={pastImport.id} {...pastImport} />)}
-      {query.hasNextPage && <ListRow title={t('transfer.past.showMore')} tone="accent" trailing={null} onPress={() => void query.fetchNextPage()} />}
+      {query.data.map((pastImport) => (
+        <PastImportRow key={pastImport.id} {...pastImport} />
+      ))}
+      {query.hasNextPage && (
+        <ListRow
+          title={t('transfer.past.showMore')}
+          tone="accent"
+          trailing={null}
+          onPress={() => void query.fetchNextPage()}
+        />
+      )}
     </ListGroup>
   );
 }

@@ -22,8 +22,18 @@ function ProblemList({ kind, rows, totalCount }: ProblemListProps) {
   const unlistedCount = totalCount - rows.length;
   return (
     <>
-      <ListRow leading={kind === 'skipped' ? <Icon icon={TriangleAlert} color="warning" /> : <Icon icon={Info} />} title={title} onPress={() => setIsOpen(true)} />
-      <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={title} subtitle={t(`transfer.rows.${kind}Hint`)} layout="full">
+      <ListRow
+        leading={kind === 'skipped' ? <Icon icon={TriangleAlert} color="warning" /> : <Icon icon={Info} />}
+        title={title}
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={title}
+        subtitle={t(`transfer.rows.${kind}Hint`)}
+        layout="full"
+      >
         <FlashList
           data={rows}
           renderItem={({ item: { line, reason, value } }) => (
@@ -32,7 +42,9 @@ function ProblemList({ kind, rows, totalCount }: ProblemListProps) {
               subtitle={value ? t('transfer.rows.lineWithValue', { line, value }) : t('transfer.rows.line', { line })}
             />
           )}
-          ListFooterComponent={unlistedCount > 0 ? <ListRow title={t('transfer.rows.more', { count: unlistedCount })} /> : null}
+          ListFooterComponent={
+            unlistedCount > 0 ? <ListRow title={t('transfer.rows.more', { count: unlistedCount })} /> : null
+          }
         />
       </Sheet>
     </>

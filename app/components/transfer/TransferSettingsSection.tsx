@@ -10,8 +10,18 @@ export function TransferSettingsSection() {
   const navigation = useNavigation();
   return (
     <ListGroup title={t('transfer.settingsTitle')}>
-      <ListRow icon={FileDown} title={t('transfer.importTitle')} subtitle={t('transfer.importSubtitle')} onPress={() => navigation.navigate('Import')} />
-      <ListRow icon={FileUp} title={t('transfer.export.title')} subtitle={t('transfer.export.subtitle')} onPress={() => navigation.navigate('Export')} />
+      <ListRow
+        icon={FileDown}
+        title={t('transfer.importTitle')}
+        subtitle={t('transfer.importSubtitle')}
+        onPress={() => navigation.navigate('Import')}
+      />
+      <ListRow
+        icon={FileUp}
+        title={t('transfer.export.title')}
+        subtitle={t('transfer.export.subtitle')}
+        onPress={() => navigation.navigate('Export')}
+      />
     </ListGroup>
   );
 }

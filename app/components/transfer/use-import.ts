@@ -21,7 +21,9 @@ export function useImport() {
       // A chosen match can be a custom exercise that is still in the queue.
       await syncNow();
       const priorSessionCount = getSessionSummaries().length;
-      const report = await sendImport(request, (fraction) => setPhase(fraction < 1 ? { name: 'uploading', fraction } : { name: 'saving' }));
+      const report = await sendImport(request, (fraction) =>
+        setPhase(fraction < 1 ? { name: 'uploading', fraction } : { name: 'saving' }),
+      );
       setPhase({ name: 'downloading', priorSessionCount, importedSessionCount: report.sessionCount });
       await syncNow();
       return report;

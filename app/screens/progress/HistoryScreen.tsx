@@ -50,7 +50,9 @@ export function HistoryScreen({ navigation, route }: ScreenProps<'History'>) {
           title={t('progress.history.emptyTitle')}
           message={t('progress.history.emptyMessage')}
           action={{ label: addLabel, onPress: addSession }}
-        ><ImportHistoryButton /></EmptyState>
+        >
+          <ImportHistoryButton />
+        </EmptyState>
       </Screen>
     );
   }

@@ -59,7 +59,9 @@ export function ProgressSection() {
             title={t('progress.overview.emptyTitle')}
             message={t('progress.overview.emptyMessage')}
             action={{ label: t('progress.startWorkout'), onPress: startWorkout }}
-          ><ImportHistoryButton /></EmptyState>
+          >
+            <ImportHistoryButton />
+          </EmptyState>
         </>
       )}
     </ScrollView>

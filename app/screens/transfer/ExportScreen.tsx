@@ -45,7 +45,15 @@ function ExportCard({ format, disabled }: { format: ExportFormat; disabled: bool
             <Text color="textSecondary">{t(`transfer.export.${format.extension}.description`)}</Text>
           </Column>
         </Row>
-        <Button variant="secondary" size="medium" icon={Share} label={t(`transfer.export.${format.extension}.action`)} disabled={disabled} isLoading={isPending} onPress={() => mutate(format)} />
+        <Button
+          variant="secondary"
+          size="medium"
+          icon={Share}
+          label={t(`transfer.export.${format.extension}.action`)}
+          disabled={disabled}
+          isLoading={isPending}
+          onPress={() => mutate(format)}
+        />
       </Column>
     </Card>
   );
@@ -60,10 +68,19 @@ export function ExportScreen() {
     <Screen header={<BackHeader title={t('transfer.export.title')} />}>
       {!isOnline && <OfflineNotice />}
       {isOnline && unsyncedCount > 0 && (
-        <Banner tone="warning" icon={CloudUpload} title={t('transfer.export.unsynced', { count: unsyncedCount })} message={t('transfer.export.unsyncedMessage')} />
+        <Banner
+          tone="warning"
+          icon={CloudUpload}
+          title={t('transfer.export.unsynced', { count: unsyncedCount })}
+          message={t('transfer.export.unsyncedMessage')}
+        />
       )}
-      {EXPORT_FORMATS.map((format) => <ExportCard key={format.extension} format={format} disabled={!isOnline} />)}
-      <Text variant="caption" color="textSecondary">{t('transfer.export.footnote')}</Text>
+      {EXPORT_FORMATS.map((format) => (
+        <ExportCard key={format.extension} format={format} disabled={!isOnline} />
+      ))}
+      <Text variant="caption" color="textSecondary">
+        {t('transfer.export.footnote')}
+      </Text>
     </Screen>
   );
 }

@@ -21,9 +21,19 @@ export function ImportResult({ report, fileName }: { report: ImportReport; fileN
       header={<BackHeader title={t('transfer.importTitle')} />}
       footer={
         <>
-          <Button label={t('transfer.result.viewHistory')} disabled={isUndoing} onPress={() => navigation.replace('History')} />
+          <Button
+            label={t('transfer.result.viewHistory')}
+            disabled={isUndoing}
+            onPress={() => navigation.replace('History')}
+          />
           {importId !== null && (
-            <Button variant="ghost" size="medium" label={t('transfer.undo.action')} isLoading={isUndoing} onPress={() => void requestUndo(importId, sessionCount)} />
+            <Button
+              variant="ghost"
+              size="medium"
+              label={t('transfer.undo.action')}
+              isLoading={isUndoing}
+              onPress={() => void requestUndo(importId, sessionCount)}
+            />
           )}
         </>
       }
@@ -32,7 +42,11 @@ export function ImportResult({ report, fileName }: { report: ImportReport; fileN
         tone="success"
         icon={CircleCheck}
         title={t('transfer.result.title', { workouts: t('transfer.workoutCount', { count: sessionCount }) })}
-        message={sessionCount > 0 ? t('transfer.result.message') : t('transfer.preview.duplicates', { count: report.duplicateSessionCount })}
+        message={
+          sessionCount > 0
+            ? t('transfer.result.message')
+            : t('transfer.preview.duplicates', { count: report.duplicateSessionCount })
+        }
       />
       <ImportSummaryCard report={report} fileName={fileName} />
       <RowProblems report={report} />

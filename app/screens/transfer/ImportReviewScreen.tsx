@@ -22,12 +22,22 @@ export function ImportReviewScreen({ navigation, route }: ScreenProps<'ImportRev
   const chooseFile = () => pickImportFile((nextFile) => navigation.replace('ImportReview', { file: nextFile }));
 
   if (preview.data) {
-    return <ImportSteps file={file} report={preview.data} isReportOutdated={preview.isPlaceholderData} onChooseFile={chooseFile} {...optionsProps} />;
+    return (
+      <ImportSteps
+        file={file}
+        report={preview.data}
+        isReportOutdated={preview.isPlaceholderData}
+        onChooseFile={chooseFile}
+        {...optionsProps}
+      />
+    );
   }
 
   const fileErrorMessage = getFileErrorMessage(preview.error);
   return (
-    <Screen header={<BackHeader title={t(preview.isFetching ? 'transfer.preview.reading' : 'transfer.preview.title')} />}>
+    <Screen
+      header={<BackHeader title={t(preview.isFetching ? 'transfer.preview.reading' : 'transfer.preview.title')} />}
+    >
       {fileErrorMessage ? (
         <EmptyState
           icon={FileX}

@@ -20,7 +20,9 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
   return (
     <Screen
       header={<BackHeader title={t('transfer.importTitle')} />}
-      footer={<Button icon={FolderOpen} label={t('transfer.start.chooseFile')} disabled={!isOnline} onPress={chooseFile} />}
+      footer={
+        <Button icon={FolderOpen} label={t('transfer.start.chooseFile')} disabled={!isOnline} onPress={chooseFile} />
+      }
     >
       {!isOnline && <OfflineNotice />}
       <Column gap="xs">
@@ -28,7 +30,9 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
         <Text color="textSecondary">{t('transfer.start.message')}</Text>
       </Column>
       <ExportInstructions />
-      <Text variant="caption" color="textSecondary">{t('transfer.start.footnote', { limit: MAX_IMPORT_MB })}</Text>
+      <Text variant="caption" color="textSecondary">
+        {t('transfer.start.footnote', { limit: MAX_IMPORT_MB })}
+      </Text>
       <PastImports />
     </Screen>
   );

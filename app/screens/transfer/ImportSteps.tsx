@@ -12,6 +12,7 @@ import { ImportProgress } from '../../components/transfer/ImportProgress';
 import type { OptionsProps } from '../../components/transfer/ImportQuestion';
 import { OfflineNotice } from '../../components/transfer/OfflineNotice';
 import { useImport } from '../../components/transfer/use-import';
+import { useAndroidBackButton } from '../../hooks/use-android-back-button';
 import { useUnsavedChangesGuard } from '../../hooks/use-unsaved-changes-guard';
 import type { LocalFile } from '../../platform/multipart';
 import { useIsOnline } from '../../store/sync-status';
@@ -27,14 +28,24 @@ interface ImportStepsProps extends OptionsProps {
   onChooseFile: () => void;
 }
 
-export function ImportSteps({ file, report, isReportOutdated, onChooseFile, options, onChangeOptions }: ImportStepsProps) {
+export function ImportSteps({
+  file,
+  report,
+  isReportOutdated,
+  onChooseFile,
+  options,
+  onChangeOptions,
+}: ImportStepsProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const [stepIndex, setStepIndex] = useState(0);
   const [chosenMatches, setChosenMatches] = useState<ChosenMatches>(new Map());
   const [confirmedLines, setConfirmedLines] = useState<number[]>([]);
   const { startImport, phase, result } = useImport();
-  useUnsavedChangesGuard(chosenMatches.size + confirmedLines.length > 0 && !phase && !result);
+  const showPreviousStep = () => setStepIndex(stepIndex - 1);
+  const isReviewing = !phase && !result;
+  useAndroidBackButton(isReviewing && stepIndex > 0, showPreviousStep);
+  useUnsavedChangesGuard(isReviewing && chosenMatches.size + confirmedLines.length > 0);
 
   if (result) return <ImportResult report={result} fileName={file.fileName} />;
   if (phase) {
@@ -47,7 +58,8 @@ export function ImportSteps({ file, report, isReportOutdated, onChooseFile, opti
 
   const step = STEPS[stepIndex] ?? 'preview';
   const isLastStep = step === (report.flaggedValues.length > 0 ? 'flags' : 'matches');
-  const isUnitMissing = (report.needsWeightUnit && !options.weightUnit) || (report.needsDistanceUnit && !options.distanceUnit);
+  const isUnitMissing =
+    (report.needsWeightUnit && !options.weightUnit) || (report.needsDistanceUnit && !options.distanceUnit);
 
   function submitImport() {
     const matches = [...chosenMatches].map(([name, exerciseId]) => ({ name, exerciseId }));
@@ -62,18 +74,31 @@ export function ImportSteps({ file, report, isReportOutdated, onChooseFile, opti
       const workouts = t('transfer.workoutCount', { count: report.sessionCount });
       return <Button label={t('transfer.submit', { workouts })} onPress={submitImport} />;
     }
-    return <Button label={t('common.continue')} disabled={isUnitMissing} isLoading={isReportOutdated} onPress={() => setStepIndex(stepIndex + 1)} />;
+    return (
+      <Button
+        label={t('common.continue')}
+        disabled={isUnitMissing}
+        isLoading={isReportOutdated}
+        onPress={() => setStepIndex(stepIndex + 1)}
+      />
+    );
   }
 
   return (
     <Screen
-      header={<BackHeader title={t(`transfer.${step}.title`)} onBack={stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined} />}
+      header={<BackHeader title={t(`transfer.${step}.title`)} onBack={stepIndex > 0 ? showPreviousStep : undefined} />}
       layout={step === 'preview' ? 'scroll' : 'fixed'}
       footer={renderFooter()}
     >
-      {step === 'preview' && <ImportPreview report={report} fileName={file.fileName} options={options} onChangeOptions={onChangeOptions} />}
-      {step === 'matches' && <ExerciseMatchList matches={report.exerciseMatches} chosenMatches={chosenMatches} onChange={setChosenMatches} />}
-      {step === 'flags' && <FlaggedValueList report={report} confirmedLines={confirmedLines} onChange={setConfirmedLines} />}
+      {step === 'preview' && (
+        <ImportPreview report={report} fileName={file.fileName} options={options} onChangeOptions={onChangeOptions} />
+      )}
+      {step === 'matches' && (
+        <ExerciseMatchList matches={report.exerciseMatches} chosenMatches={chosenMatches} onChange={setChosenMatches} />
+      )}
+      {step === 'flags' && (
+        <FlaggedValueList report={report} confirmedLines={confirmedLines} onChange={setConfirmedLines} />
+      )}
     </Screen>
   );
 }

@@ -27,7 +27,11 @@ export function useImportPreviewQuery(file: LocalFile, options: ImportOptions) {
   return useQuery({
     queryKey: ['importPreview', file, options],
     queryFn: ({ signal }) =>
-      uploadFile<ImportReport>('/imports', file, { params: { ...options, dryRun: true }, timeout: TRANSFER_TIMEOUT_MS, signal }),
+      uploadFile<ImportReport>('/imports', file, {
+        params: { ...options, dryRun: true },
+        timeout: TRANSFER_TIMEOUT_MS,
+        signal,
+      }),
     placeholderData: keepPreviousData,
     // Every fetch uploads the file.
     staleTime: Infinity,
@@ -36,7 +40,10 @@ export function useImportPreviewQuery(file: LocalFile, options: ImportOptions) {
   });
 }
 
-export function sendImport({ file, options, choices }: ImportRequest, onUploadProgress: (fraction: number) => void): Promise<ImportReport> {
+export function sendImport(
+  { file, options, choices }: ImportRequest,
+  onUploadProgress: (fraction: number) => void,
+): Promise<ImportReport> {
   return uploadFile<ImportReport>('/imports', file, {
     params: options,
     fields: { choices: JSON.stringify(choices) },
@@ -46,11 +53,15 @@ export function sendImport({ file, options, choices }: ImportRequest, onUploadPr
 }
 
 export function deleteImport(importId: string): Promise<void> {
-  return requestApi({ method: 'DELETE', url: `/imports/${importId}`, timeout: TRANSFER_TIMEOUT_MS }).finally(reloadPastImports);
+  return requestApi({ method: 'DELETE', url: `/imports/${importId}`, timeout: TRANSFER_TIMEOUT_MS }).finally(
+    reloadPastImports,
+  );
 }
 
 /** Returns bytes, because decoding the response as text would remove the CSV's byte order mark. */
 export async function downloadExport(fileName: string): Promise<Uint8Array<ArrayBuffer>> {
   const url = `/exports/${fileName}`;
-  return new Uint8Array(await requestApi<ArrayBuffer>({ url, responseType: 'arraybuffer', timeout: TRANSFER_TIMEOUT_MS }));
+  return new Uint8Array(
+    await requestApi<ArrayBuffer>({ url, responseType: 'arraybuffer', timeout: TRANSFER_TIMEOUT_MS }),
+  );
 }

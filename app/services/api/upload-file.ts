@@ -6,7 +6,11 @@ import { requestApi } from './request';
 type UploadOptions = ApiRequest & { fields?: Record<string, string> };
 
 /** Posts `file` as the multipart field `file`, after the text `fields`. */
-export async function uploadFile<Body>(url: string, file: LocalFile, { fields = {}, ...options }: UploadOptions = {}): Promise<Body> {
+export async function uploadFile<Body>(
+  url: string,
+  file: LocalFile,
+  { fields = {}, ...options }: UploadOptions = {},
+): Promise<Body> {
   const data = new FormData();
   for (const [name, value] of Object.entries(fields)) data.append(name, value);
   await getPlatform().appendFilePart(data, 'file', file);

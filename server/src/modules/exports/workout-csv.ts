@@ -3,6 +3,7 @@ import type { Session, SetEntry } from '@ironweek/core/sessions/schemas';
 import { listPerformedExercises } from '@ironweek/core/sessions/session-exercises';
 import { resolveLoadType } from '@ironweek/core/sessions/session-summary';
 import { type Options, stringify } from 'csv-stringify/sync';
+import { iterateCooperatively } from '../../common/iterate-cooperatively';
 import type { Executor } from '../../database/database';
 import { readEntityPages } from './entity-pages';
 import { escapeCell, WORKOUT_CSV_HEADERS } from './workout-csv-format';
@@ -57,6 +58,10 @@ export async function* generateWorkoutCsv(executor: Executor, userId: string): A
   // Excel reads a file without a byte order mark in a legacy encoding.
   yield stringify([], { ...CSV_OPTIONS, header: true, bom: true });
   for await (const sessions of readEntityPages(executor, userId, 'session')) {
-    yield stringify(sessions.filter(({ state }) => state === 'completed').flatMap(buildSessionRows), CSV_OPTIONS);
+    let content = '';
+    await iterateCooperatively(sessions, (session) => {
+      if (session.state === 'completed') content += stringify(buildSessionRows(session), CSV_OPTIONS);
+    });
+    if (content) yield content;
   }
 }

@@ -1,6 +1,6 @@
 import { type FlaggedValue, type ImportReport, MAX_REPORTED_ROWS } from '@ironweek/core/transfer/schemas';
 import { type CheckedField, type CheckedValues, findImplausibleValue } from '@ironweek/core/workout/implausible-value';
-import { iterateCooperatively } from './iterate-cooperatively';
+import { iterateCooperatively } from '../../common/iterate-cooperatively';
 import type { ExerciseMatching } from './match-exercises';
 import type { SourceSession } from './parsing/source-history';
 

@@ -10,7 +10,7 @@ import { maxBy, orderBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import { ApiError } from '../../common/api-error';
 import { deriveImportedId } from './derive-id';
-import { iterateCooperatively } from './iterate-cooperatively';
+import { iterateCooperatively } from '../../common/iterate-cooperatively';
 import type { SourceExercise, SourceSession, SourceSet } from './parsing/source-history';
 
 const MEASURED_LOAD_TYPES: [LoadType, ...LoadType[]] = ['external', 'distance', 'duration'];

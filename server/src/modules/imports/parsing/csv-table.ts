@@ -3,7 +3,7 @@ import { parse } from 'csv-parse';
 import { parse as parseSync } from 'csv-parse/sync';
 import { attempt } from 'es-toolkit/util';
 import { ApiError } from '../../../common/api-error';
-import { iterateCooperatively } from '../iterate-cooperatively';
+import { iterateCooperatively } from '../../../common/iterate-cooperatively';
 import { type ColumnLayout, findHeaderlessLayout, mapColumns, REQUIRED_FIELDS } from './columns';
 
 const CHUNK_BYTES = 8 * 1024;

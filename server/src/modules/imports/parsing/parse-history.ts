@@ -2,7 +2,8 @@ import { MAX_DURATION_SEC, MAX_EXERCISES_PER_SESSION, MAX_SETS_PER_SESSION } fro
 import { timestampSchema } from '@ironweek/core/common/field-schemas';
 import type { ImportOptions, SkippedRow } from '@ironweek/core/transfer/schemas';
 import { sortBy } from 'es-toolkit/array';
-import { iterateCooperatively } from '../iterate-cooperatively';
+import { iterateCooperatively } from '../../../common/iterate-cooperatively';
+import { foldLabel } from './columns';
 import { openCsvTable } from './csv-table';
 import { type DateParts, determineDateOrder, parseDateParts, type ResolvedTime, resolveTime } from './dates';
 import { createFileReport, reportAdjustedRow, reportSkippedRow } from './file-report';
@@ -53,7 +54,7 @@ async function resolveSessions(collectedSessions: CollectedSession[], resolve: T
     if (!time || !startedAt) return skipSession(session, 'invalid_date', report);
 
     // Rows that spell one start time in two ways meet here.
-    const key = id ?? [time.date, startedAtText || dateParts.secondOfDay, name].join('\n');
+    const key = id ?? [time.date, startedAtText || dateParts.secondOfDay, foldLabel(name)].join('\n');
     const knownSession = sessionsByKey.get(key);
     if (!knownSession) {
       const endedAt = resolveEnd(session, startedAt, resolve, report);

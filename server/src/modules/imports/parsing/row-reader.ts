@@ -36,11 +36,11 @@ export class RowReader {
     return this.layout.format === 'ironweek';
   }
 
-  /** A spreadsheet adds and removes empty cells at the end of a row, so only other differences are faults. */
+  /** Some writers omit empty cells at the end of a row. A surplus cell is an unquoted delimiter, which shifts the columns. */
   matchesLayout(): boolean {
     const { indexes, columnCount } = this.layout;
-    if (this.cells.length >= columnCount) return this.cells.slice(columnCount).every((cell) => cell === '');
-    return REQUIRED_FIELDS.every((field) => (indexes[field] ?? 0) < this.cells.length);
+    const cellCount = this.cells.length;
+    return cellCount <= columnCount && REQUIRED_FIELDS.every((field) => (indexes[field] ?? 0) < cellCount);
   }
 
   getCell(field: Field): string {

@@ -5,7 +5,7 @@ import { MAX_EXERCISES_PER_SESSION, MAX_SETS_PER_SESSION } from '@ironweek/core/
 import { type ImportOptions, MAX_IMPORT_EXERCISES } from '@ironweek/core/transfer/schemas';
 import type { ZodType } from 'zod';
 import { ApiError } from '../../../common/api-error';
-import type { Field } from './columns';
+import { type Field, foldLabel } from './columns';
 import { type DateParts, parseDateParts } from './dates';
 import { readRowType, readSet } from './read-set';
 import type { RowReader } from './row-reader';
@@ -100,7 +100,7 @@ export class SessionCollector {
 
   private findOrAddSession(row: RowReader): CollectedSession | undefined {
     const id = readOwnField(row, 'sessionId', uuidSchema);
-    const key = id ?? `${row.getCell('date')}\n${row.getCell('startedAt')}\n${row.getCell('sessionName')}`;
+    const key = id ?? `${row.getCell('date')}\n${row.getCell('startedAt')}\n${foldLabel(row.getCell('sessionName'))}`;
     const knownSession = this.sessionsByKey.get(key);
     if (knownSession) return knownSession;
     const dateParts = parseDateParts(row.getCell('date'));
