@@ -9,6 +9,7 @@ import { formatSetField } from '../../locales/set-formats';
 import { useUser } from '../../store/account';
 import { spacing } from '../../theme/tokens';
 import { Banner } from '../common/Banner';
+import { Card } from '../common/Card';
 import { ListGroup } from '../common/ListGroup';
 import { Column } from '../common/Stack';
 import { Text } from '../common/Text';
@@ -30,16 +31,18 @@ export function FlaggedValueList({ report, confirmedLines, onChange }: FlaggedVa
   function renderValue({ line, field, value, bestValue, exerciseName, date }: FlaggedValue) {
     const dateText = formatDate(date, 'withYear');
     return (
-      <ToggleRow
-        title={t('transfer.flags.row', { value: formatSetField(field, value, units), exercise: exerciseName })}
-        subtitle={
-          bestValue === null
-            ? dateText
-            : t('transfer.flags.withBest', { date: dateText, best: formatSetField(field, bestValue, units) })
-        }
-        value={confirmedLines.includes(line)}
-        onChange={() => onChange(xor(confirmedLines, [line]))}
-      />
+      <Card padding="none" tone={confirmedLines.includes(line) ? undefined : 'warning'} style={styles.card}>
+        <ToggleRow
+          title={t('transfer.flags.row', { value: formatSetField(field, value, units), exercise: exerciseName })}
+          subtitle={
+            bestValue === null
+              ? dateText
+              : t('transfer.flags.withBest', { date: dateText, best: formatSetField(field, bestValue, units) })
+          }
+          value={confirmedLines.includes(line)}
+          onChange={() => onChange(xor(confirmedLines, [line]))}
+        />
+      </Card>
     );
   }
 
@@ -72,4 +75,7 @@ export function FlaggedValueList({ report, confirmedLines, onChange }: FlaggedVa
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm } });
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  card: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+});

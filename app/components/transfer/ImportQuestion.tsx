@@ -1,8 +1,8 @@
 import { type ImportOptions, importOptionsSchema } from '@ironweek/core/transfer/schemas';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../common/Card';
-import { SegmentedControl } from '../common/SegmentedControl';
-import { Column } from '../common/Stack';
+import { Pill } from '../common/Pill';
+import { Column, Row } from '../common/Stack';
 import { Text } from '../common/Text';
 
 export interface OptionsProps {
@@ -27,13 +27,17 @@ export function ImportQuestion({ name, hint, options, onChangeOptions }: ImportQ
           <Text variant="heading">{title}</Text>
           <Text color="textSecondary">{hint}</Text>
         </Column>
-        <SegmentedControl
-          role="radio"
-          label={title}
-          options={values.map((value) => ({ value, label: t(`transfer.options.values.${value}`) }))}
-          value={options[name] ?? null}
-          onChange={(value) => onChangeOptions({ ...options, [name]: value })}
-        />
+        <Row role="radiogroup" aria-label={title} gap="sm" wrap>
+          {values.map((value) => (
+            <Pill
+              key={value}
+              role="radio"
+              label={t(`transfer.options.values.${value}`)}
+              isSelected={options[name] === value}
+              onPress={() => onChangeOptions({ ...options, [name]: value })}
+            />
+          ))}
+        </Row>
       </Column>
     </Card>
   );

@@ -79,7 +79,7 @@ export const transfer = {
     skipped_other: "{{count, number}} rows can't be imported",
     adjusted_one: '{{count}} detail is left out',
     adjusted_other: '{{count, number}} details are left out',
-    skippedHint: 'Fix these lines in the file if you want to keep them.',
+    skippedHint: 'To keep them, fix these lines before you import.',
     adjustedHint: 'The sets on these lines are still imported.',
     line: 'Line {{line}}',
     lineWithValue: 'Line {{line}} · “{{value}}”',

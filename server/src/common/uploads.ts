@@ -6,7 +6,7 @@ const MULTIPART_OVERHEAD_BYTES = 16 * 1024;
 /** Spread into the schema of a route that calls `readUploadedFile`, to document its body. */
 export const fileUploadSchema = { consumes: ['multipart/form-data'] };
 
-interface Upload {
+export interface Upload {
   content: Buffer;
   /** The text fields that precede the file. */
   fields: Record<string, unknown>;

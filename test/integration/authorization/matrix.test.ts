@@ -20,6 +20,7 @@ import { mediaRows } from './tables/media';
 import { moderationRows } from './tables/moderation';
 import { notificationRows } from './tables/notifications';
 import { trainingRows } from './tables/training';
+import { transferRows } from './tables/transfer';
 
 const ROWS = [
   ...accountRows,
@@ -31,6 +32,7 @@ const ROWS = [
   ...moderationRows,
   ...notificationRows,
   ...trainingRows,
+  ...transferRows,
 ];
 
 const routes = recordRoutesOfNextServer();

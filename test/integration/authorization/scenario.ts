@@ -2,8 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { addDays, getDeviceDate } from '@ironweek/core/dates/local-date';
 import { ENTITY_TYPES, type Entity, type EntityType } from '@ironweek/core/sync/registry';
 import { BENCH_PRESS_ID, buildSessionOn, buildSet } from '../../fixtures/training-history';
+import { AMBIGUOUS_DATE_EXPORT } from '../../fixtures/workout-exports';
 import { connectCoach, issueInviteCode, putTestEntity } from '../../server/coach';
 import { publishComment, publishPost, sendReport } from '../../server/community';
+import { postImport } from '../../server/imports';
 import { uploadTestPhoto } from '../../server/test-photos';
 import type { TestServer } from '../../server/test-server';
 import { createTestUser, type TestUser } from '../../server/test-user';
@@ -30,6 +32,7 @@ export interface Scenario {
   postId: string;
   commentId: string;
   inviteCode: string;
+  importId: string;
 }
 
 async function saveMarkedEntities(owner: TestUser, platePhotoUrl: string): Promise<Entities> {
@@ -96,5 +99,6 @@ export async function createScenario(server: TestServer, actor: Actor, thirdUser
     postId: post.id,
     commentId: (await publishComment(owner, post.id)).id,
     inviteCode: await issueInviteCode(owner),
+    importId: String((await postImport(owner, AMBIGUOUS_DATE_EXPORT, 'dateOrder=day_first')).body.importId),
   };
 }

@@ -1,6 +1,7 @@
 import { ENTITY_TYPES, getEntityKey, getEntityPath } from '@ironweek/core/sync/registry';
 import { buildEntity } from '@ironweek/test/fixtures/entities';
 import { generateStrongExport } from '@ironweek/test/fixtures/workout-exports';
+import { connectCoach, issueInviteCode } from '@ironweek/test/server/coach';
 import { publishComment, publishPost, sendReport } from '@ironweek/test/server/community';
 import { postImport } from '@ironweek/test/server/imports';
 import { listTableNames } from '@ironweek/test/server/inspect-database';
@@ -65,4 +66,18 @@ it("exports the user's community data, but no credentials and nothing of another
     reports: [{ targetId: post.id }],
     blocks: [{ blockedId: user.id }],
   });
+});
+
+it('exports a coach link to both sides, but to the coach only after consent', async () => {
+  const [coach, client, undecidedUser] = await Promise.all([
+    createTestUser(server),
+    createTestUser(server),
+    createTestUser(server),
+  ]);
+  await connectCoach(client, coach);
+  await undecidedUser.post('/coach/link', { code: await issueInviteCode(coach) });
+
+  expect(await fetchExport(coach)).toMatchObject({ clientLinks: [{ traineeId: client.id }] });
+  expect(await fetchExport(client)).toMatchObject({ coachLinks: [{ coachId: coach.id, state: 'active' }] });
+  expect(await fetchExport(undecidedUser)).toMatchObject({ coachLinks: [{ state: 'pending_consent' }] });
 });

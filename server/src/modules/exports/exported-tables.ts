@@ -1,6 +1,7 @@
-import { getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { omit, pick } from 'es-toolkit/object';
+import { assignedVersions, coachLinks, inviteCodes } from '../coach/tables';
 import { blocks, comments, follows, posts, privacySettings, reactions } from '../community/tables';
 import { imports } from '../imports/tables';
 import { media } from '../media/tables';
@@ -39,4 +40,13 @@ export const TABLE_EXPORTS: Record<string, TableExport> = {
   },
   notifications: { ownerColumn: notifications.recipientId },
   disabledNotificationTypes: { ownerColumn: disabledNotificationTypes.userId },
+  coachLinks: { ownerColumn: coachLinks.traineeId },
+  clientLinks: {
+    ownerColumn: coachLinks.coachId,
+    // A coach knows of a trainee only while the trainee consents.
+    condition: eq(coachLinks.state, 'active'),
+    fields: pick(getTableColumns(coachLinks), ['traineeId', 'scopes', 'consentedAt']),
+  },
+  inviteCodes: { ownerColumn: inviteCodes.coachId },
+  assignedRoutines: { ownerColumn: assignedVersions.coachId },
 };

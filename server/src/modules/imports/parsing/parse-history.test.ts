@@ -145,7 +145,7 @@ describe('a file that was saved again', () => {
   it.each<[string, (text: string) => string]>([
     ['a byte order mark and CRLF', (text) => `\ufeff${text.replaceAll('\n', '\r\n')}`],
     ['CR', (text) => text.replaceAll('\n', '\r')],
-    ['a retyped workout name', (text) => text.replace('Push', 'PUSH.')],
+    ['a retyped workout name', (text) => text.replace('Push,1h 5m,Plank', 'PUSH.,1h 5m,Plank')],
     ['tabs', (text) => text.replaceAll(',', '\t')],
     ['semicolons and decimal commas', (text) => text.replaceAll(',', ';').replaceAll('.', ',')],
     ['a title', (text) => `sep=,\nMy "log\n\n${text}`],
