@@ -137,6 +137,22 @@ CREATE TABLE "foods" (
 	"base_score" integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "imported_entities" (
+	"entity_id" uuid PRIMARY KEY NOT NULL,
+	"type" text NOT NULL,
+	"import_id" uuid NOT NULL,
+	"batch_index" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "imports" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"format" text NOT NULL,
+	"session_count" integer NOT NULL,
+	"set_count" integer NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "media" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -301,6 +317,8 @@ ALTER TABLE "posts" ADD CONSTRAINT "posts_author_id_users_id_fk" FOREIGN KEY ("a
 ALTER TABLE "privacy_settings" ADD CONSTRAINT "privacy_settings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reactions" ADD CONSTRAINT "reactions_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reactions" ADD CONSTRAINT "reactions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imported_entities" ADD CONSTRAINT "imported_entities_import_id_imports_id_fk" FOREIGN KEY ("import_id") REFERENCES "public"."imports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imports" ADD CONSTRAINT "imports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "moderation_actions" ADD CONSTRAINT "moderation_actions_moderator_id_users_id_fk" FOREIGN KEY ("moderator_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "moderation_actions" ADD CONSTRAINT "moderation_actions_target_user_id_users_id_fk" FOREIGN KEY ("target_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -343,6 +361,8 @@ CREATE INDEX "reactions_user_id_index" ON "reactions" USING btree ("user_id");--
 CREATE INDEX "food_terms_prefix_index" ON "food_terms" USING btree ("term" text_pattern_ops);--> statement-breakpoint
 CREATE INDEX "food_terms_trigram_index" ON "food_terms" USING gin ("term" gin_trgm_ops) WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "food_terms_deletion_variants_index" ON "food_terms" USING gin ("deletion_variants") WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "imported_entities_import_id_index" ON "imported_entities" USING btree ("import_id","batch_index");--> statement-breakpoint
+CREATE INDEX "imports_user_id_index" ON "imports" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "media_unattached_since_index" ON "media" USING btree ("unattached_since") WHERE unattached_since is not null;--> statement-breakpoint
 CREATE INDEX "moderation_actions_timeline_index" ON "moderation_actions" USING btree ("created_at","id");--> statement-breakpoint
