@@ -60,6 +60,29 @@ test('deleting a routine makes its days rest from today and keeps the past plan'
   expect((await user.get(`/plan/versions/${pastDate}`)).body).toMatchObject({ days: [assignment] });
 });
 
+test.each(['before', 'after'])(
+  'a deletion that arrives %s a later plan edit still makes its days rest',
+  async (order) => {
+    const user = await createTestUser(server, { timeZone: 'UTC', createdAt: '2025-01-01T00:00:00.000Z' });
+    const routine = buildEntity('routine');
+    const assignment = { routineId: routine.id, isRest: false };
+    const otherDay = { weekday: 2, routineId: buildEntity('routine').id, isRest: false };
+    const days = [{ weekday: 1, ...assignment }, otherDay];
+    const updatedAt = '2025-06-11T09:00:00.000Z';
+    const deleteRoutine = () => user.delete(`/routines/${routine.id}?updatedAt=2025-06-10T09:00:00.000Z`);
+    await user.put(`/routines/${routine.id}`, routine);
+
+    if (order === 'before') await deleteRoutine();
+    await user.put('/plan', { effectiveDate: '2025-06-11', days, updatedAt });
+    for (const date of ['2025-06-09', '2025-06-13'])
+      await user.put(`/plan/overrides/${date}`, { ...assignment, updatedAt });
+    if (order === 'after') await deleteRoutine();
+
+    expect((await user.get('/plan')).body).toMatchObject({ days: [{ routineId: null, isRest: true }, otherDay] });
+    expect((await user.get('/plan/overrides')).body).toMatchObject({ items: [{ isRest: true }, assignment] });
+  },
+);
+
 test('time off that ends before it starts is refused', async () => {
   const user = await createTestUser(server);
   const timeOff = { ...buildEntity('timeOff'), startDate: '2027-02-02', endDate: '2027-02-01' };
