@@ -21,6 +21,10 @@ describe('buildFoodCatalog', () => {
     expect(catalog.filter((food) => !schema.safeParse(food).success)).toEqual([]);
   });
 
+  it('leaves no stray comma in a name', () => {
+    expect(catalog.map(({ name }) => name).filter((name) => /[, ],/.test(name))).toEqual([]);
+  });
+
   it.each([
     [1123, 'Egg, whole, raw', 143, 12.56, 0.72, 9.51],
     [4053, 'Olive oil', 884, 0, 0, 100],

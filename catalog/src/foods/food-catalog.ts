@@ -8,7 +8,7 @@ import { computePopularity, isUncooked, rankFood, type FoodRanking } from './foo
 import type { UsdaFood } from './usda-food';
 
 /** A digest of the built catalog, which a test verifies. A server reloads its catalog when this changes. */
-export const FOOD_CATALOG_VERSION = '59632f5844572ac3';
+export const FOOD_CATALOG_VERSION = 'b2b348f0412151d8';
 
 export interface CatalogFood extends NutrientDensity, FoodRanking {
   ndbNumber: number;

@@ -19,7 +19,7 @@ const createTermSet = (words: string) => new Set(listFoodTerms(words));
 
 /** Terms that describe the default form of a food. */
 const PLAIN_TERMS = createTermSet(
-  'raw fresh plain whole cooked regular skinless boneless lean brewed milkfat unsweetened',
+  'raw fresh plain whole cooked regular skinless boneless lean brewed milkfat unsweetened all-purpose',
 );
 const DESCRIPTIVE_TERMS = createTermSet(
   'roasted boiled baked grilled broiled steamed prepared water drained white red green',
@@ -96,21 +96,27 @@ function computeTermCosts(parts: readonly string[][]): Map<string, number> {
 export function rankFood(food: UsdaFood, name: string): FoodRanking {
   const parts = name.split(/,| \(| with | made /).map(listFoodTerms);
   const costs = computeTermCosts(parts);
-  const categoryTerms = listFoodTerms(food.description.replace(/,.*/, ''));
+  // `water` describes oats that are cooked with it, but names the food in `Water, tap`.
+  const soleHeadTerm = parts[0]?.length === 1 ? parts[0][0] : undefined;
+  const categoryNoun = listFoodTerms(food.description.replace(/,.*/, '')).at(-1);
   const commonNames = food.commonNames.replace(/(includes? )?(USDA commodity|URMIS|IMPS).*/i, '');
 
   function getTermScore(term: string): number {
     const cost = costs.get(term);
-    if (PLAIN_TERMS.has(term) || DESCRIPTIVE_TERMS.has(term)) return (cost ?? 0) + REWARDS.descriptiveTerm;
+    const isDescriptive = (PLAIN_TERMS.has(term) || DESCRIPTIVE_TERMS.has(term)) && term !== soleHeadTerm;
+    if (isDescriptive) return (cost ?? 0) + REWARDS.descriptiveTerm;
     if (cost !== undefined) return cost + (parts[0]?.includes(term) ? REWARDS.headTerm : REWARDS.qualifierTerm);
     // A category that the name omits, such as `fish` for salmon, stands in for its noun.
-    return categoryTerms.includes(term) ? COSTS.headNoun + REWARDS.categoryTerm : REWARDS.aliasTerm;
+    return term === categoryNoun ? COSTS.headNoun + REWARDS.categoryTerm : REWARDS.aliasTerm;
   }
 
   const terms = listFoodTerms(`${name} ${food.description} ${commonNames}`);
   const termScores = new Map(terms.map((term) => [term, getTermScore(term)]));
   for (const { term, catalogTerms } of listSynonyms([...costs.keys()])) {
-    const score = Math.max(...catalogTerms.map(getTermScore)) - COSTS.synonym;
+    // A synonym stands for all of its catalog terms: it earns the best reward once, and refunds every cost.
+    const termCosts = catalogTerms.map((catalogTerm) => costs.get(catalogTerm) ?? 0);
+    const rewards = catalogTerms.map((catalogTerm, index) => getTermScore(catalogTerm) - (termCosts[index] ?? 0));
+    const score = Math.max(...rewards) + sum(termCosts) - COSTS.synonym;
     termScores.set(term, Math.max(termScores.get(term) ?? 0, score));
   }
   return { baseScore: computePopularity(food) - sum([...costs.values()]), termScores: Object.fromEntries(termScores) };

@@ -29,6 +29,8 @@ export const WORDING_RULES: RewriteRule[] = [
   [/^Whey, (\w+), fluid/, 'Liquid whey, $1'],
   [/distilled, all \([^)]*\)/, 'spirits,'],
   [/distilled, (?=gin|rum|vodka|whiskey)/, ''],
+  [/Protein powder (whey|soy) based/, '$1 protein powder'],
+  [/(Whey protein powder) isolate/, '$1, isolate'],
   [/^Catsup/, 'Ketchup'],
   [/, NFS(?: \([^)]*\))?/, ''],
   [/(\d+% lean)(?: meat)?(?: ?\/ ?|, )\d+% fat/g, '$1'],
@@ -131,7 +133,7 @@ export const BREVITY_RULES: RewriteRule[] = [
     'shelf[ -]stable',
     '(?:prepared )?with(?:out)? (?:calcium (?:propionate|sulfate)|nigari)[^,]*',
   ),
-  [/ \([^)]{24,}\)/g, ''],
+  [/,? \([^)]{24,}\)/g, ''],
   [/boiled, drained/, 'boiled'],
   [/raw, fresh|fresh, raw/, 'raw'],
 ];

@@ -43,8 +43,8 @@ describe('GET /foods', () => {
     expect(await listMissedQueries(TUNING_QUERIES)).toEqual([]);
   });
 
-  it('ranks the plain food in the top three for all held-out queries but one', async () => {
-    expect(await listMissedQueries(HELD_OUT_QUERIES)).toEqual(['flour']);
+  it('ranks the plain food in the top three for the held-out queries', async () => {
+    expect(await listMissedQueries(HELD_OUT_QUERIES)).toEqual([]);
   });
 
   it.each([
