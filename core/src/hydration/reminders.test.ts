@@ -37,7 +37,7 @@ function scheduleAt(
 function listDeliveryTimes(reminders: HydrationReminder[], date: string): string[] {
   return reminders
     .flatMap(({ triggerAtMs, repeat }) =>
-      range(0, 35, PERIOD_DAY_COUNTS[repeat]).map((dayOffset) => {
+      (repeat ? range(0, 63, PERIOD_DAY_COUNTS[repeat]) : [0]).map((dayOffset) => {
         const instant = new Date(triggerAtMs);
         instant.setDate(instant.getDate() + dayOffset);
         return instant;
@@ -80,6 +80,13 @@ describe('listHydrationReminders', () => {
       expect(listDeliveryTimes(reminders, date)).toEqual(ALL_TIMES);
   });
 
+  it('delivers a skipped time on the same weekday of the next eight weeks', () => {
+    const reminders = scheduleAt('2027-01-04T16:00', { '2027-01-04T15:30': 2000 });
+
+    for (const date of listDates('2027-01-05', '2027-03-01'))
+      expect(listDeliveryTimes(reminders, date)).toEqual(ALL_TIMES);
+  });
+
   it('continues a window that opened before midnight, and counts the water of both dates', () => {
     const listTimes = (ml: number) =>
       listDeliveryTimes(
@@ -116,11 +123,11 @@ describe('listHydrationReminders', () => {
     expect(new Set(listDeliveryTimes(reminders, '2027-01-05')).size).toBe(48);
   });
 
-  it('starts every reminder within one period, and spreads a short capacity over the week', () => {
+  it('starts every repeat within one period, and spreads a short capacity over the week', () => {
     const now = '2027-01-04T10:10';
     const reminders = scheduleAt(now, { '2027-01-04T10:00': 2000 }, { intervalMin: 30 });
     const countPeriods = ({ triggerAtMs, repeat }: HydrationReminder) =>
-      (triggerAtMs - Date.parse(now)) / 86_400_000 / PERIOD_DAY_COUNTS[repeat];
+      repeat ? (triggerAtMs - Date.parse(now)) / 86_400_000 / PERIOD_DAY_COUNTS[repeat] : 0;
 
     expect(Math.max(...reminders.map(countPeriods))).toBeLessThanOrEqual(1);
     expect(listDeliveryTimes(reminders, '2027-01-10').length).toBeGreaterThanOrEqual(7);

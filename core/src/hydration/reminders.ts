@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit/array';
+import { partition, sortBy } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 import { addDays, getDeviceDate, getDeviceInstant, type LocalDate } from '../dates/local-date';
 import type { HydrationSettings, WaterLog } from './schemas';
@@ -7,6 +7,8 @@ import { sumWaterMl } from './water-totals';
 const MINUTES_PER_DAY = 1440;
 const MS_PER_MINUTE = 60_000;
 const DAYS_PER_WEEK = 7;
+/** A skipped time of day is scheduled singly on its weekday for this many later weeks. */
+const SINGLE_REMINDER_WEEK_COUNT = 8;
 
 export interface ReminderInput {
   settings: Omit<HydrationSettings, 'updatedAt'>;
@@ -20,7 +22,7 @@ export interface ReminderInput {
 export interface HydrationReminder {
   /** The first delivery. It is at most one `repeat` period ahead, because iOS ignores the date of a repeating trigger. */
   triggerAtMs: number;
-  repeat: 'daily' | 'weekly';
+  repeat?: 'daily' | 'weekly';
 }
 
 interface Occurrence {
@@ -41,15 +43,16 @@ function listSlotMinutes({ startTime, endTime, intervalMin }: ReminderInput['set
   return range(startMinute, startMinute + (durationMin === 0 ? MINUTES_PER_DAY : durationMin + 1), intervalMin);
 }
 
+function createOccurrence(windowDate: LocalDate, slotMinute: number): Occurrence {
+  const instant = getDeviceInstant(windowDate);
+  instant.setHours(0, slotMinute);
+  return { windowDate, slotMinute, instant };
+}
+
 /** Lists the next occurrence of a slot on each weekday. */
 function listOccurrences(slotMinute: number, now: Date): Occurrence[] {
   return range(-1, DAYS_PER_WEEK + 1)
-    .map((dayOffset) => {
-      const windowDate = addDays(getDeviceDate(now), dayOffset);
-      const instant = getDeviceInstant(windowDate);
-      instant.setHours(0, slotMinute);
-      return { windowDate, slotMinute, instant };
-    })
+    .map((dayOffset) => createOccurrence(addDays(getDeviceDate(now), dayOffset), slotMinute))
     .filter(({ instant }) => instant > now)
     .slice(0, DAYS_PER_WEEK);
 }
@@ -65,24 +68,37 @@ function isDue({ windowDate, slotMinute, instant }: Occurrence, { settings, logs
   return !isRemovedByClockChange && totalMl < settings.targetMl && !hasRecentLog;
 }
 
-/**
- * Lists the notifications to schedule, earliest first. All of them repeat, so they continue while the app stays closed:
- * a time of day repeats daily, or, when one of its occurrences is skipped, weekly on each of the other weekdays.
- */
+/** A time of day repeats daily. With a skipped occurrence, it repeats weekly on the other weekdays and is single on that one. */
+function listSlotReminders(slotMinute: number, input: ReminderInput) {
+  const [due, skipped] = partition(listOccurrences(slotMinute, input.now), (occurrence) => isDue(occurrence, input));
+  const repeat = skipped.length === 0 ? 'daily' : 'weekly';
+  const repeating = (repeat === 'daily' ? due.slice(0, 1) : due).map(({ instant }): HydrationReminder => ({
+    triggerAtMs: instant.getTime(),
+    repeat,
+  }));
+  const single = skipped
+    .flatMap(({ windowDate }) =>
+      range(1, SINGLE_REMINDER_WEEK_COUNT + 1).map((weekOffset) =>
+        createOccurrence(addDays(windowDate, weekOffset * DAYS_PER_WEEK), slotMinute),
+      ),
+    )
+    .filter((occurrence) => isDue(occurrence, input))
+    .map(({ instant }): HydrationReminder => ({ triggerAtMs: instant.getTime() }));
+  return { repeating, single };
+}
+
+/** Lists the notifications to schedule, earliest first. They continue while the app stays closed. */
 export function listHydrationReminders(input: ReminderInput): HydrationReminder[] {
   if (!input.settings.remindersEnabled) return [];
-  const remindersBySlot = listSlotMinutes(input.settings).map((slotMinute) => {
-    const dueOccurrences = listOccurrences(slotMinute, input.now).filter((occurrence) => isDue(occurrence, input));
-    const isDaily = dueOccurrences.length === DAYS_PER_WEEK;
-    return (isDaily ? dueOccurrences.slice(0, 1) : dueOccurrences).map(({ instant }): HydrationReminder => ({
-      triggerAtMs: instant.getTime(),
-      repeat: isDaily ? 'daily' : 'weekly',
-    }));
-  });
+  const slots = listSlotMinutes(input.settings).map((slotMinute) => listSlotReminders(slotMinute, input));
   // Every slot gets its next delivery. The remaining capacity goes to whole slots, which spreads it over all weekdays.
   const remindersByPriority = [
-    ...remindersBySlot.flatMap((reminders) => reminders.slice(0, 1)),
-    ...remindersBySlot.flatMap((reminders) => reminders.slice(1)),
+    ...slots.flatMap(({ repeating }) => repeating.slice(0, 1)),
+    ...slots.flatMap(({ repeating }) => repeating.slice(1)),
+    ...sortBy(
+      slots.flatMap(({ single }) => single),
+      ['triggerAtMs'],
+    ),
   ];
   return sortBy(remindersByPriority.slice(0, input.maxCount), ['triggerAtMs']);
 }
