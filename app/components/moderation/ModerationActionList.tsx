@@ -16,13 +16,18 @@ import { confirmAndApplyDecision } from './moderation-decisions';
 
 function ModerationActionCard({ entry, canReinstate }: { entry: ModerationAction; canReinstate: boolean }) {
   const { t } = useTranslation();
-  const { action, targetType, targetUser, reason, note, moderator, createdAt } = entry;
+  const { action, targetType, targetUser, reason, note, moderator, hiddenText, createdAt } = entry;
   const detail = reason ? t(`moderation.reasons.${reason}.title`) : t(`moderation.queue.target.${targetType}`);
   return (
     <Card style={{ gap: spacing.sm }}>
       <Row>
         <PersonLink person={targetUser} caption={`${t(`moderation.queue.done.${action}`)} · ${detail}`} />
       </Row>
+      {hiddenText ? (
+        <Card tone="raised" padding="md">
+          <Text selectable>{hiddenText}</Text>
+        </Card>
+      ) : null}
       {note ? <Text>{t('community.quotation', { text: note })}</Text> : null}
       <Text variant="caption" color="textSecondary">
         {t('moderation.queue.decidedBy', {
@@ -31,6 +36,14 @@ function ModerationActionCard({ entry, canReinstate }: { entry: ModerationAction
           time: formatTime(createdAt),
         })}
       </Text>
+      {hiddenText !== null && (
+        <Button
+          variant="secondary"
+          size="medium"
+          label={t(targetType === 'post' ? 'moderation.queue.restorePost' : 'moderation.queue.restoreComment')}
+          onPress={() => confirmAndApplyDecision('restore', entry)}
+        />
+      )}
       {canReinstate && (
         <Button
           variant="secondary"

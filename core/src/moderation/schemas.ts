@@ -51,12 +51,15 @@ export type ModerationCase = z.infer<typeof moderationCaseSchema>;
 /** `reason` and `note` of a suspension are shown to the suspended user. */
 export const moderationRequestSchema = reportTargetSchema
   .extend({
-    action: z.enum(['dismiss', 'hide', 'suspend', 'reinstate']),
+    action: z.enum(['dismiss', 'hide', 'restore', 'suspend', 'reinstate']),
     reason: reportReasonSchema.nullish(),
     note: noteSchema,
   })
   .refine(({ action, reason }) => action !== 'suspend' || reason, 'action suspend requires a reason')
-  .refine(({ action, targetType }) => action !== 'hide' || targetType !== 'user', 'a user cannot be hidden')
+  .refine(
+    ({ action, targetType }) => (action !== 'hide' && action !== 'restore') || targetType !== 'user',
+    'a user cannot be hidden or restored',
+  )
   .refine(({ action, targetType }) => action !== 'reinstate' || targetType === 'user', 'only a user can be reinstated');
 export type ModerationRequest = z.infer<typeof moderationRequestSchema>;
 
@@ -66,6 +69,8 @@ export const moderationActionSchema = z.object({
   /** Null once the moderator's account is deleted. */
   moderator: personSchema.nullable(),
   targetUser: personSchema,
+  /** The text of the content that this action hid, while `restore` applies to it. */
+  hiddenText: z.string().nullable(),
   createdAt: z.string(),
 });
 export type ModerationAction = z.infer<typeof moderationActionSchema>;

@@ -1,6 +1,6 @@
 import type { Page, PageQuery } from '@ironweek/core/common/pagination';
-import type { ModerationAction, ModerationRequest } from '@ironweek/core/moderation/schemas';
-import { and, desc, eq, inArray, type SQL } from 'drizzle-orm';
+import type { ModerationAction, ModerationRequest, ReportTarget } from '@ironweek/core/moderation/schemas';
+import { and, desc, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { ApiError } from '../../common/api-error';
 import { getSingleRow, type Database, type Executor } from '../../database/database';
 import { buildPage, defineKeyset, timestampKeySchema } from '../../database/pagination';
@@ -8,24 +8,58 @@ import { createDenial } from '../access/service';
 import { users } from '../accounts/tables';
 import { isNotDeleted, lockUser, updateUser } from '../accounts/users';
 import { personFields, selectPerson } from '../community/person-fields';
+import { comments, posts } from '../community/tables';
 import { lockTarget, matchOpenReports, setContentHidden } from './reports';
-import { moderationActions, reports } from './tables';
+import { isOpenReport, moderationActions, reports } from './tables';
 
 const keyset = defineKeyset('desc', [moderationActions.createdAt, moderationActions.id], timestampKeySchema);
+
+function selectHiddenText(table: typeof posts | typeof comments): SQL {
+  const { targetId, targetUserId } = moderationActions;
+  return sql`(select ${table.text} from ${table}
+    where ${table.id} = ${targetId} and ${table.authorId} = ${targetUserId} and ${table.hidden})`;
+}
+
+/** Content with open reports is decided in the queue instead. */
+const hiddenText = sql<string | null>`case
+  when ${moderationActions.action} not in ('hide', 'suspend')
+    or exists (select from ${reports} where ${isOpenReport} and ${reports.targetId} = ${moderationActions.targetId}) then null
+  when ${moderationActions.targetType} = 'post' then ${selectHiddenText(posts)}
+  when ${moderationActions.targetType} = 'comment' then ${selectHiddenText(comments)}
+  end`;
 
 function selectActions(executor: Executor, condition: SQL | undefined) {
   const { id, action, targetType, targetId, reason, note, createdAt, moderatorId, targetUserId } = moderationActions;
   const moderator = selectPerson(moderatorId);
   return executor
-    .select({ id, action, targetType, targetId, reason, note, createdAt, moderator, targetUser: personFields })
+    .select({
+      id,
+      action,
+      targetType,
+      targetId,
+      reason,
+      note,
+      createdAt,
+      moderator,
+      hiddenText,
+      targetUser: personFields,
+    })
     .from(moderationActions)
     .innerJoin(users, eq(users.id, targetUserId))
     .where(and(isNotDeleted, condition))
     .orderBy(...keyset.orderBy);
 }
 
-/** A user can be suspended and reinstated without a report. Every other action decides open reports. */
+async function requireHiddenContentAuthorId(transaction: Executor, { targetType, targetId }: ReportTarget) {
+  const isTarget = and(eq(moderationActions.targetType, targetType), eq(moderationActions.targetId, targetId));
+  const [entry] = await selectActions(transaction, and(isTarget, isNotNull(hiddenText))).limit(1);
+  if (!entry) throw new ApiError('already_resolved', `${targetType} ${targetId} is not hidden by a moderator`);
+  return entry.targetUser.id;
+}
+
+/** Restoring content, and suspending or reinstating a user, need no report. Every other action decides open reports. */
 async function resolveTargetUserId(transaction: Executor, request: ModerationRequest): Promise<string> {
+  if (request.action === 'restore') return requireHiddenContentAuthorId(transaction, request);
   if (request.targetType === 'user' && request.action !== 'dismiss') return request.targetId;
   const [report] = await transaction
     .select()
@@ -54,6 +88,8 @@ export function applyModerationAction(
     if (action === 'reinstate') {
       if (status !== 'suspended') throw new ApiError('already_resolved', `user ${targetUserId} is not suspended`);
       await updateUser(transaction, targetUserId, { status: 'active' });
+    } else if (action === 'restore') {
+      await setContentHidden(transaction, request, targetUserId, false);
     } else {
       await transaction
         .update(reports)

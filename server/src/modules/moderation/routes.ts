@@ -41,7 +41,7 @@ function registerStaffRoutes(app: ApiServer, database: Database): void {
     '/moderation/actions',
     {
       schema: {
-        summary: 'Dismiss, hide, suspend or reinstate',
+        summary: 'Dismiss, hide, restore, suspend or reinstate',
         body: moderationRequestSchema,
         response: { 200: moderationActionSchema },
       },
