@@ -7,6 +7,9 @@ import { createPersistedStore } from './persisted-store';
 import { getSessionSummaries } from './sessions';
 import { syncNow } from './sync-status';
 
+/** An edit this soon after an attempt corrects that post. A later one starts a new post. */
+const CORRECTION_WINDOW_MS = 10 * 60_000;
+
 const draftSchema = z.object({
   text: z.string(),
   photo: z.object({ uri: z.string(), fileName: z.string(), mimeType: z.string() }).nullable(),
@@ -14,10 +17,18 @@ const draftSchema = z.object({
   /** Both are set by an attempt to publish and reused by a retry, which therefore posts once. */
   postId: z.string().nullable(),
   photoUrl: z.string().nullable(),
+  attemptedAtMs: z.number().default(0),
 });
 type PostDraft = z.infer<typeof draftSchema>;
 
-const EMPTY_DRAFT: PostDraft = { text: '', photo: null, sessionId: null, postId: null, photoUrl: null };
+const EMPTY_DRAFT: PostDraft = {
+  text: '',
+  photo: null,
+  sessionId: null,
+  postId: null,
+  photoUrl: null,
+  attemptedAtMs: 0,
+};
 
 export const usePostDraft = createPersistedStore({
   name: 'postDraft',
@@ -26,9 +37,11 @@ export const usePostDraft = createPersistedStore({
   initialState: EMPTY_DRAFT,
 });
 
-/** An edited draft is a new post: under the id of an attempt that did arrive, the server would ignore the edit. */
+/** The photo is uploaded again, because an attempt that did arrive owns the earlier upload. */
 export function editPostDraft(changes: Partial<Pick<PostDraft, 'text' | 'photo' | 'sessionId'>>): void {
-  usePostDraft.setState({ ...changes, postId: null, photoUrl: null });
+  const { postId, attemptedAtMs } = usePostDraft.getState();
+  const isCorrection = Date.now() - attemptedAtMs < CORRECTION_WINDOW_MS;
+  usePostDraft.setState({ ...changes, postId: isCorrection ? postId : null, photoUrl: null });
 }
 
 export function clearPostDraft(): void {
@@ -40,12 +53,12 @@ export async function publishPostDraft(): Promise<void> {
   const draft = usePostDraft.getState();
   const postId = draft.postId ?? generateId();
   const photoUrl = draft.photoUrl ?? (draft.photo && (await uploadPhoto(draft.photo)));
-  usePostDraft.setState({ postId, photoUrl });
+  usePostDraft.setState({ postId, photoUrl, attemptedAtMs: Date.now() });
   const session = getSessionSummaries().find(({ id }) => id === draft.sessionId);
   // A workout that was just finished may still be in the queue.
   if (session) await syncNow();
   try {
-    await createPost({ id: postId, text: draft.text, photoUrl, sessionId: session?.id });
+    await createPost({ id: postId, text: draft.text.trim(), photoUrl, sessionId: session?.id ?? null });
   } catch (error) {
     // The server deletes an unattached upload after a day.
     if (hasErrorCode(error, 'invalid_media_url')) usePostDraft.setState({ photoUrl: null });

@@ -73,7 +73,7 @@ test('blocking removes posts and follows for both users', async ({ page, phone, 
   await expect(page.getByText("You haven't blocked anyone")).toBeVisible();
 });
 
-test('a draft survives a failed upload and a relaunch, and a lost response posts once', async ({
+test('a draft survives a failed upload and a relaunch, and posts once when edited after a lost response', async ({
   page,
   phone,
   user,
@@ -101,9 +101,10 @@ test('a draft survives a failed upload and a relaunch, and a lost response posts
   await phone.getTab('Community').click();
   await getButton(page, 'New post').click();
   await expect(page.getByRole('textbox', { name: 'Your post' })).toHaveValue('New platform');
+  await page.getByRole('textbox', { name: 'Your post' }).fill('New rack ');
   await getButton(page, 'Post').click();
 
-  await expect(page.getByRole('article')).toHaveText([/New platform.*Push · 1 h · 2 sets · 800 kg/]);
+  await expect(page.getByRole('article')).toHaveText([/New rack.*Push · 1 h · 2 sets · 800 kg/]);
   await expect(page.getByRole('img', { name: /^Photo by/ })).toHaveJSProperty('naturalWidth', 40);
   expect(await listIds(user, '/feed')).toHaveLength(1);
 });

@@ -16,20 +16,23 @@ interface CommentFieldProps {
   onSent: () => void;
 }
 
+const createDraft = () => ({ id: generateId(), text: '' });
+
 export function CommentField({ postId, autoFocus, onSent }: CommentFieldProps) {
   const { t } = useTranslation();
-  // The id changes with the text, so sending the same text again comments once.
-  const [draft, setDraft] = useState({ id: '', text: '' });
+  // The id changes only after a success, so a retry comments once, edited or not.
+  const [draft, setDraft] = useState(createDraft);
   const request = commentRequestSchema.safeParse(draft).data;
   const { mutate, reset, error, isPending } = useMutation({
-    mutationFn: (sentDraft: typeof draft) => createComment(postId, sentDraft),
-    onSuccess: (_result, sentDraft) => setDraft((current) => (current === sentDraft ? { id: '', text: '' } : current)),
+    mutationFn: ({ id, text }: typeof draft) => createComment(postId, { id, text: text.trim() }),
+    onSuccess: (_result, sentDraft) =>
+      setDraft((current) => (current === sentDraft ? createDraft() : { ...current, id: generateId() })),
   });
   useUnsavedChangesGuard(request !== undefined && !isPending);
 
   function editText(text: string) {
     if (error) reset();
-    setDraft({ id: generateId(), text });
+    setDraft((current) => ({ ...current, text }));
   }
 
   function sendComment() {

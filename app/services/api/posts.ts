@@ -8,6 +8,7 @@ import {
   type ReactionKind,
 } from '@ironweek/core/community/posts';
 import { useQuery } from '@tanstack/react-query';
+import { isEqual } from 'es-toolkit/predicate';
 import { communityKeys, invalidateCommunity } from './community-cache';
 import { updateCachedItems, usePagedQuery } from './paged-query';
 import { queryClient } from './query-client';
@@ -18,6 +19,18 @@ const FEED_URL = '/feed';
 
 function removeCachedItem(queryKey: readonly string[], id: string): void {
   updateCachedItems<{ id: string }>(queryKey, (items) => items.filter((item) => item.id !== id));
+}
+
+/**
+ * A repeated id returns the resource of the first request. When the user edited `data` after that request's response was
+ * lost, the outdated resource at `resourceUrl` is deleted and created again.
+ */
+async function createOrReplace<Resource extends object>(url: string, resourceUrl: string, data: Partial<Resource>) {
+  const sendRequest = () => requestApi<Resource>({ method: 'POST', url, data });
+  const resource = await sendRequest();
+  if (isEqual(resource, { ...resource, ...data })) return resource;
+  await requestApi({ method: 'DELETE', url: resourceUrl });
+  return sendRequest();
 }
 
 export function useFeedQuery() {
@@ -56,8 +69,8 @@ export function useReactionMutation(postId: string, kind: ReactionKind) {
   });
 }
 
-export async function createPost(data: PostRequest): Promise<void> {
-  const post = await requestApi<Post>({ method: 'POST', url: '/posts', data });
+export async function createPost(data: Required<PostRequest>): Promise<void> {
+  const post = await createOrReplace<Post>('/posts', `/posts/${data.id}`, data);
   const feedKey = [...communityKeys.postLists, FEED_URL];
   removeCachedItem(feedKey, post.id);
   updateCachedItems<Post>(feedKey, (posts, pageIndex) => (pageIndex === 0 ? [post, ...posts] : posts));
@@ -70,8 +83,8 @@ export async function deletePost(postId: string): Promise<void> {
   void invalidateCommunity();
 }
 
-export async function createComment(postId: string, data: CommentRequest): Promise<void> {
-  await requestApi({ method: 'POST', url: `/posts/${postId}/comments`, data });
+export async function createComment(postId: string, data: Required<CommentRequest>): Promise<void> {
+  await createOrReplace<PostComment>(`/posts/${postId}/comments`, `/comments/${data.id}`, data);
   void invalidateCommunity('posts', 'postLists');
   await invalidateCommunity('commentLists');
 }
