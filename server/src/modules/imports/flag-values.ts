@@ -46,12 +46,17 @@ export async function flagImplausibleValues(
   const flaggedValues: FlaggedValue[] = [];
   let flaggedValueCount = 0;
   await iterateCooperatively(sessions, ({ date, blocks }) => {
-    for (const { exercise, sets } of blocks) {
+    for (const { exercise, firstLine, sets } of blocks) {
       const { id, loadType } = matching.getTarget(exercise);
       for (const set of sets) {
         const implausibleValue = set.done && findImplausibleValue(set, loadType, bestsById.get(id) ?? {});
         if (implausibleValue && ++flaggedValueCount <= MAX_REPORTED_ROWS) {
-          flaggedValues.push({ line: set.line, date, exerciseName: exercise.name, ...implausibleValue });
+          flaggedValues.push({
+            line: firstLine + set.lineOffset,
+            date,
+            exerciseName: exercise.name,
+            ...implausibleValue,
+          });
         }
       }
     }

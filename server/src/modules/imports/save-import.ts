@@ -74,13 +74,13 @@ function buildSession(source: SourceSession, { userId, matching, uncountedLines 
         loadType,
       };
     }),
-    sets: blocks.flatMap(({ exercise, sets }, exerciseIndex) =>
+    sets: blocks.flatMap(({ exercise, firstLine, sets }, exerciseIndex) =>
       sets.map((set, index) => ({
         exerciseId: matching.getTarget(exercise).id,
         exerciseIndex,
         index,
         ...set,
-        done: set.done && !uncountedLines.has(set.line),
+        done: set.done && !uncountedLines.has(firstLine + set.lineOffset),
       })),
     ),
   };

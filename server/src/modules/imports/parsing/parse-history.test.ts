@@ -7,7 +7,15 @@ async function parseText(content: string | Buffer, options: ImportOptions = { we
   const { sessions, report } = await parseHistory(Buffer.from(content), options, timeZone);
   const sets = sessions.flatMap(({ blocks, date, startedAt, endedAt, name }) =>
     blocks.flatMap(({ exercise, notes, sets: blockSets }) =>
-      blockSets.map(({ line, ...set }) => ({ date, startedAt, endedAt, name, exercise: exercise.name, notes, ...set })),
+      blockSets.map(({ lineOffset, ...set }) => ({
+        date,
+        startedAt,
+        endedAt,
+        name,
+        exercise: exercise.name,
+        notes,
+        ...set,
+      })),
     ),
   );
   return { sessions, report, sets };

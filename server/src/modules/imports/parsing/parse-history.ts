@@ -17,8 +17,8 @@ const MAX_ROWS = 600_000;
 type TimeResolver = (parts: DateParts | undefined) => ResolvedTime | undefined;
 
 function skipSession({ blocks, dateParts }: CollectedSession, reason: SkippedRow['reason'], report: FileReport): void {
-  for (const { line } of blocks.flatMap(({ sets }) => sets))
-    reportSkippedRow(report, { line, reason, value: dateParts.text });
+  const lines = blocks.flatMap(({ firstLine, sets }) => sets.map(({ lineOffset }) => firstLine + lineOffset));
+  for (const line of lines) reportSkippedRow(report, { line, reason, value: dateParts.text });
 }
 
 /** A duration above a day comes from a workout that was left running in the other app, and is omitted. */

@@ -12,7 +12,7 @@ import { convertFromKg, convertToKg, MAX_WEIGHT_KG } from '@ironweek/core/units/
 import { createLabelLookup, type Field, findMetersPerUnit, findWeightUnit } from './columns';
 import { isAmbiguousNumber, parseDurationSec, parseNumberCell } from './numbers';
 import type { RowReader } from './row-reader';
-import type { SourceSet } from './source-history';
+import type { SetFields } from './source-history';
 
 /** Strong writes these in its set order column. The French `É` is échec. */
 const findRowType = createLabelLookup<SetType | 'rest' | 'note'>([
@@ -102,7 +102,7 @@ export function readSet(
   type: SetType,
   exerciseName: string,
   options: ImportOptions,
-): SourceSet | undefined {
+): SetFields | undefined {
   const reps = checkNumber(row, 'reps', parseNumberCell(row.getCell('reps'), 'integer'), MAX_REPS);
   if (reps === undefined) return undefined;
   const durationSec = checkNumber(row, 'seconds', parseDurationSec(row.getCell('seconds')), MAX_DURATION_SEC);
@@ -112,7 +112,6 @@ export function readSet(
   const distanceM = readDistanceM(row, options);
   if (distanceM === undefined) return undefined;
   return {
-    line: row.line,
     type,
     done: !/^(no|false|0)$/i.test(row.getCell('done')),
     weightKg,

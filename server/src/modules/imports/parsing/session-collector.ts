@@ -12,12 +12,14 @@ import type { RowReader } from './row-reader';
 import {
   countSets,
   type ExerciseBlock,
+  type SetFields,
   type SourceExercise,
   type SourceSession,
   type SourceSet,
 } from './source-history';
 
 const MAX_SESSIONS = 100_000;
+const MAX_INTERNED_SETS = 20_000;
 
 interface CollectedBlock extends ExerciseBlock {
   exerciseOrder: string;
@@ -46,7 +48,7 @@ function readOwnField<Value>(row: RowReader, field: Field, schema: ZodType<Value
 /** Interleaved rows of a superset continue their exercise. Set numbers that restart begin another occurrence of it. */
 function continuesBlock(
   row: RowReader,
-  set: SourceSet | undefined,
+  set: SetFields | undefined,
   block: CollectedBlock,
   isLatestBlock: boolean,
 ): boolean {
@@ -60,6 +62,7 @@ function continuesBlock(
 export class SessionCollector {
   private readonly sessionsByKey = new Map<string, CollectedSession>();
   private readonly exercisesByKey = new Map<string, SourceExercise>();
+  private readonly setsByKey = new Map<string, SourceSet>();
 
   constructor(private readonly options: ImportOptions) {}
 
@@ -82,20 +85,35 @@ export class SessionCollector {
     if (set) this.addToBlock(row, session, exerciseName, set);
   }
 
-  private addToBlock(row: RowReader, session: CollectedSession, exerciseName: string, set?: SourceSet): void {
+  private addToBlock(row: RowReader, session: CollectedSession, exerciseName: string, set?: SetFields): void {
     if (set && countSets([session]) >= MAX_SETS_PER_SESSION) return row.skipRow('session_too_large');
     const exercise = this.findOrAddExercise(row, exerciseName);
     let block = session.blocks.findLast((candidate) => candidate.exercise === exercise);
     if (!block || !continuesBlock(row, set, block, block === session.blocks.at(-1))) {
       if (session.blocks.length >= MAX_EXERCISES_PER_SESSION) return row.skipRow('session_too_large');
-      block = { exercise, notes: '', sets: [], exerciseOrder: row.getCell('exerciseOrder'), lastSetNumber: -1 };
+      block = {
+        exercise,
+        firstLine: row.line,
+        notes: '',
+        sets: [],
+        exerciseOrder: row.getCell('exerciseOrder'),
+        lastSetNumber: -1,
+      };
       session.blocks = session.blocks.concat(block);
     }
     block.notes = row.appendNotes(block.notes, 'exerciseNotes');
     const setNumber = parseInt(row.getCell('setOrder'), 10);
     if (setNumber >= 0) block.lastSetNumber = setNumber;
     // `push` reserves 17 elements per array, which is five times the typical length.
-    if (set) block.sets = block.sets.concat(set);
+    if (set) block.sets = block.sets.concat(this.internSet({ lineOffset: row.line - block.firstLine, ...set }));
+  }
+
+  /** A history repeats few distinct sets. One object per row would take twice the size of the file. */
+  private internSet(set: SourceSet): SourceSet {
+    const key = Object.values(set).join();
+    const knownSet = this.setsByKey.get(key);
+    if (!knownSet && this.setsByKey.size < MAX_INTERNED_SETS) this.setsByKey.set(key, set);
+    return knownSet ?? set;
   }
 
   private findOrAddSession(row: RowReader): CollectedSession | undefined {

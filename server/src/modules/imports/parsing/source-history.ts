@@ -4,9 +4,10 @@ import type { SetEntry } from '@ironweek/core/sessions/schemas';
 import type { ImportReport } from '@ironweek/core/transfer/schemas';
 import { sumBy } from 'es-toolkit/math';
 
-export interface SourceSet extends Omit<SetEntry, 'exerciseId' | 'exerciseIndex' | 'index'> {
-  line: number;
-}
+export type SetFields = Omit<SetEntry, 'exerciseId' | 'exerciseIndex' | 'index'>;
+
+/** `lineOffset` is relative to the block's `firstLine`, so that equal sets of different blocks can share one object. */
+export type SourceSet = Readonly<SetFields & { lineOffset: number }>;
 
 /** An exercise as the file names it. All of its occurrences share one object. */
 export interface SourceExercise {
@@ -19,6 +20,7 @@ export interface SourceExercise {
 /** One occurrence of an exercise in a session. */
 export interface ExerciseBlock {
   exercise: SourceExercise;
+  firstLine: number;
   notes: string;
   sets: SourceSet[];
 }
