@@ -72,10 +72,15 @@ describe('exercise catalog', () => {
     expect(new Set(CATALOG_EXERCISES.flatMap(({ equipment }) => equipment))).toEqual(new Set(equipmentSchema.options));
   });
 
-  test('lists the knee for every squat, lunge, leg press and jump', () => {
-    const kneeExercises = CATALOG_EXERCISES.filter(({ id }) => /squat|lunge|leg-press|leg-extension|jump/.test(id));
-    expect(kneeExercises.length).toBeGreaterThan(20);
-    expect(kneeExercises.filter(({ stressedBodyAreas }) => !stressedBodyAreas.includes('knee'))).toEqual([]);
+  test.each<[BodyArea, RegExp]>([
+    ['shoulder', /^(barbell|smith-machine)-.*(squat|lunge|good-morning|calf-raise|deadlift)/],
+    ['wrist', /^(barbell|dumbbell|kettlebell|smith-machine)-(?!hip-thrust)|pulldown|pull-up|push-up|cable-row/],
+    ['abdomen', /^barbell-.*(squat|deadlift)|leg-press|crunch|plank/],
+    ['knee', /squat|lunge|leg-press|leg-extension|jump|knee-push-up|bird-dog|donkey-kick|ab-wheel|nordic/],
+  ])('lists the %s for every id that matches %s', (bodyArea, idPattern) => {
+    const exercises = CATALOG_EXERCISES.filter(({ id }) => idPattern.test(id));
+    expect(exercises.length).toBeGreaterThanOrEqual(5);
+    expect(exercises.filter(({ stressedBodyAreas }) => !stressedBodyAreas.includes(bodyArea))).toEqual([]);
   });
 
   test('supports training without equipment, also with a knee or shoulder injury', () => {

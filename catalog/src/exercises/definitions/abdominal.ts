@@ -124,6 +124,7 @@ export const ABDOMINAL_DEFINITIONS: ExerciseDefinition[] = [
     aliases: ['Kneeling cable crunch', 'Rope crunch'],
     equipment: ['cable'],
     loadType: 'external',
+    stressedBodyAreas: [...crunch.stressedBodyAreas, 'knee', 'shoulder'],
     setupSteps: ['Kneel facing a high pulley.', 'Hold the ends of the rope beside your head.'],
     mistakes: {
       'Hips sit back': 'Keep them still and round your spine.',
@@ -182,7 +183,7 @@ export const ABDOMINAL_DEFINITIONS: ExerciseDefinition[] = [
     aliases: ['Vertical knee raise', 'Parallel bar knee raise'],
     secondaryMuscles: ['obliques'],
     equipment: ['machine'],
-    stressedBodyAreas: [...lyingLegRaise.stressedBodyAreas, 'shoulder'],
+    stressedBodyAreas: [...lyingLegRaise.stressedBodyAreas, 'shoulder', 'elbow'],
     difficulty: 'beginner',
     setupSteps: [
       'Rest your forearms on the pads and your back against the support.',
@@ -211,6 +212,7 @@ export const ABDOMINAL_DEFINITIONS: ExerciseDefinition[] = [
     aliases: ['Cable rotation', 'Horizontal woodchop'],
     equipment: ['cable'],
     loadType: 'external',
+    stressedBodyAreas: [...russianTwist.stressedBodyAreas, 'shoulder'],
     tempo: 'concentric_first',
     cues: {
       Turn: 'Rotate away from the pulley',
@@ -229,7 +231,7 @@ export const ABDOMINAL_DEFINITIONS: ExerciseDefinition[] = [
     name: 'Side bend',
     equipment: ['dumbbell'],
     loadType: 'external',
-    stressedBodyAreas: ['abdomen', 'lower_back'],
+    stressedBodyAreas: ['abdomen', 'lower_back', 'wrist'],
     movementPattern: 'trunk_flexion',
     tempo: 'eccentric_first',
     cues: {

@@ -58,6 +58,7 @@ const dumbbellBenchPress: ExerciseDefinition = {
   setupSteps: [
     'Sit with the dumbbells on your thighs, then lie back and bring them to your chest.',
     'Plant your feet, pull your shoulder blades back and press the dumbbells up.',
+    'To finish, bring your knees up to the dumbbells and rock forward to sit.',
   ],
   mistakes: {
     'Reps stop halfway down': 'Go lighter and lower the dumbbells until they are level with your chest.',

@@ -8,7 +8,7 @@ const standingCalfRaise: ExerciseDefinition = {
   secondaryMuscles: [],
   equipment: ['machine'],
   loadType: 'external',
-  stressedBodyAreas: ['calf', 'ankle', 'lower_back'],
+  stressedBodyAreas: ['calf', 'ankle', 'lower_back', 'shoulder', 'neck', 'upper_back'],
   movementPattern: 'calf_raise',
   difficulty: 'beginner',
   isCompound: false,
@@ -48,6 +48,7 @@ export const CALF_RAISE_DEFINITIONS: ExerciseDefinition[] = [
     name: 'Smith calf raise',
     aliases: ['Standing Smith calf raise'],
     equipment: ['smith_machine'],
+    stressedBodyAreas: [...standingCalfRaise.stressedBodyAreas, 'wrist'],
     setupSteps: [
       'Place a steady step under the bar and rest the bar on your upper back.',
       ...standingCalfRaise.setupSteps.slice(1),
@@ -59,6 +60,7 @@ export const CALF_RAISE_DEFINITIONS: ExerciseDefinition[] = [
     name: 'Barbell calf raise',
     aliases: ['Standing barbell calf raise'],
     equipment: ['barbell', 'squat_rack'],
+    stressedBodyAreas: [...standingCalfRaise.stressedBodyAreas, 'wrist'],
     difficulty: 'intermediate',
     setupSteps: ['Set the safety arms and rest the bar on your upper back.', 'Stand hip-width inside the rack.'],
   },
@@ -70,6 +72,7 @@ export const CALF_RAISE_DEFINITIONS: ExerciseDefinition[] = [
     aliases: ['Standing dumbbell calf raise'],
     equipment: ['dumbbell'],
     loadType: 'external',
+    stressedBodyAreas: [...bodyweightCalfRaise.stressedBodyAreas, 'wrist'],
     setupSteps: ['Stand hip-width with a dumbbell at each side.', ...bodyweightCalfRaise.setupSteps.slice(1)],
   },
   {

@@ -8,7 +8,7 @@ const treadmillRun: ExerciseDefinition = {
   secondaryMuscles: ['hamstrings', 'glutes'],
   equipment: ['cardio_machine'],
   loadType: 'distance',
-  stressedBodyAreas: ['knee', 'hip', 'hamstring', 'calf', 'ankle'],
+  stressedBodyAreas: ['knee', 'hip', 'hamstring', 'calf', 'ankle', 'groin', 'lower_back'],
   movementPattern: 'cardio',
   difficulty: 'beginner',
   isCompound: true,
@@ -51,7 +51,7 @@ export const CARDIO_DEFINITIONS: ExerciseDefinition[] = [
     aliases: ['Rower', 'Indoor rowing', 'Erg'],
     primaryMuscles: ['quadriceps', 'upper_back'],
     secondaryMuscles: ['glutes', 'hamstrings', 'lats', 'biceps'],
-    stressedBodyAreas: ['knee', 'hip', 'hamstring', 'lower_back', 'upper_back', 'shoulder', 'elbow'],
+    stressedBodyAreas: ['knee', 'hip', 'hamstring', 'lower_back', 'upper_back', 'shoulder', 'elbow', 'wrist', 'ankle'],
     tempo: 'concentric_first',
     cues: {
       Drive: 'Legs, then body, then arms',
@@ -75,7 +75,7 @@ export const CARDIO_DEFINITIONS: ExerciseDefinition[] = [
     aliases: ['Stationary bike', 'Indoor cycling', 'Spin bike'],
     primaryMuscles: ['quadriceps'],
     secondaryMuscles: ['glutes', 'hamstrings', 'calves'],
-    stressedBodyAreas: ['knee', 'hip'],
+    stressedBodyAreas: ['knee', 'hip', 'calf', 'ankle'],
     cues: { Push: 'Press down through the pedal', Circle: 'Smooth turns, hips still' },
     setupSteps: [
       'Set the saddle so your knee is slightly bent at the bottom.',
@@ -107,7 +107,7 @@ export const CARDIO_DEFINITIONS: ExerciseDefinition[] = [
     primaryMuscles: ['abdominals'],
     secondaryMuscles: ['quadriceps', 'front_deltoids'],
     equipment: [],
-    stressedBodyAreas: ['abdomen', 'wrist', 'shoulder', 'hip', 'knee', 'ankle'],
+    stressedBodyAreas: ['abdomen', 'wrist', 'shoulder', 'hip', 'knee', 'ankle', 'elbow', 'lower_back'],
     cues: { Drive: 'One knee towards your chest', Switch: 'Change legs, hips stay low' },
     setupSteps: ['Start in a push-up position.', 'Stack your shoulders over your wrists and brace.'],
     mistakes: {

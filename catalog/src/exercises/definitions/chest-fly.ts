@@ -8,7 +8,7 @@ const dumbbellFly: ExerciseDefinition = {
   secondaryMuscles: ['front_deltoids'],
   equipment: ['dumbbell', 'bench'],
   loadType: 'external',
-  stressedBodyAreas: ['shoulder', 'chest'],
+  stressedBodyAreas: ['shoulder', 'chest', 'elbow', 'wrist'],
   movementPattern: 'chest_fly',
   difficulty: 'intermediate',
   isCompound: false,

@@ -72,17 +72,17 @@ const wristCurl: ExerciseDefinition = {
   equipment: ['dumbbell', 'bench'],
   movementPattern: 'wrist_curl',
   cues: {
-    Curl: 'Lift with your wrists only',
+    Curl: 'Lift from the wrist only',
     Squeeze: 'Hold at the top',
-    Lower: 'Let your hands sink slowly',
+    Lower: 'Let the weight sink slowly',
     Stretch: 'Keep your grip closed',
   },
   setupSteps: [
-    'Sit with your forearms on your thighs, palms up.',
-    'Hold light dumbbells with your wrists just past your knees.',
+    'Sit with one forearm on your thigh, palm up and wrist just past your knee.',
+    'Hold a light dumbbell. Do all reps, then change arms.',
   ],
   mistakes: {
-    'Forearms lift': 'Press them into your thighs.',
+    'Forearm lifts': 'Press it into your thigh.',
     'Bouncing at the bottom': 'Go lighter and stay in a comfortable range.',
   },
 };
@@ -187,7 +187,7 @@ export const CURL_DEFINITIONS: ExerciseDefinition[] = [
     aliases: ['One-arm dumbbell preacher curl'],
     equipment: ['dumbbell', 'bench'],
     setupSteps: [
-      ...preacherCurl.setupSteps.slice(0, 1),
+      'Lay your upper arm on a preacher pad, or on the backrest of a steep incline bench.',
       'Hold one light dumbbell, palm up. Do all reps, then change arms.',
     ],
   },

@@ -8,7 +8,7 @@ const deadlift: ExerciseDefinition = {
   secondaryMuscles: ['quadriceps', 'trapezius', 'forearms'],
   equipment: ['barbell'],
   loadType: 'external',
-  stressedBodyAreas: ['lower_back', 'upper_back', 'hip', 'hamstring', 'knee'],
+  stressedBodyAreas: ['lower_back', 'upper_back', 'hip', 'hamstring', 'knee', 'abdomen', 'shoulder', 'neck', 'wrist'],
   movementPattern: 'hinge',
   difficulty: 'intermediate',
   isCompound: true,
@@ -38,7 +38,7 @@ const romanianDeadlift: ExerciseDefinition = {
   aliases: ['RDL'],
   primaryMuscles: ['hamstrings', 'glutes'],
   secondaryMuscles: ['lower_back', 'forearms'],
-  stressedBodyAreas: ['lower_back', 'hip', 'hamstring'],
+  stressedBodyAreas: ['lower_back', 'hip', 'hamstring', 'upper_back', 'abdomen', 'shoulder', 'wrist'],
   difficulty: 'beginner',
   tempo: 'eccentric_first',
   cues: {
@@ -64,6 +64,7 @@ const goodMorning: ExerciseDefinition = {
   aliases: [],
   secondaryMuscles: ['lower_back'],
   equipment: ['barbell', 'squat_rack'],
+  stressedBodyAreas: [...romanianDeadlift.stressedBodyAreas, 'neck'],
   difficulty: 'advanced',
   cues: { ...romanianDeadlift.cues, Hinge: 'Hips back, spine long' },
   setupSteps: [
@@ -211,6 +212,7 @@ export const HINGE_DEFINITIONS: ExerciseDefinition[] = [
     aliases: ['Bodyweight good morning'],
     equipment: [],
     loadType: 'bodyweight',
+    stressedBodyAreas: ['lower_back', 'hip', 'hamstring'],
     difficulty: 'beginner',
     setupSteps: ['Stand hip-width with your hands across your chest or behind your head.', 'Unlock your knees.'],
   },
@@ -221,7 +223,7 @@ export const HINGE_DEFINITIONS: ExerciseDefinition[] = [
     aliases: ['Single-leg Romanian deadlift', 'Single-leg RDL'],
     equipment: [],
     loadType: 'bodyweight',
-    stressedBodyAreas: ['lower_back', 'hip', 'hamstring', 'ankle'],
+    stressedBodyAreas: ['lower_back', 'hip', 'hamstring', 'ankle', 'knee'],
     difficulty: 'intermediate',
     cues: { ...romanianDeadlift.cues, Hinge: 'Chest down as your free leg rises' },
     setupSteps: [
@@ -240,6 +242,7 @@ export const HINGE_DEFINITIONS: ExerciseDefinition[] = [
     aliases: ['Pull-through'],
     primaryMuscles: ['glutes', 'hamstrings'],
     equipment: ['cable'],
+    stressedBodyAreas: ['lower_back', 'hip', 'hamstring', 'wrist'],
     difficulty: 'beginner',
     cues: { ...romanianDeadlift.cues, Hinge: 'Let the rope draw your hips back' },
     setupSteps: [

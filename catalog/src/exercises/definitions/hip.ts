@@ -136,7 +136,7 @@ export const HIP_DEFINITIONS: ExerciseDefinition[] = [
     aliases: ['Quadruped hip extension'],
     equipment: [],
     loadType: 'bodyweight',
-    stressedBodyAreas: ['hip', 'hamstring', 'wrist'],
+    stressedBodyAreas: ['hip', 'hamstring', 'wrist', 'shoulder', 'knee'],
     cues: { ...cableKickback.cues, Kick: 'Press your sole to the ceiling' },
     setupSteps: [
       'Kneel on a mat, hands under your shoulders and knees under your hips.',

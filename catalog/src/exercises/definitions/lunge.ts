@@ -55,6 +55,7 @@ const dumbbellLunge: ExerciseDefinition = {
   aliases: ['Dumbbell forward lunge'],
   equipment: ['dumbbell'],
   loadType: 'external',
+  stressedBodyAreas: [...forwardLunge.stressedBodyAreas, 'lower_back', 'wrist'],
   setupSteps: ['Stand hip-width with a dumbbell at each side.', ...forwardLunge.setupSteps.slice(1)],
 };
 
@@ -76,7 +77,7 @@ export const LUNGE_DEFINITIONS: ExerciseDefinition[] = [
     name: 'Barbell lunge',
     aliases: ['Barbell forward lunge'],
     equipment: ['barbell', 'squat_rack'],
-    stressedBodyAreas: [...forwardLunge.stressedBodyAreas, 'lower_back'],
+    stressedBodyAreas: [...dumbbellLunge.stressedBodyAreas, 'upper_back', 'abdomen', 'shoulder', 'neck'],
     difficulty: 'intermediate',
     setupSteps: [
       'Rest the bar on your upper back and step well clear of the rack.',
@@ -90,6 +91,7 @@ export const LUNGE_DEFINITIONS: ExerciseDefinition[] = [
     aliases: ['BSS', 'Bulgarian squat', 'Rear-foot-elevated split squat'],
     equipment: ['dumbbell', 'bench'],
     loadType: 'external',
+    stressedBodyAreas: [...splitSquat.stressedBodyAreas, 'lower_back', 'wrist'],
     difficulty: 'intermediate',
     setupSteps: [
       'Stand a stride in front of a knee-high bench, a dumbbell at each side.',
@@ -115,7 +117,7 @@ export const LUNGE_DEFINITIONS: ExerciseDefinition[] = [
     },
     setupSteps: [
       'Choose a stable box no higher than your knee.',
-      'Hold a dumbbell at each side and put one whole foot on the box.',
+      'Hold a dumbbell at each side and put one whole foot on the box. Do all reps, then change legs.',
     ],
     mistakes: {
       'Bouncing off the back foot': 'Lean slightly forward and let the top leg lift you.',

@@ -15,7 +15,7 @@ const overheadPress: ExerciseDefinition = {
   secondaryMuscles: ['side_deltoids', 'triceps', 'trapezius'],
   equipment: ['barbell'],
   loadType: 'external',
-  stressedBodyAreas: ['shoulder', 'elbow', 'wrist', 'neck', 'lower_back'],
+  stressedBodyAreas: ['shoulder', 'elbow', 'wrist', 'neck', 'lower_back', 'upper_back'],
   movementPattern: 'vertical_push',
   difficulty: 'beginner',
   isCompound: true,
@@ -107,7 +107,7 @@ export const OVERHEAD_PRESS_DEFINITIONS: ExerciseDefinition[] = [
     name: 'Machine shoulder press',
     aliases: ['Seated machine shoulder press', 'Machine overhead press'],
     equipment: ['machine'],
-    stressedBodyAreas: ['shoulder', 'elbow', 'wrist', 'neck'],
+    stressedBodyAreas: ['shoulder', 'elbow', 'wrist', 'neck', 'upper_back'],
     setupSteps: [
       'Set the seat so the handles start at shoulder height.',
       'Sit back against the pad with your feet flat.',
@@ -155,6 +155,7 @@ export const OVERHEAD_PRESS_DEFINITIONS: ExerciseDefinition[] = [
     aliases: ['Landmine shoulder press', 'One-arm landmine press'],
     secondaryMuscles: ['chest', 'triceps', 'obliques'],
     equipment: ['barbell'],
+    stressedBodyAreas: [...overheadPress.stressedBodyAreas, 'chest', 'abdomen'],
     difficulty: 'intermediate',
     cues: {
       Press: 'Push up and forward',
@@ -177,7 +178,7 @@ export const OVERHEAD_PRESS_DEFINITIONS: ExerciseDefinition[] = [
     name: 'Push press',
     aliases: [],
     secondaryMuscles: ['triceps', 'quadriceps', 'glutes'],
-    stressedBodyAreas: [...overheadPress.stressedBodyAreas, 'knee', 'ankle'],
+    stressedBodyAreas: [...overheadPress.stressedBodyAreas, 'knee', 'ankle', 'hip', 'calf', 'abdomen'],
     difficulty: 'advanced',
     tempo: 'concentric_first',
     cues: {

@@ -8,7 +8,7 @@ const straightArmPulldown: ExerciseDefinition = {
   secondaryMuscles: ['triceps', 'chest'],
   equipment: ['cable'],
   loadType: 'external',
-  stressedBodyAreas: ['shoulder', 'upper_back'],
+  stressedBodyAreas: ['shoulder', 'upper_back', 'chest', 'elbow', 'wrist'],
   movementPattern: 'pullover',
   difficulty: 'beginner',
   isCompound: false,
@@ -39,7 +39,7 @@ export const PULLOVER_DEFINITIONS: ExerciseDefinition[] = [
     primaryMuscles: ['lats', 'chest'],
     secondaryMuscles: ['triceps'],
     equipment: ['dumbbell', 'bench'],
-    stressedBodyAreas: ['shoulder', 'chest', 'upper_back', 'elbow'],
+    stressedBodyAreas: ['shoulder', 'chest', 'upper_back', 'elbow', 'wrist'],
     difficulty: 'intermediate',
     tempo: 'eccentric_first',
     cues: {

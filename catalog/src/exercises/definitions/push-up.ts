@@ -36,6 +36,7 @@ export const PUSH_UP_DEFINITIONS: ExerciseDefinition[] = [
     id: 'knee-push-up',
     name: 'Knee push-up',
     aliases: ['Kneeling push-up'],
+    stressedBodyAreas: [...pushUp.stressedBodyAreas, 'knee'],
     setupSteps: [
       'Kneel and place your hands a little wider than your shoulders.',
       'Move your knees back into a straight line from head to knees.',

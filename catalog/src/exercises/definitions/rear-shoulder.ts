@@ -8,7 +8,7 @@ const reverseFly: ExerciseDefinition = {
   secondaryMuscles: ['upper_back', 'trapezius'],
   equipment: ['dumbbell'],
   loadType: 'external',
-  stressedBodyAreas: ['shoulder', 'upper_back', 'lower_back'],
+  stressedBodyAreas: ['shoulder', 'upper_back', 'lower_back', 'wrist'],
   movementPattern: 'rear_deltoid_pull',
   difficulty: 'beginner',
   isCompound: false,
@@ -79,7 +79,7 @@ export const REAR_SHOULDER_DEFINITIONS: ExerciseDefinition[] = [
     aliases: ['Rope face pull'],
     primaryMuscles: ['rear_deltoids', 'upper_back'],
     secondaryMuscles: ['trapezius', 'biceps'],
-    stressedBodyAreas: ['shoulder', 'upper_back', 'elbow'],
+    stressedBodyAreas: ['shoulder', 'upper_back', 'elbow', 'wrist'],
     cues: {
       Pull: 'Rope to your face, elbows wide',
       Squeeze: 'Hands finish beside your ears',
@@ -128,7 +128,7 @@ export const REAR_SHOULDER_DEFINITIONS: ExerciseDefinition[] = [
     },
     setupSteps: [
       'Stand side-on to a pulley at elbow height, with a very light weight.',
-      'Hold the handle in your far hand, forearm across your stomach.',
+      'Hold the handle in your far hand, forearm across your stomach. Do all reps, then change arms.',
     ],
     mistakes: {
       'Elbow drifts away': 'Pin a rolled towel between it and your ribs.',

@@ -8,7 +8,7 @@ const barbellRow: ExerciseDefinition = {
   secondaryMuscles: ['biceps', 'rear_deltoids', 'lower_back'],
   equipment: ['barbell'],
   loadType: 'external',
-  stressedBodyAreas: ['upper_back', 'lower_back', 'shoulder', 'elbow', 'hamstring'],
+  stressedBodyAreas: ['upper_back', 'lower_back', 'shoulder', 'elbow', 'hamstring', 'wrist'],
   movementPattern: 'horizontal_pull',
   difficulty: 'beginner',
   isCompound: true,
@@ -37,7 +37,7 @@ const oneArmRow: ExerciseDefinition = {
   primaryMuscles: ['lats', 'upper_back'],
   secondaryMuscles: ['biceps', 'rear_deltoids'],
   equipment: ['dumbbell', 'bench'],
-  stressedBodyAreas: ['upper_back', 'shoulder', 'elbow'],
+  stressedBodyAreas: ['upper_back', 'shoulder', 'elbow', 'wrist'],
   cues: {
     Pull: 'Draw your elbow towards your hip',
     Squeeze: 'Shoulder blade back',
@@ -68,7 +68,7 @@ const cableRow: ExerciseDefinition = {
   ],
   secondaryMuscles: ['biceps', 'rear_deltoids'],
   equipment: ['cable'],
-  stressedBodyAreas: ['upper_back', 'lower_back', 'shoulder', 'elbow'],
+  stressedBodyAreas: ['upper_back', 'lower_back', 'shoulder', 'elbow', 'wrist'],
   cues: {
     Pull: 'Elbows back, handle to your stomach',
     Squeeze: 'Chest up, shoulder blades together',

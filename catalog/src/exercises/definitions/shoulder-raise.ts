@@ -8,7 +8,7 @@ const lateralRaise: ExerciseDefinition = {
   secondaryMuscles: ['front_deltoids', 'trapezius'],
   equipment: ['dumbbell'],
   loadType: 'external',
-  stressedBodyAreas: ['shoulder'],
+  stressedBodyAreas: ['shoulder', 'neck', 'elbow', 'wrist'],
   movementPattern: 'shoulder_raise',
   difficulty: 'beginner',
   isCompound: false,
@@ -47,7 +47,7 @@ const shrug: ExerciseDefinition = {
   aliases: [],
   primaryMuscles: ['trapezius'],
   secondaryMuscles: ['forearms'],
-  stressedBodyAreas: ['neck', 'shoulder', 'upper_back'],
+  stressedBodyAreas: ['neck', 'shoulder', 'upper_back', 'wrist'],
   movementPattern: 'shrug',
   cues: {
     Shrug: 'Shoulders straight up to your ears',
@@ -81,6 +81,7 @@ export const SHOULDER_RAISE_DEFINITIONS: ExerciseDefinition[] = [
     name: 'Machine lateral raise',
     aliases: [],
     equipment: ['machine'],
+    stressedBodyAreas: ['shoulder', 'neck'],
     setupSteps: [
       'Set the seat so your shoulders line up with the pivots.',
       'Rest the outside of your arms against the pads.',

@@ -1,4 +1,7 @@
+import type { BodyArea } from '@ironweek/core/exercises/taxonomy';
 import type { ExerciseDefinition } from '../catalog-exercise';
+
+const LOADED_SQUAT_AREAS: BodyArea[] = ['knee', 'hip', 'groin', 'lower_back', 'ankle', 'abdomen'];
 
 const backSquat: ExerciseDefinition = {
   id: 'barbell-back-squat',
@@ -8,14 +11,14 @@ const backSquat: ExerciseDefinition = {
   secondaryMuscles: ['adductors', 'lower_back'],
   equipment: ['barbell', 'squat_rack'],
   loadType: 'external',
-  stressedBodyAreas: ['knee', 'hip', 'groin', 'lower_back', 'ankle'],
+  stressedBodyAreas: [...LOADED_SQUAT_AREAS, 'upper_back', 'shoulder', 'neck', 'wrist'],
   movementPattern: 'squat',
   difficulty: 'beginner',
   isCompound: true,
   tempo: 'eccentric_first',
   cues: {
     Lower: 'Hips back and down, knees out',
-    Pause: 'Stay braced, hips below knees',
+    Pause: 'Stay braced, thighs level or lower',
     Drive: 'Push the floor away, chest up',
     Lockout: 'Stand tall, then breathe',
   },
@@ -38,6 +41,7 @@ const gobletSquat: ExerciseDefinition = {
   aliases: [],
   secondaryMuscles: ['adductors', 'abdominals'],
   equipment: ['dumbbell'],
+  stressedBodyAreas: [...LOADED_SQUAT_AREAS, 'shoulder', 'elbow', 'wrist'],
   setupSteps: [
     'Cup one end of a dumbbell against your chest, elbows down.',
     'Stand shoulder-width, toes slightly out.',
@@ -62,6 +66,7 @@ const legPress: ExerciseDefinition = {
   aliases: ['45-degree leg press', 'Sled leg press'],
   secondaryMuscles: ['adductors'],
   equipment: ['machine'],
+  stressedBodyAreas: LOADED_SQUAT_AREAS,
   cues: {
     Lower: 'Knees towards your chest, slowly',
     Pause: 'Hips stay down on the seat',
@@ -88,7 +93,7 @@ export const SQUAT_DEFINITIONS: ExerciseDefinition[] = [
     name: 'Front squat',
     aliases: [],
     secondaryMuscles: ['adductors', 'upper_back', 'abdominals'],
-    stressedBodyAreas: [...backSquat.stressedBodyAreas, 'wrist', 'upper_back'],
+    stressedBodyAreas: [...backSquat.stressedBodyAreas, 'elbow'],
     difficulty: 'intermediate',
     cues: {
       Lower: 'Sit straight down, elbows high',
@@ -131,6 +136,7 @@ export const SQUAT_DEFINITIONS: ExerciseDefinition[] = [
     id: 'dumbbell-squat',
     name: 'Dumbbell squat',
     aliases: ['Suitcase squat'],
+    stressedBodyAreas: [...LOADED_SQUAT_AREAS, 'wrist'],
     cues: { ...backSquat.cues, Pause: 'Thighs level, arms long' },
     setupSteps: ['Hold a dumbbell at each side with straight arms.', 'Stand hip-width and brace.'],
   },
@@ -173,6 +179,7 @@ export const SQUAT_DEFINITIONS: ExerciseDefinition[] = [
     aliases: [],
     primaryMuscles: ['quadriceps'],
     secondaryMuscles: ['glutes', 'adductors'],
+    stressedBodyAreas: [...LOADED_SQUAT_AREAS, 'shoulder', 'neck'],
     cues: { ...legPress.cues, Lower: 'Sink down, knees over your toes', Pause: 'Back stays flat on the pad' },
     setupSteps: [
       'Stand with your back on the pad and your shoulders under the rests.',

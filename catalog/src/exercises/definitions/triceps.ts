@@ -156,7 +156,7 @@ export const TRICEPS_DEFINITIONS: ExerciseDefinition[] = [
     name: 'Triceps kickback',
     aliases: ['Dumbbell kickback'],
     equipment: ['dumbbell'],
-    stressedBodyAreas: ['elbow', 'shoulder', 'lower_back'],
+    stressedBodyAreas: ['elbow', 'shoulder', 'lower_back', 'wrist'],
     cues: {
       Extend: 'Straighten behind you',
       Squeeze: 'Lock out and tighten your triceps',
@@ -164,8 +164,8 @@ export const TRICEPS_DEFINITIONS: ExerciseDefinition[] = [
       Pause: 'Stop at a right angle',
     },
     setupSteps: [
-      'Hinge forward with a flat back, holding a light weight.',
-      'Lift your upper arm into line with your torso.',
+      'Hinge forward with a flat back, one hand on your thigh and a light weight in the other.',
+      'Lift your upper arm into line with your torso. Do all reps, then change arms.',
     ],
     mistakes: {
       'Elbow drops': 'Keep your upper arm beside your ribs.',

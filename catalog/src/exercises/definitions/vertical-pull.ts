@@ -66,7 +66,6 @@ const latPulldown: ExerciseDefinition = {
   secondaryMuscles: ['biceps', 'upper_back'],
   equipment: ['cable'],
   loadType: 'external',
-  stressedBodyAreas: ['shoulder', 'elbow', 'upper_back'],
   difficulty: 'beginner',
   cues: {
     Pull: 'Drive your elbows down, chest up',
