@@ -5,9 +5,17 @@ import path from 'node:path';
 import { loadPoses } from '@ironweek/catalog/animation/build/load-poses';
 import { GENERATED_DIRECTORY, getAnimationPath } from '@ironweek/catalog/animation/build/output-paths';
 import { formatSvg } from '@ironweek/catalog/animation/encoding/svg';
-import { findSampleIndex, listTimelineKeyframes } from '@ironweek/catalog/animation/motion/timeline';
+import { linspace } from '@ironweek/catalog/animation/geometry/scalar';
+import {
+  findSampleIndex,
+  listProgressSamples,
+  listTimelineKeyframes,
+} from '@ironweek/catalog/animation/motion/timeline';
+import type { Bounds } from '@ironweek/catalog/animation/scene/bounds';
 import { buildScene, listDrawings } from '@ironweek/catalog/animation/scene/build-scene';
 import { listClips, type Clip } from '@ironweek/catalog/animation/scene/clip';
+import { solveStages } from '@ironweek/catalog/animation/scene/stage';
+import { measurePlaybackErrors, type LayerTransforms } from '@ironweek/catalog/animation/validation/playback-errors';
 import { expect, test } from '@playwright/test';
 import { chunk, uniqBy } from 'es-toolkit/array';
 import type { AnimationItem, LottiePlayer } from 'lottie-web';
@@ -20,6 +28,13 @@ interface PlayerHarness {
   ): Promise<{ animation: AnimationItem; renderFrame(frame: number): ImageData }>;
   /** Returns the fraction of pixels that visibly differ. */
   compareImages(a: ImageData, b: ImageData): number;
+}
+
+/** A layer of lottie-web's renderer, which its typings leave untyped. `props` is a 4 × 4 matrix. */
+interface PlayerLayer {
+  data: { nm: string };
+  isInRange: boolean;
+  finalTransform: { mat: { props: Float32Array } };
 }
 
 declare const window: { lottie: LottiePlayer; harness: PlayerHarness };
@@ -141,5 +156,48 @@ test('the player draws the solved geometry at each tempo', async ({ page }) => {
       { svg, frame, size, json: readAnimation(clip) },
     );
     expect.soft(difference, id).toBeLessThan(0.01);
+  }
+});
+
+/** Runs in the page. Steps through the `frames` of the stored motion, without drawing its shapes. */
+async function readLayerTransforms({ json, frames }: { json: string; frames: number[] }): Promise<string> {
+  const { assets, ...header } = JSON.parse(json) as { assets: [{ layers: object[] }] };
+  const layers = assets[0].layers.map((layer) => ({ ...layer, shapes: [] }));
+  const { animation } = await window.harness.loadAnimation(JSON.stringify({ ...header, layers }), 1);
+  const { elements } = animation.renderer as { elements: PlayerLayer[] };
+  const transformsByFrame = frames.map((frame) => {
+    animation.goToAndStop(frame, true);
+    const transforms: LayerTransforms = {};
+    for (const { data, finalTransform } of elements.filter(({ isInRange }) => isInRange)) {
+      const matrix = finalTransform.mat.props;
+      transforms[data.nm] = { origin: [matrix[12]!, matrix[13]!], axis: [matrix[0]!, matrix[1]!] };
+    }
+    return transforms;
+  });
+  // Playwright transfers a string much faster than nested objects.
+  return JSON.stringify(transformsByFrame);
+}
+
+test('the player keeps joints closed and wrists and ankles on their targets', async ({ page }) => {
+  for (const clip of clips) {
+    const { id, tempo, movementPattern } = clip.exercise;
+    const samples = listProgressSamples(tempo);
+    const stages = solveStages(
+      { ...clip.shot, equipment: [] },
+      tempo,
+      linspace(samples[0]!, 1, 2 * samples.length - 1),
+    );
+    const frames = stages.map((_stage, index) => index / 2);
+    const json = readAnimation(clip);
+    const transforms = JSON.parse(await page.evaluate(readLayerTransforms, { json, frames })) as LayerTransforms[];
+    const { viewport } = (JSON.parse(json) as { meta: { viewport: Bounds } }).meta;
+    const errors = stages.flatMap((stage, index) => measurePlaybackErrors(stage, viewport, transforms[index]!));
+    // In a step or an explosive lift, a limb in mid-air deviates further between two stored frames.
+    const isFast = ['lunge', 'power'].includes(movementPattern);
+    const name = `${id} ${clip.variant}`;
+    expect
+      .soft(Math.max(...errors.map(({ contactError }) => contactError)), `${name} contact error`)
+      .toBeLessThanOrEqual(isFast ? 3 : 1.5);
+    expect.soft(Math.max(...errors.map(({ jointGap }) => jointGap)), `${name} joint gap`).toBeLessThanOrEqual(5);
   }
 });

@@ -13,8 +13,8 @@ import { viewVolume } from './volume-view';
 
 type BoneName = 'thigh' | 'shank' | 'upperArm' | 'forearm' | 'hand';
 
-/** The shaded palm shows the orientation of the grip. */
-const PALM = parseKnots('2.5,-100 5.5,-45* 9.3,-85 6.5,-150*');
+/** The shadow in the palm and between the curled fingers, which tells an underhand grip from an overhand one. */
+const FINGER_SHADOW = parseKnots('3,-95 4.8,-35* 5.2,-62* 10,-68* 5.2,-80* 5.2,-102* 10,-114* 5.2,-120* 4.8,-150*');
 
 interface SegmentOptions {
   /** Drawn over the skin and under the muscles. */
@@ -36,13 +36,11 @@ function drawSegment(
   const { outline, shade } = traceSilhouette(view);
   const isLeg = boneName === 'thigh' || boneName === 'shank';
   const [color, shadeColor] = isLeg ? [PALETTE.leg, PALETTE.legShade] : [PALETTE.skin, PALETTE.skinShade];
-  const shadeShape =
-    boneName === 'hand'
-      ? { ...fillPath(projectPatch(view, PALM), shadeColor), minimumArea: 7 }
-      : fillPath(shade, shadeColor);
+  const isFist = boneName === 'hand' && body[side].handShape === 'fist';
   const shapes = [
     fillPath(outline, mixColors(color, PALETTE.farSkin, dimming)),
-    ...(dimming > 0 ? [] : [shadeShape]),
+    ...(dimming > 0 || boneName === 'hand' ? [] : [fillPath(shade, shadeColor)]),
+    ...(isFist ? [{ ...fillPath(projectPatch(view, FINGER_SHADOW), PALETTE.fingerShadow), minimumArea: 11 }] : []),
     ...clothing,
     ...drawMuscles(view, boneName, style.highlights, { side, dimming }),
   ];

@@ -1,7 +1,7 @@
 import { clamp } from 'es-toolkit/math';
 
 import { cosDegrees, getItem, lerp, linspace, sinDegrees } from '../geometry/scalar';
-import { addScaled, dot, measureDistance, subtract, type Sphere, type Vector } from '../geometry/vector';
+import { addScaled, dot, subtract, type Sphere, type Vector } from '../geometry/vector';
 import type { Profile } from './profile';
 
 /** The plane of one ring. `medial` is the negated `lateral` unless the ring is sheared. */
@@ -60,21 +60,36 @@ export function approximateVolume(volume: Volume): Sphere[] {
   });
 }
 
-/** No ring is wider than this, so more distant points need no exact distance. */
-const BROAD_PHASE_MARGIN = 22;
+/** A wider gap, in centimetres, may be reported as infinite. */
+const MAX_EXACT_GAP = 2;
+
+/** Returns a predicate that is false only for spheres further than `MAX_EXACT_GAP` from all of `spheres`. */
+function createProximityTest(spheres: Sphere[]): (sphere: Sphere) => boolean {
+  const measureBound = (axis: 0 | 1 | 2, sign: number) =>
+    spheres.reduce((bound, { center, radius }) => Math.max(bound, sign * center[axis] + radius), -Infinity) +
+    MAX_EXACT_GAP;
+  const [minX, minY, minZ] = [-measureBound(0, -1), -measureBound(1, -1), -measureBound(2, -1)];
+  const [maxX, maxY, maxZ] = [measureBound(0, 1), measureBound(1, 1), measureBound(2, 1)];
+  return ({ center, radius }) =>
+    center[0] + radius > minX &&
+    center[0] - radius < maxX &&
+    center[1] + radius > minY &&
+    center[1] - radius < maxY &&
+    center[2] + radius > minZ &&
+    center[2] - radius < maxZ;
+}
 
 /** Returns a function that approximates the gap between a sphere and `volume`; it is negative for an overlap. */
 export function createGapFunction(volume: Volume): (sphere: Sphere) => number {
-  const rings = volume.profile.meshStations.map((station) => ({
-    ...volume.getSection(station),
-    radii: volume.profile.getRadii(station),
-  }));
-  const start = getItem(rings, 0).center;
-  const end = getItem(rings, -1).center;
-  const length = measureDistance(start, end);
-  return ({ center, radius }) => {
-    if (measureDistance(center, start) + measureDistance(center, end) > length + 2 * (BROAD_PHASE_MARGIN + radius))
-      return Infinity;
+  const rings = volume.profile.meshStations.map((station) => {
+    const { center, axis, anterior, lateral } = volume.getSection(station);
+    const radii = volume.profile.getRadii(station);
+    return { center, axis, anterior, lateral, radii, radius: Math.max(radii[0], radii[1], radii[2], radii[3]) };
+  });
+  const isNear = createProximityTest(rings);
+  return (sphere) => {
+    if (!isNear(sphere)) return Infinity;
+    const { center, radius } = sphere;
     // The surface profile in the half-plane through `center`, with `center` as the origin.
     const outline = rings.map((ring) => {
       const offset = subtract(center, ring.center);

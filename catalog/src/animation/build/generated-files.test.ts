@@ -81,6 +81,7 @@ const lottieSchema = z.strictObject({
   op: number,
   w: number,
   h: number,
+  meta: z.strictObject({ viewport: z.record(z.string(), number) }),
   assets: z.tuple([z.strictObject({ id: z.literal('motion'), layers: z.array(shapeLayer) })]),
   layers: z.tuple([timelineLayer]),
 });

@@ -10,8 +10,10 @@ import { encodeProperty } from './lottie-property';
 import { encodeGroups, FULL_OPACITY } from './lottie-shapes';
 
 export const CANVAS_SIZE = 1000;
-/** In pixels. */
-const TRANSFORM_TOLERANCE = 1.4;
+/** In pixels: positions along each axis, and rotation at the vertex farthest from the origin. */
+const TOLERANCES = { position: 0.9, trunkPosition: 2, rotation: 2 };
+/** These parts overlap their neighbours widely, which hides a position error. */
+const TRUNK_PART_NAMES = ['head', 'torso', 'pelvis', 'glutes'];
 
 function selectShortest<Value>(first: Value, ...others: Value[]): Value {
   return minBy([first, ...others], (value) => JSON.stringify(value).length);
@@ -38,14 +40,17 @@ function encodePosition(samples: Drawing[], firstFrame: number, viewport: Bounds
     (x - viewport.left) * pixelsPerCm,
     (y - viewport.top) * pixelsPerCm,
   ]);
+  const tolerance = TOLERANCES[TRUNK_PART_NAMES.includes(getItem(samples, 0).name) ? 'trunkPosition' : 'position'];
   const encodeAxis = (axis: number) =>
     encodeProperty(
       positions.map((position) => [getItem(position, axis)]),
       firstFrame,
-      TRANSFORM_TOLERANCE,
-      (value) => Math.round(getItem(value, 0)),
+      tolerance,
+      (value) => round(getItem(value, 0), 1),
     );
-  const joint = encodeProperty(positions, firstFrame, TRANSFORM_TOLERANCE, (value) => value.map(Math.round));
+  const joint = encodeProperty(positions, firstFrame, tolerance, (value) =>
+    value.map((coordinate) => round(coordinate, 1)),
+  );
   return selectShortest<object>(joint, { s: true, x: encodeAxis(0), y: encodeAxis(1) });
 }
 
@@ -54,10 +59,10 @@ function encodeRotation(samples: Drawing[], firstFrame: number, pixelsPerCm: num
   const distances = shapes.flatMap(({ path }) =>
     path.vertices.map(({ point }) => measurePointLength(subtractPoints(point, origin))),
   );
-  const tolerance = TRANSFORM_TOLERANCE / (Math.max(20, ...distances) * pixelsPerCm * RADIANS_PER_DEGREE);
+  const tolerance = TOLERANCES.rotation / (Math.max(20, ...distances) * pixelsPerCm * RADIANS_PER_DEGREE);
   let unwrapped = firstRotation;
   const angles = samples.map(({ rotation }) => [(unwrapped += wrapDegrees(rotation - unwrapped))]);
-  return encodeProperty(angles, firstFrame, 1.5 * tolerance, (value) => round(getItem(value, 0), 1));
+  return encodeProperty(angles, firstFrame, tolerance, (value) => round(getItem(value, 0), 1));
 }
 
 /** Returns each sample's length along its own x axis, as a fraction of the longest. */

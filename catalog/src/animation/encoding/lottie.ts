@@ -1,4 +1,5 @@
 import { round } from 'es-toolkit/math';
+import { mapValues } from 'es-toolkit/object';
 import { strToU8, zipSync } from 'fflate';
 
 import { countLoopFrames, FRAMES_PER_SECOND, isPeriodicTempo, type Tempo } from '../../exercises/phase-timeline';
@@ -19,6 +20,7 @@ const QUALITY_STEPS = [
   { toleranceScale: 1.4, maxBytes: 32_000 },
   { toleranceScale: 1.8, maxBytes: MAX_FILE_BYTES },
   { toleranceScale: 2.6, maxBytes: MAX_FILE_BYTES },
+  { toleranceScale: 4.4, maxBytes: MAX_FILE_BYTES },
 ];
 
 const MOTION_ASSET_ID = 'motion';
@@ -68,6 +70,8 @@ export function encodeLottie({ layers, viewport }: Scene, tempo: Tempo): string 
       op: countLoopFrames(tempo),
       w: CANVAS_SIZE,
       h: CANVAS_SIZE,
+      // Players ignore `meta`. The viewport relates canvas pixels to the solver's centimetres.
+      meta: { viewport: mapValues(viewport, (value) => round(value, 2)) },
       assets: [{ id: MOTION_ASSET_ID, layers: shapeLayers }],
       layers: [encodeTimelineLayer(tempo)],
     });

@@ -135,8 +135,10 @@ export function createBarbell(options: BarOptions & { center?: Anchor } = {}): P
   return (context) => {
     const gripLine = getBarLine(context);
     const line = options.center ? { ...gripLine, origin: resolveAnchor(options.center, context) } : gripLine;
+    // Seen end-on, the shaft is behind the near collar.
+    const isHidden = Math.abs(getSideDepth(line, 'right', context.camera)) > 0.9999;
     return [
-      ...createShaftParts(line, BARBELL_PLATE_OFFSET - 2),
+      ...createShaftParts(line, BARBELL_PLATE_OFFSET - 2).map((part) => ({ ...part, isHidden })),
       ...createPlateParts(line, context, BARBELL_PLATE_OFFSET, options),
     ];
   };

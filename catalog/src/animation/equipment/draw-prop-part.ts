@@ -118,11 +118,11 @@ function getDefaultPlacement(solid: Solid): { origin: Vector; axis: Vector } {
   }
 }
 
-export function drawPropPart({ name, solids, placement, coveredBy }: PropPart, camera: Camera): Drawing {
+export function drawPropPart({ name, solids, placement, coveredBy, isHidden }: PropPart, camera: Camera): Drawing {
   const { origin, axis } = placement ?? getDefaultPlacement(getItem(solids, 0));
   return {
     name,
-    shapes: solids.flatMap((solid) => drawSolid(solid, camera)),
+    shapes: isHidden ? [] : solids.flatMap((solid) => drawSolid(solid, camera)),
     origin: projectVector(camera, origin),
     rotation: projectAngle(camera, axis),
     listSpheres: () => solids.flatMap(approximateSolid),

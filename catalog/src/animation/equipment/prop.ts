@@ -55,6 +55,8 @@ export interface PropPart {
   coveredBy?: readonly string[];
   /** A dimension that must stay constant, such as the length of a lever. */
   rigidLength?: number;
+  /** The part is checked for contacts, but not drawn. */
+  isHidden?: boolean;
 }
 
 export interface PropContext {

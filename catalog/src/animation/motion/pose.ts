@@ -3,8 +3,16 @@ import type { Muscle } from '@ironweek/core/exercises/taxonomy';
 import type { Anchor } from '../equipment/anchors';
 import type { Prop } from '../equipment/prop';
 import type { CameraAngles } from '../geometry/camera';
+import type { JointName } from '../solver/joint-angles';
 import type { Side } from '../solver/skeleton';
 import type { Motion } from './motion';
+
+/** Raises the limit of one joint for a movement that cannot be done within it. */
+export interface JointAllowance {
+  joint: JointName;
+  maxDegrees: number;
+  reason: string;
+}
 
 /** Everything that one animation file shows. */
 export interface Shot extends Motion {
@@ -18,8 +26,9 @@ export interface Shot extends Motion {
   workingSide?: Side;
   /** Permits frames without support, as in a jump. */
   isAirborne?: boolean;
-  /** Exempts a barbell squat or hinge from the bar-over-mid-foot invariant, as a landmine needs. */
+  /** Exempts a barbell squat or hinge from the bar-over-mid-foot invariant, as a good morning needs. */
   isBarOffBalance?: boolean;
+  jointAllowance?: JointAllowance;
 }
 
 export interface Mistake extends Partial<Shot> {

@@ -5,8 +5,10 @@ type Posture = Omit<Motion, 'arms'>;
 export const BENCH_HEIGHT = 43;
 /** Height of the hip joints above a seat. */
 export const SEATED_HIP_OFFSET = 10.5;
-/** Height of the hip joints above the surface under a supine body. */
-export const SUPINE_HIP_OFFSET = 11.3;
+/** Height of the hip joints above the pad under a supine body. */
+const SUPINE_HIP_OFFSET = 11.3;
+/** Height of the hip joints when sitting or lying on the floor, which does not compress as a pad does. */
+export const FLOOR_HIP_HEIGHT = 12.6;
 /** Height of the knee joints above the surface under a kneeling body. */
 export const KNEELING_KNEE_OFFSET = 5.5;
 
@@ -28,16 +30,16 @@ export const SUPINE_ON_BENCH = {
 
 /** Knees bent and feet flat. */
 export const SUPINE_ON_FLOOR = {
-  root: { pelvis: [0, SUPINE_HIP_OFFSET, 0] },
+  root: { pelvis: [0, FLOOR_HIP_HEIGHT, 0] },
   lean: -90,
   neck: -8,
   legs: { sole: [52, 0, 12], toeOut: 5 },
 } satisfies Posture;
 
 export const PRONE_ON_FLOOR = {
-  root: { pelvis: [0, 10, 0] },
+  root: { pelvis: [0, 11.1, 0] },
   lean: 87,
-  legs: { hip: 1.5, knee: 5.5, plantarFlexion: 60 },
+  legs: { hip: 1.5, knee: 4.5, plantarFlexion: 60 },
 } satisfies Posture;
 
 /** A shank along the floor under a vertical thigh, with the toes pointed. */

@@ -2,7 +2,7 @@ import { countLoopFrames, isPeriodicTempo, PHASE_FRAME_COUNTS, type Tempo } from
 import { linspace } from '../geometry/scalar';
 
 const SAMPLE_COUNT = 21;
-const CYCLIC_SAMPLE_COUNT = 41;
+const PERIODIC_SAMPLE_COUNT = 81;
 
 export interface TimelineKeyframe {
   frame: number;
@@ -12,7 +12,7 @@ export interface TimelineKeyframe {
 /** Progress runs over 0..1. An alternating motion extends it to -1; negative values are the mirrored repetition. */
 export function listProgressSamples(
   tempo: Tempo,
-  sampleCount = isPeriodicTempo(tempo) ? CYCLIC_SAMPLE_COUNT : SAMPLE_COUNT,
+  sampleCount = isPeriodicTempo(tempo) ? PERIODIC_SAMPLE_COUNT : SAMPLE_COUNT,
 ): number[] {
   return tempo === 'alternating' ? linspace(-1, 1, 2 * sampleCount - 1) : linspace(0, 1, sampleCount);
 }

@@ -21,11 +21,17 @@ export function moveThrough(...points: Vector[]): VectorTrack {
   return [points.map(([x]) => x), points.map(([, y]) => y), points.map(([, , z]) => z)];
 }
 
+const keyframesByTrack = new WeakMap<object, Keyframe[]>();
+
 function listKeyframes(track: Readonly<Record<number, number>>): Keyframe[] {
+  const cached = keyframesByTrack.get(track);
+  if (cached) return cached;
   const keyScale = Array.isArray(track) ? 1 / Math.max(1, track.length - 1) : 1;
-  return Object.entries(track)
+  const keyframes = Object.entries(track)
     .map(([key, value]) => ({ progress: Number(key) * keyScale, value }))
     .sort((a, b) => a.progress - b.progress);
+  keyframesByTrack.set(track, keyframes);
+  return keyframes;
 }
 
 function computeSlope(keyframes: Keyframe[], index: number, isPeriodic: boolean): number {

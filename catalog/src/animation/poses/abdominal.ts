@@ -19,10 +19,10 @@ import type { Pose, PoseTable } from '../motion/pose';
 import {
   ARMS_AT_SIDES,
   ARMS_CROSSED,
+  FLOOR_HIP_HEIGHT,
   KNEELING_KNEE_OFFSET,
   KNEELING_LEG,
   STANDING,
-  SUPINE_HIP_OFFSET,
   SUPINE_ON_FLOOR,
 } from '../motion/presets';
 import { PALETTE } from '../scene/palette';
@@ -156,7 +156,7 @@ export const poses: PoseTable = {
   'reverse-crunch': {
     ...crunch,
     camera: [-4, 18],
-    root: { shoulders: [0, SUPINE_HIP_OFFSET, 0] },
+    root: { shoulders: [0, FLOOR_HIP_HEIGHT, 0] },
     lean: [-90, -138],
     spine: { flexion: [0, 44] },
     neck: [-8, -3],
@@ -185,14 +185,14 @@ export const poses: PoseTable = {
     equipment: [createCaptainsChair(131.6)],
   },
   'russian-twist': {
-    camera: [70, 22],
-    root: { pelvis: [0, 11, 0] },
+    camera: [48, 18],
+    root: { pelvis: [0, FLOOR_HIP_HEIGHT, 0] },
     lean: -35,
-    spine: { rotation: [0, 52] },
+    spine: { rotation: [0, 58] },
     neck: 14,
     legs: { sole: [72, 0, 11], toeRaise: 35 },
-    arms: { grip: [44, -22, 3.5], space: 'chest', elbowOut: 40 },
-    thumbnailProgress: -1,
+    arms: { grip: [[42, 40], [-22, -32], 3.5], space: 'chest', elbowOut: 40 },
+    thumbnailProgress: 1,
   },
   'bicycle-crunch': {
     ...crunch,

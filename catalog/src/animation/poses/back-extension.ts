@@ -60,10 +60,12 @@ export const poses: PoseTable = {
   },
   superman: {
     ...PRONE_ON_FLOOR,
-    camera: [-6, 14],
-    spine: { flexion: [0, -24] },
-    legs: { ...PRONE_ON_FLOOR.legs, hip: [PRONE_ON_FLOOR.legs.hip, -16] },
-    arms: { elevation: [168, 170], abduction: 26, elbow: 4, supination: -90, isHandOpen: true },
+    camera: [-12, 20],
+    root: { pelvis: [0, [11.1, 10.6, 10], 0] },
+    spine: { flexion: [0, -26] },
+    neck: [-4, -10],
+    legs: { ...PRONE_ON_FLOOR.legs, hip: [PRONE_ON_FLOOR.legs.hip, -20] },
+    arms: { elevation: [168, 165], abduction: 22, elbow: 4, supination: -90, isHandOpen: true },
     thumbnailProgress: 1,
   },
   'floor-back-extension': {

@@ -2,7 +2,7 @@ import { atJoint, atSurface, atTrunk } from '../equipment/anchors';
 import { BAR_END, createBarbell } from '../equipment/bars';
 import { createInclineBench, createLyingBench } from '../equipment/benches';
 import { createDumbbells } from '../equipment/free-weights';
-import { createFrameTube, createRoller, ROLLER_RADIUS } from '../equipment/machine-parts';
+import { createFrameTube, createPost, createRoller, ROLLER_RADIUS } from '../equipment/machine-parts';
 import type { Prop } from '../equipment/prop';
 import { createSmithMachine } from '../equipment/stations';
 import type { Mistake, Pose, PoseTable } from '../motion/pose';
@@ -59,6 +59,7 @@ const machinePress = {
   lean: -10,
   arms: { grip: moveAlongArc(CHEST_PRESS_ARC), space: 'world', straight: 'end', elbowOut: 42, thumb: 'inward' },
   equipment: [createInclineBench(), createLeverMachine(CHEST_PRESS_ARC, { halfWidth: 41, columnX: -50 })],
+  thumbnailProgress: 0.9,
 } satisfies Pose;
 
 const HIPS_LIFT = {
@@ -105,6 +106,7 @@ export const poses: PoseTable = {
       createBarbell(),
       createRoller(kneeRoller),
       createRoller(ankleRoller),
+      createPost(ankleRoller),
       createFrameTube([[8, 58, 0], kneeRoller, ankleRoller], { radius: 2 }),
     ],
   },
@@ -136,6 +138,7 @@ export const poses: PoseTable = {
       thumb: 'inward',
     },
     equipment: [createBandFromBehind([-80, 128, 0])],
+    thumbnailProgress: 0.95,
   },
   'barbell-incline-bench-press': {
     ...inclineBenchPress,

@@ -11,7 +11,7 @@ import { addScaled, getDirection, X_AXIS, Z_AXIS } from '../geometry/vector';
 import type { Pose, PoseTable } from '../motion/pose';
 import { ARMS_AT_SIDES, BAR_ON_BACK, HIP_WIDTH_STANCE, STANDING } from '../motion/presets';
 import { PALETTE } from '../scene/palette';
-import { createLegPress, IN_LEG_PRESS, LEG_PRESS_PLATFORM_PITCH } from './shared/leg-press-machines';
+import { createSeatedLegPress, IN_SEATED_LEG_PRESS } from './shared/leg-press-machines';
 
 const STEP_HEIGHT = 11;
 
@@ -111,14 +111,10 @@ export const poses: PoseTable = {
     thumbnailProgress: 1,
   },
   'calf-press': {
-    ...IN_LEG_PRESS,
+    ...IN_SEATED_LEG_PRESS,
     camera: [0, 0],
-    legs: {
-      ankle: [[71, 75.2, 78.1], [81.5, 85.7, 88.6], 12],
-      footPitch: LEG_PRESS_PLATFORM_PITCH,
-      plantarFlexion: [-18, 28],
-    },
-    equipment: [createLegPress([[60.4, 64.6, 67.5], [112.7, 116.9, 119.8], 0])],
+    legs: { ankle: [[81.2, 87.3, 91.3], 58, 12], footPitch: 90, plantarFlexion: [-18, 34] },
+    equipment: [createSeatedLegPress({ pitch: 90, centerOffset: 20, stackLift: 12 })],
     thumbnailProgress: 1,
   },
 };

@@ -189,7 +189,7 @@ export const poses: PoseTable = {
   'mountain-climber': {
     camera: [10, 3],
     root: { shoulders: [0, 60, 0] },
-    lean: 83,
+    lean: [83, 90, 83, 90, 83],
     neck: -8,
     legs: {
       sole: [{ 0: -143, 0.5: -80, 1: -143 }, { 0: 0, 0.1: 0, 0.28: 5, 0.5: 3, 0.72: 5, 0.9: 0, 1: 0 }, 9],

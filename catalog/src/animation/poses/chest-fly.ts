@@ -25,7 +25,7 @@ const dumbbellFly = {
 
 const createCrossoverTowers = (pulleyHeight: number): Prop =>
   mirrorProps((side, sign) => [
-    createCableTower({ pulley: [-48, pulleyHeight, 64 * sign], attachment: 'handle', side }),
+    createCableTower({ pulley: [-48, pulleyHeight, 78 * sign], attachment: 'handle', side }),
   ]);
 
 const cableFly = {

@@ -41,7 +41,10 @@ const TORSO_SWING = {
 } satisfies Mistake;
 
 /** Arms that follow `TORSO_SWING` without the weight touching the thighs. */
-const createSwingMistake = (arms: AngledArm): Mistake => ({ ...TORSO_SWING, arms: { ...arms, elevation: [17, 12] } });
+const createSwingMistake = (arms: AngledArm): Mistake => ({
+  ...TORSO_SWING,
+  arms: { ...arms, elevation: [17, 2], elbow: [8, 118] },
+});
 
 const preacherCurl = {
   ...AT_PREACHER_PAD,
@@ -55,12 +58,11 @@ const SHORT_BENCH = createFlatBench({ top: [-18, BENCH_HEIGHT, 0], length: 70 })
 
 const wristCurl = {
   ...SEATED,
-  camera: [50, 10],
-  lean: 36,
+  camera: [-30, 8],
+  lean: 41,
   neck: -6,
   legs: { sole: [46, 0, 18], toeOut: 8 },
-  arms: { elevation: -8, abduction: -3, elbow: 88, wristFlexion: [-55, 55], thumb: 'outward', space: 'shoulders' },
-  equipment: [SHORT_BENCH, createDumbbells()],
+  arms: { elevation: -5, abduction: -3, elbow: 86, wristFlexion: [-60, 60], thumb: 'outward', space: 'shoulders' },
 } satisfies Pose;
 
 const LOW_PULLEY = [62, 14, 0] as const;
@@ -86,7 +88,7 @@ export const poses: PoseTable = {
     lean: -35,
     arms: { elevation: 0, abduction: 13, rotation: 12, elbow: [6, 130], supination: 90, space: 'shoulders' },
     equipment: [createInclineBench(), createDumbbells()],
-    thumbnailProgress: 0.1,
+    thumbnailProgress: 0.8,
   },
   'concentration-curl': {
     ...SEATED,
@@ -119,7 +121,12 @@ export const poses: PoseTable = {
     workingSide: 'right',
   },
   'machine-preacher-curl': { ...preacherCurl, equipment: [createElbowMachine()] },
-  'dumbbell-wrist-curl': wristCurl,
+  'dumbbell-wrist-curl': {
+    ...wristCurl,
+    leftArm: { grip: [26, 64, -17], space: 'world', elbowOut: 65 },
+    equipment: [SHORT_BENCH, createDumbbell()],
+    workingSide: 'right',
+  },
   'barbell-wrist-extension': {
     ...wristCurl,
     camera: [0, 0],

@@ -63,7 +63,7 @@ export const poses: PoseTable = {
     ...deadlift,
     secondCamera: [-52, 8],
     mistake: {
-      root: { shank: [8, -1, -1, -1], thigh: [53, 32, 18, 3] },
+      root: { shank: [8, -1, -1, -1], thigh: [52.5, 32, 18, 3] },
       lean: [50, 42, 18, -3],
       spine: { flexion: [52, 56, 42, 8] },
       neck: [-14, -6, 4],
@@ -123,7 +123,7 @@ export const poses: PoseTable = {
   'dumbbell-romanian-deadlift': {
     ...romanianDeadlift,
     camera: [-16, 4],
-    arms: { ...romanianDeadlift.arms, hang: [[14, 11, 10], 20] },
+    arms: { ...romanianDeadlift.arms, hang: [[14, 11.5, 10.6], 20] },
     equipment: [createDumbbells()],
     traces: [],
   },

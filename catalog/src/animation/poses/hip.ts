@@ -8,7 +8,7 @@ import { createFrameTube, createHandle, createLever, createRoller, FRAME_RADIUS 
 import type { Prop } from '../equipment/prop';
 import { Z_AXIS } from '../geometry/vector';
 import type { Pose, PoseTable } from '../motion/pose';
-import { ALL_FOURS, HANDS_ON_HIPS, HIP_WIDTH_STANCE, SUPINE_HIP_OFFSET } from '../motion/presets';
+import { ALL_FOURS, FLOOR_HIP_HEIGHT, HANDS_ON_HIPS, HIP_WIDTH_STANCE } from '../motion/presets';
 import { PALETTE } from '../scene/palette';
 import { createArmsOnFloor } from './shared/lower-body-postures';
 
@@ -27,7 +27,7 @@ const hipThrust = {
 
 const gluteBridge = {
   camera: [6, 6],
-  root: { shoulders: [0, SUPINE_HIP_OFFSET, 0] },
+  root: { shoulders: [0, FLOOR_HIP_HEIGHT, 0] },
   lean: [-90, -114],
   neck: [-8, 26],
   legs: { sole: [91, 0, 12], toeOut: 5 },
@@ -93,7 +93,7 @@ export const poses: PoseTable = {
   'dumbbell-hip-thrust': {
     ...hipThrust,
     camera: [22, 10],
-    arms: { grip: [[17, 15.5], [11, 3], 17], space: 'pelvis', elbowOut: 60 },
+    arms: { grip: [[17, 16], [12.5, 3.5], 17], space: 'pelvis', elbowOut: 60 },
     equipment: [thrustBench, createSharedDumbbell(Z_AXIS, 0)],
   },
   'glute-bridge': gluteBridge,
@@ -124,10 +124,10 @@ export const poses: PoseTable = {
   },
   'machine-hip-abduction': {
     ...inThighMachine,
-    camera: [38, 18],
-    legs: { hip: 76, knee: 88, abduction: [0, 38] },
-    equipment: [createThighMachine('outside'), createWeightStack({ position: [-72, 4], height: 115 })],
-    thumbnailProgress: 0.5,
+    camera: [64, 20],
+    legs: { hip: 76, knee: 88, abduction: [0, 42] },
+    equipment: [createThighMachine('outside'), createWeightStack({ position: [-56, 40], height: 115 })],
+    thumbnailProgress: 0.6,
   },
   'machine-hip-adduction': {
     ...inThighMachine,
@@ -150,12 +150,12 @@ export const poses: PoseTable = {
   },
   'side-lying-leg-raise': {
     camera: [80, 24],
-    root: { pelvis: [0, 17, 0] },
+    root: { pelvis: [0, 17.8, 0] },
     roll: -81,
     legs: { hip: 0, knee: 3, abduction: [3, 48] },
     leftLeg: { hip: 14, knee: 30, abduction: -7.5 },
     arms: { palm: [28, 0, -36], elbowToward: [20, 40, -10] },
-    leftArm: { grip: [0, 18, -73], space: 'world', elbowToward: [30, 6, -70], isHandOpen: true },
+    leftArm: { grip: [0, 19.4, -73], space: 'world', elbowToward: [30, 7.2, -70], isHandOpen: true },
     workingSide: 'right',
     thumbnailProgress: 1,
   },

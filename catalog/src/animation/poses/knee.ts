@@ -19,6 +19,8 @@ import { ARMS_CROSSED, KNEELING_KNEE_OFFSET } from '../motion/presets';
 import { moveThrough } from '../motion/track';
 
 const LEVER_Z = -24;
+const FULL_STACK_LIFT = 40;
+const PARTIAL_STACK_LIFT = 18;
 const MAT_HEIGHT = 3;
 const KNEE_PAD_HEIGHT = 72;
 
@@ -38,6 +40,24 @@ const thighRoller = freezeAnchor(atSurface({ segment: 'thigh', station: 33, face
 const locateAnkleRoller = (face: 'front' | 'back') =>
   freezeAnchor(atSurface({ segment: 'shank', station: 33, face }, ROLLER_RADIUS));
 
+const createLegExtensionMachine = (stackLift: number): Prop =>
+  combineProps(
+    createInclineBench({ backLength: 66, seatLength: 48 }),
+    handles,
+    createKneeLever('front'),
+    createWeightStack({ position: [-62, -30], lift: [2, stackLift] }),
+  );
+
+const createLegCurlMachine = (stackLift: number): Prop =>
+  combineProps(
+    createInclineBench({ backLength: 66, seatLength: 34 }),
+    createKneeLever('back'),
+    createRoller(thighRoller),
+    createFrameTube([alignAnchor(thighRoller, { z: LEVER_Z - 4 }), alignAnchor(atJoint('knee'), { z: LEVER_Z - 4 })]),
+    handles,
+    createWeightStack({ position: [-62, -14], lift: [2, stackLift] }),
+  );
+
 const legExtension = {
   camera: [24, 10],
   root: { pelvis: [0, 66, 0] },
@@ -45,12 +65,7 @@ const legExtension = {
   neck: 6,
   legs: { hip: 76, knee: [95, 4], abduction: 2, plantarFlexion: 5 },
   arms: { grip: [4, 56, 25], space: 'world' },
-  equipment: [
-    createInclineBench({ backLength: 66, seatLength: 48 }),
-    handles,
-    createKneeLever('front'),
-    createWeightStack({ position: [-62, -30] }),
-  ],
+  equipment: [createLegExtensionMachine(FULL_STACK_LIFT)],
   thumbnailProgress: 0.8,
 } satisfies Pose;
 
@@ -60,14 +75,7 @@ const seatedLegCurl = {
   lean: -16,
   legs: { hip: 78, knee: [8, 112], abduction: 2 },
   arms: { grip: [31, 91, 17], space: 'world' },
-  equipment: [
-    createInclineBench({ backLength: 66, seatLength: 34 }),
-    createKneeLever('back'),
-    createRoller(thighRoller),
-    createFrameTube([alignAnchor(thighRoller, { z: LEVER_Z - 4 }), alignAnchor(atJoint('knee'), { z: LEVER_Z - 4 })]),
-    handles,
-    createWeightStack({ position: [-62, -14] }),
-  ],
+  equipment: [createLegCurlMachine(FULL_STACK_LIFT)],
 } satisfies Pose;
 
 const ankleTrace = [atJoint('ankle', 'right')];
@@ -79,6 +87,7 @@ export const poses: PoseTable = {
     mistake: {
       camera: [0, 0],
       legs: { ...legExtension.legs, knee: [95, 52] },
+      equipment: [createLegExtensionMachine(PARTIAL_STACK_LIFT)],
       traces: ankleTrace,
       highlight: ['quadriceps'],
       markers: [atJoint('knee', 'right')],
@@ -90,6 +99,7 @@ export const poses: PoseTable = {
     thumbnailProgress: 0.35,
     mistake: {
       legs: { ...seatedLegCurl.legs, knee: [8, 50] },
+      equipment: [createLegCurlMachine(PARTIAL_STACK_LIFT)],
       traces: ankleTrace,
       highlight: ['hamstrings'],
       markers: [atJoint('knee', 'right')],

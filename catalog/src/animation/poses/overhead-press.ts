@@ -8,6 +8,7 @@ import type { Pose, PoseTable } from '../motion/pose';
 import { SEATED, STANDING } from '../motion/presets';
 import { evaluateTrack, moveThrough, type Track, type VectorTrack } from '../motion/track';
 import { createBandUnderFeet } from './shared/bands';
+import { RACKED_BAR_ALLOWANCE } from './shared/lower-body-postures';
 import { createLeverMachine, moveAlongArc, type LeverArc } from './shared/upper-body-machines';
 import { LOWER_BACK_FAULT, RIGHT_ARM_ONLY, SPLIT_STANCE } from './shared/upper-body-postures';
 
@@ -25,6 +26,7 @@ const barbellPress = {
   },
   equipment: [createBarbell({ plateRadius: 18 })],
   traces: [BAR_END],
+  jointAllowance: RACKED_BAR_ALLOWANCE,
 } satisfies Pose;
 
 const ON_UPRIGHT_BENCH = { ...SEATED, lean: -9, neck: -2 };
@@ -107,7 +109,7 @@ export const poses: PoseTable = {
   'smith-machine-overhead-press': {
     ...ON_UPRIGHT_BENCH,
     camera: [68, 6],
-    arms: { ...barbellPress.arms, grip: [13, [8, 65], 31] },
+    arms: { ...barbellPress.arms, grip: [13, [9, 65], 31] },
     equipment: [createInclineBench(), createSmithMachine({ height: 195, plateRadius: 18 })],
   },
   'kettlebell-overhead-press': {
@@ -135,7 +137,7 @@ export const poses: PoseTable = {
     camera: [24, 5],
     lean: [7, 13],
     arms: {
-      grip: moveThrough([25, 138, 18], [65, 180, 14]),
+      grip: moveThrough([26.2, 139, 18], [65, 180, 14]),
       space: 'world',
       straight: 'end',
       elbowOut: 10,

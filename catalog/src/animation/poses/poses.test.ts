@@ -14,6 +14,9 @@ import { SIDES } from '../solver/skeleton';
 import { findViolations } from '../validation/find-violations';
 import { listJointPositions } from '../validation/motion-invariants';
 
+/** Contacts are the slow check, so only the contact-sheet command samples them at every 1% of progress. */
+const CONTACT_SAMPLE_COUNT = 11;
+
 const entries = await loadPoses();
 
 function solveStage(exerciseId: string, progress: number) {
@@ -40,7 +43,7 @@ describe('every pose', () => {
   const clips = entries.flatMap(listClips).filter(({ variant }) => variant !== 'secondAngleAnimation');
 
   it.each(clips)('$exercise.id $variant satisfies the invariants', (clip) => {
-    expect(findViolations(clip)).toEqual([]);
+    expect(findViolations(clip, CONTACT_SAMPLE_COUNT)).toEqual([]);
   });
 
   it('differs from every other in motion or equipment', () => {

@@ -1,41 +1,9 @@
-import { BAR_END, createBarbell } from '../equipment/bars';
 import { createKettlebell } from '../equipment/free-weights';
 import { createBox } from '../equipment/machine-parts';
-import type { Pose, PoseTable } from '../motion/pose';
+import type { PoseTable } from '../motion/pose';
 
 const BOX_HEIGHT = 42;
 const BOX_LANDING_X = 56;
-
-// The pull passes the knees at 0.25, reaches the hips at 0.4 and full extension at 0.5. The catch is at 0.8.
-const powerClean = {
-  camera: [0, 0],
-  root: {
-    shank: { 0: 14, 0.25: 2, 0.4: 12, 0.5: 0, 0.6: 3, 0.8: 25, 1: 2 },
-    thigh: { 0: 72, 0.25: 42, 0.4: 22, 0.5: 5, 0.6: 12, 0.8: 42, 1: 2 },
-  },
-  lean: { 0: 62.5, 0.25: 55, 0.4: 14, 0.5: -6, 0.6: -4, 0.8: 8, 1: -2 },
-  neck: { 0: -22, 0.25: -20, 0.5: 0, 0.8: -14, 1: -10 },
-  legs: { sole: [0, 0, 13], toeOut: 10, heelRaise: { 0: 0, 0.4: 0, 0.52: 28, 0.7: 0, 1: 0 } },
-  arms: {
-    grip: [
-      { 0: -5, 0.1: -2.5, 0.25: -4.5, 0.4: 6, 0.5: 18, 0.62: 22, 0.72: 19, 0.8: 10.2, 1: 9.4 },
-      { 0: -63.1, 0.25: -63.1, 0.4: -63, 0.5: -56.5, 0.62: -23, 0.72: -2, 0.8: 4.2, 1: 5.8 },
-      31,
-    ],
-    space: 'shoulders',
-    pole: [
-      { 0: -0.4, 0.62: -0.4, 0.72: 0.1, 0.8: 1, 1: 1 },
-      { 0: 0, 0.62: 0.3, 0.72: -0.8, 0.8: -0.1, 1: -0.1 },
-      { 0: 1, 0.62: 1, 0.72: 0.4, 0.8: 0, 1: 0 },
-    ],
-    shrug: { 0: 0, 0.4: 0, 0.52: 4, 0.8: 0, 1: 0 },
-    protraction: { 0: 0, 0.65: 0, 0.8: 4, 1: 4 },
-    thumb: 'inward',
-  },
-  equipment: [createBarbell()],
-  traces: [BAR_END],
-  thumbnailProgress: 0.8,
-} satisfies Pose;
 
 /** One foot jumps onto the box, and steps back down between the progress values `liftOff` and `touchDown`. */
 function createBoxJumpLeg(z: number, liftOff: number, touchDown: number) {
@@ -71,27 +39,6 @@ function createBoxJumpLeg(z: number, liftOff: number, touchDown: number) {
 }
 
 export const poses: PoseTable = {
-  'power-clean': powerClean,
-  'power-snatch': {
-    ...powerClean,
-    root: {
-      shank: { ...powerClean.root.shank, 0: 17 },
-      thigh: { ...powerClean.root.thigh, 0: 81, 0.25: 48 },
-    },
-    lean: { 0: 62, 0.25: 60, 0.4: 16, 0.5: -8, 0.6: -6, 0.8: 16, 1: 4 },
-    neck: { 0: -24, 0.25: -22, 0.5: 0, 0.65: -8, 0.8: -8, 1: 0 },
-    arms: {
-      grip: [
-        { 0: -5, 0.1: -0.5, 0.25: -3.5, 0.4: 3, 0.5: 20, 0.61: 24, 0.7: 20, 0.8: -1, 1: 1 },
-        { 0: -56.6, 0.25: -56.6, 0.4: -56.7, 0.5: -49, 0.61: -16, 0.7: 22, 0.8: 59.2, 1: 59.2 },
-        49,
-      ],
-      space: 'shoulders',
-      pole: [-0.4, { 0: 0.4, 0.58: 0.6, 0.72: -1, 1: -1 }, 1],
-      shrug: powerClean.arms.shrug,
-      thumb: 'inward',
-    },
-  },
   'kettlebell-swing': {
     camera: [0, 0],
     root: { shank: [9, 2, 2, 2, 9], thigh: [40, 8, 2, 8, 40] },
@@ -127,7 +74,7 @@ export const poses: PoseTable = {
     },
     arms: { elevation: [-44, 104, -44], abduction: 10, elbow: [12, 42, 12], space: 'shoulders' },
     isAirborne: true,
-    thumbnailProgress: 0.5,
+    thumbnailProgress: 0.05,
   },
   'box-jump': {
     camera: [0, 0],

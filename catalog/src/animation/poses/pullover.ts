@@ -1,28 +1,40 @@
-import { alignAnchor, atJoint, atSurface, freezeAnchor, offsetAnchor } from '../equipment/anchors';
+import { alignAnchor, atJoint, atSurface, freezeAnchor, type Anchor } from '../equipment/anchors';
 import { createInclineBench, createLyingBench } from '../equipment/benches';
 import { createCableTower, createWeightStack } from '../equipment/cable-tower';
-import { mirrorProps } from '../equipment/compose';
+import { combineProps, mirrorProps } from '../equipment/compose';
 import { createSharedDumbbell } from '../equipment/free-weights';
 import { createFrameTube, createLever, createRoller, ROLLER_RADIUS } from '../equipment/machine-parts';
+import type { Prop } from '../equipment/prop';
 import type { PoseTable } from '../motion/pose';
 import { HIP_WIDTH_STANCE, SEATED, SUPINE_ON_BENCH } from '../motion/presets';
 import { PALETTE } from '../scene/palette';
 
-const pulloverLevers = mirrorProps((side, sign) => {
-  const z = 36 * sign;
-  const pad = atSurface({ segment: 'upperArm', station: 26, face: 'back', side }, ROLLER_RADIUS);
-  const pivot = alignAnchor(freezeAnchor(atJoint('shoulder', side), 0.5), { z });
-  const leverEnd = alignAnchor(pad, { z });
-  const tubeOptions = { radius: 1.7, color: PALETTE.iron };
-  const barEnd = alignAnchor(atJoint('grip'), { z });
-  return [
-    createFrameTube([alignAnchor(pivot, { x: -58, z: 0 }), alignAnchor(pivot, { x: -58 }), pivot]),
+/** Elbow rollers and a bar on one lever, which pivots beside the far shoulder. */
+function createPulloverMachine(): Prop {
+  const z = -36;
+  const stackX = -66;
+  const roller = atSurface({ segment: 'upperArm', station: 26, face: 'back' }, ROLLER_RADIUS);
+  const pivot = alignAnchor(freezeAnchor(atJoint('shoulder'), 0.5), { z });
+  const leverEnd = alignAnchor(roller, { z });
+  return combineProps(
+    createInclineBench({ backLength: 62 }),
+    createWeightStack({ position: [stackX, z] }),
+    createFrameTube([alignAnchor(pivot, { x: stackX + 17 }), pivot]),
     createLever(pivot, leverEnd),
-    createRoller(offsetAnchor(pad, [0, 0, 4 * sign]), { length: 16 }),
-    createFrameTube([leverEnd, barEnd], tubeOptions),
-    createFrameTube([barEnd, atJoint('grip')], { ...tubeOptions, coveredBy: [`forearm-${side}`] }),
-  ];
-});
+    mirrorProps((side, sign) => {
+      const locateOnFrame = (anchor: Anchor) => alignAnchor(anchor, { z: side === 'left' ? z : 29 });
+      const tubeOptions = { radius: 1.4, color: PALETTE.iron };
+      return [
+        createRoller(alignAnchor(roller, { z: 23 * sign }), { length: 14 }),
+        createFrameTube([locateOnFrame(roller), locateOnFrame(atJoint('grip'))], tubeOptions),
+        createFrameTube([locateOnFrame(atJoint('grip')), atJoint('grip')], {
+          ...tubeOptions,
+          coveredBy: [`forearm-${side}`],
+        }),
+      ];
+    }),
+  );
+}
 
 export const poses: PoseTable = {
   'straight-arm-pulldown': {
@@ -43,10 +55,10 @@ export const poses: PoseTable = {
   },
   'machine-pullover': {
     ...SEATED,
-    camera: [22, 6],
+    camera: [-14, 4],
     lean: -10,
     arms: { elevation: [152, 14], abduction: 5, elbow: 75, thumb: 'inward' },
-    equipment: [createInclineBench(), createWeightStack({ position: [-60, 0] }), pulloverLevers],
-    thumbnailProgress: 0.6,
+    equipment: [createPulloverMachine()],
+    thumbnailProgress: 0.45,
   },
 };

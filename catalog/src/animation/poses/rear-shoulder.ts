@@ -4,7 +4,7 @@ import { mirrorProps } from '../equipment/compose';
 import { createDumbbells } from '../equipment/free-weights';
 import { createBand } from '../equipment/machine-parts';
 import type { Pose, PoseTable } from '../motion/pose';
-import { ARMS_AT_SIDES, PRONE_ON_FLOOR, SEATED, STANDING } from '../motion/presets';
+import { PRONE_ON_FLOOR, SEATED, STANDING } from '../motion/presets';
 import { moveThrough } from '../motion/track';
 import { createChestPad, createPecDeck } from './shared/upper-body-machines';
 import { BOTH_GRIPS, createFlyArms, RIGHT_ARM_ONLY } from './shared/upper-body-postures';
@@ -19,7 +19,7 @@ const reverseFly = {
 const proneRaise = {
   ...PRONE_ON_FLOOR,
   camera: [72, 20],
-  arms: { elevation: 90, plane: [84, 110], elbow: 4, thumb: [-1, 0, 0], protraction: [1, -2] },
+  arms: { elevation: 90, plane: [85, 110], elbow: 4, thumb: [-1, 0, 0], protraction: [1, -2] },
   thumbnailProgress: 1,
 } satisfies Pose;
 
@@ -70,17 +70,16 @@ export const poses: PoseTable = {
   'prone-t-raise': proneRaise,
   'prone-y-raise': {
     ...proneRaise,
-    camera: [84, 40],
-    thumbnailProgress: 0,
-    arms: { ...proneRaise.arms, elevation: 142, plane: [76, 107] },
+    camera: [-58, 34],
+    arms: { ...proneRaise.arms, elevation: 142, plane: [77.5, 112] },
+    traces: BOTH_GRIPS,
   },
   'cable-external-rotation': {
     ...STANDING,
     ...RIGHT_ARM_ONLY,
-    camera: [-66, 10],
-    leftArm: ARMS_AT_SIDES,
-    arms: { elevation: 4, abduction: 6, elbow: 88, rotation: [-52, 62] },
-    equipment: [createCableTower({ pulley: [26, 112, -64], attachment: 'handle' })],
+    camera: [70, 14],
+    arms: { elevation: 4, abduction: 6, elbow: 88, rotation: [-52, 58] },
+    equipment: [createCableTower({ pulley: [34, 112, -64], attachment: 'handle' })],
     thumbnailProgress: 1,
   },
 };

@@ -13,6 +13,7 @@ import type { GrippingArm } from '../motion/motion';
 import type { Pose, PoseTable } from '../motion/pose';
 import {
   BENCH_HEIGHT,
+  FLOOR_HIP_HEIGHT,
   HIP_WIDTH_STANCE,
   KNEELING_KNEE_OFFSET,
   KNEELING_LEG,
@@ -116,9 +117,20 @@ export const poses: PoseTable = {
   },
   'underhand-barbell-row': {
     ...barbellRow,
+    camera: [46, 0],
+    spine: { flexion: -10 },
     root: { shank: 9, thigh: 27 },
-    lean: 44,
-    arms: { ...barbellRow.arms, grip: moveThrough([-3, -64, 23], [-13, -32, 23]), elbowOut: 8, thumb: 'outward' },
+    lean: 50,
+    arms: {
+      ...barbellRow.arms,
+      grip: moveThrough([-3, -64, 23], [-13, -32, 23]),
+      elbowOut: 8,
+      protraction: [0, -3],
+      shrug: -2,
+      thumb: 'outward',
+    },
+    traces: [],
+    thumbnailProgress: 0.9,
   },
   'pendlay-row': {
     ...barbellRow,
@@ -154,7 +166,7 @@ export const poses: PoseTable = {
   'dumbbell-bent-over-row': {
     ...barbellRow,
     camera: [-26, 10],
-    arms: HANGING_ROW_ARM,
+    arms: { ...HANGING_ROW_ARM, thumb: [0.6, 1, 0] },
     equipment: [createDumbbells()],
     traces: [],
   },
@@ -169,7 +181,7 @@ export const poses: PoseTable = {
     leftArm: { palm: [48, BENCH_HEIGHT, -14] },
     equipment: [createFlatBench({ top: [18, BENCH_HEIGHT, -10], length: 108 }), createDumbbell()],
     workingSide: 'right',
-    thumbnailProgress: 0.6,
+    thumbnailProgress: 0.95,
   },
   'kettlebell-row': {
     ...SUPPORTED_HINGE,
@@ -184,7 +196,7 @@ export const poses: PoseTable = {
     lean: 52,
     neck: -4,
     legs: { sole: [-62, 0, 15], heelRaise: 45 },
-    arms: { ...HANGING_ROW_ARM, grip: moveThrough([1, -62, 24], [-15, -27, 28]) },
+    arms: { ...HANGING_ROW_ARM, grip: moveThrough([1, -62, 24], [-15, -27, 28]), thumb: [0.7, 1, 0] },
     equipment: [
       createBodyPad({ segment: 'torso', face: 'front', stations: [0, 46], width: 26 }),
       createFrameTube([
@@ -241,7 +253,7 @@ export const poses: PoseTable = {
   },
   'band-row': {
     camera: [-26, 12],
-    root: { pelvis: [0, SEATED_HIP_OFFSET, 0] },
+    root: { pelvis: [0, FLOOR_HIP_HEIGHT, 0] },
     lean: [3, -4],
     legs: { ankle: [82, 9.5, 10], footPitch: 72 },
     arms: { ...cableRow.arms, grip: moveThrough([62, 34, 17], [12, 34, 21]), elbowOut: 12 },
@@ -257,18 +269,14 @@ export const poses: PoseTable = {
   },
   'floor-elbow-row': {
     ...SUPINE_ON_FLOOR,
-    camera: [-30, 2],
-    lean: { 0: -90, 0.3: -90, 1: -75 },
-    neck: { 0: -8, 0.3: -8, 1: -10 },
+    camera: [-6, 3],
+    lean: [-90, -72],
+    neck: [-8, -4],
     arms: {
-      upperArm: [
-        { 0: 0.58, 0.3: 0.76, 1: 0.72 },
-        { 0: -0.14, 0.3: -0.22, 1: -0.54 },
-        { 0: 0.8, 0.3: 0.6, 1: 0.52 },
-      ],
+      upperArm: moveThrough([17.5, -8, 24.3], [18.5, -13.9, 20.6], [19.2, -19.8, 14]),
       forearm: [0, 1, 0],
       space: 'shoulders',
-      protraction: { 0: 0, 0.3: 0, 1: -4 },
+      protraction: [0, -4],
     },
     thumbnailProgress: 1,
   },

@@ -105,7 +105,7 @@ export const poses: PoseTable = {
       grip: [
         [15, 21],
         [-61, -16],
-        [16, 24],
+        [16, 27],
       ],
       space: 'shoulders',
       straight: 'start',

@@ -13,10 +13,11 @@ import {
   createSeatedLegPress,
   HACK_SQUAT_LEAN,
   IN_LEG_PRESS,
+  IN_SEATED_LEG_PRESS,
   LEG_PRESS_PLATFORM_PITCH,
   locateOnHackSquat,
 } from './shared/leg-press-machines';
-import { FRONT_RACK } from './shared/lower-body-postures';
+import { FRONT_RACK, RACKED_BAR_ALLOWANCE } from './shared/lower-body-postures';
 
 const bodyweightSquat = {
   camera: [-12, 6],
@@ -44,7 +45,7 @@ const gobletSquat = {
   lean: [0, 18, 26],
   neck: [0, -14],
   arms: { grip: [23, -4, 7], space: 'chest', pole: [0, -1, 0.1] },
-  thumbnailProgress: 0.7,
+  thumbnailProgress: 0.85,
 } satisfies Pose;
 
 /** `depth` is the vertical travel of the sled, in centimetres. */
@@ -73,6 +74,7 @@ export const poses: PoseTable = {
     root: { shank: [2, 29, 40], thigh: [2, 93] },
     neck: [-10, -22],
     arms: FRONT_RACK,
+    jointAllowance: RACKED_BAR_ALLOWANCE,
   },
   'smith-machine-squat': {
     ...backSquat,
@@ -100,7 +102,7 @@ export const poses: PoseTable = {
     ...gobletSquat,
     camera: [44, 6],
     lean: [0, 20, 30],
-    arms: { grip: [15, 2, 28], space: 'chest', pole: [0.3, -1, 0.1] },
+    arms: { grip: [17.5, 2, 28.5], space: 'chest', pole: [0.3, -1, 0.1] },
     equipment: [createBandUnderFeet()],
   },
   'bodyweight-squat': bodyweightSquat,
@@ -128,13 +130,10 @@ export const poses: PoseTable = {
     mistake: { ...createLegPressStroke(5.5), highlight: ['quadriceps'], markers: [atJoint('knee', 'right')] },
   },
   'seated-leg-press': {
+    ...IN_SEATED_LEG_PRESS,
     camera: [0, 0],
-    root: { pelvis: [0, 54, 0] },
-    lean: -26,
-    neck: 10,
     legs: { ankle: [[57, 85], 58, 17], footPitch: 78, toeOut: 10 },
-    arms: { grip: [8, 47, 27], space: 'world' },
-    equipment: [createSeatedLegPress()],
+    equipment: [createSeatedLegPress({ pitch: 78, centerOffset: -6, stackLift: 30 })],
     thumbnailProgress: 0.3,
   },
 };

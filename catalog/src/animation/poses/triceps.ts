@@ -13,7 +13,7 @@ import { AT_PREACHER_PAD, RIGHT_ARM_ONLY, SPLIT_STANCE, SUPPORTED_HINGE } from '
 const HIGH_PULLEY = { pulley: [50, 186, 0], position: [92, 0] } as const;
 
 const pushdown = {
-  camera: [-32, 6],
+  camera: [-14, 5],
   root: { shank: 7, thigh: 10 },
   lean: 13,
   legs: HIP_WIDTH_STANCE,
@@ -24,6 +24,7 @@ const pushdown = {
 
 const ropePushdown = {
   ...pushdown,
+  camera: [14, 5],
   arms: { ...pushdown.arms, abduction: [-3, 2], rotation: -20, supination: 0 },
   equipment: [createCableTower({ ...HIGH_PULLEY, attachment: 'rope' })],
 } satisfies Pose;
@@ -38,7 +39,7 @@ const skullCrusher = {
 export const poses: PoseTable = {
   'triceps-pushdown': {
     ...pushdown,
-    secondCamera: [28, 6],
+    secondCamera: [32, 6],
     mistake: {
       camera: [-12, 4],
       arms: { ...pushdown.arms, elevation: [72, 8], elbow: [100, 26] },

@@ -21,7 +21,7 @@ const verticalArm = { elevation: 90, elbow: 4, isHandOpen: true };
 export const poses: PoseTable = {
   plank: {
     camera: [14, 3],
-    root: { shoulders: [[147, 150.7, 152.2], 35, 0] },
+    root: { shoulders: [[147, 150.7, 152.2], 35.3, 0] },
     lean: [82, 82.5],
     spine: { flexion: [-34, 0] },
     neck: [22, -4],
@@ -40,11 +40,11 @@ export const poses: PoseTable = {
   'side-plank': {
     camera: [78, 10],
     root: { pivot: 'feet' },
-    roll: [85.2, 72.4],
+    roll: [84.6, 72],
     spine: { sideBend: [-56, -29, 0] },
-    legs: { ankle: [0, [5.2, 6.5], 0] },
+    legs: { ankle: [0, [5.4, 6.5], 0] },
     leftLeg: { ankle: [0, [15.4, 16.3], [-0.8, -3.2]] },
-    arms: { grip: [33, 4.6, 134], space: 'world', elbowToward: [0, 0, 136] },
+    arms: { grip: [33, 4.9, 134], space: 'world', elbowToward: [0, 0, 136] },
     leftArm: { ...HANDS_ON_HIPS, grip: [5, 11, -18], pole: [-0.5, 0, -1] },
   },
   'bird-dog': {

@@ -35,8 +35,8 @@ const pullUp = {
 
 const chinUp = {
   ...pullUp,
-  camera: [-36, 4],
-  root: { shoulders: [[-2, -17, -18], [150.5, 213], 0] },
+  camera: [-56, 4],
+  root: { shoulders: [[-2, -17, -18.6], [150.5, 213], 0] },
   arms: { ...pullUp.arms, grip: [0, BAR_HEIGHT, 21], pole: [[1, 0.3], [-0.3, -1], 0.2], thumb: 'outward' },
 } satisfies Pose;
 
@@ -49,7 +49,7 @@ const HALF_REPETITION = {
 } satisfies Mistake;
 
 const ON_ASSISTANCE_PAD = {
-  root: { pelvis: [-7, [100.8, 164], 0] },
+  root: { pelvis: [-8, [100.8, 164], 0] },
   lean: [3, -10, -12],
   legs: { hip: [3, -10, -12], knee: 92, plantarFlexion: 30 },
   equipment: [createAssistanceMachine([50, 2])],
@@ -96,10 +96,10 @@ export const poses: PoseTable = {
     arms: { ...pullUp.arms, grip: [0, BAR_HEIGHT, 44], pole: [0.3, -0.8, 1] },
   },
   'assisted-pull-up': { ...pullUp, ...ON_ASSISTANCE_PAD, camera: [-42, 4] },
-  'assisted-chin-up': { ...chinUp, ...ON_ASSISTANCE_PAD, camera: [-26, 4] },
+  'assisted-chin-up': { ...chinUp, ...ON_ASSISTANCE_PAD, camera: [-42, 4] },
   'lat-pulldown': {
     ...latPulldown,
-    secondCamera: [14, 4],
+    secondCamera: [36, 6],
     mistake: {
       ...LOWER_BACK_FAULT,
       camera: [-20, 5],
@@ -114,15 +114,15 @@ export const poses: PoseTable = {
     equipment: [createPulldownStation('doubleHandle')],
   },
   'underhand-lat-pulldown': {
-    ...narrowPulldown,
-    arms: { ...createNarrowPullArms([9, 166, 21], [5, 102, 21]), thumb: 'outward' },
-    equipment: [createPulldownStation('wideBar')],
+    ...latPulldown,
+    arms: { ...createNarrowPullArms([9, 166, 21], [6.6, 102, 21]), thumb: 'outward' },
+    equipment: [createPulldownStation('bar')],
   },
   'one-arm-lat-pulldown': {
     ...narrowPulldown,
     ...RIGHT_ARM_ONLY,
     lean: [-3, -8],
-    arms: createNarrowPullArms([11, 166, 17], [10, 102, 23]),
+    arms: createNarrowPullArms([11, 166, 17], [13, 101, 23]),
     equipment: [createPulldownStation('handle', 14)],
   },
   'machine-lat-pulldown': {
@@ -135,7 +135,7 @@ export const poses: PoseTable = {
   'band-lat-pulldown': {
     ...KNEELING,
     camera: [-36, 6],
-    arms: { ...createNarrowPullArms([34, 156, 20], [14, 100, 29]), elbowOut: 28 },
+    arms: { ...createNarrowPullArms([34, 156, 20], [17, 99, 29]), elbowOut: 28 },
     equipment: [createAnchoredBand([72, 186, 0])],
   },
   'prone-lat-pull': {

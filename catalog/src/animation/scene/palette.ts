@@ -4,6 +4,7 @@ import { lerp } from '../geometry/scalar';
 export const PALETTE = {
   skin: '#EAB48F',
   skinShade: '#D69B76',
+  fingerShadow: '#A46B49',
   leg: '#E0A57F',
   legShade: '#CD8F6A',
   farSkin: '#BE825E',

@@ -13,14 +13,14 @@ import { createGapFunction, measureExtent } from '../body/volume';
 import { approximateSolid } from '../equipment/solid-spheres';
 import { translateFrame } from '../geometry/frame';
 import { getItem, measureRange } from '../geometry/scalar';
+import type { Sphere } from '../geometry/vector';
 import type { Stage } from '../scene/stage';
 import { FOOT_STATIONS, SIDES, type Side, type Skeleton } from '../solver/skeleton';
 import { checkMaximum, type Invariant } from './motion-invariants';
 
-/** All in centimetres. Flesh compresses, so it may sink further than a sole or a plate. */
-const MAX_OVERLAP_BY_ROLE = { contact: 2, rigid: 3.5, loose: Infinity };
-const MAX_FLESH_PENETRATION = 2;
-const MAX_RIGID_PENETRATION = 0.5;
+/** All in centimetres. */
+const MAX_OVERLAP = 2;
+const MAX_FLOOR_PENETRATION = 0.2;
 const MAX_SUPPORT_GAP = 1.5;
 
 const BODY_PARTS: { name: string; segment: Segment; side: Side }[] = [
@@ -43,6 +43,12 @@ function createSoleGapFunction(body: Skeleton, side: Side) {
   return createGapFunction(createVolume({ ...body, [side]: { ...body[side], foot } }, 'foot', side));
 }
 
+function measureMinimum(spheres: Sphere[], measure: (sphere: Sphere) => number): number {
+  let minimum = Infinity;
+  for (const sphere of spheres) minimum = Math.min(minimum, measure(sphere));
+  return minimum;
+}
+
 function measureContacts({ body, parts }: Stage) {
   const soleGapFunctions = SIDES.map((side) => createSoleGapFunction(body, side));
   const bodyParts = BODY_PARTS.map((part) => ({
@@ -54,11 +60,11 @@ function measureContacts({ body, parts }: Stage) {
     const gaps = bodyParts.map(({ name, segment, measureGap }) => ({
       name,
       segment,
-      gap: Math.min(...spheres.map(measureGap)),
+      gap: measureMinimum(spheres, measureGap),
     }));
-    const soleGaps = soleGapFunctions.flatMap((measureGap) => spheres.map(measureGap));
+    const soleGaps = soleGapFunctions.map((measureGap) => measureMinimum(spheres, measureGap));
     return {
-      height: Math.min(...spheres.map(({ center, radius }) => center[1] - radius)),
+      height: measureMinimum(spheres, ({ center, radius }) => center[1] - radius),
       supportGap: role === 'contact' ? Math.min(...gaps.map(({ gap }) => gap), ...soleGaps) : Infinity,
       // A hand encloses what it holds.
       nearest: minBy(
@@ -76,16 +82,16 @@ export const checkContacts: Invariant = (stages, { shot }) => {
   const { parts } = getItem(stages, 0);
   const getProp = (stageIndex: number, partIndex: number) => getItem(getItem(contacts, stageIndex).props, partIndex);
 
-  const floorViolations = BODY_PARTS.flatMap(({ name, segment }, partIndex) =>
+  const floorViolations = BODY_PARTS.flatMap(({ name }, partIndex) =>
     checkMaximum(
       stages,
-      segment === 'foot' ? MAX_RIGID_PENETRATION : MAX_FLESH_PENETRATION,
+      MAX_FLOOR_PENETRATION,
       (_stage, index) => -getItem(getItem(contacts, index).heights, partIndex),
       (depth) => `${name} is ${depth} cm below the floor`,
     ),
   );
 
-  const propViolations = parts.flatMap(({ name, role, rigidLength }, partIndex) => {
+  const propViolations = parts.flatMap(({ name, rigidLength }, partIndex) => {
     const deepest = minBy(
       stages.flatMap((_stage, index) => getProp(index, partIndex).nearest ?? []),
       ({ gap }) => gap,
@@ -97,13 +103,13 @@ export const checkContacts: Invariant = (stages, { shot }) => {
     return [
       ...checkMaximum(
         stages,
-        MAX_RIGID_PENETRATION,
+        MAX_FLOOR_PENETRATION,
         (_stage, index) => -getProp(index, partIndex).height,
         (depth) => `${name} is ${depth} cm below the floor`,
       ),
       ...checkMaximum(
         stages,
-        MAX_OVERLAP_BY_ROLE[role],
+        MAX_OVERLAP,
         (_stage, index) => -(getProp(index, partIndex).nearest?.gap ?? Infinity),
         (depth) => `${name} overlaps ${deepest?.name} by ${depth} cm`,
       ),

@@ -4,17 +4,16 @@ import { solveStages } from '../scene/stage';
 import { checkContacts } from './contact-invariants';
 import { MOTION_INVARIANTS } from './motion-invariants';
 
-const MOTION_SAMPLE_COUNT = 101;
-const CONTACT_SAMPLE_COUNT = 11;
+const SAMPLE_COUNT = 101;
 
 /** Returns a message for each invariant that `clip` violates. Throws if a target is out of reach. */
-export function findViolations(clip: Clip): string[] {
+export function findViolations(clip: Clip, contactSampleCount = SAMPLE_COUNT): string[] {
   const {
     shot,
     exercise: { tempo },
   } = clip;
-  const motionStages = solveStages({ ...shot, equipment: [] }, tempo, listProgressSamples(tempo, MOTION_SAMPLE_COUNT));
-  const contactStages = solveStages(shot, tempo, listProgressSamples(tempo, CONTACT_SAMPLE_COUNT));
+  const motionStages = solveStages({ ...shot, equipment: [] }, tempo, listProgressSamples(tempo, SAMPLE_COUNT));
+  const contactStages = solveStages(shot, tempo, listProgressSamples(tempo, contactSampleCount));
   return [
     ...MOTION_INVARIANTS.flatMap((invariant) => invariant(motionStages, clip)),
     ...checkContacts(contactStages, clip),

@@ -23,10 +23,10 @@ const BONE_LENGTHS = [
 
 const JOINT_LIMITS: [JointName, min: number, max: number][] = [
   ['hip', -35, 145],
-  ['knee', 0, 145],
+  ['knee', 0, 140],
   ['ankle', -65, 45],
   ['shoulderExtension', 0, 80],
-  ['elbow', 0, 155],
+  ['elbow', 0, 145],
 ];
 
 /** The least angle, in degrees, through which the defining joint of a pattern must move. */
@@ -98,17 +98,18 @@ const checkBoneLengths: Invariant = (stages) =>
     ),
   ]);
 
-const checkJointLimits: Invariant = (stages) =>
+const checkJointLimits: Invariant = (stages, { shot: { jointAllowance } }) =>
   SIDES.flatMap((side) => {
     const angles = stages.map(({ body }) => measureJointAngles(body, side));
-    return JOINT_LIMITS.flatMap(([joint, min, max]) =>
-      checkMaximum(
+    return JOINT_LIMITS.flatMap(([joint, min, defaultMax]) => {
+      const max = jointAllowance?.joint === joint ? jointAllowance.maxDegrees : defaultMax;
+      return checkMaximum(
         stages,
         0,
         (_stage, index) => Math.max(min - getItem(angles, index)[joint], getItem(angles, index)[joint] - max),
         (excess) => `${side} ${joint} is ${excess}° outside ${min}..${max}°`,
-      ),
-    );
+      );
+    });
   });
 
 const checkContinuity: Invariant = (stages) =>

@@ -1,3 +1,4 @@
+import { getSoleFrame } from '../../body/body-volumes';
 import { alignAnchor, atJoint, atTrunk, offsetAnchor, resolveAnchor, type Anchor } from '../../equipment/anchors';
 import { createBackRest, createInclineBench, createSeat } from '../../equipment/benches';
 import { createWeightStack } from '../../equipment/cable-tower';
@@ -16,6 +17,7 @@ import { pitchFrame, transformPoint, translateFrame, WORLD_FRAME } from '../../g
 import { Z_AXIS, type Vector } from '../../geometry/vector';
 import type { Motion } from '../../motion/motion';
 import { PALETTE } from '../../scene/palette';
+import { FOOT_STATIONS } from '../../solver/skeleton';
 
 export const LEG_PRESS_PLATFORM_PITCH = 122;
 
@@ -26,18 +28,28 @@ export const IN_LEG_PRESS = {
   arms: { grip: [12, 38, 29], space: 'world' },
 } satisfies Partial<Motion>;
 
+export const IN_SEATED_LEG_PRESS = {
+  root: { pelvis: [0, 54, 0] },
+  lean: -26,
+  neck: 10,
+  arms: { grip: [8, 47, 27], space: 'world' },
+} satisfies Partial<Motion>;
+
+function createSledPlatform(center: Anchor, pitch: number): Prop {
+  return (context) => {
+    const frame = { ...WORLD_FRAME, origin: resolveAnchor(center, context) };
+    return [createPadPart('platform', pitchFrame(frame, -pitch), [46, 4, 58])];
+  };
+}
+
 /** A sled on a 45° rail. `platformCenter` must move parallel to the rail. */
 export function createLegPress(platformCenter: Anchor): Prop {
   const hub = offsetAnchor(platformCenter, [30, 10, 0]);
   const carriage = offsetAnchor(hub, [15, -15, 0]);
-  const platform: Prop = (context) => {
-    const frame = { ...WORLD_FRAME, origin: resolveAnchor(platformCenter, context) };
-    return [createPadPart('platform', pitchFrame(frame, -LEG_PRESS_PLATFORM_PITCH), [46, 4, 58])];
-  };
   return combineProps(
     createBackRest(),
     createSeat({ length: 24, tilt: 32 }),
-    platform,
+    createSledPlatform(platformCenter, LEG_PRESS_PLATFORM_PITCH),
     createFrameTube([
       [-42, FRAME_RADIUS, 0],
       [122, FRAME_RADIUS, 0],
@@ -66,23 +78,35 @@ export function createLegPress(platformCenter: Anchor): Prop {
   );
 }
 
-/** A platform that slides on a level rail and lifts a weight stack. */
-export function createSeatedLegPress(): Prop {
+/** A platform that slides on a level rail and lifts a weight stack. Its centre is `centerOffset` cm above the balls of the feet. */
+export function createSeatedLegPress({
+  pitch,
+  centerOffset,
+  stackLift,
+}: {
+  pitch: number;
+  centerOffset: number;
+  stackLift: number;
+}): Prop {
   const railHeight = 20;
-  const bracket = offsetAnchor(atJoint('sole'), [7, 0, 0]);
+  const platformCenter: Anchor = ({ body }) => {
+    const [x, y] = getSoleFrame(body.right, FOOT_STATIONS.ball).origin;
+    return transformPoint(pitchFrame({ ...WORLD_FRAME, origin: [x, y, 0] }, -pitch), [centerOffset, 0, 0]);
+  };
+  const bracket = offsetAnchor(platformCenter, [7, 0, 0]);
   const locateCarriage = (offset: number) => alignAnchor(offsetAnchor(bracket, [offset, 0, 0]), { y: railHeight + 4 });
   return combineProps(
     createInclineBench({ seatLength: 30 }),
-    createFootPlatform(),
+    createSledPlatform(platformCenter, pitch),
     createFrameTube([
       [0, railHeight, 0],
       [126, railHeight, 0],
       [126, FRAME_RADIUS, 0],
       [0, FRAME_RADIUS, 0],
     ]),
-    createFrameTube([bracket, locateCarriage(-4), locateCarriage(20), bracket], { color: PALETTE.iron }),
+    createFrameTube([bracket, locateCarriage(3), locateCarriage(20), bracket], { color: PALETTE.iron }),
     mirrorProps((side) => [createHandle(side)]),
-    createWeightStack({ position: [132, -45], height: 120 }),
+    createWeightStack({ position: [143, 0], height: 120, lift: [2, stackLift] }),
   );
 }
 

@@ -1,4 +1,11 @@
 import type { GrippingArm, SupportingArm } from '../../motion/motion';
+import type { JointAllowance } from '../../motion/pose';
+
+export const RACKED_BAR_ALLOWANCE: JointAllowance = {
+  joint: 'elbow',
+  maxDegrees: 155,
+  reason: 'A bar on the collarbones puts each hand beside its shoulder, and its weight closes the elbow passively.',
+};
 
 /** A bar on the front of the shoulders, with the elbows forward. */
 export const FRONT_RACK: GrippingArm = {
