@@ -8,6 +8,8 @@ import type { Pose } from '../motion/pose';
 import { listClips } from '../scene/clip';
 import { findViolations } from './find-violations';
 
+const CONTACT_SAMPLE_COUNT = 3;
+
 const entries = await loadPoses();
 
 const FAULTS: [exerciseId: string, expectedMessage: RegExp, overrides: Partial<Pose>][] = [
@@ -30,6 +32,6 @@ describe('findViolations', () => {
   it.each(FAULTS)('reports a faulty %s as %s', (exerciseId, expectedMessage, overrides) => {
     const { exercise, pose } = entries.find((entry) => entry.exercise.id === exerciseId)!;
     const [clip] = listClips({ exercise, pose: { ...pose, ...overrides } });
-    expect(findViolations(clip)).toContainEqual(expect.stringMatching(expectedMessage));
+    expect(findViolations(clip, CONTACT_SAMPLE_COUNT)).toContainEqual(expect.stringMatching(expectedMessage));
   });
 });

@@ -32,13 +32,13 @@ export function measurePlaybackErrors({ body, camera }: Stage, viewport: Bounds,
     );
   return SIDES.flatMap((side) =>
     LIMBS.flatMap(([proximalName, distalName]) => {
-      const proximal = transforms[`${proximalName}-${side}`];
       const distal = transforms[`${distalName}-${side}`];
-      // A limb has no layers of its own if it is hidden, or stationary and merged.
-      if (!proximal || !distal) return [];
+      // A bone has no layer of its own if it is hidden, or stationary and merged at its solved position.
+      if (!distal) return [];
       const root = projectJoint(body[side][proximalName].start);
       const hinge = projectJoint(body[side][proximalName].end);
       const end = projectJoint(body[side][distalName].end);
+      const proximal = transforms[`${proximalName}-${side}`] ?? { origin: root, axis: subtractPoints(hinge, root) };
       const hingeGap = measureGap(
         offsetPoint(proximal.origin, normalizePoint(proximal.axis), measureGap(root, hinge)),
         offsetPoint(distal.origin, normalizePoint(distal.axis), -measureGap(hinge, end)),
