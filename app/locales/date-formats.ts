@@ -52,6 +52,11 @@ export function formatDate(date: LocalDate, style: DateStyle = 'short'): string 
   return getDateFormat(style).format(new Date(date));
 }
 
+/** The date of `instant` in the device's time zone. */
+export function formatInstantDate(instant: string, style: DateStyle = 'withYear'): string {
+  return formatDate(getDeviceDate(new Date(instant)), style);
+}
+
 /** `weekday` 0 is Sunday. */
 export function formatWeekday(weekday: number, style: Extract<DateStyle, `weekday${string}`> = 'weekday'): string {
   return formatDate(addDays(REFERENCE_SUNDAY, weekday), style);

@@ -2,6 +2,7 @@ import { account } from './en/account';
 import { coach } from './en/coach';
 import { common } from './en/common';
 import { community } from './en/community';
+import { errors } from './en/errors';
 import { exercises } from './en/exercises';
 import { hydration } from './en/hydration';
 import { injuries } from './en/injuries';
@@ -24,6 +25,7 @@ export const englishMessages = {
   coach,
   common,
   community,
+  errors,
   exercises,
   hydration,
   injuries,

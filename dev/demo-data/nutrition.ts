@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { clampNumber, roundToDecimals } from '@ironweek/core/common/math';
+import { roundToDecimals } from '@ironweek/core/common/math';
 import { addDays, getDeviceInstant, listDates, type LocalDate } from '@ironweek/core/dates/local-date';
 import { createOptionFromFood, createSnapshot } from '@ironweek/core/nutrition/meal-entries';
 import { mealTypeSchema } from '@ironweek/core/nutrition/schemas';
@@ -8,6 +8,7 @@ import type { Database } from '@ironweek/server/database/database';
 import { matchCatalogFood } from '@ironweek/server/modules/foods/service';
 import { saveEntities } from '@ironweek/server/modules/sync/service';
 import { memoize } from 'es-toolkit/function';
+import { clamp } from 'es-toolkit/math';
 import type { DemoDataLoader } from './demo-context';
 import { DEMO_MEALS } from './demo-meals';
 import type { RandomSource } from './random-source';
@@ -75,7 +76,7 @@ function buildMetrics(dates: LocalDate[], random: RandomSource): EntityInput<'me
       date,
       weightKg: roundToDecimals(78.4 + 3.6 * progress + 0.3 * Math.sin(index / 14) + random.drawNumber(-0.4, 0.4), 1),
       sleepHours,
-      energy: clampNumber(Math.round(sleepHours - 3.6 + random.drawNumber(-0.7, 0.7)), 1, 5),
+      energy: clamp(Math.round(sleepHours - 3.6 + random.drawNumber(-0.7, 0.7)), 1, 5),
       restingHr: Math.round(62 - 5 * progress + random.drawNumber(-2, 2)),
     };
   });

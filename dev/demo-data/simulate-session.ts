@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { getCatalogExercise } from '@ironweek/catalog/exercises/exercise-catalog';
-import { clampNumber } from '@ironweek/core/common/math';
 import { getDeviceInstant, type LocalDate } from '@ironweek/core/dates/local-date';
 import type { RoutineFields, RoutineItem } from '@ironweek/core/routines/schemas';
 import type { Session, SetEntry } from '@ironweek/core/sessions/schemas';
 import { DEFAULT_WORKOUT_PREFERENCES } from '@ironweek/core/sessions/workout-preferences';
 import { convertFromKg, convertToKg, type WeightUnit } from '@ironweek/core/units/weight';
 import { scaleToLoadableWeight } from '@ironweek/core/workout/loadable-weight';
-import { range } from 'es-toolkit/math';
+import { clamp, range } from 'es-toolkit/math';
 import type { RandomSource } from './random-source';
 
 /** The one-repetition maximum at a `strength` of 1. An exercise without an entry is performed without load. */
@@ -69,7 +68,7 @@ function simulateSets(item: RoutineItem, plan: SessionPlan, random: RandomSource
       return { weightKg: getLoadKg(30 / (30 + reps)), reps, rpe: random.drawItem([8, 8.5, 9]) };
     }
     const weightKg = getLoadKg(30 / (30 + targetReps));
-    const maxReps = clampNumber(Math.floor(30 * (oneRepMaxKg / weightKg - 1)), 1, targetReps + (isMainLift ? 0 : 3));
+    const maxReps = clamp(Math.floor(30 * (oneRepMaxKg / weightKg - 1)), 1, targetReps + (isMainLift ? 0 : 3));
     return { weightKg, reps: maxReps - (index === targetSets - 1 ? random.drawInteger(0, 1) : 0) };
   });
   const warmUpSets = [10, 5].map((reps, index): SimulatedSet => ({

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { hasErrorCode } from '../../services/api/api-error';
-import { getAccountErrorMessage } from './account-errors';
+import { getErrorMessage } from '../../services/api/error-message';
 
 /**
  * Holds the error of a form's request. An API error with one of `fieldCodes` appears in `fieldErrors`, for display at
@@ -8,7 +8,7 @@ import { getAccountErrorMessage } from './account-errors';
  */
 export function useRequestError<Code extends string>(...fieldCodes: Code[]) {
   const [error, setRequestError] = useState<unknown>(null);
-  const message = error === null ? undefined : getAccountErrorMessage(error);
+  const message = error === null ? undefined : getErrorMessage(error);
   const fieldCode = fieldCodes.find((code) => hasErrorCode(error, code));
   const fieldErrors: Partial<Record<Code, string>> = {};
   if (fieldCode) fieldErrors[fieldCode] = message;

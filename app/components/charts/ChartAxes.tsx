@@ -1,5 +1,5 @@
-import { clampNumber } from '@ironweek/core/common/math';
 import type { LocalDate } from '@ironweek/core/dates/local-date';
+import { clamp } from 'es-toolkit/math';
 import { StyleSheet } from 'react-native';
 import { typography } from '../../theme/typography';
 import { Text } from '../common/Text';
@@ -34,7 +34,7 @@ export function ChartAxes({
         const text = formatDateTick(date);
         const textWidth = text.length * AVERAGE_CHARACTER_WIDTH;
         if (index % 2 === 1 && dateTicks.length > 4 && textWidth + 8 > plotWidth / dateTicks.length) return null;
-        const left = clampNumber(x, textWidth / 2, plotWidth) - DATE_LABEL_BOX_WIDTH / 2;
+        const left = clamp(x, textWidth / 2, plotWidth) - DATE_LABEL_BOX_WIDTH / 2;
         return (
           <Text key={index} {...labelProps} align="center" style={[styles.dateLabel, { left }]}>
             {text}

@@ -1,4 +1,4 @@
-import { clampNumber } from '@ironweek/core/common/math';
+import { clamp } from 'es-toolkit/math';
 import { View } from 'react-native';
 import { useMeasuredWidth } from '../../hooks/use-measured-width';
 import { formatDate } from '../../locales/date-formats';
@@ -29,10 +29,7 @@ export function ChartReadout({
       <View style={[styles.dot, { left: point.x - DOT_SIZE / 2, top: point.y - DOT_SIZE / 2 }]} />
       <View
         onLayout={measureLabel}
-        style={[
-          styles.label,
-          { left: clampNumber(preferredLeft, 0, layout.plotWidth), opacity: labelWidth > 0 ? 1 : 0 },
-        ]}
+        style={[styles.label, { left: clamp(preferredLeft, 0, layout.plotWidth), opacity: labelWidth > 0 ? 1 : 0 }]}
       >
         <Text variant="label" numberOfLines={1} isFixedLayout>
           {valueText}

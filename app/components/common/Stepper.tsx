@@ -1,4 +1,5 @@
-import { clampNumber, roundToDecimals } from '@ironweek/core/common/math';
+import { roundToDecimals } from '@ironweek/core/common/math';
+import { clamp } from 'es-toolkit/math';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
@@ -34,7 +35,7 @@ export function Stepper({
 }: StepperProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const changeValue = (delta: number) => onChange(clampNumber(roundToDecimals(value + delta, 3), min, max));
+  const changeValue = (delta: number) => onChange(clamp(roundToDecimals(value + delta, 3), min, max));
   return (
     <Row role="group" aria-label={label} justify="space-between" style={[styles.stepper, style]}>
       <IconButton

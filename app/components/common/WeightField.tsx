@@ -1,5 +1,5 @@
-import { clampNumber } from '@ironweek/core/common/math';
 import { convertFromKg, convertToKg, MAX_WEIGHT_KG } from '@ironweek/core/units/weight';
+import { clamp } from 'es-toolkit/math';
 import { useWeightFormat } from '../../hooks/use-weight-format';
 import { NumberField, type NumberFieldProps } from './NumberField';
 
@@ -19,7 +19,7 @@ export function WeightField({ valueKg, onChange, minKg = 0, maxKg = MAX_WEIGHT_K
       min={convertFromKg(minKg, unit)}
       max={convertFromKg(maxKg, unit)}
       value={valueKg == null ? null : convertFromKg(valueKg, unit)}
-      onChange={(weight) => onChange(weight === null ? null : clampNumber(convertToKg(weight, unit), minKg, maxKg))}
+      onChange={(weight) => onChange(weight === null ? null : clamp(convertToKg(weight, unit), minKg, maxKg))}
     />
   );
 }

@@ -1,9 +1,9 @@
-import { clampNumber } from '@ironweek/core/common/math';
+import { clamp } from 'es-toolkit/math';
 import type { ViewProps } from 'react-native';
 
 /** Clamps `progress` to 0..1. NaN, from a target of 0, counts as 0. */
 export function clampProgress(progress: number): number {
-  return clampNumber(progress || 0, 0, 1);
+  return clamp(progress || 0, 0, 1);
 }
 
 export function getProgressAccessibilityProps(label: string, fraction: number): ViewProps {

@@ -10,6 +10,7 @@ import { spacing } from '../../theme/tokens';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { requestConfirmation } from '../common/confirmation';
+import { showFailureToast } from '../common/failure-toast';
 import { ListRow } from '../common/ListRow';
 import { Column, Row } from '../common/Stack';
 import { Text } from '../common/Text';
@@ -46,7 +47,7 @@ export function FailedEntryCard({ entry }: { entry: QueueEntry }) {
       'aria-label': t('sync.entryAction', { action: label, title }),
       size: 'medium' as const,
       style: styles.button,
-      onPress: () => void runAction().catch((error: unknown) => showErrorToast(getErrorMessage(error))),
+      onPress: () => void runAction().catch(showFailureToast),
     };
   }
 

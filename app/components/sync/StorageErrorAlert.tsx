@@ -8,7 +8,7 @@ export function StorageErrorAlert() {
   const { t } = useTranslation();
   const hasStorageError = useHasStorageError();
   useEffect(() => {
-    if (hasStorageError) showErrorToast(t('sync.errors.storage_full'));
+    if (hasStorageError) showErrorToast(t('errors.storage_full'));
   }, [hasStorageError, t]);
   return null;
 }

@@ -1,11 +1,10 @@
 import { compact } from 'es-toolkit/array';
 import { i18n } from '../../locales/i18n';
-import { getErrorMessage } from '../../services/api/error-message';
 import { signOut } from '../../store/account';
 import { getQueueCounts } from '../../store/sync-status';
 import { workoutDraftStore } from '../../store/workout-draft';
 import { requestConfirmation } from '../common/confirmation';
-import { showErrorToast } from '../common/toast';
+import { showFailureToast } from '../common/failure-toast';
 
 async function confirmSignOut(): Promise<boolean> {
   const { pendingCount, failedCount } = getQueueCounts();
@@ -32,5 +31,5 @@ async function confirmSignOut(): Promise<boolean> {
 
 /** Signs out, after a confirmation that warns of a workout in progress and of unsynced changes. Shows its own errors. */
 export async function signOutWithWarning(): Promise<void> {
-  if (await confirmSignOut()) await signOut().catch((error: unknown) => showErrorToast(getErrorMessage(error)));
+  if (await confirmSignOut()) await signOut().catch(showFailureToast);
 }

@@ -1,7 +1,6 @@
-import { getDeviceDate } from '@ironweek/core/dates/local-date';
 import type { PastImport } from '@ironweek/core/transfer/schemas';
 import { useTranslation } from 'react-i18next';
-import { formatDate } from '../../locales/date-formats';
+import { formatInstantDate } from '../../locales/date-formats';
 import { usePastImportsQuery } from '../../services/api/transfer';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
@@ -16,7 +15,7 @@ function PastImportRow({ id, format, sessionCount, setCount, createdAt }: PastIm
     workouts: t('transfer.workoutCount', { count: sessionCount }),
     source: t(`transfer.formats.${format}`),
   });
-  const date = formatDate(getDeviceDate(new Date(createdAt)), 'withYear');
+  const date = formatInstantDate(createdAt);
   return (
     <ListRow
       title={description}

@@ -173,11 +173,4 @@ export const account = {
     submit: 'Delete my account',
     done: 'Your account has been deleted',
   },
-  errors: {
-    invalid_reset_code: 'That code is wrong, used or expired.',
-    password_reset_unavailable: "Reset emails aren't available. Ask Ironweek's support for a code.",
-    invalid_receipt: "We couldn't verify this purchase. If you were charged, try Restore purchase.",
-    receipt_already_used: 'This purchase already unlocked another Ironweek account. Sign in to that one to use it.',
-    purchases_unavailable: "Purchases can't be verified right now. If you were charged, try Restore purchase later.",
-  },
 } as const;

@@ -7,14 +7,6 @@ export const coach = {
     areaHint: 'Your clients and invitation codes',
     enrollHint: 'Coach other lifters',
   },
-  errors: {
-    invalid_invite_code: 'Code not valid',
-    own_invite_code: "That's your own code. Share it with the people you coach.",
-    coach_already_connected: 'You already have a coach. Disconnect from them first.',
-    too_many_invite_codes: 'You have as many codes as you can keep. Revoke one first.',
-    unknown_routine_exercise: 'An exercise in this routine no longer exists. Edit the routine and try again.',
-    routine_not_synced: "Your latest changes to this routine haven't synced yet. Check your connection and try again.",
-  },
   code: {
     title: 'Connect to a coach',
     heading: "Enter your coach's code",

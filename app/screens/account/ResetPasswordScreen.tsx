@@ -7,16 +7,16 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
-import { getAccountErrorMessage } from '../../components/account/account-errors';
 import { NewPasswordField } from '../../components/account/NewPasswordField';
 import { SubmitFooter } from '../../components/account/SubmitFooter';
 import { useRequestError } from '../../components/account/use-request-error';
 import { BackHeader } from '../../components/common/BackHeader';
 import { Button } from '../../components/common/Button';
+import { showFailureToast } from '../../components/common/failure-toast';
 import { createSchemaValidation } from '../../components/common/form/schema-validation';
 import { useAppForm } from '../../components/common/form/use-app-form';
 import { Screen } from '../../components/common/Screen';
-import { showErrorToast, showToast } from '../../components/common/toast';
+import { showToast } from '../../components/common/toast';
 import { EMAIL_INPUT_PROPS, NEXT_FIELD_PROPS } from '../../components/onboarding/credential-inputs';
 import { StepHeading } from '../../components/onboarding/StepHeading';
 import type { ScreenProps } from '../../navigation/param-lists';
@@ -28,7 +28,7 @@ function ResendCodeButton({ email }: { email: string }) {
   const { mutate: resendCode, isPending } = useMutation({
     mutationFn: requestResetCode,
     onSuccess: () => showToast({ message: t('account.reset.resent'), tone: 'success' }),
-    onError: (error) => showErrorToast(getAccountErrorMessage(error)),
+    onError: showFailureToast,
   });
   return (
     <Button

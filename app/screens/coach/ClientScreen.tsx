@@ -12,12 +12,12 @@ import { ClientMetricsSection } from '../../components/coach/client/ClientMetric
 import { ClientNutritionSection } from '../../components/coach/client/ClientNutritionSection';
 import { ClientTrainingSection } from '../../components/coach/client/ClientTrainingSection';
 import { NotSharedState } from '../../components/coach/client/NotSharedState';
-import { formatInstantDate } from '../../components/coach/coach-text';
 import { SectionTabs } from '../../components/coach/SectionTabs';
 import { BackHeader } from '../../components/common/BackHeader';
 import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
 import { useRefreshControl } from '../../components/common/use-refresh-control';
+import { formatInstantDate } from '../../locales/date-formats';
 import type { ScreenProps } from '../../navigation/param-lists';
 import { reloadClientData } from '../../services/api/coach-client-data';
 import { spacing } from '../../theme/tokens';

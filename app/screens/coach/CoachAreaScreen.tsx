@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { ClientList } from '../../components/coach/area/ClientList';
 import { CoachEnrollment } from '../../components/coach/area/CoachEnrollment';
 import { InviteCodeList } from '../../components/coach/area/InviteCodeList';
-import { showCoachErrorToast } from '../../components/coach/coach-text';
 import { SectionTabs } from '../../components/coach/SectionTabs';
 import { BackHeader } from '../../components/common/BackHeader';
 import { Button } from '../../components/common/Button';
+import { showFailureToast } from '../../components/common/failure-toast';
 import { Screen } from '../../components/common/Screen';
 import { createInviteCode } from '../../services/api/coach-area';
 import { useUser } from '../../store/account';
@@ -23,7 +23,7 @@ export function CoachAreaScreen() {
   const { mutate, isPending } = useMutation({
     mutationFn: createInviteCode,
     onSuccess: () => setSection('codes'),
-    onError: showCoachErrorToast,
+    onError: showFailureToast,
   });
   if (!isEnrolledCoach(user)) return <CoachEnrollment />;
 

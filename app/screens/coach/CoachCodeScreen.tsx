@@ -7,7 +7,6 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { getCoachErrorMessage } from '../../components/coach/coach-text';
 import { LinkHeading } from '../../components/coach/link/LinkHeading';
 import { BackHeader } from '../../components/common/BackHeader';
 import { Banner } from '../../components/common/Banner';
@@ -18,6 +17,7 @@ import { Screen } from '../../components/common/Screen';
 import { Text } from '../../components/common/Text';
 import type { ScreenProps } from '../../navigation/param-lists';
 import { submitInviteCode } from '../../services/api/coach-link';
+import { getErrorMessage } from '../../services/api/error-message';
 import { useIsOnline } from '../../store/sync-status';
 import { fontFamilies } from '../../theme/tokens';
 
@@ -32,7 +32,7 @@ export function CoachCodeScreen({ navigation }: ScreenProps<'CoachCode'>) {
     onSubmit: ({ value }) =>
       submitInviteCode(value.code).then(
         () => navigation.isFocused() && navigation.replace('CoachLink'),
-        (error: unknown) => setErrorMessage(getCoachErrorMessage(error)),
+        (error: unknown) => setErrorMessage(getErrorMessage(error)),
       ),
   });
 

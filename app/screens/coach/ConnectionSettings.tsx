@@ -2,15 +2,16 @@ import type { CoachLink } from '@ironweek/core/coach/links';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { formatInstantDate, showCoachErrorToast } from '../../components/coach/coach-text';
 import { CoachIdentity } from '../../components/coach/link/CoachIdentity';
 import { PrivacyNote } from '../../components/coach/link/PrivacyNote';
 import { ScopeToggles } from '../../components/coach/link/ScopeToggles';
 import { BackHeader } from '../../components/common/BackHeader';
 import { Button } from '../../components/common/Button';
 import { requestConfirmation } from '../../components/common/confirmation';
+import { showFailureToast } from '../../components/common/failure-toast';
 import { Screen } from '../../components/common/Screen';
 import { showToast } from '../../components/common/toast';
+import { formatInstantDate } from '../../locales/date-formats';
 import { disconnectCoach, useConsentMutation } from '../../services/api/coach-link';
 
 export function ConnectionSettings({ link }: { link: CoachLink }) {
@@ -18,10 +19,10 @@ export function ConnectionSettings({ link }: { link: CoachLink }) {
   const navigation = useNavigation();
   const { coach, coachId, consentedAt } = link;
   const name = coach.displayName;
-  const consent = useConsentMutation(showCoachErrorToast);
+  const consent = useConsentMutation(showFailureToast);
   const disconnection = useMutation({
     mutationFn: disconnectCoach,
-    onError: showCoachErrorToast,
+    onError: showFailureToast,
     onSuccess() {
       showToast({ message: t('coach.connection.disconnected', { name }) });
       if (navigation.isFocused()) navigation.goBack();

@@ -4,13 +4,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { getFirstName, showCoachErrorToast } from '../../components/coach/coach-text';
+import { getFirstName } from '../../components/coach/coach-text';
 import { CoachIdentity } from '../../components/coach/link/CoachIdentity';
 import { LinkHeading } from '../../components/coach/link/LinkHeading';
 import { PrivacyNote } from '../../components/coach/link/PrivacyNote';
 import { ScopeToggles } from '../../components/coach/link/ScopeToggles';
 import { BackHeader } from '../../components/common/BackHeader';
 import { Button } from '../../components/common/Button';
+import { showFailureToast } from '../../components/common/failure-toast';
 import { Screen } from '../../components/common/Screen';
 import { Column } from '../../components/common/Stack';
 import { showToast } from '../../components/common/toast';
@@ -22,7 +23,7 @@ export function ConsentForm({ link }: { link: CoachLink }) {
   const navigation = useNavigation();
   const [scopes, setScopes] = useState(PRESELECTED_SCOPES);
   const name = getFirstName(link.coach);
-  const { mutate, isPending } = useConsentMutation(showCoachErrorToast, () =>
+  const { mutate, isPending } = useConsentMutation(showFailureToast, () =>
     showToast({ message: t('coach.consent.connected', { name }), tone: 'success' }),
   );
 

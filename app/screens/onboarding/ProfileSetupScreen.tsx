@@ -1,11 +1,10 @@
 import type { ProfileUpdate } from '@ironweek/core/accounts/user';
 import { delay } from 'es-toolkit/promise';
 import { useRef } from 'react';
-import { showErrorToast } from '../../components/common/toast';
+import { showFailureToast } from '../../components/common/failure-toast';
 import { GoalPicker } from '../../components/onboarding/GoalPicker';
 import { LevelPicker } from '../../components/onboarding/LevelPicker';
 import { TrainingDaysPicker } from '../../components/onboarding/TrainingDaysPicker';
-import { getErrorMessage } from '../../services/api/error-message';
 import { completeOnboarding, updateProfile, useUser } from '../../store/account';
 import {
   markStepAnswered,
@@ -18,8 +17,6 @@ import { FirstPlanStep } from '../planner/FirstPlanStep';
 import { EquipmentStep } from './EquipmentStep';
 import { QuestionStep } from './QuestionStep';
 import { SetupHeader } from './SetupHeader';
-
-const showSaveError = (error: unknown) => showErrorToast(getErrorMessage(error));
 
 export function ProfileSetupScreen() {
   const user = useUser();
@@ -39,13 +36,13 @@ export function ProfileSetupScreen() {
       await delay(durationsMs.slow);
       showOnboardingStep(stepIndex + 1);
     } catch (error) {
-      showSaveError(error);
+      showFailureToast(error);
     }
     isSavingRef.current = false;
   }
 
   if (!question)
-    return <FirstPlanStep header={<SetupHeader />} onDone={() => completeOnboarding().catch(showSaveError)} />;
+    return <FirstPlanStep header={<SetupHeader />} onDone={() => completeOnboarding().catch(showFailureToast)} />;
   if (question === 'equipment') return <EquipmentStep answers={answers} onAnswer={saveAnswer} />;
   return (
     <QuestionStep question={question}>

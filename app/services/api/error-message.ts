@@ -1,14 +1,14 @@
 import { ZodError } from 'zod';
 
-import { sync } from '../../locales/en/sync';
+import { errors } from '../../locales/en/errors';
 import { i18n } from '../../locales/i18n';
 import { StorageWriteError } from '../storage/storage-error';
 import { ApiError } from './api-error';
 
-type MessageCode = keyof typeof sync.errors;
+type MessageCode = keyof typeof errors;
 
 function isMessageCode(code: string): code is MessageCode {
-  return code in sync.errors;
+  return code in errors;
 }
 
 function getMessageCode(error: unknown): MessageCode {
@@ -19,8 +19,8 @@ function getMessageCode(error: unknown): MessageCode {
   return (error.status ?? 0) >= 500 ? 'server_error' : 'unknown';
 }
 
-/** Words any error for the user. `messagesByCode` adds translated messages for a feature's own API error codes. */
+/** Returns the user's text for `error`. `messagesByCode` adds or overrides the text of API error codes. */
 export function getErrorMessage(error: unknown, messagesByCode: Partial<Record<string, string>> = {}): string {
   const featureMessage = error instanceof ApiError ? messagesByCode[error.code] : undefined;
-  return featureMessage ?? i18n.t(`sync.errors.${getMessageCode(error)}`);
+  return featureMessage ?? i18n.t(`errors.${getMessageCode(error)}`);
 }

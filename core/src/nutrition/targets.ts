@@ -1,6 +1,5 @@
-import { meanBy } from 'es-toolkit/math';
+import { clamp, meanBy } from 'es-toolkit/math';
 import type { User } from '../accounts/user';
-import { clampNumber } from '../common/math';
 import { computeNutrientKcal, KCAL_PER_GRAM } from './macros';
 import { KCAL_TARGET_RANGE, type Macros } from './schemas';
 
@@ -52,7 +51,7 @@ export function suggestTargets(profile: TargetProfile): Macros {
   const { energyFactor, proteinGPerKg } = GOAL_RULES[profile.goal];
   const activityLevel = SEDENTARY_ACTIVITY_LEVEL + ACTIVITY_LEVEL_PER_TRAINING_DAY * profile.trainingDaysPerWeek;
   const requiredKcal = roundToMultiple(computeBasalKcal(profile) * activityLevel * energyFactor, 50);
-  const kcal = clampNumber(requiredKcal, MIN_SAFE_KCAL, KCAL_TARGET_RANGE.max);
+  const kcal = clamp(requiredKcal, MIN_SAFE_KCAL, KCAL_TARGET_RANGE.max);
 
   const maxProteinG = (kcal * MAX_PROTEIN_ENERGY_SHARE) / KCAL_PER_GRAM.proteinG;
   const proteinG = roundToMultiple(Math.min(profile.weightKg * proteinGPerKg, maxProteinG), 5);

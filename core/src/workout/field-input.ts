@@ -1,4 +1,4 @@
-import { clampNumber } from '../common/math';
+import { clamp } from 'es-toolkit/math';
 import type { Equipment } from '../exercises/taxonomy';
 import { MAX_DISTANCE_M, MAX_DURATION_SEC, MAX_REPS } from '../sessions/schemas';
 import { parseNumberInput } from '../units/parse-number';
@@ -69,7 +69,7 @@ export function offsetFieldValue(
   { unit, barbell }: LoadingSetup,
 ): number {
   const value = set[field];
-  if (field !== 'weightKg') return clampNumber((value ?? 0) + offset, 0, MAX_VALUE_BY_FIELD[field]);
+  if (field !== 'weightKg') return clamp((value ?? 0) + offset, 0, MAX_VALUE_BY_FIELD[field]);
   if (value === null && offset > 0 && exercise.implement === 'barbell') return convertToKg(barbell.barWeight, unit);
-  return clampNumber(convertToKg(convertFromKg(value ?? 0, unit) + offset, unit), 0, MAX_WEIGHT_KG);
+  return clamp(convertToKg(convertFromKg(value ?? 0, unit) + offset, unit), 0, MAX_WEIGHT_KG);
 }

@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 import { i18n } from '../../../locales/i18n';
 import { redeemPendingReceipts } from '../../../store/premium';
 import { useSyncStatus } from '../../../store/sync-status';
-import { showErrorToast, showToast } from '../../common/toast';
-import { getAccountErrorMessage } from '../account-errors';
+import { showFailureToast } from '../../common/failure-toast';
+import { showToast } from '../../common/toast';
 
 async function redeemAndAnnounce(): Promise<void> {
   if ((await redeemPendingReceipts()) !== 'unlocked') return;
@@ -14,7 +14,7 @@ async function redeemAndAnnounce(): Promise<void> {
 export function PendingReceiptRetry() {
   const lastSyncedAtMs = useSyncStatus((status) => status.lastSyncedAtMs);
   useEffect(() => {
-    redeemAndAnnounce().catch((error: unknown) => showErrorToast(getAccountErrorMessage(error)));
+    redeemAndAnnounce().catch(showFailureToast);
   }, [lastSyncedAtMs]);
   return null;
 }

@@ -3,6 +3,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 import type { Billing } from '../../../platform/billing';
+import { getErrorMessage } from '../../../services/api/error-message';
 import { purchasePremium, redeemPendingReceipts, restorePremium, useHasPendingReceipt } from '../../../store/premium';
 import { useIsOnline } from '../../../store/sync-status';
 import { sizes } from '../../../theme/tokens';
@@ -10,7 +11,6 @@ import { Banner } from '../../common/Banner';
 import { Button } from '../../common/Button';
 import { SkeletonList } from '../../common/Skeleton';
 import { Text } from '../../common/Text';
-import { getAccountErrorMessage } from '../account-errors';
 
 export function PurchasesUnavailableBanner() {
   const { t } = useTranslation();
@@ -67,7 +67,7 @@ export function PurchaseActions({ billing }: { billing: Billing }) {
   const restoreProps = { label: t('account.premium.restore'), ...getActionProps(restorePremium) };
   return (
     <>
-      {error && <Banner tone="error" title={getAccountErrorMessage(error)} />}
+      {error && <Banner tone="error" title={getErrorMessage(error)} />}
       {outcome && outcome !== 'pending' && (
         <Banner tone={outcome === 'refused' ? 'error' : 'accent'} title={t(`account.premium.outcomes.${outcome}`)} />
       )}

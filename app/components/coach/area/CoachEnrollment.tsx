@@ -9,13 +9,13 @@ import { enrollAsCoach } from '../../../services/api/coach-area';
 import { spacing } from '../../../theme/tokens';
 import { BackHeader } from '../../common/BackHeader';
 import { Button } from '../../common/Button';
+import { showFailureToast } from '../../common/failure-toast';
 import { IconTile } from '../../common/IconTile';
 import { ListGroup } from '../../common/ListGroup';
 import { ListRow } from '../../common/ListRow';
 import { Screen } from '../../common/Screen';
 import { Column } from '../../common/Stack';
 import { Text } from '../../common/Text';
-import { showCoachErrorToast } from '../coach-text';
 
 const STEPS = [
   { name: 'invite', icon: Ticket },
@@ -26,7 +26,7 @@ const STEPS = [
 /** The Coach area of a user who has not enrolled. */
 export function CoachEnrollment() {
   const { t } = useTranslation();
-  const { mutate, isPending } = useMutation({ mutationFn: enrollAsCoach, onError: showCoachErrorToast });
+  const { mutate, isPending } = useMutation({ mutationFn: enrollAsCoach, onError: showFailureToast });
   return (
     <Screen
       header={<BackHeader title={t('coach.area.title')} />}

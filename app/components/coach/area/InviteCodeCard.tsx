@@ -2,15 +2,15 @@ import { formatInviteCode, type InviteCode } from '@ironweek/core/coach/invite-c
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { formatTime } from '../../../locales/date-formats';
+import { formatInstantDate, formatTime } from '../../../locales/date-formats';
 import { usePlatform } from '../../../platform/PlatformProvider';
 import { revokeInviteCode } from '../../../services/api/coach-area';
 import { Button } from '../../common/Button';
 import { Card } from '../../common/Card';
 import { requestConfirmation } from '../../common/confirmation';
+import { showFailureToast } from '../../common/failure-toast';
 import { Column, Row } from '../../common/Stack';
 import { Text } from '../../common/Text';
-import { formatInstantDate, showCoachErrorToast } from '../coach-text';
 
 export function InviteCodeCard({ inviteCode }: { inviteCode: InviteCode }) {
   const { t } = useTranslation();
@@ -45,7 +45,7 @@ export function InviteCodeCard({ inviteCode }: { inviteCode: InviteCode }) {
             size="medium"
             label={t('coach.codes.revoke')}
             aria-label={t('coach.codes.revokeLabel', { code })}
-            onPress={() => confirmRevocation().catch(showCoachErrorToast)}
+            onPress={() => confirmRevocation().catch(showFailureToast)}
             style={styles.button}
           />
           <Button
@@ -54,7 +54,7 @@ export function InviteCodeCard({ inviteCode }: { inviteCode: InviteCode }) {
             icon={Share}
             label={t('common.share')}
             aria-label={t('coach.codes.shareLabel', { code })}
-            onPress={() => sharing.shareText(t('coach.codes.shareText', { code, date })).catch(showCoachErrorToast)}
+            onPress={() => sharing.shareText(t('coach.codes.shareText', { code, date })).catch(showFailureToast)}
             style={styles.button}
           />
         </Row>

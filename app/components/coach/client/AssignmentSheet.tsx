@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useExerciseLookup } from '../../../hooks/use-exercise-lookup';
 import { useWeightFormat } from '../../../hooks/use-weight-format';
 import { assignRoutine } from '../../../services/api/coach-client-data';
+import { getErrorMessage } from '../../../services/api/error-message';
 import { Banner } from '../../common/Banner';
 import { Button } from '../../common/Button';
 import { ListGroup } from '../../common/ListGroup';
@@ -16,7 +17,7 @@ import { Text } from '../../common/Text';
 import { showToast } from '../../common/toast';
 import { formatRoutineTotals } from '../../routines/routine-text';
 import { RoutineItemRow } from '../../routines/RoutineItemRow';
-import { getCoachErrorMessage, getFirstName } from '../coach-text';
+import { getFirstName } from '../coach-text';
 
 interface AssignmentSheetProps {
   client: Client;
@@ -49,7 +50,7 @@ export function AssignmentSheet({ client, routine, isAssigned, injuries, onClose
 
   const footer = (
     <>
-      {error && <Banner tone="error" title={getCoachErrorMessage(error)} />}
+      {error && <Banner tone="error" title={getErrorMessage(error)} />}
       <Button
         label={isAssigned ? t('coach.assignment.update') : t('coach.assignment.assign', { name })}
         isLoading={isPending}

@@ -9,9 +9,9 @@ import type { RootNavigation } from '../../../navigation/param-lists';
 import { removeClient } from '../../../services/api/coach-clients';
 import { ActionSheet } from '../../common/ActionSheet';
 import { requestConfirmation } from '../../common/confirmation';
+import { showFailureToast } from '../../common/failure-toast';
 import { IconButton } from '../../common/IconButton';
 import { showToast } from '../../common/toast';
-import { showCoachErrorToast } from '../coach-text';
 
 export function ClientMenu({ client }: { client: Client }) {
   const { t } = useTranslation();
@@ -49,7 +49,7 @@ export function ClientMenu({ client }: { client: Client }) {
             label: t('coach.client.remove'),
             icon: UserMinus,
             isDestructive: true,
-            onPress: () => void confirmRemoval().catch(showCoachErrorToast),
+            onPress: () => void confirmRemoval().catch(showFailureToast),
           },
         ]}
       />

@@ -1,5 +1,5 @@
-import { clampNumber } from '@ironweek/core/common/math';
 import { noop } from 'es-toolkit/function';
+import { clamp } from 'es-toolkit/math';
 import { createContext, useCallback, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -22,7 +22,7 @@ export function LoggerScrollView({ children }: { children: ReactNode }) {
       if (!contentRef.current) return;
       cell?.measureLayout(contentRef.current, (_left, top, _width, height) => {
         const viewport = viewportRef.current;
-        const offset = clampNumber(viewport.offset, top + height + coveredHeight - viewport.height, top - spacing.xl);
+        const offset = clamp(viewport.offset, top + height + coveredHeight - viewport.height, top - spacing.xl);
         if (offset !== viewport.offset) scrollViewRef.current?.scrollTo({ y: offset, animated: !isMotionReduced });
       });
     },

@@ -1,15 +1,15 @@
-import { clampNumber } from '@ironweek/core/common/math';
 import type { LocalDate } from '@ironweek/core/dates/local-date';
 import { getDateInTimeZone } from '@ironweek/core/dates/time-zone';
 import { reassignRoutineDays } from '@ironweek/core/planner/routine-schedule';
 import type { DayAssignment } from '@ironweek/core/planner/schemas';
 import { computeUpdatedAt } from '@ironweek/core/sync/changes';
+import { clamp } from 'es-toolkit/math';
 import { findEntity, findVersions, listEntities } from '../sync/queries';
 import { applyClientChange } from '../sync/service';
 import type { AppliedChange, EntityHooks, EntityOwner, WriteContext } from '../sync/write-context';
 
 function getDeletionDate(user: EntityOwner, deletedAt: string): LocalDate {
-  const deletedAtMs = clampNumber(Date.parse(deletedAt), Date.parse(user.createdAt), Date.now());
+  const deletedAtMs = clamp(Date.parse(deletedAt), Date.parse(user.createdAt), Date.now());
   return getDateInTimeZone(new Date(deletedAtMs), user.timeZone);
 }
 

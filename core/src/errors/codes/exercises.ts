@@ -1,1 +1,0 @@
-export const exercisesErrorStatuses = {} as const;
