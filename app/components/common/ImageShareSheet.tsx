@@ -7,8 +7,8 @@ import { formatDate } from '../../locales/date-formats';
 import { usePlatform } from '../../platform/PlatformProvider';
 import { createStyles } from '../../theme/create-styles';
 import { radii, spacing } from '../../theme/tokens';
-import { Logo } from '../onboarding/Logo';
 import { Button } from './Button';
+import { Logo } from './Logo';
 import { Sheet } from './Sheet';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -35,7 +35,7 @@ export function ImageShareSheet({ title, date, onClose, children }: ImageShareSh
     setIsSharing(true);
     sharing
       .shareViewAsImage(imageRef, `ironweek-${date}.png`)
-      .catch(() => showErrorToast(t('workout.celebration.shareFailed')))
+      .catch(() => showErrorToast(t('common.imageShare.failed')))
       .finally(() => setIsSharing(false));
   }
 
@@ -43,9 +43,7 @@ export function ImageShareSheet({ title, date, onClose, children }: ImageShareSh
     <Sheet
       isOpen
       title={title}
-      footer={
-        <Button icon={Share} label={t('workout.celebration.shareImage')} isLoading={isSharing} onPress={shareImage} />
-      }
+      footer={<Button icon={Share} label={t('common.imageShare.share')} isLoading={isSharing} onPress={shareImage} />}
       onClose={onClose}
     >
       <View style={styles.frame}>

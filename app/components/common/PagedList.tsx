@@ -50,7 +50,7 @@ export function PagedList<Item>({
     <Banner tone="warning" title={title} action={{ label: t('common.retry'), onPress }} />
   );
   const notice = isOnline
-    ? query.isRefetchError && renderFailure(t('community.list.refreshFailed'), refreshControl.startRefresh)
+    ? query.isRefetchError && renderFailure(t('common.pagedList.refreshFailed'), refreshControl.startRefresh)
     : query.data && <Banner tone="warning" icon={WifiOff} title={t('common.offline.title')} />;
 
   return (
@@ -77,7 +77,7 @@ export function PagedList<Item>({
           {query.isFetchingNextPage && <SkeletonList rowCount={1} rowHeight={skeletonHeight} />}
           {query.isFetchNextPageError &&
             !query.isFetching &&
-            renderFailure(t('community.list.loadMoreFailed'), loadNextPage)}
+            renderFailure(t('common.pagedList.loadMoreFailed'), loadNextPage)}
         </>
       }
       refreshControl={refreshControl.element}

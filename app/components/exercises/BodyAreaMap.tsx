@@ -2,9 +2,9 @@ import { type BodyArea, bodyAreaSchema } from '@ironweek/core/exercises/taxonomy
 import { useTranslation } from 'react-i18next';
 
 import { useTheme } from '../../theme/use-theme';
+import { ChoicePills } from '../common/ChoicePills';
 import { Column } from '../common/Stack';
 import { BodyMap } from './body-map/BodyMap';
-import { ChoicePills } from './ChoicePills';
 import { getBodyAreaLabel } from './exercise-labels';
 
 interface BodyAreaMapProps {

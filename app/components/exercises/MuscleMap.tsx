@@ -3,10 +3,10 @@ import { difference, intersection, union, xor } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 
 import { useTheme } from '../../theme/use-theme';
+import { ChoicePills } from '../common/ChoicePills';
 import { Column } from '../common/Stack';
 import type { BodyPart } from './body-map/body-parts';
 import { BodyMap } from './body-map/BodyMap';
-import { ChoicePills } from './ChoicePills';
 import { getMuscleLabel } from './exercise-labels';
 
 interface MuscleMapProps {

@@ -9,10 +9,10 @@ import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { PressableScale } from '../common/PressableScale';
 import { Row } from '../common/Stack';
-import { GroupSyncBadge } from '../nutrition/GroupSyncBadge';
+import { RemindersBlockedBanner } from '../notifications/RemindersBlockedBanner';
+import { GroupSyncBadge } from '../sync/GroupSyncBadge';
 import { AddGlassButton } from './AddGlassButton';
 import { CustomWaterSheet } from './CustomWaterSheet';
-import { RemindersBlockedBanner } from './RemindersBlockedBanner';
 import { WaterLogSheet } from './WaterLogSheet';
 import { WaterAmount, WaterBar } from './WaterProgress';
 

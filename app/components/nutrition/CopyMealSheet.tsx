@@ -14,10 +14,10 @@ import { showFailureToast } from '../common/failure-toast';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
+import { StorageLoadState } from '../common/StorageLoadState';
 import { KcalValue } from './KcalValue';
 import { copyMealEntries } from './meal-actions';
 import { MealTypePicker } from './MealTypePicker';
-import { StorageLoadState } from './StorageLoadState';
 
 /** Lists the meals of recent days, and copies the chosen one into `slot`. */
 export function CopyMealSheet({ slot, onClose }: { slot: MealSlot; onClose: () => void }) {

@@ -12,8 +12,8 @@ import { PressableScale } from '../common/PressableScale';
 import { Column } from '../common/Stack';
 import { AddGlassButton } from '../hydration/AddGlassButton';
 import { WaterAmount, WaterBar } from '../hydration/WaterProgress';
+import { GroupSyncBadge } from '../sync/GroupSyncBadge';
 import { CalorieRing } from './CalorieRing';
-import { GroupSyncBadge } from './GroupSyncBadge';
 
 function DayCalories({ date }: { date: LocalDate }) {
   const navigation = useNavigation();

@@ -7,12 +7,10 @@ import House from 'lucide-react-native/icons/house';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { spacing } from '../../theme/tokens';
+import { ChoicePills } from '../common/ChoicePills';
 import { OptionGroup } from '../common/OptionGroup';
-import { Pill } from '../common/Pill';
 import { SegmentedControl } from '../common/SegmentedControl';
-import { Column, Row } from '../common/Stack';
+import { Column } from '../common/Stack';
 import type { PickerProps } from './picker-props';
 
 const ICON_BY_PRESET = { gym: Dumbbell, home: House, bodyweight: PersonStanding };
@@ -51,23 +49,13 @@ export function EquipmentPicker({ value, onChange }: PickerProps<Equipment[]>) {
         value={findEquipmentPreset(selectedEquipment) ?? null}
         onChange={(preset) => onChange(EQUIPMENT_BY_PRESET[preset])}
       />
-      <Row role="group" aria-label={t('onboarding.equipment.label')} wrap style={styles.items}>
-        {equipmentSchema.options.map((equipment) => {
-          const isSelected = selectedEquipment.includes(equipment);
-          return (
-            <Pill
-              key={equipment}
-              role="checkbox"
-              label={t(`taxonomy.equipment.${equipment}`)}
-              icon={isSelected ? Check : Plus}
-              isSelected={isSelected}
-              onPress={() => onChange(xor(selectedEquipment, [equipment]))}
-            />
-          );
-        })}
-      </Row>
+      <ChoicePills
+        label={t('onboarding.equipment.label')}
+        options={equipmentSchema.options}
+        selected={selectedEquipment}
+        getLabel={(equipment) => t(`taxonomy.equipment.${equipment}`)}
+        onPress={(equipment) => onChange(xor(selectedEquipment, [equipment]))}
+      />
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ items: { columnGap: spacing.sm } });

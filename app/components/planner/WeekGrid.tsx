@@ -2,13 +2,12 @@ import type { Muscle } from '@ironweek/core/exercises/taxonomy';
 import { canMoveWorkout } from '@ironweek/core/planner/plan-edits';
 import type { PlanWarning } from '@ironweek/core/planner/plan-warnings';
 import type { DayView } from '@ironweek/core/planner/week-view';
-import { noop } from 'es-toolkit/function';
-import { selectionAsync } from 'expo-haptics';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useMeasuredWidth } from '../../hooks/use-measured-width';
 import { spacing } from '../../theme/tokens';
+import { playHaptic } from '../common/haptics';
 import { DayCell, type DragHandlers } from './DayCell';
 import { DayTile } from './DayTile';
 import { COLUMN_COUNT, DATE_LABEL_HEIGHT, TILE_GAP, type Point } from './grid-geometry';
@@ -60,7 +59,7 @@ export function WeekGrid({ days, warnings, onSelect, onMove }: WeekGridProps) {
     onStart: (sourceIndex) => {
       const source = days[sourceIndex];
       setDragState(source ? { source } : null);
-      selectionAsync().catch(noop);
+      playHaptic('selection');
     },
     onHover: (targetIndex) =>
       setDragState((state) => state && { ...state, target: findTarget(state.source, targetIndex) }),

@@ -7,8 +7,8 @@ import type { NotificationSchedule } from '../../platform/local-notifications';
 import { usePlatform } from '../../platform/PlatformProvider';
 import { useWorkoutDraft, workoutDraftStore } from '../../store/workout-draft';
 import { useWorkoutPreferences } from '../../store/workout-preferences';
+import { playHaptic } from '../common/haptics';
 import { offerExactAlarms } from './exact-alarm-offer';
-import { playHaptic } from './haptics';
 import { formatSetName } from './set-labels';
 
 /** A timer that fires later than this was suspended with the app, and the notification has already alerted the user. */

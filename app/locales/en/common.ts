@@ -27,6 +27,10 @@ export const common = {
   error: { title: 'Something went wrong', message: "That didn't load. Please try again." },
   crash: { message: 'Everything you logged is still saved on this phone.' },
   saveFailed: "Couldn't save. Please try again.",
+  listConjunction: '{{others}} and {{last}}',
+  pagedList: { refreshFailed: "Couldn't refresh", loadMoreFailed: "Couldn't load more" },
+  datePager: { previous: 'Previous day', next: 'Next day', choose: 'Choose a day' },
+  imageShare: { share: 'Share image', failed: "Couldn't share the image. Please try again." },
   unsavedChanges: {
     title: 'Discard changes?',
     message: "Your changes haven't been saved.",

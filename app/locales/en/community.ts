@@ -7,7 +7,6 @@ export const community = {
     emptyMessage: 'Follow other lifters to see their workouts and records here, and cheer them on.',
     emptyAction: 'Find lifters to follow',
   },
-  list: { refreshFailed: "Couldn't refresh", loadMoreFailed: "Couldn't load more" },
   post: {
     title: 'Post',
     label: 'Post by {{name}}',

@@ -10,7 +10,6 @@ export const nutrition = {
   calculatedKcal: 'Protein, carbs and fat add up to about {{kcal}}.',
   addFood: 'Add food',
   settings: 'Nutrition settings',
-  pager: { previous: 'Previous day', next: 'Next day', choose: 'Choose a day' },
   day: {
     kcalLeft: 'kcal left',
     kcalOver: 'kcal over',

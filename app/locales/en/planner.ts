@@ -1,5 +1,4 @@
 export const planner = {
-  list: '{{others}} and {{last}}',
   state: {
     done: 'Done',
     missed: 'Missed',

@@ -246,8 +246,6 @@ export const workout = {
     bestSet: '{{sets}} · best {{set}}',
     saveAsRoutine: 'Save as a routine',
     shareTitle: 'Share your workout',
-    shareImage: 'Share image',
-    shareFailed: "Couldn't share the image. Please try again.",
   },
   achievements: {
     name: {

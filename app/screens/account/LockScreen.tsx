@@ -6,10 +6,10 @@ import { getBiometricIcon, useBiometricAvailability } from '../../components/acc
 import { Button } from '../../components/common/Button';
 import { Emblem } from '../../components/common/Emblem';
 import { showFailureToast } from '../../components/common/failure-toast';
+import { Logo } from '../../components/common/Logo';
 import { Screen } from '../../components/common/Screen';
 import { Column } from '../../components/common/Stack';
 import { Text } from '../../components/common/Text';
-import { Logo } from '../../components/onboarding/Logo';
 import { useAndroidBackButton } from '../../hooks/use-android-back-button';
 import { requireSignIn } from '../../store/account';
 import { attemptUnlock, MAX_UNLOCK_FAILURES, useUnlockFailureCount } from '../../store/app-lock';

@@ -2,7 +2,7 @@ import type { SessionSummary } from '@ironweek/core/sessions/session-summary';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ClientSessionCard } from '../../components/coach/client/ClientSessionCard';
-import { SectionTabs } from '../../components/coach/SectionTabs';
+import { SectionTabs } from '../../components/common/SectionTabs';
 import { SessionCalendar } from '../../components/progress/history/SessionCalendar';
 import { SessionList } from '../../components/progress/history/SessionList';
 import type { TrainingLog } from '../../components/progress/training-log';

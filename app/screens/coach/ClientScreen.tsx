@@ -12,10 +12,10 @@ import { ClientMetricsSection } from '../../components/coach/client/ClientMetric
 import { ClientNutritionSection } from '../../components/coach/client/ClientNutritionSection';
 import { ClientTrainingSection } from '../../components/coach/client/ClientTrainingSection';
 import { NotSharedState } from '../../components/coach/client/NotSharedState';
-import { SectionTabs } from '../../components/coach/SectionTabs';
 import { BackHeader } from '../../components/common/BackHeader';
 import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
+import { SectionTabs } from '../../components/common/SectionTabs';
 import { useRefreshControl } from '../../components/common/use-refresh-control';
 import { formatInstantDate } from '../../locales/date-formats';
 import type { ScreenProps } from '../../navigation/param-lists';

@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { ClientList } from '../../components/coach/area/ClientList';
 import { CoachEnrollment } from '../../components/coach/area/CoachEnrollment';
 import { InviteCodeList } from '../../components/coach/area/InviteCodeList';
-import { SectionTabs } from '../../components/coach/SectionTabs';
 import { BackHeader } from '../../components/common/BackHeader';
 import { Button } from '../../components/common/Button';
 import { showFailureToast } from '../../components/common/failure-toast';
 import { Screen } from '../../components/common/Screen';
+import { SectionTabs } from '../../components/common/SectionTabs';
 import { createInviteCode } from '../../services/api/coach-area';
 import { useUser } from '../../store/account';
 

@@ -23,7 +23,7 @@ import { showToast } from '../../components/common/toast';
 import { ToggleRow } from '../../components/common/ToggleRow';
 import { AmountPills } from '../../components/hydration/AmountPills';
 import { NextReminderNote } from '../../components/hydration/NextReminderNote';
-import { RemindersBlockedBanner } from '../../components/hydration/RemindersBlockedBanner';
+import { RemindersBlockedBanner } from '../../components/notifications/RemindersBlockedBanner';
 import { useNotificationPermission } from '../../hooks/use-notification-permission';
 import { useUnsavedChangesGuard } from '../../hooks/use-unsaved-changes-guard';
 import { formatDuration } from '../../locales/duration-formats';

@@ -1,7 +1,7 @@
 import { addDays } from '@ironweek/core/dates/local-date';
 import { useState } from 'react';
 import { Screen } from '../../components/common/Screen';
-import { StorageLoadState } from '../../components/nutrition/StorageLoadState';
+import { StorageLoadState } from '../../components/common/StorageLoadState';
 import type { ScreenProps } from '../../navigation/param-lists';
 import { useEntitiesInRange } from '../../store/entities';
 import { getToday } from '../../store/today';

@@ -2,10 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '../../components/common/BackHeader';
 import { Screen } from '../../components/common/Screen';
-import { SegmentedControl } from '../../components/common/SegmentedControl';
+import { SectionTabs } from '../../components/common/SectionTabs';
 import { ModerationActionList } from '../../components/moderation/ModerationActionList';
 import { ModerationCaseList } from '../../components/moderation/ModerationCaseList';
-import { spacing } from '../../theme/tokens';
 
 const SECTIONS = ['queue', 'suspensions', 'actions'] as const;
 
@@ -14,13 +13,12 @@ export function ModerationQueueScreen() {
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('queue');
   return (
     <Screen layout="fixed" header={<BackHeader title={t('moderation.queue.title')} />}>
-      <SegmentedControl
-        role="tab"
+      <SectionTabs
         label={t('moderation.queue.title')}
-        options={SECTIONS.map((value) => ({ value, label: t(`moderation.queue.sections.${value}`) }))}
+        sections={SECTIONS}
+        getLabel={(name) => t(`moderation.queue.sections.${name}`)}
         value={section}
         onChange={setSection}
-        style={{ marginHorizontal: spacing.lg, marginBottom: spacing.md }}
       />
       {section === 'queue' ? <ModerationCaseList /> : <ModerationActionList key={section} list={section} />}
     </Screen>

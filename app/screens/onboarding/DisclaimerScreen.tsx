@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { BackHeader } from '../../components/common/BackHeader';
 import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
+import { StepHeading } from '../../components/common/StepHeading';
 import { MedicalDisclaimer } from '../../components/onboarding/MedicalDisclaimer';
-import { StepHeading } from '../../components/onboarding/StepHeading';
 import type { ScreenProps } from '../../navigation/param-lists';
 
 export function DisclaimerScreen({ navigation }: ScreenProps<'Disclaimer'>) {

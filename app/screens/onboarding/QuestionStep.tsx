@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { FadeInView } from '../../components/common/FadeInView';
 import { Screen } from '../../components/common/Screen';
-import { StepHeading } from '../../components/onboarding/StepHeading';
+import { StepHeading } from '../../components/common/StepHeading';
 import type { OnboardingQuestion } from '../../store/onboarding-progress';
 import { spacing } from '../../theme/tokens';
 import { SetupHeader } from './SetupHeader';

@@ -9,8 +9,8 @@ import { BackHeader } from '../../components/common/BackHeader';
 import { createSchemaValidation } from '../../components/common/form/schema-validation';
 import { useAppForm } from '../../components/common/form/use-app-form';
 import { Screen } from '../../components/common/Screen';
+import { StepHeading } from '../../components/common/StepHeading';
 import { EMAIL_INPUT_PROPS, NEXT_FIELD_PROPS } from '../../components/onboarding/credential-inputs';
-import { StepHeading } from '../../components/onboarding/StepHeading';
 import type { ScreenProps } from '../../navigation/param-lists';
 import { signIn, useExpiredLoginEmail } from '../../store/account';
 

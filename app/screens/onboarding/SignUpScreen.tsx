@@ -10,8 +10,8 @@ import { Button } from '../../components/common/Button';
 import { createSchemaValidation } from '../../components/common/form/schema-validation';
 import { useAppForm } from '../../components/common/form/use-app-form';
 import { Screen } from '../../components/common/Screen';
+import { StepHeading } from '../../components/common/StepHeading';
 import { EMAIL_INPUT_PROPS, NEXT_FIELD_PROPS } from '../../components/onboarding/credential-inputs';
-import { StepHeading } from '../../components/onboarding/StepHeading';
 import type { ScreenProps } from '../../navigation/param-lists';
 import { signUp } from '../../store/account';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
-import { StepHeading } from '../../components/onboarding/StepHeading';
+import { StepHeading } from '../../components/common/StepHeading';
 import { ApplyWeekButton } from '../../components/planner/ApplyWeekButton';
 import { PlanPreview } from '../../components/planner/PlanPreview';
 import { useWeekSuggestion } from '../../hooks/use-week-suggestion';

@@ -13,7 +13,7 @@ import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/common/Screen';
 import { TimeField } from '../../components/common/TimeField';
 import { ToggleRow } from '../../components/common/ToggleRow';
-import { RemindersBlockedBanner } from '../../components/hydration/RemindersBlockedBanner';
+import { RemindersBlockedBanner } from '../../components/notifications/RemindersBlockedBanner';
 import { PlanTools } from '../../components/planner/PlanTools';
 import { useFirstWeekday } from '../../hooks/use-first-weekday';
 import { useNotificationPermission } from '../../hooks/use-notification-permission';

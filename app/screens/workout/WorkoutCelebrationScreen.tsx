@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { FadeInView } from '../../components/common/FadeInView';
+import { playHaptic } from '../../components/common/haptics';
 import { ImageShareSheet } from '../../components/common/ImageShareSheet';
 import { Screen } from '../../components/common/Screen';
 import { Row } from '../../components/common/Stack';
@@ -15,7 +16,6 @@ import { CelebrationHero } from '../../components/workout/celebration/Celebratio
 import { ExerciseSummaryList } from '../../components/workout/celebration/ExerciseSummaryList';
 import { MilestoneTiles } from '../../components/workout/celebration/MilestoneTiles';
 import { OtherRecords } from '../../components/workout/celebration/OtherRecords';
-import { playHaptic } from '../../components/workout/haptics';
 import { useAndroidBackButton } from '../../hooks/use-android-back-button';
 import { useIsBefore } from '../../hooks/use-clock';
 import type { ScreenProps } from '../../navigation/param-lists';

@@ -7,8 +7,8 @@ import { useAccountStatus, useIsLockEnabled } from '../../../store/account';
 import { trackAppState, useIsAppLocked } from '../../../store/app-lock';
 import { createStyles } from '../../../theme/create-styles';
 import { ErrorBoundary } from '../../common/ErrorBoundary';
+import { Logo } from '../../common/Logo';
 import { Column } from '../../common/Stack';
-import { Logo } from '../../onboarding/Logo';
 
 /**
  * Covers `children`, with their sheets and toasts, while the app is locked or, with the lock enabled, outside the

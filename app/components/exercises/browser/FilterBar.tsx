@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { spacing } from '../../../theme/tokens';
+import { ChoicePills } from '../../common/ChoicePills';
 import { Pill } from '../../common/Pill';
-import { ChoicePills } from '../ChoicePills';
 import { ChoiceSheet } from '../ChoiceSheet';
 import { getEquipmentLabel, getMuscleLabel, joinLabels } from '../exercise-labels';
 import { MuscleMap } from '../MuscleMap';

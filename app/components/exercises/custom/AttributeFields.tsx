@@ -4,10 +4,10 @@ import { difference, xor } from 'es-toolkit/array';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ChoicePills } from '../../common/ChoicePills';
 import { ListGroup } from '../../common/ListGroup';
 import { ListRow } from '../../common/ListRow';
 import type { SheetProps } from '../../common/Sheet';
-import { ChoicePills } from '../ChoicePills';
 import { ChoiceSheet } from '../ChoiceSheet';
 import { getBodyAreaLabel, getEquipmentLabel, getMuscleLabel, joinLabels } from '../exercise-labels';
 import { MuscleMap } from '../MuscleMap';

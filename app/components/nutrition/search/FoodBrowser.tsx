@@ -12,7 +12,7 @@ import { EmptyState } from '../../common/EmptyState';
 import { Pill } from '../../common/Pill';
 import { SearchField } from '../../common/SearchField';
 import { Row } from '../../common/Stack';
-import { StorageLoadState } from '../StorageLoadState';
+import { StorageLoadState } from '../../common/StorageLoadState';
 import { FoodOptionList, type FoodOptionHandlers } from './FoodOptionList';
 import { FoodSearchResults } from './FoodSearchResults';
 

@@ -5,11 +5,11 @@ import { formatAchievementName } from '../../../locales/achievement-formats';
 import { formatDate } from '../../../locales/date-formats';
 import { spacing } from '../../../theme/tokens';
 import { Card } from '../../common/Card';
+import { FlatPressable } from '../../common/FlatPressable';
 import { SectionHeader } from '../../common/SectionHeader';
 import { Column } from '../../common/Stack';
 import { Text } from '../../common/Text';
 import { AchievementBadge } from '../../records/AchievementBadge';
-import { FlatPressable } from '../../workout/logger/FlatPressable';
 import { formatAchievementProgress } from './achievement-text';
 import { AchievementProgressBar } from './AchievementProgressBar';
 

@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { formatDate } from '../../../locales/date-formats';
 import { createStyles } from '../../../theme/create-styles';
 import { radii, sizes } from '../../../theme/tokens';
+import { FlatPressable } from '../../common/FlatPressable';
 import { Row } from '../../common/Stack';
 import { Text } from '../../common/Text';
-import { FlatPressable } from '../../workout/logger/FlatPressable';
 import { formatCount } from '../progress-text';
 
 export interface DayActivity {

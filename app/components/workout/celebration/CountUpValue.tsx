@@ -4,8 +4,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { joinValueParts, type ValueParts } from '../../../locales/record-formats';
 import type { ColorName } from '../../../theme/themes';
 import { typography } from '../../../theme/typography';
+import { playHaptic } from '../../common/haptics';
 import { Text } from '../../common/Text';
-import { playHaptic } from '../haptics';
 
 const DELAY_MS = 350;
 const DURATION_MS = 900;

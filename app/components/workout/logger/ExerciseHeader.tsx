@@ -15,6 +15,7 @@ import { i18n } from '../../../locales/i18n';
 import { formatWeight } from '../../../locales/number-formats';
 import { LOAD_SIGNS } from '../../../locales/set-formats';
 import { sizes, spacing } from '../../../theme/tokens';
+import { FlatPressable } from '../../common/FlatPressable';
 import { Icon } from '../../common/Icon';
 import { IconButton } from '../../common/IconButton';
 import { Column, Row } from '../../common/Stack';
@@ -22,7 +23,6 @@ import { Text } from '../../common/Text';
 import { ExerciseThumbnail } from '../../exercises/ExerciseThumbnail';
 import { InjuryWarning } from '../../injuries/InjuryWarning';
 import { closePad, openSheet } from './field-actions';
-import { FlatPressable } from './FlatPressable';
 import { editDraft, useExerciseSelector, type ExerciseProps } from './logger';
 
 function selectOverview(exercise: DraftExercise) {

@@ -9,10 +9,10 @@ import { View } from 'react-native';
 import { formatNumber } from '../../../locales/number-formats';
 import { createStyles } from '../../../theme/create-styles';
 import { radii, spacing } from '../../../theme/tokens';
+import { FlatPressable } from '../../common/FlatPressable';
 import { Row } from '../../common/Stack';
 import { Stat } from '../../common/Stat';
 import { Text } from '../../common/Text';
-import { FlatPressable } from './FlatPressable';
 
 /** Competition plate colours, darkened for white text. They are the same in both themes, like the plates themselves. */
 const PLATE_APPEARANCES = [

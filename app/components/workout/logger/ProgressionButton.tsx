@@ -10,11 +10,11 @@ import { formatWeight } from '../../../locales/number-formats';
 import { useLoadingSetup } from '../../../store/workout-preferences';
 import { createStyles } from '../../../theme/create-styles';
 import { sizes, spacing } from '../../../theme/tokens';
+import { FlatPressable } from '../../common/FlatPressable';
+import { playHaptic } from '../../common/haptics';
 import { Icon } from '../../common/Icon';
 import { Text } from '../../common/Text';
-import { playHaptic } from '../haptics';
 import { closePad } from './field-actions';
-import { FlatPressable } from './FlatPressable';
 import { editDraft, useExerciseSelector, type ExerciseProps } from './logger';
 
 /** Offers the next weight. It shares the card's footer, so no row moves when the first tick removes it. */

@@ -1,5 +1,5 @@
 import { useQueueEntries } from '../../store/sync-status';
-import { SyncBadge } from '../sync/SyncBadge';
+import { SyncBadge } from './SyncBadge';
 
 /** Marks a row that sums `entities` while any of them is not confirmed. A failed one takes precedence. */
 export function GroupSyncBadge({ type, entities }: { type: 'meal' | 'water'; entities: readonly { id: string }[] }) {

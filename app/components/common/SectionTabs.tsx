@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme/tokens';
-import { SegmentedControl } from '../common/SegmentedControl';
+import { SegmentedControl } from './SegmentedControl';
 
 interface SectionTabsProps<Name> {
   label: string;

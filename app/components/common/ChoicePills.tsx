@@ -4,8 +4,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../theme/tokens';
-import { Pill } from '../common/Pill';
-import { Row } from '../common/Stack';
+import { Pill } from './Pill';
+import { Row } from './Stack';
 
 /** An icon in both states keeps the pills from wrapping differently after a press. */
 const UNSELECTED_ICONS = { checkbox: Plus, radio: Circle };

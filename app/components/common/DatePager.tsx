@@ -1,21 +1,14 @@
-import {
-  addDays,
-  countDaysBetween,
-  getDeviceDate,
-  getDeviceInstant,
-  type LocalDate,
-} from '@ironweek/core/dates/local-date';
+import { addDays, countDaysBetween, type LocalDate } from '@ironweek/core/dates/local-date';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatDate, formatRelativeDate } from '../../locales/date-formats';
-import { usePlatform } from '../../platform/PlatformProvider';
 import { sizes, spacing } from '../../theme/tokens';
-import { useTheme } from '../../theme/use-theme';
-import { IconButton } from '../common/IconButton';
-import { Row } from '../common/Stack';
-import { Text } from '../common/Text';
+import { DatePickerButton } from './DatePickerButton';
+import { IconButton } from './IconButton';
+import { Row } from './Stack';
+import { Text } from './Text';
 
 const MIN_DATE = '2000-01-01';
 
@@ -29,28 +22,23 @@ interface DatePagerProps {
 /** Steps by one day. Pressing the date opens the system's picker. */
 export function DatePager({ date, today, maxDate, onChange }: DatePagerProps) {
   const { t } = useTranslation();
-  const { DateTimePicker } = usePlatform();
-  const { colors, scheme } = useTheme();
   const title = formatRelativeDate(date, today, 'withWeekday');
   const isTitleRelative = Math.abs(countDaysBetween(today, date)) <= 1;
   return (
     <Row justify="space-between" style={styles.pager}>
       <IconButton
         icon={ChevronLeft}
-        label={t('nutrition.pager.previous')}
+        label={t('common.datePager.previous')}
         disabled={date <= MIN_DATE}
         onPress={() => onChange(addDays(date, -1))}
       />
-      <DateTimePicker
-        mode="date"
-        value={getDeviceInstant(date)}
+      <DatePickerButton
+        value={date}
         valueText={title}
-        minimumDate={getDeviceInstant(MIN_DATE, '00:00')}
-        maximumDate={getDeviceInstant(maxDate, '23:59')}
-        accessibilityLabel={t('nutrition.pager.choose')}
-        colorScheme={scheme}
-        accentColor={colors.accent}
-        onChange={(instant) => onChange(getDeviceDate(instant))}
+        minDate={MIN_DATE}
+        maxDate={maxDate}
+        accessibilityLabel={t('common.datePager.choose')}
+        onChange={onChange}
       >
         <Row gap="sm" style={styles.date}>
           <Text variant="heading" isFixedLayout>
@@ -62,10 +50,10 @@ export function DatePager({ date, today, maxDate, onChange }: DatePagerProps) {
             </Text>
           )}
         </Row>
-      </DateTimePicker>
+      </DatePickerButton>
       <IconButton
         icon={ChevronRight}
-        label={t('nutrition.pager.next')}
+        label={t('common.datePager.next')}
         disabled={date >= maxDate}
         onPress={() => onChange(addDays(date, 1))}
       />

@@ -4,7 +4,7 @@ interface FlatPressableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** `PressableScale` without its transition, which is too costly to mount for every cell and key of the logger. */
+/** `PressableScale` without its transition, which is too costly to mount for every cell of a table or grid. */
 export function FlatPressable({ role = 'button', style, ...props }: FlatPressableProps) {
   return <Pressable role={role} style={({ pressed }) => [style, pressed && styles.pressed]} {...props} />;
 }

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme/tokens';
-import { Column } from '../common/Stack';
-import { Text } from '../common/Text';
+import { Column } from './Stack';
+import { Text } from './Text';
 
 export function StepHeading({ title, subtitle }: { title: string; subtitle?: string }) {
   return (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { StorageLoad } from '../../store/use-storage-load';
-import { ErrorState } from '../common/ErrorState';
-import { SkeletonList } from '../common/Skeleton';
+import { ErrorState } from './ErrorState';
+import { SkeletonList } from './Skeleton';
 
 /** Renders `children` once the entities of `load` have been read from the phone's storage. */
 export function StorageLoadState({ load, children }: { load: StorageLoad; children: ReactNode }) {
