@@ -10,6 +10,5 @@ export interface LottiePlayerProps {
   progress: DerivedValue<number>;
   /** Must give the player a size. The animation is scaled to fit. */
   style: StyleProp<ViewStyle>;
-  onLoad?: () => void;
   onError?: () => void;
 }

@@ -9,7 +9,7 @@ import { getPersonalRecords } from '../hooks/use-personal-records';
 import { getStreak } from '../hooks/use-streak';
 import { getEntities, saveEntity } from './entities';
 
-export function getAchievementTotals(): AchievementTotals {
+function getAchievementTotals(): AchievementTotals {
   const { summaries, records } = getPersonalRecords();
   return computeAchievementTotals(summaries, records.length, getStreak().longest);
 }

@@ -96,16 +96,6 @@ export function useEntitiesInRange<Type extends MonthlyType>(
   return { entities, isLoading: isLoading && !isLoaded, error, retry };
 }
 
-export async function loadEntitiesInRange<Type extends MonthlyType>(
-  type: Type,
-  startDate: LocalDate,
-  endDate: LocalDate,
-): Promise<Entity<Type>[]> {
-  const { entities } = requireAccount().engine;
-  await entities.loadRange(type, startDate, endDate);
-  return selectRange(entities.list(type), startDate, endDate);
-}
-
 /**
  * Validates `input`, sets its `updatedAt` and queues it. Resolves once the queue entry is durable. Rejects with a
  * `ZodError` or a `StorageWriteError`, and then nothing has changed.

@@ -11,8 +11,8 @@ import {
   spreadIndexes,
 } from './chart-data';
 
-export const VALUE_AXIS_WIDTH = 40;
-export const DATE_AXIS_HEIGHT = 24;
+const VALUE_AXIS_WIDTH = 40;
+const DATE_AXIS_HEIGHT = 24;
 const TOP_PADDING = 12;
 /** Leaves room for the halo of the first and last markers. */
 const LINE_INSET = 12;

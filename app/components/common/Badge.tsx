@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Tone } from '../../theme/themes';
 import { radii, spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/use-theme';
@@ -11,14 +11,13 @@ interface BadgeProps {
   label: string;
   tone?: Tone;
   icon?: LucideIcon;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function Badge({ label, tone, icon, style }: BadgeProps) {
+export function Badge({ label, tone, icon }: BadgeProps) {
   const { colors, tints } = useTheme();
   // The outer row keeps the badge from stretching in a column.
   return (
-    <Row style={style}>
+    <Row>
       <Row gap="xs" style={[styles.badge, { backgroundColor: tone ? tints[tone] : colors.track }]}>
         {icon && <Icon icon={icon} color={tone} size={12} />}
         <Text

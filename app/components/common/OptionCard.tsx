@@ -17,17 +17,15 @@ export interface OptionContent {
 }
 
 interface OptionCardProps extends OptionContent {
-  role?: 'radio' | 'checkbox';
   isSelected: boolean;
-  disabled?: boolean;
   onPress: () => void;
 }
 
-export function OptionCard({ title, description, icon, role = 'radio', isSelected, ...props }: OptionCardProps) {
+export function OptionCard({ title, description, icon, isSelected, ...props }: OptionCardProps) {
   const styles = useStyles();
   return (
     <ListRow
-      role={role}
+      role="radio"
       aria-label={title}
       aria-checked={isSelected}
       accessibilityHint={description}
@@ -35,7 +33,7 @@ export function OptionCard({ title, description, icon, role = 'radio', isSelecte
       subtitle={description}
       leading={icon && <IconTile icon={icon} tone={isSelected ? 'accent' : undefined} size={44} />}
       trailing={
-        <View style={[styles.indicator, role === 'checkbox' && styles.square, isSelected && styles.selectedIndicator]}>
+        <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
           {isSelected && <Icon icon={Check} color="onAccent" size={14} strokeWidth={3} />}
         </View>
       }
@@ -63,6 +61,5 @@ const useStyles = createStyles(({ colors, tints }) => ({
     borderWidth: 1.5,
     borderColor: colors.borderStrong,
   },
-  square: { borderRadius: 6 },
   selectedIndicator: { borderColor: colors.accent, backgroundColor: colors.accent },
 }));

@@ -8,6 +8,7 @@ import { useIsOnline } from '../../store/sync-status';
 import { spacing } from '../../theme/tokens';
 import { Banner } from './Banner';
 import { QueryState } from './QueryState';
+import { NO_SCROLL_ANCHORING } from './scroll-anchoring';
 import { SkeletonList } from './Skeleton';
 import { Column } from './Stack';
 import { useRefreshControl } from './use-refresh-control';
@@ -83,8 +84,7 @@ export function PagedList<Item>({
       refreshControl={refreshControl.element}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1.5}
-      // By default, FlashList keeps a prepended item above the visible area.
-      maintainVisibleContentPosition={{ disabled: true }}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}

@@ -1,6 +1,5 @@
 import { range } from 'es-toolkit/math';
 import { useTranslation } from 'react-i18next';
-import type { DimensionValue } from 'react-native';
 import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-native-reanimated';
 import { radii } from '../../theme/tokens';
 import { useTheme } from '../../theme/use-theme';
@@ -13,20 +12,14 @@ const PULSE_ANIMATION = {
   animationIterationCount: 'infinite',
 } satisfies CSSAnimationProperties;
 
-interface SkeletonProps {
-  width?: DimensionValue;
-  height?: number;
-  radius?: keyof typeof radii;
-}
-
-export function Skeleton({ width = '100%', height = 16, radius = 'sm' }: SkeletonProps) {
+function SkeletonCard({ height }: { height: number }) {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
   return (
     <Animated.View
       aria-hidden
       style={[
-        { width, height, borderRadius: radii[radius], backgroundColor: colors.track, opacity: 0.6 },
+        { width: '100%', height, borderRadius: radii.lg, backgroundColor: colors.track, opacity: 0.6 },
         !isMotionReduced && PULSE_ANIMATION,
       ]}
     />
@@ -39,7 +32,7 @@ export function SkeletonList({ rowCount = 4, rowHeight = 72 }: { rowCount?: numb
   return (
     <Column accessible role="progressbar" aria-label={t('common.loading')} aria-busy gap="md">
       {range(rowCount).map((index) => (
-        <Skeleton key={index} height={rowHeight} radius="lg" />
+        <SkeletonCard key={index} height={rowHeight} />
       ))}
     </Column>
   );

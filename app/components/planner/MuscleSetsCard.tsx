@@ -1,4 +1,4 @@
-import { totalSetsByRegion } from '@ironweek/core/planner/muscle-sets';
+import { sumSetsByRegion } from '@ironweek/core/planner/muscle-sets';
 import type { DayView } from '@ironweek/core/planner/week-view';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
@@ -16,7 +16,7 @@ export function MuscleSetsCard({ days }: { days: readonly DayView[] }) {
   const { t } = useTranslation();
   const lookupExercise = useExerciseLookup();
   const [isDetailed, setIsDetailed] = useState(false);
-  const regions = totalSetsByRegion(days, lookupExercise);
+  const regions = sumSetsByRegion(days, lookupExercise);
   if (regions.length === 0) return null;
 
   const rows = isDetailed

@@ -1,4 +1,4 @@
-import { listWeekdays } from '@ironweek/core/suggestions/training-weekdays';
+import { listWeekdays } from '@ironweek/core/dates/local-date';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Moon from 'lucide-react-native/icons/moon';
 import { useTranslation } from 'react-i18next';

@@ -1,10 +1,11 @@
 import type { ExerciseAttributes } from '@ironweek/core/exercises/schemas';
 import { getTargetKind } from '@ironweek/core/routines/routine-items';
 import {
+  type ItemTargets,
   itemTargetsSchema,
   MAX_REST_SEC,
   MAX_TARGET_SETS,
-  type ItemTargets,
+  REST_STEP_SEC,
   type RoutineItem,
 } from '@ironweek/core/routines/schemas';
 import { MAX_DURATION_SEC, MAX_REPS } from '@ironweek/core/sessions/schemas';
@@ -26,8 +27,6 @@ interface ItemTargetsSheetProps {
   onClose: () => void;
   onSubmit: (targets: ItemTargets) => void;
 }
-
-const REST_STEP_SEC = 15;
 
 /** Edits one item's targets. It is open while mounted, and closing it keeps valid changes. */
 export function ItemTargetsSheet({ item, exercise, onClose, onSubmit }: ItemTargetsSheetProps) {

@@ -12,8 +12,6 @@ import { formatItemTargets } from './routine-text';
 
 interface RoutineItemRowProps {
   item: RoutineItem;
-  /** For an exercise that the signed-in user's library lacks. */
-  exerciseName?: string;
   unit: WeightUnit;
   warning?: InjuryWarningDetails | null;
   /** A control at the end of the row. */
@@ -22,12 +20,12 @@ interface RoutineItemRowProps {
   onPress?: () => void;
 }
 
-export function RoutineItemRow({ item, exerciseName, unit, warning = null, ...props }: RoutineItemRowProps) {
+export function RoutineItemRow({ item, unit, warning = null, ...props }: RoutineItemRowProps) {
   return (
     <ListRow
       {...props}
       leading={<ExerciseThumbnail exerciseId={item.exerciseId} />}
-      title={getExerciseName({ ...item, name: exerciseName })}
+      title={getExerciseName(item)}
       subtitle={
         <>
           <Text color="textSecondary">{formatItemTargets(item, unit)}</Text>

@@ -1,4 +1,4 @@
-import { MAX_REST_SEC } from '@ironweek/core/routines/schemas';
+import { MAX_REST_SEC, REST_STEP_SEC } from '@ironweek/core/routines/schemas';
 import { formatTimer } from '../../locales/duration-formats';
 import { i18n } from '../../locales/i18n';
 import { SegmentedControl } from '../common/SegmentedControl';
@@ -6,7 +6,6 @@ import { Column, Row } from '../common/Stack';
 import { Stepper } from '../common/Stepper';
 import { Text } from '../common/Text';
 
-export const REST_STEP_SEC = 15;
 const PRESETS_SEC = [0, 60, 90, 120, 180];
 
 export function formatRestTime(restSec: number): string {

@@ -5,7 +5,7 @@ import type { LottiePlayerProps } from '../lottie-player';
 
 const AnimatedLottieView = createAnimatedComponent(LottieView);
 
-export function NativeLottiePlayer({ source, progress, style, onLoad, onError }: LottiePlayerProps) {
+export function NativeLottiePlayer({ source, progress, style, onError }: LottiePlayerProps) {
   const animatedProps = useAnimatedProps(() => ({ progress: progress.get() }));
   return (
     <AnimatedLottieView
@@ -14,7 +14,6 @@ export function NativeLottiePlayer({ source, progress, style, onLoad, onError }:
       source={source as unknown as LottieViewProps['source']}
       animatedProps={animatedProps}
       style={style}
-      onAnimationLoaded={onLoad}
       onAnimationFailure={onError}
     />
   );

@@ -1,5 +1,5 @@
+import { listWeekdays } from '@ironweek/core/dates/local-date';
 import { DEFAULT_PLANNER_PREFERENCES, type PlannerPreferences } from '@ironweek/core/planner/schemas';
-import { listWeekdays } from '@ironweek/core/suggestions/training-weekdays';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';

@@ -1,5 +1,5 @@
 import type { Page } from '@ironweek/core/common/pagination';
-import { useInfiniteQuery, type InfiniteData, type QueryKey } from '@tanstack/react-query';
+import { type InfiniteData, keepPreviousData, type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
 import { queryClient } from './query-client';
 import { requestApi } from './request';
 
@@ -28,7 +28,7 @@ export function usePagedQuery<Item>({ url, params, keepsPreviousItems, ...option
     queryFn: ({ pageParam, signal }) => requestApi({ url, params: { ...params, cursor: pageParam }, signal }),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
-    placeholderData: keepsPreviousItems ? (previousPages) => previousPages : undefined,
+    placeholderData: keepsPreviousItems ? keepPreviousData : undefined,
     select: flattenPages,
   });
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { displayNameSchema, timeZoneSchema, userSchema } from './user';
 
 export const MIN_PASSWORD_LENGTH = 8;
-export const MAX_PASSWORD_LENGTH = 256;
+const MAX_PASSWORD_LENGTH = 256;
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
 export const passwordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);

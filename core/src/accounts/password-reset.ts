@@ -11,7 +11,7 @@ export type PasswordResetAvailability = z.infer<typeof passwordResetAvailability
 export const resetCodeRequestSchema = z.object({ email: emailSchema });
 
 /** Spaces and hyphens are ignored. */
-export const resetCodeSchema = z
+const resetCodeSchema = z
   .string()
   .overwrite((code) => code.replace(/[\s-]/g, ''))
   .length(RESET_CODE_LENGTH)

@@ -45,11 +45,6 @@ export const ACHIEVEMENT_DEFINITIONS: readonly AchievementDefinition[] = [
   ),
 ];
 
-/** Returns undefined for a `code` that a later version of the app unlocked. */
-export function getAchievementDefinition(code: string): AchievementDefinition | undefined {
-  return ACHIEVEMENT_DEFINITIONS.find((definition) => definition.code === code);
-}
-
 export function computeAchievementTotals(
   sessions: readonly Pick<SessionSummary, 'state' | 'volumeKg'>[],
   recordCount: number,

@@ -25,6 +25,10 @@ export function getWeekday(date: LocalDate): number {
   return new Date(date).getUTCDay();
 }
 
+export function listWeekdays(firstWeekday: number): number[] {
+  return Array.from({ length: 7 }, (_, offset) => (firstWeekday + offset) % 7);
+}
+
 export function getWeekStart(date: LocalDate, firstWeekday: number): LocalDate {
   return addDays(date, -((getWeekday(date) - firstWeekday + 7) % 7));
 }

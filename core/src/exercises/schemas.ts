@@ -41,4 +41,3 @@ export const customExerciseSchema = exerciseAttributesSchema.extend({
 export type CustomExercise = z.infer<typeof customExerciseSchema>;
 
 export const favoriteExerciseSchema = z.object({ exerciseId: exerciseIdSchema, updatedAt: timestampSchema });
-export type FavoriteExercise = z.infer<typeof favoriteExerciseSchema>;

@@ -4,7 +4,7 @@ import { personSchema } from '../community/people';
 import { sharedWorkoutSchema } from '../community/shared-training';
 
 export const AUTO_HIDE_REPORTER_COUNT = 3;
-export const MAX_MODERATION_NOTE_LENGTH = 500;
+const MAX_MODERATION_NOTE_LENGTH = 500;
 
 export const reportReasonSchema = z.enum(['spam', 'abuse', 'other']);
 export type ReportReason = z.infer<typeof reportReasonSchema>;

@@ -44,7 +44,7 @@ export function getOptionKey({ foodId, label }: Pick<FoodOption, 'foodId' | 'lab
 }
 
 /** Sorts oldest first. */
-export function sortMealEntries(entries: readonly MealEntry[]): MealEntry[] {
+function sortMealEntries(entries: readonly MealEntry[]): MealEntry[] {
   return sortBy(entries, ['date', (entry) => entry.loggedAt ?? entry.updatedAt, 'id']);
 }
 

@@ -83,4 +83,3 @@ export const nutritionTargetsSchema = z.object({
   fatG: nutrientTargetSchema,
   updatedAt: timestampSchema,
 });
-export type NutritionTargets = z.infer<typeof nutritionTargetsSchema>;

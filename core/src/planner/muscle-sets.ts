@@ -58,7 +58,7 @@ export function rankMuscles(sets: readonly ExerciseSets[], lookupExercise: Exerc
     .map(([muscle]) => muscle);
 }
 
-function totalSets<Group>(
+function sumSetsByGroup<Group>(
   days: readonly DayView[],
   lookupExercise: ExerciseLookup,
   getGroup: (muscle: Muscle) => Group,
@@ -74,16 +74,16 @@ function totalSets<Group>(
 }
 
 /** Returns planned and completed working sets by region and muscle, most planned sets first. */
-export function totalSetsByRegion(days: readonly DayView[], lookupExercise: ExerciseLookup): RegionSetTotals[] {
-  const muscleTotals = totalSets(days, lookupExercise, (muscle) => muscle);
-  return totalSets(days, lookupExercise, (muscle) => REGION_BY_MUSCLE[muscle]).map((regionTotals) => ({
+export function sumSetsByRegion(days: readonly DayView[], lookupExercise: ExerciseLookup): RegionSetTotals[] {
+  const muscleTotals = sumSetsByGroup(days, lookupExercise, (muscle) => muscle);
+  return sumSetsByGroup(days, lookupExercise, (muscle) => REGION_BY_MUSCLE[muscle]).map((regionTotals) => ({
     ...regionTotals,
     muscles: muscleTotals.filter(({ group }) => REGION_BY_MUSCLE[group] === regionTotals.group),
   }));
 }
 
 /** A primary muscle with this many working sets needs a day of recovery. */
-export const RECOVERY_SET_THRESHOLD = 6;
+const RECOVERY_SET_THRESHOLD = 6;
 
 /** Lists the muscles that reach `RECOVERY_SET_THRESHOLD` in both lists of sets. */
 export function listOverlappingMuscles(

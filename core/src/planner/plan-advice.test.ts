@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { getDeviceInstant } from '../dates/local-date';
 import type { InjuryState } from '../injuries/injury-warning';
-import { totalSetsByRegion } from './muscle-sets';
+import { sumSetsByRegion } from './muscle-sets';
 import { applyPlanChanges } from './plan-changes';
 import { assignDays } from './plan-edits';
 import { findPlanWarnings } from './plan-warnings';
@@ -37,7 +37,7 @@ describe('the week view', () => {
   });
 
   test('counts a set once per region', () => {
-    const totals = totalSetsByRegion(buildWeekView(context, TODAY), context.lookupExercise);
+    const totals = sumSetsByRegion(buildWeekView(context, TODAY), context.lookupExercise);
     expect(totals.map((total) => `${total.group} ${total.completedSetCount}/${total.plannedSetCount}`)).toEqual([
       'chest 0/12',
       'back 6/9',

@@ -1,5 +1,4 @@
-import type { LocalDate } from '../dates/local-date';
-import { listWeekdays } from '../suggestions/training-weekdays';
+import { listWeekdays, type LocalDate } from '../dates/local-date';
 import type { PlanChange } from './plan-changes';
 import { createDayAssignment, listUpcomingVersions } from './plan-edits';
 import type { PlannerContext } from './planner-context';

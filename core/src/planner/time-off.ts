@@ -3,7 +3,7 @@ import type { TimeOffFields } from './day-plan';
 import type { PlanChange } from './plan-changes';
 import type { PlannerContext } from './planner-context';
 
-export const MAX_TIME_OFF_DAY_COUNT = 366;
+const MAX_TIME_OFF_DAY_COUNT = 366;
 
 export type TimeOffError = 'starts_in_past' | 'ends_before_start' | 'too_long';
 

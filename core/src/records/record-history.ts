@@ -1,5 +1,5 @@
 import { groupBy } from 'es-toolkit/array';
-import { compareSessions, type SessionSummary } from '../sessions/session-summary';
+import { compareSessions, type SessionOrderKey, type SessionSummary } from '../sessions/session-summary';
 import { derivePersonalRecords, indexCurrentRecords, type CurrentRecords } from './personal-records';
 import type { PersonalRecord } from './schemas';
 
@@ -19,9 +19,7 @@ export const EMPTY_RECORD_HISTORY: RecordHistory = {
   recordsBySessionId: new Map(),
 };
 
-type SessionPosition = Pick<SessionSummary, 'id' | 'startedAt'>;
-
-function compareRecordToSession(record: PersonalRecord, session: SessionPosition): number {
+function compareRecordToSession(record: PersonalRecord, session: SessionOrderKey): number {
   return compareSessions({ id: record.sessionId, startedAt: record.achievedAt }, session);
 }
 
@@ -48,7 +46,7 @@ export function updateRecordHistory(history: RecordHistory, summaries: readonly 
 /** Returns the records that were current when `session` started. */
 export function getRecordsBefore(
   { records, currentRecords, recordsBySessionId }: RecordHistory,
-  session: SessionPosition,
+  session: SessionOrderKey,
 ): CurrentRecords {
   const isEarlier = (record: PersonalRecord) =>
     record.sessionId !== session.id && compareRecordToSession(record, session) < 0;

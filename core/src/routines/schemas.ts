@@ -7,6 +7,7 @@ import { weightKgSchema } from '../units/weight';
 export const MAX_ROUTINE_ITEMS = 50;
 export const MAX_TARGET_SETS = 20;
 export const MAX_REST_SEC = 3600;
+export const REST_STEP_SEC = 15;
 
 export const restSecSchema = z.int().min(0).max(MAX_REST_SEC);
 

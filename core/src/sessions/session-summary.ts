@@ -97,7 +97,7 @@ export function summarizeSession(session: Session, lookupExercise: LoadTypeLooku
   };
 }
 
-type SessionOrderKey = Pick<SessionSummary, 'id' | 'startedAt'>;
+export type SessionOrderKey = Pick<SessionSummary, 'id' | 'startedAt'>;
 
 /** Orders sessions oldest first. `id` breaks ties, so that every device derives the same order. */
 export function compareSessions(first: SessionOrderKey, second: SessionOrderKey): number {

@@ -14,7 +14,7 @@ export interface StreakInput {
 }
 
 /** Without a plan, this many uncounted days in a row reset the streak. */
-export const UNPLANNED_RESET_DAY_COUNT = 7;
+const UNPLANNED_RESET_DAY_COUNT = 7;
 
 const KIND_CODES = { unplanned: 0, training: 1, rest: 2, time_off: 3 } as const;
 

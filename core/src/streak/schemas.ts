@@ -3,7 +3,6 @@ import { localDateSchema, timestampSchema } from '../common/field-schemas';
 
 /** A date on which the user opened the app. */
 export const appOpenSchema = z.object({ date: localDateSchema, updatedAt: timestampSchema });
-export type AppOpen = z.infer<typeof appOpenSchema>;
 
 export const streakSchema = z.object({
   current: z.int(),

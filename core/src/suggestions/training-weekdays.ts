@@ -1,4 +1,5 @@
 import { maxBy } from 'es-toolkit/array';
+import { listWeekdays } from '../dates/local-date';
 
 /** Day offsets from the first workout, indexed by the number of training days. */
 const SPACED_OFFSETS = [
@@ -11,10 +12,6 @@ const SPACED_OFFSETS = [
   [0, 1, 2, 3, 4, 5],
   [0, 1, 2, 3, 4, 5, 6],
 ];
-
-export function listWeekdays(firstWeekday: number): number[] {
-  return spaceWeekdays(7, firstWeekday);
-}
 
 export function areAdjacentWeekdays(first: number, second: number): boolean {
   return (first + 1) % 7 === second || (second + 1) % 7 === first;

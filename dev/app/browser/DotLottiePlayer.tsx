@@ -17,12 +17,9 @@ function drawFrame(player: DotLottie | null, progress: number): void {
   if (player?.isLoaded) player.setFrame(progress * (player.totalFrames - 1));
 }
 
-export function DotLottiePlayer({ source, progress, style, onLoad, onError }: LottiePlayerProps) {
+export function DotLottiePlayer({ source, progress, style, onError }: LottiePlayerProps) {
   const [player, setPlayer] = useState<DotLottie | null>(null);
-  const handleLoad = useEffectEvent(() => {
-    drawFrame(player, progress.get());
-    onLoad?.();
-  });
+  const handleLoad = useEffectEvent(() => drawFrame(player, progress.get()));
   const handleError = useEffectEvent(() => onError?.());
 
   // DotLottieReact destroys the player, and its listeners, on unmount.

@@ -8,6 +8,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import type { Exercise } from '../../../hooks/use-exercise-lookup';
 import { spacing } from '../../../theme/tokens';
 import { EmptyState } from '../../common/EmptyState';
+import { NO_SCROLL_ANCHORING } from '../../common/scroll-anchoring';
 import { SearchField } from '../../common/SearchField';
 import { Column } from '../../common/Stack';
 import { FilterBar } from './FilterBar';
@@ -15,8 +16,6 @@ import { ResultsFooter } from './ResultsFooter';
 import { type ExerciseResultsOptions, useExerciseResults } from './use-exercise-results';
 import { useLibraryFilter } from './use-library-filter';
 
-// By default the list follows a visible item when the data changes, which would scroll the best match out of view.
-const NO_SCROLL_ANCHORING = { disabled: true };
 // A keystroke replaces every mounted item, so few are mounted outside the viewport.
 const DRAW_DISTANCE = 100;
 

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme/tokens';
 import { Divider } from '../../common/Divider';
 import { IconButton } from '../../common/IconButton';
+import { NO_SCROLL_ANCHORING } from '../../common/scroll-anchoring';
 import { SectionHeader } from '../../common/SectionHeader';
 import { FoodRow } from '../FoodRow';
 
@@ -61,7 +62,7 @@ export function FoodOptionList({ rows, footer, onSelect, onQuickAdd, onEndReache
       ListFooterComponent={footer}
       ListFooterComponentStyle={styles.footer}
       onEndReached={onEndReached}
-      maintainVisibleContentPosition={{ disabled: true }}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
     />

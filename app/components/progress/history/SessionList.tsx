@@ -7,11 +7,11 @@ import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDate } from '../../../locales/date-formats';
 import { spacing } from '../../../theme/tokens';
+import { NO_SCROLL_ANCHORING } from '../../common/scroll-anchoring';
 import { SessionGroupHeader } from './SessionGroupHeader';
 
 /** The list lays out every item that it is given, so it receives a long history in pages. */
 const PAGE_MONTH_COUNT = 12;
-const NO_SCROLL_ANCHORING = { disabled: true };
 
 interface MonthItem {
   id: LocalMonth;

@@ -10,6 +10,7 @@ import { spacing } from '../../../theme/tokens';
 import { Divider } from '../../common/Divider';
 import { EmptyState } from '../../common/EmptyState';
 import { Pill } from '../../common/Pill';
+import { NO_SCROLL_ANCHORING } from '../../common/scroll-anchoring';
 import { SearchField } from '../../common/SearchField';
 import { Column, Row } from '../../common/Stack';
 import { getExerciseName } from '../../workout/exercise-name';
@@ -69,7 +70,7 @@ export function RecordList({ history, display, onSelectExercise }: Omit<Training
           />
         )}
         ItemSeparatorComponent={RowDivider}
-        maintainVisibleContentPosition={{ disabled: true }}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={Keyboard.dismiss}
         ListEmptyComponent={

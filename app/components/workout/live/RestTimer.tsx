@@ -1,3 +1,4 @@
+import { REST_STEP_SEC } from '@ironweek/core/routines/schemas';
 import { findSet, getSetOrdinal, isMainSet, type RestPeriod, type WorkoutDraft } from '@ironweek/core/workout/draft';
 import { adjustRest } from '@ironweek/core/workout/set-sequence';
 import { memo } from 'react';
@@ -14,7 +15,6 @@ import { ProgressBar } from '../../common/ProgressBar';
 import { Column, Row } from '../../common/Stack';
 import { Text } from '../../common/Text';
 import { editDraft, type Logger } from '../logger/logger';
-import { REST_STEP_SEC } from '../RestTimePicker';
 
 function describeRest(logger: Logger, draft: WorkoutDraft): string {
   const { nextSet } = logger.analyzeDraft(draft);
