@@ -4,6 +4,7 @@ import type { User } from '@ironweek/core/accounts/user';
 import { findNativeTreeFaults } from '@ironweek/test/app/native-tree-faults';
 import { buildEntity } from '@ironweek/test/fixtures/entities';
 import { BENCH_PRESS_ID, buildSet } from '@ironweek/test/fixtures/training-history';
+import { buildUser } from '@ironweek/test/fixtures/users';
 import { buildDraftWithSets, DRAFT_IDENTITY } from '@ironweek/test/fixtures/workout-drafts';
 import { createFakeAdapters } from '@ironweek/test/fakes/fake-adapters';
 // The `pure` entry does not unmount after each test, so the app starts once.
@@ -20,25 +21,13 @@ import { saveEntity } from './store/entities';
 import { finishWorkout } from './store/finish-workout';
 import { workoutDraftStore } from './store/workout-draft';
 
-const user: User = {
-  id: randomUUID(),
-  authId: 'lifter@example.com',
-  email: 'lifter@example.com',
-  displayName: 'Test Lifter',
-  avatarUrl: null,
+const user = buildUser({
   role: 'staff',
-  units: 'kg',
-  goal: 'strength',
   level: 'intermediate',
   equipment: ['barbell'],
-  trainingDaysPerWeek: 3,
-  timeZone: 'UTC',
-  disclaimerAcceptedAt: DRAFT_IDENTITY.startedAt,
   onboardingCompleted: false,
-  premium: false,
   createdAt: DRAFT_IDENTITY.startedAt,
-  status: 'active',
-};
+});
 
 /** Every other request fails, so a screen of server data renders its loading and error states. */
 const responsesByUrl: Record<string, object> = {

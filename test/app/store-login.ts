@@ -1,33 +1,12 @@
-import { randomUUID } from 'node:crypto';
-
 import type { PlatformAdapters } from '@ironweek/app/platform/platform-adapters';
 import { AccountManager } from '@ironweek/app/services/account/account-manager';
 import type { SendRequest } from '@ironweek/app/services/api/http-client';
 import type { User } from '@ironweek/core/accounts/user';
+import { buildUser } from '../fixtures/users';
 
 /** Leaves `adapters` as a sign-up would, so that the next launch opens signed in without a server. */
 export async function storeLogin(adapters: PlatformAdapters, overrides: Partial<User> = {}): Promise<User> {
-  const createdAt = new Date().toISOString();
-  const user: User = {
-    id: randomUUID(),
-    authId: 'lifter@example.com',
-    email: 'lifter@example.com',
-    displayName: 'Test Lifter',
-    avatarUrl: null,
-    role: 'trainee',
-    units: 'kg',
-    goal: 'strength',
-    level: 'beginner',
-    equipment: [],
-    trainingDaysPerWeek: 3,
-    timeZone: 'UTC',
-    onboardingCompleted: true,
-    disclaimerAcceptedAt: createdAt,
-    premium: false,
-    createdAt,
-    status: 'active',
-    ...overrides,
-  };
+  const user = buildUser(overrides);
   const manager = new AccountManager({
     ...adapters,
     sendRequest: (async () => ({ accessToken: 'access', refreshToken: 'refresh', user })) as SendRequest,

@@ -3,23 +3,11 @@ import type { User } from '@ironweek/core/accounts/user';
 import { buildEntity } from '../fixtures/entities';
 import { buildSet } from '../fixtures/training-history';
 import { expectAccessible } from './support/accessibility';
-import { enableLock, getField, openSettings, pressButtons, submitSignInForm } from './support/account';
-import { getButton, getPost } from './support/community';
+import { enableLock, openSettings, submitSignInForm } from './support/account';
+import { getPost } from './support/community';
+import { getButton, getField, pressButtons } from './support/controls';
 import { expect, test } from './support/fixtures';
-import type { Phone } from './support/phone';
 import { savePastSession } from './support/workout-page';
-
-/** Returns every key and value in the phone's storage and secure storage. */
-function readStoredText({ page }: Phone): Promise<string> {
-  return page.evaluate(async () => {
-    const { storage, secureStorage } = window.previewDevice;
-    const contents = [storage, secureStorage].map(async (source) => {
-      const keys = await source.listKeys();
-      return [keys, await source.getItems(keys)];
-    });
-    return JSON.stringify(await Promise.all(contents));
-  });
-}
 
 test('settings changed offline survive a relaunch and reach the server', async ({ page, phone, user }) => {
   await savePastSession(user, 1, [buildSet(60, 5)]);
@@ -97,7 +85,7 @@ test('deletion signs out, clears the phone, removes the posts and refuses sign-i
   expect((await follower.get<{ items: unknown[] }>('/feed')).body.items).toHaveLength(2);
   await phone.open(user);
   await expect.poll(() => phone.listNotifications('hydration')).not.toEqual([]);
-  expect(await readStoredText(phone)).toContain(user.id);
+  expect(await phone.readStoredText()).toContain(user.id);
 
   await openSettings(phone);
   await pressButtons(page, 'Delete account');
@@ -111,7 +99,7 @@ test('deletion signs out, clears the phone, removes the posts and refuses sign-i
   await pressButtons(page, 'Delete my account');
 
   await expect(page.getByText('Your account has been deleted')).toBeVisible();
-  expect(await readStoredText(phone)).not.toMatch(new RegExp(`${user.id}|${user.email}`));
+  expect(await phone.readStoredText()).not.toMatch(new RegExp(`${user.id}|${user.email}`));
   expect(await phone.listNotifications('hydration')).toEqual([]);
   await pressButtons(page, 'I already have an account');
   await submitSignInForm(page, user);

@@ -1,18 +1,11 @@
 import { readFile } from 'node:fs/promises';
-import { connectCoach, getCoachLink, issueInviteCode, putTestEntity, sendConsent } from '../server/coach';
+import { connectCoach, getCoachLink, issueInviteCode, sendConsent } from '../server/coach';
 import { saveBenchSession } from '../server/community';
+import { putTestEntity } from '../server/put-entity';
 import { expectAccessible } from './support/accessibility';
 import { openClient, openProfileRow, submitCode } from './support/coach';
-import { getButton } from './support/community';
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import type { Phone } from './support/phone';
-
-function readAllStoredValues({ page }: Phone): Promise<string> {
-  return page.evaluate(async () => {
-    const { storage } = window.previewDevice;
-    return JSON.stringify(await storage.getItems(await storage.listKeys()));
-  });
-}
 
 test('a declined consent leaves the link pending and the coach sees nothing', async ({
   page,
@@ -92,7 +85,7 @@ test('a disconnect ends the open client view, and the assigned routine remains',
   await page.getByRole('tab', { name: 'Training' }).click();
   await getButton(page, /^Heavy day/).click();
   await expect(page.getByText('Felt dizzy')).toBeVisible();
-  const storedValues = await readAllStoredValues(phone);
+  const storedValues = await phone.readStoredText();
   expect(storedValues).toContain('Bench block');
   expect(storedValues).not.toMatch(/meniscus|dizzy|Heavy day/);
 

@@ -3,7 +3,8 @@ import { getDeviceDate } from '@ironweek/core/dates/local-date';
 import { buildEntity } from '../fixtures/entities';
 import { listIds, publishPost, saveBenchSession } from '../server/community';
 import { expectAccessible } from './support/accessibility';
-import { chooseGalleryPhoto, getButton, getPost, openProfileBySearch } from './support/community';
+import { chooseGalleryPhoto, getPost, openProfileBySearch } from './support/community';
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { WorkoutPage } from './support/workout-page';
 

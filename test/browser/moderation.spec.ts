@@ -1,5 +1,6 @@
 import { publishPost, sendReport } from '../server/community';
-import { getButton, getPost, openModerationQueue } from './support/community';
+import { getPost, openModerationQueue } from './support/community';
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 test('the third report hides a post, and a dismissal restores it', async ({

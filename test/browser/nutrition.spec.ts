@@ -1,15 +1,9 @@
 import type { MealEntry } from '@ironweek/core/nutrition/schemas';
-import type { Page } from '@playwright/test';
+import { listAllItems } from '../server/list-all-items';
 import { expectAccessible } from './support/accessibility';
-import { expect, test, type BrowserTestUser } from './support/fixtures';
+import { getButton, getField } from './support/controls';
+import { expect, test } from './support/fixtures';
 import { takePlatePhoto } from './support/plate-photos';
-
-const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-const getField = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-
-async function listItems<Item>(user: BrowserTestUser, path: string): Promise<Item[]> {
-  return (await user.get<{ items: Item[] }>(path)).body.items;
-}
 
 test('logs 200 g of a 130 kcal food as 260 kcal, then edits, moves, deletes and copies it', async ({
   page,
@@ -52,7 +46,7 @@ test('logs 200 g of a 130 kcal food as 260 kcal, then edits, moves, deletes and 
   await getButton(page, 'Copy from another day').click();
   await getButton(page, /^Today White rice/).click();
   const expectedEntry = { meal: 'dinner', grams: 237, kcal: 308.1 };
-  await expect.poll(() => listItems(user, '/meals')).toMatchObject([expectedEntry, expectedEntry]);
+  await expect.poll(() => listAllItems(user, '/meals')).toMatchObject([expectedEntry, expectedEntry]);
 });
 
 test('a failed scan opens Add food and saves nothing; a corrected estimate is saved on confirmation', async ({
@@ -83,13 +77,13 @@ test('a failed scan opens Add food and saves nothing; a corrected estimate is sa
   await getButton(page, 'Add a missing food').click();
   await page.getByRole('searchbox').fill('olive oil');
   await getButton(page, 'Add Olive oil').click();
-  expect(await listItems(user, '/meals')).toEqual([]);
+  expect(await listAllItems(user, '/meals')).toEqual([]);
 
   await getButton(page, 'Confirm meal').dblclick();
   const listCalories = async () =>
-    Object.fromEntries((await listItems<MealEntry>(user, '/meals')).map(({ label, kcal }) => [label, kcal]));
+    Object.fromEntries((await listAllItems<MealEntry>(user, '/meals')).map(({ label, kcal }) => [label, kcal]));
   await expect.poll(listCalories).toEqual({ Rice: 420, 'Chicken breast': 231, 'Olive oil': 119.34 });
-  expect(await listItems(user, '/meals')).toMatchObject(
+  expect(await listAllItems(user, '/meals')).toMatchObject(
     Array(3).fill({ photoUrl: expect.stringMatching(/^\/media\//) }),
   );
 });
@@ -141,11 +135,11 @@ test('an offline day of meals, water and metrics syncs exactly once', async ({ p
 
   await phone.goOnline();
   await expect
-    .poll(() => listItems(user, '/meals'))
+    .poll(() => listAllItems(user, '/meals'))
     .toMatchObject(Array(2).fill({ label: 'Whey', kcal: 120, proteinG: 24 }));
   await expect(pendingBadges).toHaveCount(0);
-  expect(await listItems(user, '/water')).toMatchObject([{ ml: 250 }, { ml: 250 }]);
-  expect(await listItems(user, '/metrics')).toMatchObject([{ weightKg: 82.4, energy: 4 }]);
+  expect(await listAllItems(user, '/water')).toMatchObject([{ ml: 250 }, { ml: 250 }]);
+  expect(await listAllItems(user, '/metrics')).toMatchObject([{ weightKg: 82.4, energy: 4 }]);
 });
 
 test('suggests targets from a bodyweight logged for a past day, and saves edited ones', async ({

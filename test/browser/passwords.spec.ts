@@ -1,5 +1,5 @@
-import { getField, openSettings, pressButtons } from './support/account';
-import { getButton } from './support/community';
+import { openSettings } from './support/account';
+import { getButton, getField, pressButtons } from './support/controls';
 import { type BrowserTestUser, expect, test } from './support/fixtures';
 
 const NEW_PASSWORD = 'chalk-and-iron-2';

@@ -1,6 +1,7 @@
 import { expectAccessible } from './support/accessibility';
+import { pressButtons } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { beginDrag, beginTouchDrag, getDate, getDay, getWeekdayName, pressButtons, seedPlan } from './support/planner';
+import { beginDrag, beginTouchDrag, getDate, getDay, getWeekdayName, seedPlan } from './support/planner';
 
 test('dragging moves and swaps days offline, the menu does the same, and a move can be undone', async ({
   page,

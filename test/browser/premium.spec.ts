@@ -1,7 +1,8 @@
 import type { User } from '@ironweek/core/accounts/user';
 
 import { buildFakeReceipt } from '../fakes/fake-receipts';
-import { openPremium, pressButtons } from './support/account';
+import { openPremium } from './support/account';
+import { pressButtons } from './support/controls';
 import { type BrowserTestUser, expect, test } from './support/fixtures';
 
 const PURCHASE_BUTTON = 'Unlock for $19.99';

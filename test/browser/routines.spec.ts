@@ -2,8 +2,9 @@ import { getCatalogExercise } from '@ironweek/catalog/exercises/exercise-catalog
 import { createPageSchema } from '@ironweek/core/common/pagination';
 import { routineSchema } from '@ironweek/core/routines/schemas';
 
+import { pressButtons } from './support/controls';
 import { type BrowserTestUser, expect, test } from './support/fixtures';
-import { beginDrag, getDay, getWeekdayName, pressButtons, seedPlan } from './support/planner';
+import { beginDrag, getDay, getWeekdayName, seedPlan } from './support/planner';
 
 async function waitForOnlyRoutine(user: BrowserTestUser) {
   const listRoutines = async () => createPageSchema(routineSchema).parse((await user.get('/routines')).body).items;

@@ -2,8 +2,8 @@ import { readFile } from 'node:fs/promises';
 import { AMBIGUOUS_DATE_EXPORT, STRONG_EXPORT } from '../fixtures/workout-exports';
 import { listSessions, postImport } from '../server/imports';
 import { expectAccessible } from './support/accessibility';
-import { openSettings, pressButtons } from './support/account';
-import { getButton } from './support/community';
+import { openSettings } from './support/account';
+import { getButton, pressButtons } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { chooseImportFile, chooseOption, openImport } from './support/transfer';
 

@@ -1,5 +1,5 @@
-import { enableLock, getField, openPremium, openSettings, pressButtons } from '../browser/support/account';
-import { getButton } from '../browser/support/community';
+import { enableLock, openPremium, openSettings } from '../browser/support/account';
+import { getButton, getField, pressButtons } from '../browser/support/controls';
 import { defineScreens } from './support/define-screens';
 
 const SETTINGS_PAGES = {

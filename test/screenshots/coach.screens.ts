@@ -1,5 +1,5 @@
 import { openClient, openProfileRow, submitCode } from '../browser/support/coach';
-import { getButton } from '../browser/support/community';
+import { getButton } from '../browser/support/controls';
 import { connectCoach, issueInviteCode } from '../server/coach';
 import { defineScreens } from './support/define-screens';
 

@@ -1,6 +1,7 @@
 import { drawBarbellPhoto } from '@ironweek/dev/demo-data/barbell-photo';
 
-import { chooseGalleryPhoto, getButton, getPost } from '../browser/support/community';
+import { chooseGalleryPhoto, getPost } from '../browser/support/community';
+import { getButton } from '../browser/support/controls';
 import { defineScreens } from './support/define-screens';
 
 defineScreens('community', [

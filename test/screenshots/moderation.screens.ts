@@ -1,4 +1,5 @@
-import { getButton, openModerationQueue } from '../browser/support/community';
+import { openModerationQueue } from '../browser/support/community';
+import { getButton } from '../browser/support/controls';
 import { defineScreens } from './support/define-screens';
 
 defineScreens('moderation', [

@@ -1,4 +1,5 @@
-import { pressButtons, seedPlan } from '../browser/support/planner';
+import { pressButtons } from '../browser/support/controls';
+import { seedPlan } from '../browser/support/planner';
 import { WorkoutPage } from '../browser/support/workout-page';
 import { defineScreens } from './support/define-screens';
 

@@ -1,5 +1,5 @@
-import { openSettings, pressButtons } from '../browser/support/account';
-import { getButton } from '../browser/support/community';
+import { openSettings } from '../browser/support/account';
+import { getButton, pressButtons } from '../browser/support/controls';
 import { chooseImportFile, chooseOption, openImport } from '../browser/support/transfer';
 import { AMBIGUOUS_DATE_EXPORT, STRONG_EXPORT } from '../fixtures/workout-exports';
 import { defineScreens } from './support/define-screens';

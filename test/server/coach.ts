@@ -1,9 +1,7 @@
 import type { InviteCode } from '@ironweek/core/coach/invite-codes';
 import { COACH_SCOPES, type CoachLink, type CoachScope } from '@ironweek/core/coach/links';
 import type { Routine } from '@ironweek/core/routines/schemas';
-import { getEntityKey, getEntityPath, type Entity, type EntityType } from '@ironweek/core/sync/registry';
 import type { ApiClient } from '@ironweek/dev/server/api-client';
-import { buildEntity } from '../fixtures/entities';
 
 type Account = ApiClient & { id: string };
 
@@ -33,15 +31,4 @@ export async function getCoachLink(trainee: ApiClient): Promise<CoachLink> {
 
 export function sendAssignment(coach: ApiClient, trainee: Account, routineId: string) {
   return coach.post<Routine>(`/coach/clients/${trainee.id}/routines`, { routineId });
-}
-
-export async function putTestEntity<Type extends EntityType>(
-  owner: ApiClient,
-  type: Type,
-  overrides?: Partial<Entity<Type>>,
-): Promise<Entity<Type>> {
-  const entity = buildEntity(type, overrides);
-  const { status } = await owner.put(getEntityPath(type, getEntityKey(type, entity)), entity);
-  if (status !== 200) throw new Error(`saving the ${type} answered ${status}`);
-  return entity;
 }

@@ -1,15 +1,7 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
-import { getButton } from './community';
+import { getField, pressButtons } from './controls';
 import type { Phone } from './phone';
-
-export function getField(page: Page, name: string): Locator {
-  return page.getByRole('textbox', { name, exact: true });
-}
-
-export async function pressButtons(page: Page, ...names: (string | RegExp)[]): Promise<void> {
-  for (const name of names) await getButton(page, name).click();
-}
 
 export async function openSettings(phone: Phone): Promise<void> {
   await phone.getTab('Profile').click();

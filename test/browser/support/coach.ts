@@ -1,4 +1,4 @@
-import { getButton } from './community';
+import { getButton } from './controls';
 import type { Phone } from './phone';
 
 export async function openProfileRow(phone: Phone, title: string): Promise<void> {

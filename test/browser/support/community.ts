@@ -1,11 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { createTestImage } from '../../server/test-photos';
+import { getButton } from './controls';
 import type { Phone } from './phone';
-
-export function getButton(scope: Page | Locator, name: string | RegExp): Locator {
-  return scope.getByRole('button', { name, exact: true });
-}
 
 export function getPost(page: Page, authorName: string): Locator {
   return page.getByRole('article', { name: `Post by ${authorName}` });

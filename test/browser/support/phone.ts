@@ -94,6 +94,18 @@ export class Phone {
     return state[list].filter((notification) => notification.group === group);
   }
 
+  /** Returns every key and value in the phone's storage and secure storage. */
+  readStoredText(): Promise<string> {
+    return this.page.evaluate(async () => {
+      const { storage, secureStorage } = window.previewDevice;
+      const contents = [storage, secureStorage].map(async (source) => {
+        const keys = await source.listKeys();
+        return [keys, await source.getItems(keys)];
+      });
+      return JSON.stringify(await Promise.all(contents));
+    });
+  }
+
   private async waitUntilStarted(): Promise<void> {
     await this.page.waitForFunction(() => window.previewDevice.getAccountStatus() !== 'starting');
   }

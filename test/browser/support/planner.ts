@@ -90,7 +90,3 @@ export async function beginTouchDrag(source: Locator, target: Locator): Promise<
   }
   return () => session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
-
-export async function pressButtons(scope: Page | Locator, ...names: (string | RegExp)[]): Promise<void> {
-  for (const name of names) await scope.getByRole('button', { name, exact: true }).click();
-}

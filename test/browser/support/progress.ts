@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { getButton } from './controls';
 import { getExerciseItem } from './exercise-library';
 import type { Phone } from './phone';
 
@@ -15,7 +16,7 @@ export function getSessionCards(page: Page) {
 }
 
 export function getBackButton(page: Page) {
-  return page.getByRole('button', { name: 'Back', exact: true });
+  return getButton(page, 'Back');
 }
 
 /** Opens the overview, and then the screen of `linkName`. */

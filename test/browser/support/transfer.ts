@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { openSettings, pressButtons } from './account';
+import { openSettings } from './account';
+import { pressButtons } from './controls';
 import type { Phone } from './phone';
 
 export async function openImport(phone: Phone): Promise<void> {

@@ -5,7 +5,10 @@ import type { Session, SetEntry } from '@ironweek/core/sessions/schemas';
 import type { ApiClient } from '@ironweek/dev/server/api-client';
 import { expect, type Locator, type Page } from '@playwright/test';
 import { range } from 'es-toolkit/math';
-import { BENCH_PRESS_ID, buildSessionOn } from '../../fixtures/training-history';
+import { buildSessionOn } from '../../fixtures/training-history';
+import { buildRoutineItems } from '../../fixtures/workout-drafts';
+import { getButton, pressButtons } from './controls';
+import { getExerciseSearch } from './exercise-library';
 
 function getUtcToday(): string {
   return new Date().toISOString().slice(0, 10);
@@ -22,18 +25,11 @@ export async function savePastSession(
   return session;
 }
 
-/** Saves a routine and plans it for every weekday. An item defaults to a bench press of 3 x 5. Returns its id. */
+/** Saves a routine and plans it for every weekday. Returns its id. */
 export async function planDailyRoutine(user: ApiClient, itemOverrides: Partial<RoutineItem>[]): Promise<string> {
   const routineId = randomUUID();
   const updatedAt = new Date().toISOString();
-  const items = itemOverrides.map((overrides, order) => ({
-    exerciseId: BENCH_PRESS_ID,
-    order,
-    targetSets: 3,
-    targetReps: 5,
-    restSec: 120,
-    ...overrides,
-  }));
+  const items = buildRoutineItems(itemOverrides);
   await user.put(`/routines/${routineId}`, { name: 'Upper body', items, updatedAt });
   const days = range(7).map((weekday) => ({ weekday, routineId, isRest: false }));
   await user.put('/plan', { effectiveDate: getUtcToday(), days, updatedAt });
@@ -49,7 +45,7 @@ export class WorkoutPage {
   }
 
   getButton(name: string | RegExp): Locator {
-    return this.page.getByRole('button', { name, exact: true });
+    return getButton(this.page, name);
   }
 
   /** `label` is, for example, `Set 1 weight`. */
@@ -64,7 +60,7 @@ export class WorkoutPage {
   }
 
   async pressButtons(...names: (string | RegExp)[]): Promise<void> {
-    for (const name of names) await this.getButton(name).click();
+    await pressButtons(this.page, ...names);
   }
 
   async startWithExercise(exerciseName: string): Promise<void> {
@@ -74,7 +70,7 @@ export class WorkoutPage {
 
   async addExercise(exerciseName: string): Promise<void> {
     await this.pressButtons('Add exercises');
-    await this.page.getByRole('searchbox', { name: 'Search exercises' }).fill(exerciseName);
+    await getExerciseSearch(this.page).fill(exerciseName);
     await this.page
       .getByRole('checkbox', { name: new RegExp(`^${exerciseName}`) })
       .first()
@@ -83,8 +79,7 @@ export class WorkoutPage {
   }
 
   async typeOnPad(text: string): Promise<void> {
-    for (const key of text)
-      await this.pad.getByRole('button', { name: key === '.' ? 'Decimal point' : key, exact: true }).click();
+    for (const key of text) await pressButtons(this.pad, key === '.' ? 'Decimal point' : key);
   }
 
   async tickSets(...setNumbers: number[]): Promise<void> {
