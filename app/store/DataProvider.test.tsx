@@ -147,7 +147,7 @@ describe('signing out', () => {
 });
 
 describe('getErrorMessage', () => {
-  it('words a full storage', async () => {
+  it('describes a full storage', async () => {
     await launchWithHook(useDraft);
     jest.spyOn(adapters.storage, 'setItem').mockRejectedValue(new Error('database or disk is full'));
     expect(await saveEntity('water', buildEntity('water')).catch(getErrorMessage)).toContain('storage is full');
@@ -158,7 +158,7 @@ describe('getErrorMessage', () => {
     [new ApiError('http_502', 502, ''), "isn't responding"],
     [new ApiError('invalid_invite_code', 400, ''), 'Code not valid'],
     [new ApiError('code_of_a_later_release', 400, ''), 'Something went wrong'],
-  ])('words %p as %p', (error, expectedText) => {
+  ])('describes %p as %p', (error, expectedText) => {
     expect(getErrorMessage(error, { invalid_invite_code: 'Code not valid' })).toContain(expectedText);
   });
 });

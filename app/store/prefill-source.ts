@@ -14,7 +14,7 @@ export async function loadPrefillSource(
   const entries = await Promise.all(
     uniq(items.map((item) => item.exerciseId)).map(async (exerciseId) => {
       const [summary] = findRecentSessions(summaries, exerciseId, { limit: 1, startedBefore });
-      // An unreadable session only costs the prefill; it must not prevent a workout.
+      // An unreadable session skips the prefill; it must not prevent a workout.
       return [exerciseId, summary && (await loadSession(summary.id).catch(() => undefined))] as const;
     }),
   );

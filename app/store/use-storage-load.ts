@@ -17,8 +17,8 @@ export function useStorageLoad(load: Load | null): StorageLoad {
   useEffect(() => {
     if (!isLoading) return;
     let isCurrent = true;
-    const settle = (error: Error | null) => isCurrent && setResult({ load, error });
-    load().then(() => settle(null), settle);
+    const storeResult = (error: Error | null) => isCurrent && setResult({ load, error });
+    load().then(() => storeResult(null), storeResult);
     return () => {
       isCurrent = false;
     };

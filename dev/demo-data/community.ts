@@ -119,27 +119,27 @@ async function publishDemoPost(context: DemoContext, demoPost: DemoPost): Promis
 }
 
 /** Leaves an auto-hidden post and a reported comment in the queue, and one dismissal in the history. */
-async function fileReports(context: DemoContext): Promise<void> {
+async function createReports(context: DemoContext): Promise<void> {
   const { moderator, lifters } = context;
-  const [spammer, author, heckler] = [
+  const [spammer, author, commenter] = [
     getMember(context, 'kenji'),
     getMember(context, 'hannah'),
     getMember(context, 'marcus'),
   ];
-  const { body: advert } = await spammer.post<Post>('/posts', {
+  const { body: spamPost } = await spammer.post<Post>('/posts', {
     text: 'Add 40 kg to your bench in 10 days with my secret powder. Message me for a discount code!',
   });
   for (const [index, reporter] of lifters.slice(0, 3).entries()) {
     const note = index === 0 ? 'This is not like him. Account taken over?' : undefined;
-    await reporter.post('/reports', { targetType: 'post', targetId: advert.id, reason: 'spam', note });
+    await reporter.post('/reports', { targetType: 'post', targetId: spamPost.id, reason: 'spam', note });
   }
 
   const { body: post } = await author.post<Post>('/posts', { text: 'First full push-up from the floor!' });
-  const { body: comment } = await heckler.post<PostComment>(`/posts/${post.id}/comments`, {
+  const { body: comment } = await commenter.post<PostComment>(`/posts/${post.id}/comments`, {
     text: "One? That's not worth a post.",
   });
   await author.post('/reports', { targetType: 'comment', targetId: comment.id, reason: 'abuse' });
-  const profileTarget = { targetType: 'user', targetId: heckler.id };
+  const profileTarget = { targetType: 'user', targetId: commenter.id };
   await author.post('/reports', { ...profileTarget, reason: 'other' });
   await moderator.post('/moderation/actions', { ...profileTarget, action: 'dismiss' });
 }
@@ -147,5 +147,5 @@ async function fileReports(context: DemoContext): Promise<void> {
 export const loadCommunityDemoData: DemoDataLoader = async (context) => {
   await connectMembers(context);
   for (const demoPost of demoPosts) await publishDemoPost(context, demoPost);
-  await fileReports(context);
+  await createReports(context);
 };

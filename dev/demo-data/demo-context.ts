@@ -14,7 +14,7 @@ export interface DemoContext {
   lifters: DemoUser[];
   /** The date on which every demo account signed up, 26 weeks before `today`. */
   signUpDate: LocalDate;
-  /** In this machine's time zone, which is also that of the accounts. */
+  /** In the host's time zone, which is also that of the accounts. */
   today: LocalDate;
   /** Seeded per feature, so that a change to one feature's data leaves the others' unchanged. */
   random: RandomSource;

@@ -47,8 +47,8 @@ test('a suspended user is told why and cannot post until reinstated', async ({
   createUser,
   createPhone,
 }) => {
-  const offender = await createUser({ displayName: 'Sid Spammer' });
-  await sendReport(user, 'post', (await publishPost(offender)).id);
+  const reportedUser = await createUser({ displayName: 'Sid Spammer' });
+  await sendReport(user, 'post', (await publishPost(reportedUser)).id);
   await phone.open(await createUser({ role: 'staff' }));
   await openModerationQueue(phone);
   await getButton(getPost(page, 'Sid Spammer'), 'Suspend').click();
@@ -57,16 +57,16 @@ test('a suspended user is told why and cannot post until reinstated', async ({
   await getButton(page.getByRole('dialog'), 'Suspend').click();
   await page.getByRole('tab', { name: 'Suspended' }).click();
 
-  const offenderPhone = await createPhone();
-  await offenderPhone.open(offender);
-  await offenderPhone.getTab('Community').click();
-  await expect(offenderPhone.page.getByText('Reason: spam. “No adverts, please.”')).toBeVisible();
-  await expect(getButton(offenderPhone.page, 'New post')).toBeDisabled();
+  const reportedUserPhone = await createPhone();
+  await reportedUserPhone.open(reportedUser);
+  await reportedUserPhone.getTab('Community').click();
+  await expect(reportedUserPhone.page.getByText('Reason: spam. “No adverts, please.”')).toBeVisible();
+  await expect(getButton(reportedUserPhone.page, 'New post')).toBeDisabled();
 
   await getButton(page, 'Reinstate').click();
   await getButton(page.getByRole('dialog'), 'Reinstate').click();
   await expect(page.getByText('No one is suspended')).toBeVisible();
-  await offenderPhone.setAppState('background');
-  await offenderPhone.setAppState('active');
-  await expect(getButton(offenderPhone.page, 'New post')).toBeEnabled();
+  await reportedUserPhone.setAppState('background');
+  await reportedUserPhone.setAppState('active');
+  await expect(getButton(reportedUserPhone.page, 'New post')).toBeEnabled();
 });

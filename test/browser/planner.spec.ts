@@ -68,7 +68,7 @@ test('a plan edit leaves last week and the streak unchanged', async ({ page, pho
   expect((await user.get('/streak')).body).toMatchObject({ longest: 4 });
 });
 
-test('a warning and a missed workout each take one tap, and time off silences the reminder', async ({
+test('a warning and a missed workout each take one tap, and time off cancels the reminder', async ({
   page,
   phone,
   user,

@@ -48,7 +48,7 @@ test('shows why a change failed, and sends its dependent once it is discarded', 
   expect(await listAllItems(user, '/sessions')).toHaveLength(1);
 });
 
-test('downloads the history on a new phone, and lets the user go on when it pauses', async ({
+test('downloads the history on a new phone, and lets the user continue when it pauses', async ({
   page,
   phone,
   user,
@@ -81,7 +81,7 @@ test("records the app-open date at launch and at midnight, and sends the phone's
   await expect.poll(listOpenDates).toEqual(['2031-05-05', '2031-05-04']);
 });
 
-test('says so when a workout in progress cannot be stored', async ({ page, phone, user }) => {
+test('shows an error when a workout in progress cannot be stored', async ({ page, phone, user }) => {
   await phone.open(user);
   await page.evaluate(() => {
     const { storage } = window.previewDevice;

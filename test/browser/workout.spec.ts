@@ -182,7 +182,7 @@ test('at 360 x 640, the number pad never covers the edited row, and a deleted se
   await expect(page.getByRole('checkbox')).toHaveCount(10);
 });
 
-test('editing or deleting a past session removes its record, says so and leaves an open draft alone', async ({
+test('editing or deleting a past session removes its record, reports that and keeps an open draft', async ({
   page,
   phone,
   user,

@@ -6,7 +6,7 @@ const FIXED_PLATE: DetectedFood[] = [
   { name: 'broccoli', grams: 90, proteinG: 2.5, carbsG: 6, fatG: 0.3 },
 ];
 
-/** Sees the same plate in every photo. */
+/** Returns the same foods for every photo. */
 export const fixedPlateEstimator: PlateEstimator = { detectFoods: () => Promise.resolve(FIXED_PLATE) };
 
 export const failingPlateEstimator: PlateEstimator = {

@@ -30,7 +30,7 @@ function ReminderSchedule({ settings }: Pick<ReminderInput, 'settings'>) {
   return null;
 }
 
-/** Keeps the water notifications in step with the settings and the logs. */
+/** Keeps the water notifications synchronised with the settings and the logs. */
 export function HydrationReminders() {
   const settings = useSingleton('hydrationSettings', DEFAULT_HYDRATION_SETTINGS);
   useReminderCancellation('hydration', settings.remindersEnabled);

@@ -47,7 +47,7 @@ export function JustificationSheet({
     ...t(`moderation.reasons.${value}`, { returnObjects: true }),
   }));
 
-  async function closeUnlessEditing() {
+  async function requestClose() {
     if (form.state.values.note === '' || (await confirmDiscardChanges())) onClose();
   }
 
@@ -57,7 +57,7 @@ export function JustificationSheet({
     </form.AppForm>
   );
   return (
-    <Sheet isOpen footer={footer} onClose={closeUnlessEditing} {...props}>
+    <Sheet isOpen footer={footer} onClose={requestClose} {...props}>
       <form.AppField name="reason">
         {({ state, handleChange }) => (
           <FieldFrame

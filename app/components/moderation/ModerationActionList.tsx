@@ -1,8 +1,7 @@
-import { getDeviceDate } from '@ironweek/core/dates/local-date';
 import type { ModerationAction } from '@ironweek/core/moderation/schemas';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
-import { formatDate, formatTime } from '../../locales/date-formats';
+import { formatInstantDate, formatTime } from '../../locales/date-formats';
 import { useModerationActionsQuery } from '../../services/api/moderation';
 import { spacing } from '../../theme/tokens';
 import { Button } from '../common/Button';
@@ -32,7 +31,7 @@ function ModerationActionCard({ entry, canReinstate }: { entry: ModerationAction
       <Text variant="caption" color="textSecondary">
         {t('moderation.queue.decidedBy', {
           name: moderator?.displayName ?? t('moderation.queue.deletedAccount'),
-          date: formatDate(getDeviceDate(new Date(createdAt)), 'withYear'),
+          date: formatInstantDate(createdAt),
           time: formatTime(createdAt),
         })}
       </Text>

@@ -25,7 +25,7 @@ interface DayTileProps {
   day: DayView;
   /** Muscles that lack recovery on this day. They are listed first and highlighted. */
   warnedMuscles?: readonly Muscle[];
-  /** The tile's part in a drag: the one in hand, the place it left, or the place under it. */
+  /** The tile's role in a drag: the dragged tile, its source cell, or the cell under the pointer. */
   dragRole?: 'lifted' | 'source' | 'target';
 }
 

@@ -36,7 +36,7 @@ export function DayWorkout({ day, onMove, onClose }: DayWorkoutProps) {
   const { routine, date } = day;
   const freeDay = day.state === 'missed' && routine ? findNextFreeDay(context) : undefined;
 
-  const closeThen = (action: () => unknown) => () => {
+  const createClosingHandler = (action: () => unknown) => () => {
     onClose();
     action();
   };
@@ -62,14 +62,14 @@ export function DayWorkout({ day, onMove, onClose }: DayWorkoutProps) {
                   icon={Play}
                   isIconFilled
                   label={t('planner.day.start')}
-                  onPress={closeThen(() => startWorkout({ routine }))}
+                  onPress={createClosingHandler(() => startWorkout({ routine }))}
                 />
               )}
               {freeDay && (
                 <Button
                   {...ACTION_PROPS}
                   label={getRescheduleLabel(freeDay)}
-                  onPress={closeThen(() => commitMove(day, freeDay))}
+                  onPress={createClosingHandler(() => commitMove(day, freeDay))}
                 />
               )}
               {(day.state === 'planned' || freeDay) && (
@@ -85,7 +85,7 @@ export function DayWorkout({ day, onMove, onClose }: DayWorkoutProps) {
                   {...ACTION_PROPS}
                   icon={Pencil}
                   label={t('common.edit')}
-                  onPress={closeThen(() => navigation.navigate('RoutineEditor', { routineId: routine.id }))}
+                  onPress={createClosingHandler(() => navigation.navigate('RoutineEditor', { routineId: routine.id }))}
                 />
               )}
             </Row>
@@ -99,7 +99,7 @@ export function DayWorkout({ day, onMove, onClose }: DayWorkoutProps) {
           size="medium"
           icon={Plus}
           label={t('planner.day.logWorkout')}
-          onPress={closeThen(() => navigation.navigate('SessionEditor', { date }))}
+          onPress={createClosingHandler(() => navigation.navigate('SessionEditor', { date }))}
         />
       )}
     </>

@@ -12,10 +12,10 @@ function ReminderSchedule({ reminderTime }: { reminderTime: string }) {
   const buildSchedule = useCallback(
     () => ({
       channelName: i18n.t('planner.reminder.channelName'),
-      notifications: listTrainingReminders(context, reminderTime, new Date()).map(({ fireAt, routine }) => ({
+      notifications: listTrainingReminders(context, reminderTime, new Date()).map(({ triggerAt, routine }) => ({
         title: i18n.t('planner.reminder.notificationTitle', { name: routine.name }),
         body: formatRoutineTotals(routine.items),
-        triggerAtMs: fireAt.getTime(),
+        triggerAtMs: triggerAt.getTime(),
       })),
     }),
     [context, reminderTime],
@@ -24,7 +24,7 @@ function ReminderSchedule({ reminderTime }: { reminderTime: string }) {
   return null;
 }
 
-/** Keeps the training-day notifications in step with the plan. */
+/** Keeps the training-day notifications synchronised with the plan. */
 export function TrainingReminders() {
   const { reminderTime } = useSingleton('plannerPreferences', DEFAULT_PLANNER_PREFERENCES);
   useReminderCancellation('training_day', Boolean(reminderTime));

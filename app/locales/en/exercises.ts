@@ -39,8 +39,6 @@ export const exercises = {
     preview: 'How to do {{name}}',
   },
   bodyMap: {
-    front: 'Front',
-    back: 'Back',
     muscles: 'Muscles',
     bodyAreas: 'Body area',
     worked: 'Muscles worked, most first: {{muscles}}',

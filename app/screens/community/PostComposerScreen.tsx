@@ -33,7 +33,7 @@ import { useSessionSummary } from '../../store/sessions';
 const mutationKey = ['publish-post'];
 const PHOTO_OPTIONS = { maxEdgePx: 1600 };
 
-/** A workout alone is not worth keeping: it would surprise the user in their next post. */
+/** Clears a draft that has only a `sessionId`, so that the next post does not inherit it. */
 function dropUnwrittenDraft(): void {
   const { text, photo, postId } = usePostDraft.getState();
   if (!text && !photo && !postId) clearPostDraft();

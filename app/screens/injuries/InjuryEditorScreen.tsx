@@ -44,13 +44,13 @@ export function InjuryEditorScreen({ route, navigation }: ScreenProps<'InjuryEdi
   const form = useAppForm({
     defaultValues,
     ...createSchemaValidation(formSchema),
-    onSubmit: ({ value }) => leaveAfter(() => saveEntity('injury', formSchema.parse(value))),
+    onSubmit: ({ value }) => writeAndLeaveScreen(() => saveEntity('injury', formSchema.parse(value))),
     // The field can be scrolled out of view.
     onSubmitInvalid: ({ value }) => value.bodyArea === null && showErrorToast(t('injuries.form.bodyAreaRequired')),
   });
   const { allowLeave } = useUnsavedChangesGuard(useStore(form.store, ({ values }) => !isEqual(values, defaultValues)));
 
-  async function leaveAfter(write: () => Promise<unknown>): Promise<void> {
+  async function writeAndLeaveScreen(write: () => Promise<unknown>): Promise<void> {
     try {
       await write();
       allowLeave();
@@ -72,7 +72,11 @@ export function InjuryEditorScreen({ route, navigation }: ScreenProps<'InjuryEdi
           title={t(storedInjury ? 'injuries.editTitle' : 'injuries.add')}
           actions={
             storedInjury && (
-              <IconButton icon={Trash2} label={t('injuries.form.delete')} onPress={() => leaveAfter(deleteInjury)} />
+              <IconButton
+                icon={Trash2}
+                label={t('injuries.form.delete')}
+                onPress={() => writeAndLeaveScreen(deleteInjury)}
+              />
             )
           }
         />

@@ -30,7 +30,7 @@ export function PlanSection() {
   const context = usePlannerContext();
   const injuries = useEntities('injury');
   // The advice below the grid renders after the first paint.
-  const isAdviceShown = useDeferredValue(true, false);
+  const isFirstRenderDone = useDeferredValue(true, false);
   const [weekOffset, setWeekOffset] = useState(0);
   const [selectedDate, setSelectedDate] = useState<LocalDate | null>(null);
 
@@ -54,7 +54,7 @@ export function PlanSection() {
           action={{ label: t('planner.planWeek.title'), onPress: () => navigation.navigate('PlanWeek') }}
         />
       )}
-      {isAdviceShown && (
+      {isFirstRenderDone && (
         <>
           <PlanWarnings context={context} warnings={warnings} />
           <AdjustedWeekCard context={context} weekStart={weekStart} />

@@ -64,6 +64,6 @@ export function useFollowMutation(userId: string) {
 
 export async function setUserBlocked(userId: string, isBlocked: boolean): Promise<void> {
   await requestApi({ method: isBlocked ? 'PUT' : 'DELETE', url: `/blocks/${userId}` });
-  // A block reaches beyond the community: it also ends a coach link.
+  // All queries are invalidated, because a block also ends a coach link.
   void queryClient.invalidateQueries();
 }

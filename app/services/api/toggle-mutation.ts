@@ -11,7 +11,7 @@ interface ToggleOptions {
 
 /** Returns a function that shows a change at once, sends changes in order, and reverts and rejects on a failure. */
 export function useToggleMutation(options: ToggleOptions): (isOn: boolean) => Promise<void> {
-  // The options travel as variables, because a recycled list row replaces them while a request is pending.
+  // The options are passed as mutation variables, because a recycled list row replaces them while a request is pending.
   const { mutateAsync } = useMutation({
     scope: { id: options.url },
     mutationFn: ({ url, isOn }: ToggleOptions & { isOn: boolean }) =>

@@ -11,7 +11,7 @@ const MAX_QUERY_TERM_COUNT = 10;
 /** A partial match with less than this share of the best score usually has only the equipment in common. */
 const MIN_RELATIVE_SCORE = 0.5;
 
-const MUSCLE_NICKNAMES: Partial<Record<Muscle, string[]>> = {
+const MUSCLE_ALIASES: Partial<Record<Muscle, string[]>> = {
   abdominals: ['abs'],
   abductors: ['outer thighs'],
   adductors: ['inner thighs'],
@@ -62,7 +62,7 @@ function buildDocument(exercise: SearchableExercise, id: number): ExerciseDocume
   const muscleNames = primaryMuscles.flatMap((muscle) => [
     muscle.replace('_', ' '),
     REGION_BY_MUSCLE[muscle],
-    ...(MUSCLE_NICKNAMES[muscle] ?? []),
+    ...(MUSCLE_ALIASES[muscle] ?? []),
   ]);
   const keywords = [
     ...muscleNames,

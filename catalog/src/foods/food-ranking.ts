@@ -72,18 +72,18 @@ export function computePopularity(food: UsdaFood): number {
   );
 }
 
-const isPlain = (term: string) => PLAIN_TERMS.has(term) || /^\d/.test(term);
-const isSpecific = (term: string) => !isPlain(term) && !DESCRIPTIVE_TERMS.has(term);
+const isPlainTerm = (term: string) => PLAIN_TERMS.has(term) || /^\d/.test(term);
+const isSpecificTerm = (term: string) => !isPlainTerm(term) && !DESCRIPTIVE_TERMS.has(term);
 
 /** `parts` are the terms of each comma-separated part of a name. The first part, the head, ends with the food's noun. */
 function computeTermCosts(parts: readonly string[][]): Map<string, number> {
   const costs = new Map<string, number>();
   for (const [partIndex, terms] of parts.entries()) {
-    const specificTerms = terms.filter(isSpecific);
+    const specificTerms = terms.filter(isSpecificTerm);
     // The words of one part, such as `long-grain`, make one distinction, so each further word costs less.
     const wordCost = (partIndex === 0 ? COSTS.headModifier : COSTS.qualifier) / Math.sqrt(specificTerms.length);
     function getCost(term: string): number {
-      if (!isSpecific(term)) return isPlain(term) ? 0 : COSTS.descriptive;
+      if (!isSpecificTerm(term)) return isPlainTerm(term) ? 0 : COSTS.descriptive;
       if (partIndex === 0 && term === specificTerms.at(-1)) return COSTS.headNoun;
       if (UNUSUAL_TERMS.has(term)) return COSTS.unusual;
       return PROCESSING_TERMS.has(term) ? COSTS.processing : Math.round(wordCost);

@@ -1,7 +1,7 @@
 import { listFoodTerms } from '@ironweek/core/nutrition/food-terms';
 
 /** Everyday and British words, with USDA's words for the same thing. */
-const USDA_WORDING = {
+const USDA_PHRASE_BY_SYNONYM = {
   aubergine: 'eggplant',
   beetroot: 'beets',
   capsicum: 'bell peppers',
@@ -41,8 +41,8 @@ const USDA_WORDING = {
 /** A compound also matches its last part: `berries` finds strawberries. */
 const COMPOUND_ENDING = /.(berri|bread|burger|melon)$/;
 
-const SYNONYMS = Object.entries(USDA_WORDING).flatMap(([word, wording]) =>
-  listFoodTerms(word).map((term) => ({ term, catalogTerms: listFoodTerms(wording) })),
+const SYNONYMS = Object.entries(USDA_PHRASE_BY_SYNONYM).flatMap(([word, usdaPhrase]) =>
+  listFoodTerms(word).map((term) => ({ term, catalogTerms: listFoodTerms(usdaPhrase) })),
 );
 
 /** Lists the synonyms whose `catalogTerms` are all among `nameTerms`. */

@@ -16,7 +16,7 @@ const STATES =
 const KIND = `(?!(?:${STATES})\\b)[a-z'-]+(?: [a-z'-]+){0,2}`;
 const ANIMALS = 'Beef|Pork|Lamb|Veal|Chicken|Turkey|Duck|Goose|Bison';
 
-/** Removes USDA's bookkeeping and restates its jargon. */
+/** Removes USDA's administrative notes and replaces its technical terms. */
 export const WORDING_RULES: RewriteRule[] = [
   [/\s*[,;]\s*/g, ', '],
   [/,? ?\((?:may |also )?(?:includes?|contain|n x|fat free (?:or|and) skim)[^)]*\)/gi, ''],

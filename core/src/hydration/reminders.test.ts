@@ -9,7 +9,7 @@ const NIGHT_WINDOW = { startTime: '22:00', endTime: '04:00' };
 const PERIOD_DAY_COUNTS = { daily: 1, weekly: 7 };
 
 /** `localTime` and the keys of `mlByLocalTime` are `YYYY-MM-DDTHH:MM` in the current time zone. */
-function scheduleAt(
+function scheduleRemindersAt(
   localTime: string,
   mlByLocalTime: Record<string, number> = {},
   overrides: Partial<ReminderInput['settings']> = {},
@@ -53,11 +53,11 @@ afterEach(() => void vi.unstubAllEnvs());
 
 describe('listHydrationReminders', () => {
   it('schedules nothing while reminders are off', () => {
-    expect(scheduleAt('2027-01-04T08:00', {}, { remindersEnabled: false })).toEqual([]);
+    expect(scheduleRemindersAt('2027-01-04T08:00', {}, { remindersEnabled: false })).toEqual([]);
   });
 
   it('reminds at each interval of the window, also weeks later', () => {
-    const reminders = scheduleAt('2027-01-04T16:00');
+    const reminders = scheduleRemindersAt('2027-01-04T16:00');
 
     expect(listDeliveryTimes(reminders, '2027-01-04')).toEqual(['17:00', '19:00', '21:00']);
     expect(listDeliveryTimes(reminders, '2027-02-01')).toEqual(ALL_TIMES);
@@ -67,13 +67,13 @@ describe('listHydrationReminders', () => {
     ['15:00', ['17:00', '19:00', '21:00']],
     ['15:01', ['19:00', '21:00']],
   ])('after water at %s, reminds at %j', (time, expectedTimes) => {
-    const reminders = scheduleAt('2027-01-04T16:00', { [`2027-01-04T${time}`]: 1999 });
+    const reminders = scheduleRemindersAt('2027-01-04T16:00', { [`2027-01-04T${time}`]: 1999 });
 
     expect(listDeliveryTimes(reminders, '2027-01-04')).toEqual(expectedTimes);
   });
 
   it('stops for the day once the target is met, and resumes on the following days', () => {
-    const reminders = scheduleAt('2027-01-04T08:00', { '2027-01-04T06:00': 2000 });
+    const reminders = scheduleRemindersAt('2027-01-04T08:00', { '2027-01-04T06:00': 2000 });
 
     expect(listDeliveryTimes(reminders, '2027-01-04')).toEqual([]);
     for (const date of [...listDates('2027-01-05', '2027-01-10'), '2027-01-26'])
@@ -81,7 +81,7 @@ describe('listHydrationReminders', () => {
   });
 
   it('delivers a skipped time on the same weekday of the next eight weeks', () => {
-    const reminders = scheduleAt('2027-01-04T16:00', { '2027-01-04T15:30': 2000 });
+    const reminders = scheduleRemindersAt('2027-01-04T16:00', { '2027-01-04T15:30': 2000 });
 
     for (const date of listDates('2027-01-05', '2027-03-01'))
       expect(listDeliveryTimes(reminders, date)).toEqual(ALL_TIMES);
@@ -90,7 +90,7 @@ describe('listHydrationReminders', () => {
   it('continues a window that opened before midnight, and counts the water of both dates', () => {
     const listTimes = (ml: number) =>
       listDeliveryTimes(
-        scheduleAt('2027-01-05T01:00', { '2027-01-04T20:00': 1500, '2027-01-05T00:30': ml }, NIGHT_WINDOW),
+        scheduleRemindersAt('2027-01-05T01:00', { '2027-01-04T20:00': 1500, '2027-01-05T00:30': ml }, NIGHT_WINDOW),
         '2027-01-05',
       );
 
@@ -102,18 +102,18 @@ describe('listHydrationReminders', () => {
     ['2027-03-13', '2027-03-14'],
     ['2027-11-06', '2027-11-07'],
   ])('keeps wall-clock times over the clock change after %s', (date, nextDate) => {
-    expect(listDeliveryTimes(scheduleAt(`${date}T22:00`), nextDate)).toEqual(ALL_TIMES);
+    expect(listDeliveryTimes(scheduleRemindersAt(`${date}T22:00`), nextDate)).toEqual(ALL_TIMES);
   });
 
   it('skips a time that a clock change removes, on that night only', () => {
-    const reminders = scheduleAt('2027-03-13T23:00', {}, NIGHT_WINDOW);
+    const reminders = scheduleRemindersAt('2027-03-13T23:00', {}, NIGHT_WINDOW);
 
     expect(listDeliveryTimes(reminders, '2027-03-14')).toEqual(['00:00', '04:00', '22:00']);
     expect(listDeliveryTimes(reminders, '2027-03-15')).toEqual(['00:00', '02:00', '04:00', '22:00']);
   });
 
   it('fits the limit and covers all of tomorrow with the densest settings', () => {
-    const reminders = scheduleAt(
+    const reminders = scheduleRemindersAt(
       '2027-01-04T00:10',
       { '2027-01-04T00:05': 2000 },
       { startTime: '00:00', endTime: '00:00', intervalMin: 30 },
@@ -125,7 +125,7 @@ describe('listHydrationReminders', () => {
 
   it('starts every repeat within one period, and spreads a short capacity over the week', () => {
     const now = '2027-01-04T10:10';
-    const reminders = scheduleAt(now, { '2027-01-04T10:00': 2000 }, { intervalMin: 30 });
+    const reminders = scheduleRemindersAt(now, { '2027-01-04T10:00': 2000 }, { intervalMin: 30 });
     const countPeriods = ({ triggerAtMs, repeat }: HydrationReminder) =>
       repeat ? (triggerAtMs - Date.parse(now)) / 86_400_000 / PERIOD_DAY_COUNTS[repeat] : 0;
 

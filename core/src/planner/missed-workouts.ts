@@ -3,7 +3,7 @@ import { resolveWeeklyDayPlan } from './day-plan';
 import type { PlannerContext } from './planner-context';
 import { buildDayViews, isFreeDay, type DayView } from './week-view';
 
-/** A missed workout is offered for this many days; after that, its weekday comes round again. */
+/** A missed workout is offered for this many days; after that, its weekday recurs. */
 const OFFER_DAY_COUNT = 6;
 
 export interface RescheduleOffer {
@@ -12,7 +12,7 @@ export interface RescheduleOffer {
 }
 
 /** Whether the routine is done or planned as often as the weekly plan has it, from its week to a week from today. */
-function isMadeUp(context: PlannerContext, missedDay: DayView): boolean {
+function isWorkoutRescheduled(context: PlannerContext, missedDay: DayView): boolean {
   const { routineId } = missedDay.dayPlan;
   const weekStart = getWeekStart(missedDay.date, context.firstWeekday);
   const days = buildDayViews(context, weekStart, countDaysBetween(weekStart, context.today) + 7);
@@ -22,12 +22,12 @@ function isMadeUp(context: PlannerContext, missedDay: DayView): boolean {
   const actualDays = days.filter((day) =>
     day.state === 'planned'
       ? day.dayPlan.routineId === routineId
-      : day.state === 'done' && isDoneInPlaceOf(day, routineId),
+      : day.state === 'done' && fulfillsRoutine(day, routineId),
   );
   return actualDays.length >= Math.max(1, weeklyDays.length);
 }
 
-function isDoneInPlaceOf(day: DayView, routineId: string | undefined): boolean {
+function fulfillsRoutine(day: DayView, routineId: string | undefined): boolean {
   return day.dayPlan.routineId === routineId || day.sessions.some((session) => session.routineId === routineId);
 }
 
@@ -40,7 +40,7 @@ export function findNextFreeDay(context: PlannerContext): DayView | undefined {
 export function findRescheduleOffer(context: PlannerContext): RescheduleOffer | undefined {
   const missedDay = buildDayViews(context, addDays(context.today, -OFFER_DAY_COUNT), OFFER_DAY_COUNT)
     .reverse()
-    .find((day) => day.state === 'missed' && day.routine && !isMadeUp(context, day));
+    .find((day) => day.state === 'missed' && day.routine && !isWorkoutRescheduled(context, day));
   const freeDay = missedDay && findNextFreeDay(context);
   return missedDay && freeDay && { missedDay, freeDay };
 }

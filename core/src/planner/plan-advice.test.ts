@@ -1,4 +1,4 @@
-import { buildContext, buildRoutineSession, printWeek } from '@ironweek/test/fixtures/plans';
+import { buildContext, buildRoutineSession, formatWeek } from '@ironweek/test/fixtures/plans';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { getDeviceInstant } from '../dates/local-date';
@@ -54,8 +54,8 @@ describe('the week view', () => {
   test('reminders fall on workouts that are still ahead', () => {
     const reminders = listTrainingReminders(context, '08:00', getDeviceInstant(TODAY, '09:00'));
     expect(reminders.slice(0, 2)).toMatchObject([
-      { fireAt: getDeviceInstant('2027-01-08', '08:00'), routine: { id: 'push' } },
-      { fireAt: getDeviceInstant('2027-01-11', '08:00'), routine: { id: 'legs' } },
+      { triggerAt: getDeviceInstant('2027-01-08', '08:00'), routine: { id: 'push' } },
+      { triggerAt: getDeviceInstant('2027-01-11', '08:00'), routine: { id: 'legs' } },
     ]);
     const finished = buildContext('- - - upper - - -', { sessions: [buildRoutineSession(TODAY, 'upper')] });
     expect(listTrainingReminders(finished, '18:00', getDeviceInstant(TODAY, '09:00'))).toMatchObject([
@@ -67,7 +67,7 @@ describe('the week view', () => {
 describe('warnings', () => {
   test('six sets of a muscle on consecutive days are fixed by a move in the weekly plan', () => {
     expect(findPlanWarnings(context, TODAY, [])).toMatchObject([{ kind: 'recovery', muscles: ['chest'] }]);
-    expect(printWeek(fixFirstWarning(context, TODAY), NEXT_WEEK)).toBe('legs pull - upper - push ?');
+    expect(formatWeek(fixFirstWarning(context, TODAY), NEXT_WEEK)).toBe('legs pull - upper - push ?');
   });
 
   test('a conflict that an override causes is fixed for that week only', () => {
@@ -77,7 +77,7 @@ describe('warnings', () => {
       assignDays(weekly, [{ date: '2027-01-08', routineId: 'push' }], 'this_week'),
     );
     const fixed = fixFirstWarning(source, TODAY);
-    expect([printWeek(fixed, TODAY), printWeek(fixed, NEXT_WEEK)]).toEqual([
+    expect([formatWeek(fixed, TODAY), formatWeek(fixed, NEXT_WEEK)]).toEqual([
       '- - - upper - push -',
       '- - - upper - - -',
     ]);
@@ -95,7 +95,7 @@ describe('warnings', () => {
 
   test("a conflict on the week's last days is fixed by a move into the next week", () => {
     const source = buildContext('- - - - - upper push', { today: '2027-01-09' });
-    expect(printWeek(fixFirstWarning(source, source.today), NEXT_WEEK)).toBe('push - - - - upper -');
+    expect(formatWeek(fixFirstWarning(source, source.today), NEXT_WEEK)).toBe('push - - - - upper -');
   });
 
   test('a finished day counts with the sets that were done', () => {
@@ -109,7 +109,7 @@ describe('warnings', () => {
   test('a week without rest is fixed by resting on its lightest day', () => {
     const source = buildContext('push pull legs push arms pull legs');
     expect(findPlanWarnings(source, NEXT_WEEK, [])).toMatchObject([{ kind: 'no_rest' }]);
-    expect(printWeek(fixFirstWarning(source, NEXT_WEEK), NEXT_WEEK)).toBe('push pull legs push - pull legs');
+    expect(formatWeek(fixFirstWarning(source, NEXT_WEEK), NEXT_WEEK)).toBe('push pull legs push - pull legs');
   });
 
   test.each(['active', 'recovering'] as const)(
@@ -125,15 +125,17 @@ describe('warnings', () => {
       ]);
       const fixed = fixFirstWarning(source, TODAY, injuries);
       const { items } = fixed.routinesById.get('legs-copy')!;
-      expect(printWeek(fixed, NEXT_WEEK)).toBe('- - - legs-copy - - legs-copy');
+      expect(formatWeek(fixed, NEXT_WEEK)).toBe('- - - legs-copy - - legs-copy');
       expect(fixed.routinesById.get('legs')).toBe(source.routinesById.get('legs'));
       expect(items.map((item) => item.exerciseId)).toEqual(['barbell-hip-thrust', 'barbell-romanian-deadlift']);
     },
   );
 
-  test('a routine with no alternative gives way to rest', () => {
+  test('a routine with no alternative is replaced by rest', () => {
     const injuries: InjuryState[] = [{ bodyArea: 'shoulder', status: 'active' }];
-    expect(printWeek(fixFirstWarning(buildContext('- - - upper - - -'), TODAY, injuries), TODAY)).toBe('- - - - - - -');
+    expect(formatWeek(fixFirstWarning(buildContext('- - - upper - - -'), TODAY, injuries), TODAY)).toBe(
+      '- - - - - - -',
+    );
   });
 
   test('applying the fixes in turn clears any week', () => {

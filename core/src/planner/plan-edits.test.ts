@@ -4,7 +4,7 @@ import {
   buildPlan,
   buildRoutineSession,
   buildVersion,
-  printWeek,
+  formatWeek,
   TEST_ROUTINE_ITEMS,
 } from '@ironweek/test/fixtures/plans';
 import fc from 'fast-check';
@@ -32,14 +32,14 @@ const LAYOUT = 'legs pull - upper push - arms';
 const context = buildContext(LAYOUT, { sessions: [buildRoutineSession(TUESDAY, 'pull')] });
 
 /** Prints last week, this week and next week. */
-function printWeeks(source: FixContext, changes: PlanChange[] = []): string[] {
-  return [-7, 0, 7].map((offset) => printWeek(applyPlanChanges(source, changes), addDays(MONDAY, offset)));
+function formatWeeks(source: FixContext, changes: PlanChange[] = []): string[] {
+  return [-7, 0, 7].map((offset) => formatWeek(applyPlanChanges(source, changes), addDays(MONDAY, offset)));
 }
 
 describe('assigning and moving', () => {
   test('an assignment for this week changes one date', () => {
     const changes = assignDays(context, [{ date: SATURDAY, routineId: 'legs' }], 'this_week');
-    expect(printWeeks(context, changes)).toEqual([LAYOUT, 'legs pull - upper push legs arms', LAYOUT]);
+    expect(formatWeeks(context, changes)).toEqual([LAYOUT, 'legs pull - upper push legs arms', LAYOUT]);
   });
 
   test('an assignment for every week starts today', () => {
@@ -51,7 +51,7 @@ describe('assigning and moving', () => {
       ],
       'every_week',
     );
-    expect(printWeeks(context, changes)).toEqual([
+    expect(formatWeeks(context, changes)).toEqual([
       LAYOUT,
       'legs pull - upper legs - arms',
       '- pull - upper legs - arms',
@@ -62,7 +62,7 @@ describe('assigning and moving', () => {
     const plan = buildPlan({ versions: [buildVersion('2027-01-11', 'push - - - - - -')] });
     const source = buildContext('', { plan });
     const changes = assignDays(source, [{ date: FRIDAY, routineId: 'legs' }], 'every_week');
-    expect(printWeeks(source, changes).slice(1)).toEqual(['? ? ? ? legs ? ?', 'push - - - legs - -']);
+    expect(formatWeeks(source, changes).slice(1)).toEqual(['? ? ? ? legs ? ?', 'push - - - legs - -']);
   });
 
   test.each([
@@ -73,7 +73,7 @@ describe('assigning and moving', () => {
     ['into the past', FRIDAY, '2027-01-06', LAYOUT],
     ['that is done', TUESDAY, SATURDAY, LAYOUT],
   ])('moving a workout %s', (_description, sourceDate, targetDate, expectedWeek) => {
-    expect(printWeeks(context, moveWorkout(context, sourceDate, targetDate))).toEqual([LAYOUT, expectedWeek, LAYOUT]);
+    expect(formatWeeks(context, moveWorkout(context, sourceDate, targetDate))).toEqual([LAYOUT, expectedWeek, LAYOUT]);
   });
 
   test('moving a workout back removes the overrides', () => {
@@ -85,7 +85,7 @@ describe('assigning and moving', () => {
   test('an adjusted week can become the weekly plan', () => {
     const moved = applyPlanChanges(context, moveWorkout(context, FRIDAY, SATURDAY));
     const repeated = applyPlanChanges(moved, repeatWeek(moved, THURSDAY));
-    expect(printWeeks(repeated)).toEqual([LAYOUT, 'legs pull - upper - push arms', 'legs pull - upper - push arms']);
+    expect(formatWeeks(repeated)).toEqual([LAYOUT, 'legs pull - upper - push arms', 'legs pull - upper - push arms']);
     expect(listAdjustedDates(repeated, THURSDAY)).toEqual([]);
   });
 });
@@ -127,7 +127,7 @@ describe('time off', () => {
   test('ending a range keeps its past days', () => {
     const range = { id: 'a', startDate: MONDAY, endDate: SUNDAY };
     const source = { ...context, plan: { ...context.plan, timeOff: [range] } };
-    expect(printWeeks(source, endTimeOff(source, range))[1]).toBe('off off off upper push - arms');
+    expect(formatWeeks(source, endTimeOff(source, range))[1]).toBe('off off off upper push - arms');
   });
 });
 
@@ -135,7 +135,7 @@ test('deleting a routine names its days and makes them rest from today', () => {
   const source = applyPlanChanges(context, assignDays(context, [{ date: SATURDAY, routineId: 'legs' }], 'this_week'));
   expect(getRoutineSchedule(source, 'legs')).toEqual({ weekdays: [1], dates: [SATURDAY] });
   const weeksLater = { ...applyPlanChanges(source, deleteRoutine(source, 'legs')), today: '2027-02-01' };
-  expect(printWeeks(weeksLater)).toEqual([LAYOUT, LAYOUT, '- pull - upper push - arms']);
+  expect(formatWeeks(weeksLater)).toEqual([LAYOUT, LAYOUT, '- pull - upper push - arms']);
 });
 
 describe('the swap offer', () => {
@@ -148,7 +148,7 @@ describe('the swap offer', () => {
     const sessions = routineIds.map((routineId) => buildRoutineSession(THURSDAY, routineId));
     const source = buildContext(LAYOUT, { sessions });
     const offer = findSwapOffer(source, sessions.at(-1)!);
-    expect(offer && printWeeks(source, offer.changes)[1]).toBe(expectedWeek);
+    expect(offer && formatWeeks(source, offer.changes)[1]).toBe(expectedWeek);
   });
 });
 
@@ -158,7 +158,7 @@ test('applying a week reuses equal routines, renames clashing ones and clears up
     { routine: { id: 'copy', name: 'Copy', items: TEST_ROUTINE_ITEMS.pull }, weekdays: [1, 4] },
     { routine: { id: 'new', name: 'push', items: buildItems('push-up') }, weekdays: [6] },
   ]);
-  expect(printWeeks(source, changes)).toEqual([LAYOUT, 'legs pull - pull - new -', 'pull - - pull - new -']);
+  expect(formatWeeks(source, changes)).toEqual([LAYOUT, 'legs pull - pull - new -', 'pull - - pull - new -']);
   expect(changes.filter(({ type }) => type === 'routine')).toMatchObject([{ value: { name: 'push (2)' } }]);
 });
 
@@ -167,7 +167,7 @@ test('no sequence of edits changes a past day or the streak, and each edit can b
   const routineId = fc.constantFrom('push', 'pull', 'legs');
   const scope = fc.constantFrom('this_week', 'every_week');
   const edit = fc.record({ kind: fc.nat(5), date, otherDate: date, routineId, scope, id: fc.uuid() });
-  const printPast = (source: FixContext) => printWeeks(source).join(' ').split(' ').slice(0, 10);
+  const formatPastDays = (source: FixContext) => formatWeeks(source).join(' ').split(' ').slice(0, 10);
   const getStreak = (source: FixContext) => computeStreak({ ...source, sessionDates: source.sessionsByDate.keys() });
 
   fc.assert(
@@ -183,9 +183,9 @@ test('no sequence of edits changes a past day or the streak, and each edit can b
           deleteRoutine(source, routineId),
         ][kind]!;
         const edited = applyPlanChanges(source, changes);
-        expect(printPast(edited)).toEqual(printPast(context));
+        expect(formatPastDays(edited)).toEqual(formatPastDays(context));
         expect(getStreak(edited)).toEqual(getStreak(context));
-        expect(printWeeks(edited, invertPlanChanges(source, changes))).toEqual(printWeeks(source));
+        expect(formatWeeks(edited, invertPlanChanges(source, changes))).toEqual(formatWeeks(source));
         source = edited;
       }
     }),

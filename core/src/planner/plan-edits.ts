@@ -87,7 +87,7 @@ export function isMovable(day: DayView): boolean {
   return day.routine !== undefined && (day.state === 'planned' || day.state === 'missed');
 }
 
-/** A planned workout moves to any editable day. A missed one needs a free day, because nothing can take its place. */
+/** A planned workout moves to any editable day. A missed one needs a free day, because a past day cannot be swapped. */
 export function canMoveWorkout(source: DayView, target: DayView): boolean {
   if (!isMovable(source) || source.dayPlan.routineId === target.dayPlan.routineId) return false;
   return source.state === 'missed' ? isFreeDay(target) : target.isEditable;

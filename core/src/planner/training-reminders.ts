@@ -8,14 +8,14 @@ const REMINDER_DAY_COUNT = 14;
 
 export interface TrainingReminder {
   date: LocalDate;
-  fireAt: Date;
+  triggerAt: Date;
   routine: RoutineFields;
 }
 
 /** Lists one reminder at `reminderTime` (`HH:MM`) for each workout of the next two weeks that is still to do. */
 export function listTrainingReminders(context: PlannerContext, reminderTime: string, now: Date): TrainingReminder[] {
   return buildDayViews(context, context.today, REMINDER_DAY_COUNT).flatMap(({ date, state, routine }) => {
-    const fireAt = getDeviceInstant(date, reminderTime);
-    return state === 'planned' && routine && fireAt > now ? [{ date, fireAt, routine }] : [];
+    const triggerAt = getDeviceInstant(date, reminderTime);
+    return state === 'planned' && routine && triggerAt > now ? [{ date, triggerAt, routine }] : [];
   });
 }

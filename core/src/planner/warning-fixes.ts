@@ -2,7 +2,7 @@ import { minBy, sortBy, uniq } from 'es-toolkit/array';
 import { addDays, countDaysBetween, getWeekStart, type LocalDate } from '../dates/local-date';
 import { countRoutineSets } from '../routines/routine-duration';
 import type { RoutineFields } from '../routines/schemas';
-import { spareBodyAreas, type SubstitutionContext } from '../suggestions/substitution';
+import { substituteAffectedExercises, type SubstitutionContext } from '../suggestions/substitution';
 import { applyPlanChanges, type PlanChange } from './plan-changes';
 import { assignDays, hasOverride, listMoveTargets, moveWorkout, type EditScope } from './plan-edits';
 import {
@@ -74,12 +74,12 @@ function createRestFix(context: PlannerContext, day: DayView, scope: EditScope):
   return { kind: 'rest', day, scope, changes: assignDays(context, [{ date: day.date, routineId: null }], scope) };
 }
 
-/** Plans an adapted copy in place of the routine, which stays unchanged for after the injury. */
+/** Plans an adapted copy instead of the routine, which stays unchanged for after the injury. */
 function findSubstitutionFix(
   context: FixContext,
   { routine, bodyAreas }: RoutineInjuryWarning,
 ): WarningFix | undefined {
-  const items = spareBodyAreas(routine.items, bodyAreas, context);
+  const items = substituteAffectedExercises(routine.items, bodyAreas, context);
   if (items.length === 0) return undefined;
   const copy = { ...context.createCopyIdentity(routine), items };
   const changes: PlanChange[] = [

@@ -49,7 +49,7 @@ export function filterByPeriod(
 /** Returns the shortest period of at least three months that holds two of `entries`, or the only one. */
 export function selectInitialPeriod(entries: readonly ExerciseEntry[], today: LocalDate): ChartPeriod {
   const lastEntries = entries.slice(-2);
-  const holdsLastEntries = (period: ChartPeriod) =>
+  const includesLastEntries = (period: ChartPeriod) =>
     filterByPeriod(lastEntries, period, today).length === lastEntries.length;
-  return CHART_PERIODS.slice(1).find(holdsLastEntries) ?? 'all';
+  return CHART_PERIODS.slice(1).find(includesLastEntries) ?? 'all';
 }

@@ -31,7 +31,7 @@ function measureExercise(exercise: ExerciseSummary, measure: Measure): number | 
   return getExerciseBest(exercise, measure)?.value ?? null;
 }
 
-/** Lists the measures that have a value in `entries`. The first is the most telling one for the last entry. */
+/** Lists the measures that have a value in `entries`. Those that the last entry has come first. */
 export function listMeasures(entries: readonly ExerciseEntry[]): Measure[] {
   const lastExercise = entries.at(-1)?.exercise;
   if (!lastExercise) return [];

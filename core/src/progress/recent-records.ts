@@ -3,7 +3,7 @@ import type { CurrentRecords } from '../records/personal-records';
 import type { PersonalRecord } from '../records/schemas';
 import { IMPROVED_KIND_ORDER } from '../workout/record-significance';
 
-/** Lists the latest record of every exercise, latest first. Of one session's records, the most significant kind stands. */
+/** Lists the latest record of every exercise, latest first. Of one session's records, the top-ranked kind is kept. */
 export function listRecentRecords(currentRecords: CurrentRecords): PersonalRecord[] {
   return [...currentRecords.values()]
     .flatMap((exerciseRecords) => {

@@ -23,7 +23,7 @@ function isHeavier(weightKg: number, set: DatedSet | undefined): boolean {
   return weightKg > (set?.weightKg ?? 0) + WEIGHT_TOLERANCE_KG;
 }
 
-/** Returns an array indexed by repetitions, in which longer sets count as 12. The earliest of equal sets stands. */
+/** Returns an array indexed by repetitions, in which longer sets count as 12. Ties keep the earliest set. */
 function findHeaviestSets(entries: readonly ExerciseEntry[]): (DatedSet | undefined)[] {
   const heaviestSets: (DatedSet | undefined)[] = [];
   for (const { sessionId, date, exercise } of entries) {

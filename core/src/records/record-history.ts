@@ -51,8 +51,8 @@ export function getRecordsBefore(
   const isEarlier = (record: PersonalRecord) =>
     record.sessionId !== session.id && compareRecordToSession(record, session) < 0;
   const lastRecord = records[records.length - 1];
-  const holdsOwnRecords = recordsBySessionId.has(session.id);
-  return lastRecord && isEarlier(lastRecord) && !holdsOwnRecords
+  const hasOwnRecords = recordsBySessionId.has(session.id);
+  return lastRecord && isEarlier(lastRecord) && !hasOwnRecords
     ? currentRecords
     : indexCurrentRecords(records.filter(isEarlier));
 }

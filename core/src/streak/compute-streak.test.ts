@@ -94,7 +94,7 @@ describe('history', () => {
     expect(computeTestStreak({ today: THURSDAY, plan }).current).toBe(1);
   });
 
-  test('a new plan version leaves past days alone', () => {
+  test('a new plan version leaves past days unchanged', () => {
     const input = { today: THURSDAY, sessionDates: [MONDAY, WEDNESDAY], appOpenDates: [TUESDAY] };
     const plan = buildPlan({ versions: [buildVersion(THURSDAY, '- push - pull - legs -'), ...versions] });
     expect(computeTestStreak({ ...input, plan })).toEqual({ current: 3, longest: 3, lastActiveDate: WEDNESDAY });

@@ -14,7 +14,7 @@ export interface SubstitutionContext extends Pick<SuggestionOptions, 'exercises'
  * Replaces each exercise that loads one of `bodyAreas` with its closest alternative in a movement pattern that the
  * routine lacks, and drops it when there is none.
  */
-export function spareBodyAreas(
+export function substituteAffectedExercises(
   items: readonly RoutineItem[],
   bodyAreas: readonly BodyArea[],
   { exercises, profile, lookupExercise }: SubstitutionContext,
@@ -26,7 +26,7 @@ export function spareBodyAreas(
     .filter((exercise) => !isAffected(exercise));
   const usedPatterns = new Set(keptExercises.map((exercise) => exercise.movementPattern));
 
-  const sparingItems = sortItems(items).flatMap((item) => {
+  const substitutedItems = sortItems(items).flatMap((item) => {
     const exercise = lookupExercise(item.exerciseId);
     if (!exercise || !isAffected(exercise)) return [item];
     const substitute = findAlternatives(exercise, exercises, {
@@ -42,5 +42,5 @@ export function spareBodyAreas(
     usedPatterns.add(substitute.movementPattern);
     return [replaceItemExercise(item, substitute, profile)];
   });
-  return normalizeItems(sparingItems);
+  return normalizeItems(substitutedItems);
 }

@@ -12,7 +12,7 @@ import {
   type SuggestedRoutine,
   type SuggestionOptions,
 } from './suggest-routine';
-import { areAdjacentWeekdays, dropBusiestWeekday, orderWeekdays, spaceWeekdays } from './training-weekdays';
+import { areAdjacentWeekdays, dropBusiestWeekday, orderWeekdays, distributeWeekdays } from './training-weekdays';
 
 /** `restricted` is a full-body split from which injuries removed one half of the body. */
 export type SplitKind = 'restricted' | 'full_body' | 'upper_lower' | 'push_pull_legs' | 'hybrid';
@@ -155,7 +155,7 @@ export function suggestWeek({
   const rankedExercises = rankExercises(exercises, profile, seed);
   let weekdays =
     typeof trainingDays === 'number'
-      ? spaceWeekdays(trainingDays, startWeekday)
+      ? distributeWeekdays(trainingDays, startWeekday)
       : orderWeekdays(trainingDays, startWeekday);
   const requestedDayCount = weekdays.length;
 
@@ -169,7 +169,7 @@ export function suggestWeek({
     }
     weekdays =
       typeof trainingDays === 'number'
-        ? spaceWeekdays(dayCount - 1, startWeekday)
+        ? distributeWeekdays(dayCount - 1, startWeekday)
         : orderWeekdays(dropBusiestWeekday(weekdays), startWeekday);
   }
   return { split: 'full_body', routines: [], dayCount: 0, requestedDayCount };

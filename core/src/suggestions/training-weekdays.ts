@@ -18,14 +18,17 @@ export function areAdjacentWeekdays(first: number, second: number): boolean {
 }
 
 /** Spreads `dayCount` workouts over a week, the first on `startWeekday`. */
-export function spaceWeekdays(dayCount: number, startWeekday: number): number[] {
+export function distributeWeekdays(dayCount: number, startWeekday: number): number[] {
   return (SPACED_OFFSETS[dayCount] ?? []).map((offset) => (startWeekday + offset) % 7);
 }
 
 /** Orders `weekdays` from the first one, counting from `startWeekday`, that follows a rest day. */
 export function orderWeekdays(weekdays: readonly number[], startWeekday: number): number[] {
-  const listFrom = (weekday: number) => listWeekdays(weekday).filter((candidate) => weekdays.includes(candidate));
-  return listFrom(listFrom(startWeekday).find((weekday) => !weekdays.includes((weekday + 6) % 7)) ?? startWeekday);
+  const listWeekdaysFrom = (weekday: number) =>
+    listWeekdays(weekday).filter((candidate) => weekdays.includes(candidate));
+  return listWeekdaysFrom(
+    listWeekdaysFrom(startWeekday).find((weekday) => !weekdays.includes((weekday + 6) % 7)) ?? startWeekday,
+  );
 }
 
 /** Removes the weekday with the most adjacent training days; of several, the last. */

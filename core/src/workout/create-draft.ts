@@ -24,7 +24,7 @@ export interface PrefillSource {
 type ExerciseReference = Pick<SessionExercise, 'exerciseId' | 'name' | 'loadType'>;
 
 /** Calls `planItem` for each item with its exercise and the matching occurrence of its last performance. */
-function planEach<Item extends ExerciseReference>(
+function planItems<Item extends ExerciseReference>(
   items: readonly Item[],
   source: PrefillSource,
   planItem: (item: Item, exercise: LoggableExercise, performance: Performance | undefined) => PlannedExercise,
@@ -50,7 +50,7 @@ function planEach<Item extends ExerciseReference>(
 
 export function planExercises(exerciseIds: readonly string[], source: PrefillSource): PlannedExercise[] {
   const items = exerciseIds.map((exerciseId) => ({ exerciseId }));
-  return planEach(items, source, (_item, exercise, performance) =>
+  return planItems(items, source, (_item, exercise, performance) =>
     planExercise(exercise, performance, source.defaultRestSec),
   );
 }
@@ -58,7 +58,7 @@ export function planExercises(exerciseIds: readonly string[], source: PrefillSou
 /** Omits the items whose custom exercise was deleted. */
 export function planRoutine(routine: Pick<Routine, 'items'>, source: PrefillSource): PlannedExercise[] {
   const items = sortItems(routine.items).filter((item) => source.lookupExercise(item.exerciseId));
-  return planEach(items, source, planRoutineItem);
+  return planItems(items, source, planRoutineItem);
 }
 
 export function createRoutineDraft(
@@ -76,7 +76,7 @@ function copySession(
   source: PrefillSource,
   copyExercise: (performed: PerformedExercise) => Partial<PlannedExercise>,
 ): WorkoutDraft {
-  const exercises = planEach(listPerformedExercises(session), source, (performed, exercise, performance) => ({
+  const exercises = planItems(listPerformedExercises(session), source, (performed, exercise, performance) => ({
     ...planExercise(exercise, performance, source.defaultRestSec),
     supersetId: performed.sets[0]?.supersetId ?? null,
     ...copyExercise(performed),

@@ -19,7 +19,7 @@ export const IMPROVED_KIND_ORDER: RecordKind[] = [
   'max_reps',
   'max_duration',
 ];
-/** A measured value says more than an estimate when there is nothing to compare it with. */
+/** Ranks measured values above estimates, for records without a previous value. */
 export const MEASURED_KIND_ORDER: RecordKind[] = [
   'max_weight',
   'min_assistance',

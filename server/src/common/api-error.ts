@@ -1,6 +1,6 @@
 import { errorStatuses, type ErrorCode } from '@ironweek/core/errors/error-codes';
 
-/** An expected failure of a request. `message` is technical English; the app words `code` for the user. */
+/** An expected failure of a request. `message` is technical English; the app maps `code` to the user's text. */
 export class ApiError extends Error {
   readonly statusCode: number;
 

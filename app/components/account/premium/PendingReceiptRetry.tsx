@@ -5,7 +5,7 @@ import { useSyncStatus } from '../../../store/sync-status';
 import { showFailureToast } from '../../common/failure-toast';
 import { showToast } from '../../common/toast';
 
-async function redeemAndAnnounce(): Promise<void> {
+async function retryPendingReceipts(): Promise<void> {
   if ((await redeemPendingReceipts()) !== 'unlocked') return;
   showToast({ message: i18n.t('account.premium.outcomes.unlocked'), tone: 'record' });
 }
@@ -14,7 +14,7 @@ async function redeemAndAnnounce(): Promise<void> {
 export function PendingReceiptRetry() {
   const lastSyncedAtMs = useSyncStatus((status) => status.lastSyncedAtMs);
   useEffect(() => {
-    redeemAndAnnounce().catch(showFailureToast);
+    retryPendingReceipts().catch(showFailureToast);
   }, [lastSyncedAtMs]);
   return null;
 }

@@ -13,13 +13,13 @@ const SEQUENCE_STEPS = { x: 0.7548776662, y: 0.569840291, angle: 0.4142135624 };
 
 /** Returns where a piece comes to rest, relative to the medal. The area narrows towards the edges beside the text. */
 function computeRestingPose(pieceIndex: number) {
-  const sample = (step: number) => (0.5 + Math.floor(pieceIndex / 2) * step + (pieceIndex % 2) * 0.37) % 1;
-  const y = -40 + sample(SEQUENCE_STEPS.y) ** 1.4 * 270;
+  const sampleSequence = (step: number) => (0.5 + Math.floor(pieceIndex / 2) * step + (pieceIndex % 2) * 0.37) % 1;
+  const y = -40 + sampleSequence(SEQUENCE_STEPS.y) ** 1.4 * 270;
   const minDistance = y < 40 ? 56 : y < 85 ? 110 : 136;
   return {
-    x: (pieceIndex % 2 === 0 ? -1 : 1) * (minDistance + sample(SEQUENCE_STEPS.x) * (176 - minDistance)),
+    x: (pieceIndex % 2 === 0 ? -1 : 1) * (minDistance + sampleSequence(SEQUENCE_STEPS.x) * (176 - minDistance)),
     y,
-    angle: sample(SEQUENCE_STEPS.angle) * 360,
+    angle: sampleSequence(SEQUENCE_STEPS.angle) * 360,
     opacity: Math.min(1, 1.1 - y / 300),
   };
 }

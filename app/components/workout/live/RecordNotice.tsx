@@ -63,7 +63,7 @@ export function RecordNotice({ logger, draft }: { logger: Logger; draft: Workout
     );
   }
 
-  // One record for each exercise is enough: the later sets are not urged on to another.
+  // An exercise that already has a record in this workout gets no further hint.
   const hasRecord = [...recordsBySetKey.values()].some(({ exerciseId }) => exerciseId === nextSet?.exercise.exerciseId);
   const recordWithinReach =
     nextSet && !hasRecord && !injuryWarning && findRecordWithinReach(nextSet.exercise, nextSet.set, priorRecords);

@@ -202,7 +202,7 @@ const useStyles = createStyles(({ colors, tints, tintBorders }) => ({
     backgroundColor: colors.raised,
   },
   nextTick: { borderColor: colors.accent },
-  // The darker green keeps a column of ticks calmer than one gold record, in both themes.
+  // The darker green gives ticks less emphasis than a record, in both themes.
   doneTick: { backgroundColor: lightTheme.colors.success },
   recordTick: { backgroundColor: colors.record },
 }));

@@ -38,7 +38,7 @@ export function buildSharedWorkout(exerciseLimit: ItemLimit): SQL<SharedWorkout>
   });
 }
 
-/** Of the records that match `condition`, selects each exercise's latest of its most telling kind. Improvements rank first. */
+/** Of the records that match `condition`, selects each exercise's latest of its top-ranked kind. Improvements rank first. */
 export function selectSharedRecords(condition: SQL, limit: ItemLimit): SQL<SharedRecord[]> {
   const { sessionId, exerciseId, kind, value, previousValue, achievedAt } = personalRecords;
   const kindRank = sql`array_position(${sql.param(MEASURED_KIND_ORDER)}::text[], ${kind})`;

@@ -70,7 +70,7 @@ export async function matchExercises(
   const findById = (id: string) => getCatalogExercise(id) ?? customById.get(id);
   const deriveId = ({ id, name }: SourceExercise) => deriveImportedId(userId, 'customExercise', id ?? getNameKey(name));
 
-  function findExisting(source: SourceExercise, sets: readonly SourceSet[]): ExerciseAttributes | undefined {
+  function findExistingExercise(source: SourceExercise, sets: readonly SourceSet[]): ExerciseAttributes | undefined {
     const chosenId = chosenIds.get(source.name);
     if (chosenId && !findById(chosenId)) throw new ApiError('invalid_request', `exercise ${chosenId} does not exist`);
     if (chosenId) return findById(chosenId);
@@ -92,7 +92,7 @@ export async function matchExercises(
   const matches = new Map<string, ExerciseMatch>();
   await iterateCooperatively(await groupSetsByExercise(sessions), ([source, sets]) => {
     const { name } = source;
-    const existing = findExisting(source, sets);
+    const existing = findExistingExercise(source, sets);
     targets.set(source, existing ?? addExercise(source, sets));
     matches.set(name, {
       name,

@@ -2,7 +2,7 @@ import type { EntityHooks } from '../sync/write-context';
 import { unlockAchievements } from './achievements';
 
 export const achievementHooks: EntityHooks<'achievement'> = {
-  /** The phone and the server both unlock an achievement; the first `unlockedAt` stands. */
+  /** The phone and the server both unlock an achievement; the first `unlockedAt` is kept. */
   prepareEntity: (_context, achievement, previous) => ({
     ...achievement,
     unlockedAt: (previous ?? achievement).unlockedAt,

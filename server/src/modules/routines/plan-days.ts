@@ -17,7 +17,7 @@ function getDeletionDate(user: EntityOwner, deletedAt: string): LocalDate {
  * Turns the upcoming plan days of each deleted routine into rest, unless the client already did. The writes carry the
  * earliest possible `updatedAt`, so a later plan edit that is still queued on a phone wins.
  */
-export async function restDaysOfDeletedRoutines(
+export async function unassignDeletedRoutines(
   { transaction, user }: WriteContext,
   changes: AppliedChange<'routine'>[],
 ): Promise<void> {

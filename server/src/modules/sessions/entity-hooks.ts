@@ -14,7 +14,7 @@ function listExerciseIds(sessions: readonly Session[]): string[] {
 }
 
 /** Returns the completed ones of `sessions`, oldest first. */
-function selectCompleted(sessions: readonly (Session | null)[]): Session[] {
+function selectCompletedSessions(sessions: readonly (Session | null)[]): Session[] {
   return sessions.filter((session): session is Session => session?.state === 'completed').sort(compareSessions);
 }
 
@@ -39,8 +39,8 @@ export const sessionHooks: EntityHooks<'session'> = {
 
   async handleChanges(context, changes) {
     const { transaction, user } = context;
-    const removedSessions = selectCompleted(changes.map((change) => change.previousEntity));
-    const addedSessions = selectCompleted(changes.map((change) => change.entity));
+    const removedSessions = selectCompletedSessions(changes.map((change) => change.previousEntity));
+    const addedSessions = selectCompletedSessions(changes.map((change) => change.entity));
     const affectedSessions = [...removedSessions, ...addedSessions].sort(compareSessions);
     const [earliestSession] = affectedSessions;
     const latestSession = affectedSessions.at(-1);

@@ -1,7 +1,7 @@
 import type { EntityType } from '@ironweek/core/sync/registry';
 import { mealHooks } from '../meals/entity-hooks';
 import { achievementHooks, appOpenHooks } from '../progress/entity-hooks';
-import { planOverrideHooks, planVersionHooks, restDaysOfDeletedRoutines } from '../routines/plan-days';
+import { planOverrideHooks, planVersionHooks, unassignDeletedRoutines } from '../routines/plan-days';
 import { timeOffHooks } from '../routines/time-off-hooks';
 import { customExerciseHooks, sessionHooks } from '../sessions/entity-hooks';
 import { routineHooks } from './routine-hooks';
@@ -14,7 +14,7 @@ export const entityHooks: { [Type in EntityType]?: EntityHooks<Type> } = {
   meal: mealHooks,
   planOverride: planOverrideHooks,
   planVersion: planVersionHooks,
-  routine: { ...routineHooks, handleChanges: restDaysOfDeletedRoutines },
+  routine: { ...routineHooks, handleChanges: unassignDeletedRoutines },
   session: sessionHooks,
   timeOff: timeOffHooks,
 };

@@ -53,7 +53,7 @@ async function resolveSessions(collectedSessions: CollectedSession[], resolve: T
     const startedAt = (startedAtText ? resolve(parseDateParts(startedAtText)) : time)?.instant;
     if (!time || !startedAt) return skipSession(session, 'invalid_date', report);
 
-    // Rows that spell one start time in two ways meet here.
+    // Merges rows that write one start time in two formats.
     const key = id ?? [time.date, startedAtText || dateParts.secondOfDay, foldLabel(name)].join('\n');
     const knownSession = sessionsByKey.get(key);
     if (!knownSession) {
