@@ -1,4 +1,4 @@
-import { getDeviceInstant } from '@ironweek/core/dates/local-date';
+import { getDeviceClockTime, getDeviceInstant } from '@ironweek/core/dates/local-date';
 import { formatClockTime } from '../../locales/date-formats';
 import { DateTimeField } from './DateTimeField';
 import type { FieldFrameProps } from './FieldFrame';
@@ -19,7 +19,7 @@ export function TimeField({ value, onChange, ...props }: TimeFieldProps) {
       mode="time"
       value={getDeviceInstant(REFERENCE_DATE, value)}
       valueText={formatClockTime(value)}
-      onChange={(instant) => onChange(instant.toTimeString().slice(0, 5))}
+      onChange={(instant) => onChange(getDeviceClockTime(instant))}
     />
   );
 }

@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Screen } from '../../components/common/Screen';
-import { SegmentedControl } from '../../components/common/SegmentedControl';
+import { SectionTabs } from '../../components/common/SectionTabs';
 import { TabHeader } from '../../components/common/TabHeader';
 import type { TabScreenProps, TrainSection } from '../../navigation/param-lists';
-import { spacing } from '../../theme/tokens';
 import { LibrarySection } from '../exercises/LibrarySection';
 import { PlanSection } from '../planner/PlanSection';
 import { ProgressSection } from '../progress/ProgressSection';
@@ -19,13 +17,12 @@ export function TrainScreen({ route, navigation }: TabScreenProps<'Train'>) {
   const section = route.params?.section ?? 'plan';
   return (
     <Screen layout="fixed" header={<TabHeader title={t('common.tabs.train')} actions={<TrainHeaderActionSlot />} />}>
-      <SegmentedControl
-        role="tab"
+      <SectionTabs
         label={t('common.tabs.train')}
-        options={SECTIONS.map((value) => ({ value, label: t(`common.trainSections.${value}`) }))}
+        sections={SECTIONS}
+        getLabel={(name) => t(`common.trainSections.${name}`)}
         value={section}
-        onChange={(value) => navigation.setParams({ section: value })}
-        style={styles.sections}
+        onChange={(name) => navigation.setParams({ section: name })}
       />
       {section === 'plan' && <PlanSection />}
       {section === 'routines' && <RoutinesSection />}
@@ -34,5 +31,3 @@ export function TrainScreen({ route, navigation }: TabScreenProps<'Train'>) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ sections: { marginHorizontal: spacing.lg, marginBottom: spacing.md } });

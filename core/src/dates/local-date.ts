@@ -48,6 +48,11 @@ export function getDeviceDate(instant: Date): LocalDate {
   return new Date(Date.UTC(instant.getFullYear(), instant.getMonth(), instant.getDate())).toISOString().slice(0, 10);
 }
 
+/** Returns the time of `instant`, as `HH:MM`, in the runtime's own time zone. */
+export function getDeviceClockTime(instant: Date): string {
+  return instant.toTimeString().slice(0, 5);
+}
+
 /** Returns the instant of `clockTime` (`HH:MM`) on `date` in the runtime's own time zone. */
 export function getDeviceInstant(date: LocalDate, clockTime = '12:00'): Date {
   return new Date(`${date}T${clockTime}:00`);

@@ -1,4 +1,4 @@
-import { getDeviceInstant, type LocalDate } from '@ironweek/core/dates/local-date';
+import { getDeviceClockTime, getDeviceInstant, type LocalDate } from '@ironweek/core/dates/local-date';
 import { MAX_SESSION_DURATION_MIN, MS_PER_MINUTE } from '@ironweek/core/workout/session-timing';
 import { pick } from 'es-toolkit/object';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
@@ -30,7 +30,7 @@ export function SessionDetailsCard({ logger, durationMs, onDurationChange }: Ses
   const isStartInFuture = useIsBefore(details && Date.parse(details.startedAt));
   if (!details) return null;
 
-  const startTime = new Date(details.startedAt).toTimeString().slice(0, 5);
+  const startTime = getDeviceClockTime(new Date(details.startedAt));
   function setStart(date: LocalDate, clockTime: string) {
     editDraft(logger, (draft) => ({ ...draft, date, startedAt: getDeviceInstant(date, clockTime).toISOString() }));
   }

@@ -12,7 +12,8 @@ import { expect, it } from 'vitest';
 const server = await createTestServer();
 const customSnapshot = { exerciseId: randomUUID(), name: '=Sled, "low"', loadType: 'distance' };
 
-const makeOptional = <Value>(arbitrary: fc.Arbitrary<Value>) => fc.option(arbitrary, { nil: undefined, freq: 3 });
+const createOptionalArbitrary = <Value>(arbitrary: fc.Arbitrary<Value>) =>
+  fc.option(arbitrary, { nil: undefined, freq: 3 });
 const textArbitrary = fc
   .string({ unit: fc.constantFrom(...'=+-@\'",;\t\n\r a1é🔥＝', '\\n', 'e\u0301'), minLength: 1 })
   .filter((text) => text.trim() !== '');
@@ -21,14 +22,14 @@ const setArbitrary = fc.record({
   reps: fc.nat(1000),
   done: fc.boolean(),
   type: fc.constantFrom(...setTypeSchema.options),
-  rpe: makeOptional(fc.double({ min: 1, max: 10, noNaN: true })),
-  durationSec: makeOptional(fc.nat(86_400)),
-  distanceM: makeOptional(fc.double({ min: 0, max: 1_000_000, noNaN: true })),
-  supersetId: makeOptional(textArbitrary),
+  rpe: createOptionalArbitrary(fc.double({ min: 1, max: 10, noNaN: true })),
+  durationSec: createOptionalArbitrary(fc.nat(86_400)),
+  distanceM: createOptionalArbitrary(fc.double({ min: 0, max: 1_000_000, noNaN: true })),
+  supersetId: createOptionalArbitrary(textArbitrary),
 });
 const exerciseArbitrary = fc.record({
   snapshot: fc.constantFrom({ exerciseId: BENCH_PRESS_ID }, { exerciseId: 'plank' }, customSnapshot),
-  notes: makeOptional(textArbitrary),
+  notes: createOptionalArbitrary(textArbitrary),
   sets: fc.array(setArbitrary, { maxLength: 3 }),
 });
 const timestampArbitrary = fc.integer({ min: 1e12, max: 2e12 }).map((timeMs) => new Date(timeMs).toISOString());
@@ -37,9 +38,9 @@ const sessionArbitrary = fc
     date: timestampArbitrary.map((timestamp) => timestamp.slice(0, 10)),
     startedAt: timestampArbitrary,
     endedAt: fc.option(timestampArbitrary),
-    routineId: makeOptional(fc.uuid()),
-    name: makeOptional(textArbitrary),
-    notes: makeOptional(textArbitrary),
+    routineId: createOptionalArbitrary(fc.uuid()),
+    name: createOptionalArbitrary(textArbitrary),
+    notes: createOptionalArbitrary(textArbitrary),
     exercises: fc.array(exerciseArbitrary, { maxLength: 4 }),
   })
   .map(({ exercises, ...session }) => ({
