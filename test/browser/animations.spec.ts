@@ -5,7 +5,7 @@ import path from 'node:path';
 import { loadPoses } from '@ironweek/catalog/animation/build/load-poses';
 import { GENERATED_DIRECTORY, getAnimationPath } from '@ironweek/catalog/animation/build/output-paths';
 import { formatSvg } from '@ironweek/catalog/animation/encoding/svg';
-import { linspace } from '@ironweek/catalog/animation/geometry/scalar';
+import { sampleRange } from '@ironweek/catalog/animation/geometry/scalar';
 import {
   findSampleIndex,
   listProgressSamples,
@@ -186,7 +186,7 @@ test('the player keeps joints closed and wrists and ankles on their targets', as
     const stages = solveStages(
       { ...clip.shot, equipment: [] },
       tempo,
-      linspace(samples[0]!, 1, 2 * samples.length - 1),
+      sampleRange(samples[0]!, 1, 2 * samples.length - 1),
     );
     const frames = stages.map((_stage, index) => index / 2);
     const json = readAnimation(clip);

@@ -2,7 +2,7 @@ import { clamp, meanBy } from 'es-toolkit/math';
 
 import { projectAngle, projectVector, type Camera } from '../geometry/camera';
 import { measurePointLength } from '../geometry/point';
-import { dot, subtract, type Vector } from '../geometry/vector';
+import { dotVectors, subtractVectors, type Vector } from '../geometry/vector';
 import type { Drawing, Shape } from '../scene/drawing';
 import { SIGN_BY_SIDE, type Side, type Skeleton } from '../solver/skeleton';
 import { selectHeadSprite, type HeadSprite } from './head-sprites';
@@ -26,19 +26,19 @@ export interface BodyStyle extends Record<Side, SideStyle> {
 }
 
 export function createBodyStyle(bodies: Skeleton[], camera: Camera, highlights: readonly Highlight[]): BodyStyle {
-  const rightDepth = meanBy(bodies, ({ chest }) => dot(chest.right, camera.depth));
-  const coincide = (boneName: 'thigh' | 'shank' | 'upperArm' | 'hand'): boolean =>
+  const rightDepth = meanBy(bodies, ({ chest }) => dotVectors(chest.right, camera.depth));
+  const areBonesCoincident = (boneName: 'thigh' | 'shank' | 'upperArm' | 'hand'): boolean =>
     bodies.every(
       ({ left, right }) =>
-        measurePointLength(projectVector(camera, subtract(left[boneName].end, right[boneName].end))) < 0.5,
+        measurePointLength(projectVector(camera, subtractVectors(left[boneName].end, right[boneName].end))) < 0.5,
     );
   const createSideStyle = (side: Side): SideStyle => {
     const distance = -rightDepth * SIGN_BY_SIDE[side];
     const isFar = distance > 0.45;
     return {
       dimming: isFar ? clamp(distance * 1.25, 0, 1) : 0,
-      isArmHidden: isFar && coincide('upperArm') && coincide('hand'),
-      isLegHidden: isFar && coincide('thigh') && coincide('shank'),
+      isArmHidden: isFar && areBonesCoincident('upperArm') && areBonesCoincident('hand'),
+      isLegHidden: isFar && areBonesCoincident('thigh') && areBonesCoincident('shank'),
     };
   };
   return {
@@ -49,7 +49,7 @@ export function createBodyStyle(bodies: Skeleton[], camera: Camera, highlights: 
       camera,
     ),
     isHeadBehindTorso:
-      meanBy(bodies, ({ head, chest }) => dot(subtract(head.origin, chest.origin), camera.depth)) < -15,
+      meanBy(bodies, ({ head, chest }) => dotVectors(subtractVectors(head.origin, chest.origin), camera.depth)) < -15,
     right: createSideStyle('right'),
     left: createSideStyle('left'),
   };

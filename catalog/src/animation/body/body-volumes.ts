@@ -2,7 +2,7 @@ import { memoize } from 'es-toolkit/function';
 import { clamp, meanBy } from 'es-toolkit/math';
 
 import { pitchFrame, transformPoint, translateFrame, type Frame } from '../geometry/frame';
-import { addScaled, scale, subtract } from '../geometry/vector';
+import { addScaled, scaleVector, subtractVectors } from '../geometry/vector';
 import { measureHipFlexion } from '../solver/joint-angles';
 import {
   ANKLE_HEIGHT,
@@ -29,11 +29,11 @@ export const SOLE_THICKNESS = 2;
 const BUTTOCK_FOLLOW_FRACTION = 0.4;
 
 function createSection({ origin, forward, up, right }: Frame): Section {
-  return { center: origin, axis: up, anterior: forward, lateral: right, medial: scale(right, -1) };
+  return { center: origin, axis: up, anterior: forward, lateral: right, medial: scaleVector(right, -1) };
 }
 
 export function createBoneVolume({ start, axis, anterior, lateral }: Bone, profile: Profile): Volume {
-  const medial = scale(lateral, -1);
+  const medial = scaleVector(lateral, -1);
   return {
     profile,
     getSection: (station) => ({ center: addScaled(start, axis, station), axis, anterior, lateral, medial }),
@@ -48,8 +48,8 @@ function createTorsoVolume(body: Skeleton): Volume {
     const getSideAxis = (side: Side) => {
       const restPosition = transformPoint(body.chest, [0, 0, SHOULDER_HALF_WIDTH * SIGN_BY_SIDE[side]]);
       return addScaled(
-        scale(frame.right, SIGN_BY_SIDE[side]),
-        subtract(body[side].upperArm.start, restPosition),
+        scaleVector(frame.right, SIGN_BY_SIDE[side]),
+        subtractVectors(body[side].upperArm.start, restPosition),
         shear,
       );
     };

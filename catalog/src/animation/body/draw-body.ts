@@ -1,5 +1,5 @@
 import { parseKnots } from '../geometry/path';
-import { subtract } from '../geometry/vector';
+import { subtractVectors } from '../geometry/vector';
 import { fillPath, type Drawing } from '../scene/drawing';
 import { PALETTE } from '../scene/palette';
 import { SIDES, type Skeleton } from '../solver/skeleton';
@@ -10,7 +10,7 @@ import { drawHeadSprite } from './head-sprites';
 import { drawMuscles } from './muscle-panels';
 import { traceSilhouette } from './silhouette';
 import { mirrorPatch, projectPatch } from './surface-patch';
-import { viewVolume } from './volume-view';
+import { createVolumeView } from './volume-view';
 
 const ARMHOLE = parseKnots('54,90 52.5,56 46,58 40,72 37.5,90 40,108 46,122 52.5,124');
 const NECKLINE = parseKnots('57.4,0* 56.7,66* 53.8,31 50.4,17 48.6,0 50.4,-17 53.8,-31 56.7,-66*');
@@ -22,10 +22,10 @@ function listNearParts(style: BodyStyle, segment: string): string[] {
 
 function drawTorso(body: Skeleton, style: BodyStyle): Drawing {
   const volume = createVolume(body, 'torso');
-  const view = viewVolume(volume, style.camera);
+  const view = createVolumeView(volume, style.camera);
   const { outline, shade } = traceSilhouette(view, 'counterclockwise');
   const shapes = [
-    fillPath(traceSilhouette(viewVolume(createVolume(body, 'neck'), style.camera)).outline, PALETTE.leg),
+    fillPath(traceSilhouette(createVolumeView(createVolume(body, 'neck'), style.camera)).outline, PALETTE.leg),
     fillPath(outline, PALETTE.shirt),
     fillPath(shade, PALETTE.shirtShade),
     ...SHIRT_OPENINGS.map((patch) => ({ ...fillPath(projectPatch(view, patch), PALETTE.leg), minimumArea: 8 })),
@@ -36,7 +36,7 @@ function drawTorso(body: Skeleton, style: BodyStyle): Drawing {
   return createBodyDrawing(
     'torso',
     style,
-    { volume, origin, axis: subtract(origin, body.pelvis.origin) },
+    { volume, origin, axis: subtractVectors(origin, body.pelvis.origin) },
     shapes,
     coveredBy,
   );
@@ -45,7 +45,7 @@ function drawTorso(body: Skeleton, style: BodyStyle): Drawing {
 /** The glutes are a separate part because they also cover the tops of the thighs. */
 function drawPelvis(body: Skeleton, style: BodyStyle): Drawing[] {
   const volume = createVolume(body, 'pelvis');
-  const view = viewVolume(volume, style.camera);
+  const view = createVolumeView(volume, style.camera);
   const placement = { volume, origin: body.pelvis.origin, axis: body.pelvis.up };
   const shorts = fillPath(traceSilhouette(view).outline, PALETTE.shorts);
   const pelvis = createBodyDrawing(

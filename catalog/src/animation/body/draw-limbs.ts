@@ -9,7 +9,7 @@ import { drawMuscles } from './muscle-panels';
 import { PROFILES } from './profiles';
 import { traceSilhouette } from './silhouette';
 import { projectPatch } from './surface-patch';
-import { viewVolume } from './volume-view';
+import { createVolumeView } from './volume-view';
 
 type BoneName = 'thigh' | 'shank' | 'upperArm' | 'forearm' | 'hand';
 
@@ -32,7 +32,7 @@ function drawSegment(
   const { dimming } = style[side];
   const bone = body[side][boneName];
   const volume = createVolume(body, boneName, side);
-  const view = viewVolume(volume, style.camera);
+  const view = createVolumeView(volume, style.camera);
   const { outline, shade } = traceSilhouette(view);
   const isLeg = boneName === 'thigh' || boneName === 'shank';
   const [color, shadeColor] = isLeg ? [PALETTE.leg, PALETTE.legShade] : [PALETTE.skin, PALETTE.skinShade];
@@ -52,7 +52,7 @@ function drawSegment(
 export function drawLeg(body: Skeleton, side: Side, style: BodyStyle): Drawing[] {
   const { dimming, isLegHidden } = style[side];
   if (isLegHidden) return [];
-  const shorts = traceSilhouette(viewVolume(createBoneVolume(body[side].thigh, PROFILES.shorts), style.camera));
+  const shorts = traceSilhouette(createVolumeView(createBoneVolume(body[side].thigh, PROFILES.shorts), style.camera));
   const clothing = [fillPath(shorts.outline, mixColors(PALETTE.shorts, PALETTE.farShorts, dimming))];
   return [
     drawSegment(body, side, style, 'thigh', { clothing, coveredBy: dimming > 0 ? ['pelvis', 'glutes'] : ['glutes'] }),

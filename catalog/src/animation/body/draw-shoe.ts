@@ -3,14 +3,14 @@ import { clamp } from 'es-toolkit/math';
 import { projectVector } from '../geometry/camera';
 import { transformPoint } from '../geometry/frame';
 import { createSpline, parseKnots, type Path } from '../geometry/path';
-import { dot } from '../geometry/vector';
+import { dotVectors } from '../geometry/vector';
 import { fillPath, fillRoundedPath, type Drawing } from '../scene/drawing';
 import { mixColors, PALETTE } from '../scene/palette';
 import type { Side, Skeleton } from '../solver/skeleton';
 import { createBodyDrawing, type BodyStyle } from './body-style';
 import { createVolume, getSoleFrame, SOLE_THICKNESS } from './body-volumes';
 import { traceSilhouette } from './silhouette';
-import { viewVolume } from './volume-view';
+import { createVolumeView } from './volume-view';
 
 /** `station,lateral offset` knots. */
 const SOLE_OUTLINE = parseKnots('-5.6,2 7,3.9 13,4.4 19.8,1.7 19.8,-1.7 13,-4.4 7,-3.9 -5.6,-2');
@@ -31,10 +31,13 @@ export function drawShoe(body: Skeleton, side: Side, style: BodyStyle): Drawing 
     );
   const soleColor = mixColors(PALETTE.sole, PALETTE.farShoe, dimming * 0.3);
   // The underside covers the upper only while it faces the camera; otherwise it has no width.
-  const undersideScale = 1.2 * clamp(-8 * dot(foot.up, camera.depth), 0, 1);
+  const undersideScale = 1.2 * clamp(-8 * dotVectors(foot.up, camera.depth), 0, 1);
   return createBodyDrawing(`foot-${side}`, style, { volume, origin: foot.origin, axis: foot.forward }, [
     fillRoundedPath(traceSole(1), soleColor, SOLE_THICKNESS / 2),
-    fillPath(traceSilhouette(viewVolume(volume, camera)).outline, mixColors(PALETTE.shoe, PALETTE.farShoe, dimming)),
+    fillPath(
+      traceSilhouette(createVolumeView(volume, camera)).outline,
+      mixColors(PALETTE.shoe, PALETTE.farShoe, dimming),
+    ),
     { ...fillPath(traceSole(undersideScale), soleColor), minimumArea: 50 },
   ]);
 }

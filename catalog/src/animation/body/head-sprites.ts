@@ -5,7 +5,7 @@ import type { Frame } from '../geometry/frame';
 import { createSpline, parseKnots, type Knot } from '../geometry/path';
 import { offsetPoint, rotatePoint } from '../geometry/point';
 import { atan2Degrees } from '../geometry/scalar';
-import { dot } from '../geometry/vector';
+import { dotVectors } from '../geometry/vector';
 import { fillPath, type Shape } from '../scene/drawing';
 import { PALETTE } from '../scene/palette';
 
@@ -65,8 +65,8 @@ const REAR = defineSprite(
 
 /** Chooses the sprite for the mean direction in which `heads` face the camera. */
 export function selectHeadSprite(heads: Frame[], camera: Camera): HeadSprite {
-  const toward = meanBy(heads, ({ forward }) => dot(forward, camera.depth));
-  const sideways = meanBy(heads, ({ right }) => dot(right, camera.depth));
+  const toward = meanBy(heads, ({ forward }) => dotVectors(forward, camera.depth));
+  const sideways = meanBy(heads, ({ right }) => dotVectors(right, camera.depth));
   const angle = atan2Degrees(toward, Math.abs(sideways));
   const [threeQuarter, full] = angle > 0 ? [FRONT_THREE_QUARTER, FRONT] : [REAR_THREE_QUARTER, REAR];
   const turned = Math.abs(angle) < 66 ? threeQuarter : full;

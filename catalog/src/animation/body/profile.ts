@@ -1,7 +1,7 @@
 import { memoize } from 'es-toolkit/function';
 import { clamp } from 'es-toolkit/math';
 
-import { getItem, linspace, sinDegrees } from '../geometry/scalar';
+import { getItem, sampleRange, sinDegrees } from '../geometry/scalar';
 import { evaluateTrack } from '../motion/track';
 
 /** A station along the bone and its radii. An omitted radius repeats the previous one. */
@@ -49,7 +49,7 @@ export function createProfile({ rings, stations, caps, inflation = 0 }: ProfileO
     length > 0 ? CAP_LATITUDES.map((angle) => length * sinDegrees(angle)) : [];
   const innerStations = stations.slice(1).flatMap((station, index) => {
     const previous = getItem(stations, index);
-    return linspace(previous, station, Math.max(1, Math.round((station - previous) / MESH_SPACING)) + 1).slice(1);
+    return sampleRange(previous, station, Math.max(1, Math.round((station - previous) / MESH_SPACING)) + 1).slice(1);
   });
   const getCachedRadii = memoize((tenths: number) => computeRadii(tenths / 10));
   return {

@@ -3,7 +3,7 @@ import { memoize } from 'es-toolkit/function';
 import { projectVector, type Camera } from '../geometry/camera';
 import { dotPoints, getPerpendicular, normalizePoint, offsetPoint, type Point } from '../geometry/point';
 import { atan2Degrees, cosDegrees, getItem, sinDegrees, wrapDegrees } from '../geometry/scalar';
-import { cross, dot, subtract } from '../geometry/vector';
+import { crossVectors, dotVectors, subtractVectors } from '../geometry/vector';
 import type { Profile } from './profile';
 import type { Volume } from './volume';
 
@@ -23,8 +23,8 @@ export interface VolumeView {
   getRing(station: number): RingView;
 }
 
-export function viewVolume({ profile, getSection }: Volume, camera: Camera): VolumeView {
-  const chord = subtract(
+export function createVolumeView({ profile, getSection }: Volume, camera: Camera): VolumeView {
+  const chord = subtractVectors(
     getSection(getItem(profile.stations, -1)).center,
     getSection(getItem(profile.stations, 0)).center,
   );
@@ -44,11 +44,11 @@ export function viewVolume({ profile, getSection }: Volume, camera: Camera): Vol
       const frontal = (sign * (dotPoints(lateral, normal) - dotPoints(medial, normal))) / 2;
       return atan2Degrees(frontal * radii[frontal > 0 ? 2 : 3], sagittal * radii[sagittal > 0 ? 0 : 1]);
     };
-    const handedness = Math.sign(dot(cross(section.anterior, section.lateral), section.axis));
+    const handedness = Math.sign(dotVectors(crossVectors(section.anterior, section.lateral), section.axis));
     const clockwise = findEdgeAzimuth(1);
     const opposite = clockwise - 180 * handedness;
     const counterclockwise = opposite + wrapDegrees(findEdgeAzimuth(-1) - opposite);
-    const locate = (azimuth: number): Point => {
+    const locateRingPoint = (azimuth: number): Point => {
       const cosine = cosDegrees(azimuth);
       const sine = sinDegrees(azimuth);
       const sagittal = offsetPoint(center, anterior, cosine * radii[cosine > 0 ? 0 : 1]);
@@ -60,7 +60,7 @@ export function viewVolume({ profile, getSection }: Volume, camera: Camera): Vol
       direction,
       edgeAzimuths: [clockwise, counterclockwise],
       facingAzimuth: (clockwise + counterclockwise) / 2,
-      locate,
+      locate: locateRingPoint,
     };
   };
   return { profile, getRing: memoize(getRing) };

@@ -1,7 +1,7 @@
 import { clamp } from 'es-toolkit/math';
 
-import { cosDegrees, getItem, lerp, linspace, sinDegrees } from '../geometry/scalar';
-import { addScaled, dot, subtract, type Sphere, type Vector } from '../geometry/vector';
+import { cosDegrees, getItem, lerp, sampleRange, sinDegrees } from '../geometry/scalar';
+import { addScaled, dotVectors, subtractVectors, type Sphere, type Vector } from '../geometry/vector';
 import type { Profile } from './profile';
 
 /** The plane of one ring. `medial` is the negated `lateral` unless the ring is sheared. */
@@ -19,7 +19,7 @@ export interface Volume {
   getSection(station: number): Section;
 }
 
-export const MESH_AZIMUTHS = linspace(0, 360, 17).slice(1);
+export const MESH_AZIMUTHS = sampleRange(0, 360, 17).slice(1);
 
 /** Azimuth 0 is anterior, 90 lateral and 180 posterior. `margin` is added to the radius. */
 export function locateSurfacePoint(volume: Volume, station: number, azimuth: number, margin = 0): Vector {
@@ -38,9 +38,15 @@ export function measureExtent(volume: Volume, direction: Vector, stations = volu
   const extents = stations.map((station) => {
     const section = volume.getSection(station);
     const [anterior, posterior, lateral, medial] = volume.profile.getRadii(station);
-    const sagittal = dot(section.anterior, direction);
-    const frontal = Math.max(dot(section.lateral, direction) * lateral, dot(section.medial, direction) * medial, 0);
-    return dot(section.center, direction) + Math.hypot(sagittal * (sagittal > 0 ? anterior : posterior), frontal);
+    const sagittal = dotVectors(section.anterior, direction);
+    const frontal = Math.max(
+      dotVectors(section.lateral, direction) * lateral,
+      dotVectors(section.medial, direction) * medial,
+      0,
+    );
+    return (
+      dotVectors(section.center, direction) + Math.hypot(sagittal * (sagittal > 0 ? anterior : posterior), frontal)
+    );
   });
   return Math.max(...extents);
 }
@@ -92,14 +98,14 @@ export function createGapFunction(volume: Volume): (sphere: Sphere) => number {
     const { center, radius } = sphere;
     // The surface profile in the half-plane through `center`, with `center` as the origin.
     const outline = rings.map((ring) => {
-      const offset = subtract(center, ring.center);
-      const sagittal = dot(offset, ring.anterior) || 1e-6;
-      const frontal = dot(offset, ring.lateral);
+      const offset = subtractVectors(center, ring.center);
+      const sagittal = dotVectors(offset, ring.anterior) || 1e-6;
+      const frontal = dotVectors(offset, ring.lateral);
       const relative = Math.hypot(
         sagittal / ring.radii[sagittal > 0 ? 0 : 1],
         frontal / ring.radii[frontal > 0 ? 2 : 3],
       );
-      return { axial: dot(offset, ring.axis), radial: Math.hypot(sagittal, frontal) * (1 - 1 / relative) };
+      return { axial: dotVectors(offset, ring.axis), radial: Math.hypot(sagittal, frontal) * (1 - 1 / relative) };
     });
     let distance = Infinity;
     let isInside = false;

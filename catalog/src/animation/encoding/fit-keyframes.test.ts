@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { linspace, lerp } from '../geometry/scalar';
+import { sampleRange, lerp } from '../geometry/scalar';
 import { evaluateEasing, fitKeyframes } from './fit-keyframes';
 
 describe('fitKeyframes', () => {
@@ -12,7 +12,7 @@ describe('fitKeyframes', () => {
   it('fits an eased move with two keyframes', () => {
     expect(
       fitKeyframes(
-        linspace(0, 1, 21).map((t) => [200 * t * t, -80 * t * t]),
+        sampleRange(0, 1, 21).map((t) => [200 * t * t, -80 * t * t]),
         1,
       ),
     ).toHaveLength(2);

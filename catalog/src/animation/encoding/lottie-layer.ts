@@ -15,7 +15,7 @@ const TOLERANCES = { position: 0.9, trunkPosition: 2, rotation: 2 };
 /** These parts overlap their neighbours widely, which hides a position error. */
 const TRUNK_PART_NAMES = ['head', 'torso', 'pelvis', 'glutes'];
 
-function selectShortest<Value>(first: Value, ...others: Value[]): Value {
+function selectShortestEncoding<Value>(first: Value, ...others: Value[]): Value {
   return minBy([first, ...others], (value) => JSON.stringify(value).length);
 }
 
@@ -23,12 +23,12 @@ function selectShortest<Value>(first: Value, ...others: Value[]): Value {
 function localizeShapes({ shapes, origin, rotation }: Drawing, pixelsPerCm: number, stretch = 1): Shape[] {
   const cosine = cosDegrees(rotation) * pixelsPerCm;
   const sine = sinDegrees(rotation) * pixelsPerCm;
-  const localize = ([x, y]: Point): Point => [(x * cosine + y * sine) / stretch, y * cosine - x * sine];
+  const localizePoint = ([x, y]: Point): Point => [(x * cosine + y * sine) / stretch, y * cosine - x * sine];
   return shapes.map((shape) => {
     const vertices = shape.path.vertices.map(({ point, inTangent, outTangent }) => ({
-      point: localize(subtractPoints(point, origin)),
-      inTangent: localize(inTangent),
-      outTangent: localize(outTangent),
+      point: localizePoint(subtractPoints(point, origin)),
+      inTangent: localizePoint(inTangent),
+      outTangent: localizePoint(outTangent),
     }));
     return { ...shape, path: { ...shape.path, vertices } };
   });
@@ -51,7 +51,7 @@ function encodePosition(samples: Drawing[], firstFrame: number, viewport: Bounds
   const joint = encodeProperty(positions, firstFrame, tolerance, (value) =>
     value.map((coordinate) => round(coordinate, 1)),
   );
-  return selectShortest<object>(joint, { s: true, x: encodeAxis(0), y: encodeAxis(1) });
+  return selectShortestEncoding<object>(joint, { s: true, x: encodeAxis(0), y: encodeAxis(1) });
 }
 
 function encodeRotation(samples: Drawing[], firstFrame: number, pixelsPerCm: number) {
@@ -113,5 +113,5 @@ export function encodeShapeLayer(
     ks: { ...layer.ks, s: scale },
     shapes: encodeGroups(stretchedSamples, from, pixelsPerCm, toleranceScale),
   };
-  return selectShortest(layer, stretchedLayer);
+  return selectShortestEncoding(layer, stretchedLayer);
 }

@@ -1,7 +1,15 @@
 import { createVolume, type Segment } from '../body/body-volumes';
 import { locateSurfacePoint } from '../body/volume';
 import { transformPoint } from '../geometry/frame';
-import { add, getDirection, lerpVectors, rejectAxis, subtract, ZERO, type Vector } from '../geometry/vector';
+import {
+  addVectors,
+  getDirection,
+  lerpVectors,
+  rejectAxis,
+  subtractVectors,
+  ZERO,
+  type Vector,
+} from '../geometry/vector';
 import type { VectorTrack } from '../motion/track';
 import { Sampler } from '../solver/sampler';
 import type { Side, Skeleton } from '../solver/skeleton';
@@ -36,12 +44,12 @@ export function locateOnSide(side: AnchorSide, locate: (side: Side) => Vector): 
   return side === 'center' ? lerpVectors(locate('right'), locate('left'), 0.5) : locate(side);
 }
 
-export function atJoint(joint: keyof typeof LOCATOR_BY_JOINT, side: AnchorSide = 'center'): Anchor {
+export function createJointAnchor(joint: keyof typeof LOCATOR_BY_JOINT, side: AnchorSide = 'center'): Anchor {
   return ({ body }) => locateOnSide(side, (limbSide) => LOCATOR_BY_JOINT[joint](body[limbSide]));
 }
 
 /** `offset` is in the axes of the body part. */
-export function atTrunk(frameName: 'pelvis' | 'chest' | 'head', offset: Vector = ZERO): Anchor {
+export function createTrunkAnchor(frameName: 'pelvis' | 'chest' | 'head', offset: Vector = ZERO): Anchor {
   return ({ body }) => transformPoint(body[frameName], offset);
 }
 
@@ -54,7 +62,7 @@ export interface SurfaceLocation {
 }
 
 /** A point `gap` centimetres off the skin. */
-export function atSurface({ segment, station, face, side = 'center' }: SurfaceLocation, gap = 0): Anchor {
+export function createSurfaceAnchor({ segment, station, face, side = 'center' }: SurfaceLocation, gap = 0): Anchor {
   return ({ body }) =>
     locateOnSide(side, (limbSide) =>
       locateSurfacePoint(createVolume(body, segment, limbSide), station, AZIMUTH_BY_FACE[face], gap),
@@ -67,7 +75,7 @@ export function freezeAnchor(anchor: Anchor, progress: 0 | 0.5 | 1 = 0): Anchor 
 }
 
 export function offsetAnchor(anchor: Anchor, offset: Vector): Anchor {
-  return (context) => add(resolveAnchor(anchor, context), offset);
+  return (context) => addVectors(resolveAnchor(anchor, context), offset);
 }
 
 /** Replaces the given world coordinates. */
@@ -84,6 +92,6 @@ export function findPivot(anchor: Anchor, estimate: Vector): Anchor {
     const start = resolveAnchor(freezeAnchor(anchor, 0), context);
     const end = resolveAnchor(freezeAnchor(anchor, 1), context);
     const middle = lerpVectors(start, end, 0.5);
-    return add(middle, rejectAxis(subtract(estimate, middle), getDirection(start, end)));
+    return addVectors(middle, rejectAxis(subtractVectors(estimate, middle), getDirection(start, end)));
   };
 }

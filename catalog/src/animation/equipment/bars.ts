@@ -1,9 +1,9 @@
 import type { Camera } from '../geometry/camera';
-import { linspace } from '../geometry/scalar';
+import { sampleRange } from '../geometry/scalar';
 import {
   addScaled,
-  cross,
-  dot,
+  crossVectors,
+  dotVectors,
   getDirection,
   lerpVectors,
   measureDistance,
@@ -74,7 +74,7 @@ export function createShaftParts(line: BarLine, halfLength: number, camber: Trac
   const innerEdge = Math.max(0, line.gripHalfWidth - HAND_HALF_WIDTH);
   const outerEdge = line.gripHalfWidth + HAND_HALF_WIDTH;
   const tracePiece = (side: Side, from: number, to: number): Vector[] =>
-    linspace(from, to, camber === 0 ? 2 : 4).map((offset) =>
+    sampleRange(from, to, camber === 0 ? 2 : 4).map((offset) =>
       addScaled(locateOnBar(line, side, offset), Y_AXIS, evaluateTrack(camber, offset - line.gripHalfWidth)),
     );
   return SIDES.flatMap((side) => {
@@ -95,7 +95,7 @@ export function createShaftParts(line: BarLine, halfLength: number, camber: Trac
 }
 
 const getSideDepth = (line: BarLine, side: Side, camera: Camera): number =>
-  dot(line.axis, camera.depth) * SIGN_BY_SIDE[side];
+  dotVectors(line.axis, camera.depth) * SIGN_BY_SIDE[side];
 
 function createPlateParts(line: BarLine, context: PropContext, offset: number, options: BarOptions): PropPart[] {
   const { plateRadius = PLATE_RADIUS, nearPlate } = options;
@@ -103,9 +103,9 @@ function createPlateParts(line: BarLine, context: PropContext, offset: number, o
     const depth = getSideDepth(getBarLine(getKeyContext(context, 0)), side, context.camera);
     const isNear = depth > 0;
     const isTransparent = isNear && (nearPlate ? nearPlate === 'outline' : depth > MAX_OPAQUE_PLATE_DEPTH);
-    const locate = (distance: number) => locateOnBar(line, side, offset + distance);
-    const plate = { ...createPlateSolid(locate(PLATE_THICKNESS / 2), line.axis, plateRadius), isTransparent };
-    const collarCenter = locate(isNear ? PLATE_THICKNESS + 1 : -1);
+    const locateBarPoint = (distance: number) => locateOnBar(line, side, offset + distance);
+    const plate = { ...createPlateSolid(locateBarPoint(PLATE_THICKNESS / 2), line.axis, plateRadius), isTransparent };
+    const collarCenter = locateBarPoint(isNear ? PLATE_THICKNESS + 1 : -1);
     const collar: Solid = {
       kind: 'cylinder',
       center: collarCenter,
@@ -115,7 +115,7 @@ function createPlateParts(line: BarLine, context: PropContext, offset: number, o
       color: PALETTE.iron,
     };
     const sleeve = createTube(
-      [locate(PLATE_THICKNESS + 3), locate(PLATE_THICKNESS + SLEEVE_LENGTH)],
+      [locateBarPoint(PLATE_THICKNESS + 3), locateBarPoint(PLATE_THICKNESS + SLEEVE_LENGTH)],
       2.3,
       PALETTE.steel,
     );
@@ -167,7 +167,7 @@ export function createTrapBar(options: BarOptions = {}): Prop {
   const plateOffset = 58;
   return (context) => {
     const line = getBarLine(context);
-    const forward = cross(Y_AXIS, line.axis);
+    const forward = crossVectors(Y_AXIS, line.axis);
     const frameParts = SIDES.flatMap((side) => {
       const createPart = (coveredBy: string[], ...points: [offset: number, ahead: number][]): PropPart => {
         const vertices = points.map(([offset, ahead]) => addScaled(locateOnBar(line, side, offset), forward, ahead));

@@ -1,6 +1,14 @@
 import { range } from 'es-toolkit/math';
 
-import { addScaled, dot, measureDistance, setHeight, subtract, Y_AXIS, type Vector } from '../geometry/vector';
+import {
+  addScaled,
+  dotVectors,
+  measureDistance,
+  setHeight,
+  subtractVectors,
+  Y_AXIS,
+  type Vector,
+} from '../geometry/vector';
 import { PALETTE } from '../scene/palette';
 import type { Side } from '../solver/skeleton';
 import { evaluateTrack, type Track } from '../motion/track';
@@ -24,27 +32,40 @@ function createStackParts(
   lift: number,
   extraFrame: Solid[] = [],
 ): PropPart[] {
-  const locate = (offset: number, y: number) => setHeight(addScaled(base, across, offset), y);
+  const locateStackPoint = (offset: number, y: number) => setHeight(addScaled(base, across, offset), y);
   const createSlab = (index: number, rise: number, color: string): Solid => {
     const y = STACK_BASE_HEIGHT + index * SLAB_SPACING + rise;
-    return createTube([locate(-9, y), locate(9, y)], 1.9, color);
+    return createTube([locateStackPoint(-9, y), locateStackPoint(9, y)], 1.9, color);
   };
   const [left, right] = [-TOWER_HALF_WIDTH, TOWER_HALF_WIDTH];
   const solids = [
     ...[-5.5, 5.5].map((offset) =>
-      createTube([locate(offset, FRAME_RADIUS), locate(offset, height)], 0.6, PALETTE.ironShade),
+      createTube([locateStackPoint(offset, FRAME_RADIUS), locateStackPoint(offset, height)], 0.6, PALETTE.ironShade),
     ),
     createTube(
-      [locate(left, FRAME_RADIUS), locate(left, height), locate(right, height), locate(right, FRAME_RADIUS)],
+      [
+        locateStackPoint(left, FRAME_RADIUS),
+        locateStackPoint(left, height),
+        locateStackPoint(right, height),
+        locateStackPoint(right, FRAME_RADIUS),
+      ],
       FRAME_RADIUS,
       PALETTE.frame,
     ),
-    createTube([locate(left - 5, FRAME_RADIUS), locate(right + 5, FRAME_RADIUS)], FRAME_RADIUS, PALETTE.frame),
+    createTube(
+      [locateStackPoint(left - 5, FRAME_RADIUS), locateStackPoint(right + 5, FRAME_RADIUS)],
+      FRAME_RADIUS,
+      PALETTE.frame,
+    ),
     ...extraFrame,
     ...range(RESTING_SLAB_COUNT).map((index) => createSlab(index, 0, PALETTE.ironShade)),
   ];
   const liftedSolids = [
-    createTube([locate(0, STACK_TOP_HEIGHT + lift), locate(0, height - FRAME_RADIUS)], CABLE_RADIUS, PALETTE.steel),
+    createTube(
+      [locateStackPoint(0, STACK_TOP_HEIGHT + lift), locateStackPoint(0, height - FRAME_RADIUS)],
+      CABLE_RADIUS,
+      PALETTE.steel,
+    ),
     ...range(LIFTED_SLAB_COUNT).map((index) => createSlab(RESTING_SLAB_COUNT + index, lift, PALETTE.iron)),
   ];
   return [
@@ -89,7 +110,10 @@ export function createCableTower({
     const { camera, keyBodies } = context;
     const awaySign =
       Math.sign(
-        dot(subtract(position ? [position[0], 0, position[1]] : pulley, keyBodies[0].pelvis.origin), camera.right),
+        dotVectors(
+          subtractVectors(position ? [position[0], 0, position[1]] : pulley, keyBodies[0].pelvis.origin),
+          camera.right,
+        ),
       ) || 1;
     const base: Vector = position
       ? [position[0], 0, position[1]]

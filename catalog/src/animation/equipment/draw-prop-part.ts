@@ -3,7 +3,7 @@ import { transformPoint } from '../geometry/frame';
 import { createCircle, createEllipse, createPolyline, createSpline, createSweptEllipse } from '../geometry/path';
 import { getPerpendicular, normalizePoint, offsetPoint, scalePoint } from '../geometry/point';
 import { getItem } from '../geometry/scalar';
-import { dot, subtract, X_AXIS, type Vector } from '../geometry/vector';
+import { dotVectors, subtractVectors, X_AXIS, type Vector } from '../geometry/vector';
 import { fillPath, fillRoundedPath, strokePath, type Drawing, type Shape } from '../scene/drawing';
 import { PALETTE } from '../scene/palette';
 import type { Box, Cylinder, PropPart, Solid, Tube } from './prop';
@@ -11,7 +11,8 @@ import { approximateSolid } from './solid-spheres';
 
 const BOX_CORNER_RADIUS = 1.5;
 
-const getFacingSign = (direction: Vector, camera: Camera): number => (dot(direction, camera.depth) < -1e-6 ? -1 : 1);
+const getFacingSign = (direction: Vector, camera: Camera): number =>
+  dotVectors(direction, camera.depth) < -1e-6 ? -1 : 1;
 
 function drawTube({ points, radius, color, isSmooth }: Tube, camera: Camera): Shape[] {
   const projected = points.map((point) => projectVector(camera, point));
@@ -28,7 +29,7 @@ function drawCylinder(cylinder: Cylinder, camera: Camera): Shape[] {
   const { axis, radius, length, color, faceColor, grooveRadius } = cylinder;
   const center = projectVector(camera, cylinder.center);
   const projectedAxis = projectVector(camera, axis);
-  const minorAxis = scalePoint(normalizePoint(projectedAxis), Math.abs(dot(axis, camera.depth)));
+  const minorAxis = scalePoint(normalizePoint(projectedAxis), Math.abs(dotVectors(axis, camera.depth)));
   const majorAxis = getPerpendicular(normalizePoint(projectedAxis));
   const locateEnd = (sign: number) => offsetPoint(center, projectedAxis, (sign * length) / 2);
   const createFace = (faceRadius: number) =>
@@ -108,7 +109,10 @@ function drawSolid(solid: Solid, camera: Camera): Shape[] {
 function getDefaultPlacement(solid: Solid): { origin: Vector; axis: Vector } {
   switch (solid.kind) {
     case 'tube':
-      return { origin: getItem(solid.points, 0), axis: subtract(getItem(solid.points, 1), getItem(solid.points, 0)) };
+      return {
+        origin: getItem(solid.points, 0),
+        axis: subtractVectors(getItem(solid.points, 1), getItem(solid.points, 0)),
+      };
     case 'cylinder':
       return { origin: solid.center, axis: solid.axis };
     case 'box':

@@ -1,8 +1,8 @@
 import { transformDirection } from '../geometry/frame';
-import { addScaled, cross, dot, normalize, rotateToward, type Vector } from '../geometry/vector';
+import { addScaled, crossVectors, dotVectors, normalizeVector, rotateToward, type Vector } from '../geometry/vector';
 import { PALETTE } from '../scene/palette';
 import type { Side } from '../solver/skeleton';
-import { atJoint, locateOnSide, resolveAnchor, type Anchor, type AnchorSide } from './anchors';
+import { createJointAnchor, locateOnSide, resolveAnchor, type Anchor, type AnchorSide } from './anchors';
 import { createPlateSolid } from './bars';
 import { mirrorProps } from './compose';
 import { createTube, type Prop, type PropContext, type PropPart } from './prop';
@@ -11,8 +11,8 @@ import { createTube, type Prop, type PropContext, type PropPart } from './prop';
 export type Direction = Vector | 'forearm' | { chest: Vector };
 
 function resolveDirection(direction: Direction, side: AnchorSide, { body }: PropContext): Vector {
-  if (direction === 'forearm') return normalize(locateOnSide(side, (armSide) => body[armSide].hand.axis));
-  return normalize('chest' in direction ? transformDirection(body.chest, direction.chest) : direction);
+  if (direction === 'forearm') return normalizeVector(locateOnSide(side, (armSide) => body[armSide].hand.axis));
+  return normalizeVector('chest' in direction ? transformDirection(body.chest, direction.chest) : direction);
 }
 
 /** The order of a shared weight and the two hands follows from their depths. */
@@ -46,7 +46,11 @@ export const createDumbbells = (): Prop => mirrorProps((side) => [createDumbbell
 export function createSharedDumbbell(direction: Direction, offset = 4): Prop {
   return (context) => {
     const axis = resolveDirection(direction, 'center', context);
-    return createDumbbellParts('center', addScaled(resolveAnchor(atJoint('grip'), context), axis, offset), axis);
+    return createDumbbellParts(
+      'center',
+      addScaled(resolveAnchor(createJointAnchor('grip'), context), axis, offset),
+      axis,
+    );
   };
 }
 
@@ -54,16 +58,22 @@ export function createSharedDumbbell(direction: Direction, offset = 4): Prop {
 export function createKettlebell(side: AnchorSide, direction: Direction | 'rack' = [0, -1, 0]): Prop {
   return (context) => {
     const arm = context.body[side === 'center' ? 'right' : side];
-    const origin = resolveAnchor(atJoint('grip', side), context);
+    const origin = resolveAnchor(createJointAnchor('grip', side), context);
     const axis =
       direction === 'rack'
         ? rotateToward(arm.hand.lateral, arm.hand.axis, -42)
         : resolveDirection(direction, side, context);
     // The handle faces the camera: seen edge-on, a kettlebell would look like a ball.
-    const across = normalize(cross(axis, context.camera.depth));
-    const locate = (along: number, offset: number) => addScaled(addScaled(origin, axis, along), across, offset);
-    const handlePoints = [locate(11, -6), locate(2, -7.5), locate(0, 0), locate(2, 7.5), locate(11, 6)];
-    const center = locate(17, 0);
+    const across = normalizeVector(crossVectors(axis, context.camera.depth));
+    const locatePoint = (along: number, offset: number) => addScaled(addScaled(origin, axis, along), across, offset);
+    const handlePoints = [
+      locatePoint(11, -6),
+      locatePoint(2, -7.5),
+      locatePoint(0, 0),
+      locatePoint(2, 7.5),
+      locatePoint(11, 6),
+    ];
+    const center = locatePoint(17, 0);
     const shared = { name: `kettlebell-${side}`, placement: { origin, axis } };
     return [
       {
@@ -77,7 +87,7 @@ export function createKettlebell(side: AnchorSide, direction: Direction | 'rack'
         role: 'rigid',
         solids: [
           { kind: 'ball', center, radius: 10, color: PALETTE.ironShade },
-          { kind: 'ball', center: locate(15.8, 1.2), radius: 8.2, color: PALETTE.iron },
+          { kind: 'ball', center: locatePoint(15.8, 1.2), radius: 8.2, color: PALETTE.iron },
         ],
       },
     ];
@@ -106,7 +116,7 @@ export function createPlate({
     const hubCenter = addScaled(
       plate.center,
       plate.axis,
-      (Math.sign(dot(plate.axis, context.camera.depth)) * thickness) / 2,
+      (Math.sign(dotVectors(plate.axis, context.camera.depth)) * thickness) / 2,
     );
     return [
       {

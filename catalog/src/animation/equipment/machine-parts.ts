@@ -1,6 +1,15 @@
 import { getSoleFrame } from '../body/body-volumes';
 import { pitchFrame, translateFrame, WORLD_FRAME, type Frame } from '../geometry/frame';
-import { add, addScaled, measureDistance, normalize, setHeight, cross, Z_AXIS, type Vector } from '../geometry/vector';
+import {
+  addVectors,
+  addScaled,
+  measureDistance,
+  normalizeVector,
+  setHeight,
+  crossVectors,
+  Z_AXIS,
+  type Vector,
+} from '../geometry/vector';
 import { PALETTE } from '../scene/palette';
 import { FOOT_STATIONS, type Side } from '../solver/skeleton';
 import { locateOnSide, resolveAnchor, type Anchor, type AnchorSide } from './anchors';
@@ -33,7 +42,7 @@ export function createFrameTube(points: Anchor[], options: TubeOptions = {}): Pr
 
 export function createPostPart(top: Vector, footHalfExtent: Vector = [0, 0, 17]): PropPart {
   const base = setHeight(top, FRAME_RADIUS);
-  const foot = [add(base, footHalfExtent), addScaled(base, footHalfExtent, -1)];
+  const foot = [addVectors(base, footHalfExtent), addScaled(base, footHalfExtent, -1)];
   const solids = [[top, base], foot].map((points) => createTube(points, FRAME_RADIUS, PALETTE.frame));
   return { name: 'post', role: 'rigid', solids };
 }
@@ -79,7 +88,7 @@ export function createHandle(side: Side, length = 16): Prop {
   });
 }
 
-/** A padded cylinder. Rest it on a limb with `atSurface(location, ROLLER_RADIUS)`. */
+/** A padded cylinder. Rest it on a limb with `createSurfaceAnchor(location, ROLLER_RADIUS)`. */
 export function createRoller(
   center: Anchor,
   { length = 44, axis = Z_AXIS, radius = ROLLER_RADIUS }: { length?: number; axis?: Vector; radius?: number } = {},
@@ -139,9 +148,9 @@ export function createFootPlatform({
   return ({ body }) => {
     const getToeFrame = (legSide: Side) => getSoleFrame(body[legSide], FOOT_STATIONS.toe);
     const origin = locateOnSide(side, (legSide) => getToeFrame(legSide).origin);
-    const up = normalize(locateOnSide(side, (legSide) => getToeFrame(legSide).up));
-    const forward = normalize(cross(up, Z_AXIS));
-    const frame = translateFrame({ origin, forward, up, right: cross(forward, up) }, [7 - length / 2, 0, 0]);
+    const up = normalizeVector(locateOnSide(side, (legSide) => getToeFrame(legSide).up));
+    const forward = normalizeVector(crossVectors(up, Z_AXIS));
+    const frame = translateFrame({ origin, forward, up, right: crossVectors(forward, up) }, [7 - length / 2, 0, 0]);
     return [createPadPart('platform', frame, [length, 4, width])];
   };
 }

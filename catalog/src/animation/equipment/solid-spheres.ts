@@ -1,11 +1,11 @@
 import { transformPoint } from '../geometry/frame';
-import { getItem, linspace } from '../geometry/scalar';
+import { getItem, sampleRange } from '../geometry/scalar';
 import {
   addScaled,
-  cross,
+  crossVectors,
   lerpVectors,
   measureDistance,
-  normalize,
+  normalizeVector,
   rotateToward,
   Y_AXIS,
   type Sphere,
@@ -20,13 +20,13 @@ const countSteps = (length: number, radius: number): number => Math.ceil(length 
 /** Returns centred offsets at which spheres of `radius` fill `length`. */
 function listOffsets(length: number, radius: number): number[] {
   const span = Math.max(0, length - 2 * radius);
-  return linspace(-span / 2, span / 2, countSteps(span, radius));
+  return sampleRange(-span / 2, span / 2, countSteps(span, radius));
 }
 
 function approximateTube({ points, radius }: Tube): Sphere[] {
   return points.slice(1).flatMap((to, index) => {
     const from = getItem(points, index);
-    const fractions = linspace(0, 1, countSteps(measureDistance(from, to), radius));
+    const fractions = sampleRange(0, 1, countSteps(measureDistance(from, to), radius));
     return fractions.map((fraction) => ({ center: lerpVectors(from, to, fraction), radius }));
   });
 }
@@ -34,12 +34,12 @@ function approximateTube({ points, radius }: Tube): Sphere[] {
 function approximateCylinder(cylinder: Cylinder): Sphere[] {
   const { center, axis, length } = cylinder;
   const radius = Math.min(cylinder.radius, length / 2);
-  const u = normalize(cross(axis, Y_AXIS));
-  const v = cross(axis, u);
+  const u = normalizeVector(crossVectors(axis, Y_AXIS));
+  const v = crossVectors(axis, u);
   const span = cylinder.radius - radius;
   return listOffsets(length, radius).flatMap((offset) =>
-    linspace(0, span, countSteps(span, radius)).flatMap((ringRadius) =>
-      linspace(0, 360, countSteps(2 * Math.PI * ringRadius, radius)).map((angle) => ({
+    sampleRange(0, span, countSteps(span, radius)).flatMap((ringRadius) =>
+      sampleRange(0, 360, countSteps(2 * Math.PI * ringRadius, radius)).map((angle) => ({
         center: addScaled(addScaled(center, axis, offset), rotateToward(u, v, angle), ringRadius),
         radius,
       })),

@@ -1,11 +1,11 @@
 import { PALETTE } from '../scene/palette';
-import { alignAnchor, atJoint, freezeAnchor, offsetAnchor } from './anchors';
+import { alignAnchor, createJointAnchor, freezeAnchor, offsetAnchor } from './anchors';
 import { createBarbell, createShaftParts, getBarLine, type BarOptions } from './bars';
 import { combineProps, freezeProp, mirrorProps } from './compose';
 import { createFrameTube, createPost } from './machine-parts';
 import type { Prop } from './prop';
 
-const START_GRIP = freezeAnchor(atJoint('grip'));
+const START_GRIP = freezeAnchor(createJointAnchor('grip'));
 
 /** A fixed bar through both grips, between two uprights. It also serves at waist height, for an inverted row. */
 export function createPullUpBar(): Prop {
@@ -19,7 +19,7 @@ export function createPullUpBar(): Prop {
 /** Parallel bars through the grips, on uprights in front of the athlete. */
 export function createDipBars(): Prop {
   return mirrorProps((side) => {
-    const grip = freezeAnchor(atJoint('grip', side));
+    const grip = freezeAnchor(createJointAnchor('grip', side));
     const front = offsetAnchor(grip, [42, 0, 0]);
     return [
       createPost(front, [36, 0, 0]),

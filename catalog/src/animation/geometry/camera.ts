@@ -1,6 +1,6 @@
 import { normalizePoint, type Point } from './point';
 import { atan2Degrees, cosDegrees, sinDegrees } from './scalar';
-import { cross, dot, rotateToward, Y_AXIS, type Vector } from './vector';
+import { crossVectors, dotVectors, rotateToward, Y_AXIS, type Vector } from './vector';
 
 /** Yaw 0 views the athlete's right side, 90 the front and -90 the back. Positive pitch looks down. */
 export type CameraAngles = readonly [yaw: number, pitch: number];
@@ -15,11 +15,11 @@ export interface Camera {
 export function createCamera([yaw, pitch]: CameraAngles): Camera {
   const depth = rotateToward([sinDegrees(yaw), 0, cosDegrees(yaw)], Y_AXIS, pitch);
   const right: Vector = [cosDegrees(yaw), 0, -sinDegrees(yaw)];
-  return { right, up: cross(depth, right), depth };
+  return { right, up: crossVectors(depth, right), depth };
 }
 
 export function projectVector(camera: Camera, vector: Vector): Point {
-  return [dot(vector, camera.right), -dot(vector, camera.up)];
+  return [dotVectors(vector, camera.right), -dotVectors(vector, camera.up)];
 }
 
 /** Returns the clockwise image angle of `direction`, in degrees. */

@@ -1,4 +1,4 @@
-import { add, addScaled, rotateVector, scale, X_AXIS, Y_AXIS, Z_AXIS, ZERO, type Vector } from './vector';
+import { addVectors, addScaled, rotateVector, scaleVector, X_AXIS, Y_AXIS, Z_AXIS, ZERO, type Vector } from './vector';
 
 /** An orthonormal coordinate frame. */
 export interface Frame {
@@ -11,11 +11,11 @@ export interface Frame {
 export const WORLD_FRAME: Frame = { origin: ZERO, forward: X_AXIS, up: Y_AXIS, right: Z_AXIS };
 
 export function transformDirection(frame: Frame, [x, y, z]: Vector): Vector {
-  return addScaled(addScaled(scale(frame.forward, x), frame.up, y), frame.right, z);
+  return addScaled(addScaled(scaleVector(frame.forward, x), frame.up, y), frame.right, z);
 }
 
 export function transformPoint(frame: Frame, point: Vector): Vector {
-  return add(frame.origin, transformDirection(frame, point));
+  return addVectors(frame.origin, transformDirection(frame, point));
 }
 
 export function translateFrame(frame: Frame, localOffset: Vector): Frame {

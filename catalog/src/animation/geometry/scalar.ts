@@ -11,7 +11,7 @@ export const wrapDegrees = (degrees: number): number => degrees - 360 * Math.rou
 export const measureRange = (values: readonly number[]): number => Math.max(...values) - Math.min(...values);
 
 /** Returns `count` evenly spaced values, including both ends; a single value is the midpoint. */
-export function linspace(from: number, to: number, count: number): number[] {
+export function sampleRange(from: number, to: number, count: number): number[] {
   return Array.from({ length: count }, (_, index) => lerp(from, to, count === 1 ? 0.5 : index / (count - 1)));
 }
 

@@ -1,5 +1,5 @@
 import { countLoopFrames, isPeriodicTempo, PHASE_FRAME_COUNTS, type Tempo } from '../../exercises/phase-timeline';
-import { linspace } from '../geometry/scalar';
+import { sampleRange } from '../geometry/scalar';
 
 const SAMPLE_COUNT = 21;
 const PERIODIC_SAMPLE_COUNT = 81;
@@ -14,7 +14,7 @@ export function listProgressSamples(
   tempo: Tempo,
   sampleCount = isPeriodicTempo(tempo) ? PERIODIC_SAMPLE_COUNT : SAMPLE_COUNT,
 ): number[] {
-  return tempo === 'alternating' ? linspace(-1, 1, 2 * sampleCount - 1) : linspace(0, 1, sampleCount);
+  return tempo === 'alternating' ? sampleRange(-1, 1, 2 * sampleCount - 1) : sampleRange(0, 1, sampleCount);
 }
 
 /** Returns the index in `listProgressSamples(tempo)` that is nearest to `progress`. */

@@ -19,8 +19,8 @@ describe('evaluateTrack', () => {
   });
 
   it('has equal slopes at both ends of a periodic track', () => {
-    const evaluate = (progress: number) => evaluateTrack([0, 10, -30, 0], progress, true);
-    expect(evaluate(1e-5) / 1e-5).toBeCloseTo(-evaluate(1 - 1e-5) / 1e-5, 1);
+    const evaluatePeriodicTrack = (progress: number) => evaluateTrack([0, 10, -30, 0], progress, true);
+    expect(evaluatePeriodicTrack(1e-5) / 1e-5).toBeCloseTo(-evaluatePeriodicTrack(1 - 1e-5) / 1e-5, 1);
   });
 
   it('never overshoots its keyframes', () => {

@@ -17,7 +17,7 @@ interface Keyframe {
 }
 
 /** Returns the track that passes through evenly timed `points`. */
-export function moveThrough(...points: Vector[]): VectorTrack {
+export function moveThroughPoints(...points: Vector[]): VectorTrack {
   return [points.map(([x]) => x), points.map(([, y]) => y), points.map(([, , z]) => z)];
 }
 

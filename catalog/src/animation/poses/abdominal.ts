@@ -1,4 +1,12 @@
-import { alignAnchor, atJoint, atSurface, atTrunk, findPivot, freezeAnchor, offsetAnchor } from '../equipment/anchors';
+import {
+  alignAnchor,
+  createJointAnchor,
+  createSurfaceAnchor,
+  createTrunkAnchor,
+  findPivot,
+  freezeAnchor,
+  offsetAnchor,
+} from '../equipment/anchors';
 import { createBodyPad, createInclineBench, createLyingBench } from '../equipment/benches';
 import { createCableTower, createWeightStack } from '../equipment/cable-tower';
 import { combineProps, freezeProp, mirrorProps } from '../equipment/compose';
@@ -28,7 +36,7 @@ import {
 import { PALETTE } from '../scene/palette';
 import { createArmsOnFloor } from './shared/lower-body-postures';
 
-const ankleRoller = freezeAnchor(atSurface({ segment: 'shank', station: 33, face: 'front' }, ROLLER_RADIUS));
+const ankleRoller = freezeAnchor(createSurfaceAnchor({ segment: 'shank', station: 33, face: 'front' }, ROLLER_RADIUS));
 
 const crunch = {
   ...SUPINE_ON_FLOOR,
@@ -51,7 +59,7 @@ const hangingKneeRaise = {
 } satisfies Pose;
 
 function createDeclineBench(): Prop {
-  const kneeRoller = freezeAnchor(atSurface({ segment: 'thigh', station: 31, face: 'back' }, ROLLER_RADIUS));
+  const kneeRoller = freezeAnchor(createSurfaceAnchor({ segment: 'thigh', station: 31, face: 'back' }, ROLLER_RADIUS));
   return combineProps(
     createLyingBench(),
     createRoller(kneeRoller),
@@ -63,7 +71,7 @@ function createDeclineBench(): Prop {
 
 /** A lever with a back pad and two handles, which pivots beside the waist. */
 function createCrunchMachine(): Prop {
-  const leverEnd = atTrunk('chest', [-20, 0, -42]);
+  const leverEnd = createTrunkAnchor('chest', [-20, 0, -42]);
   const pivot = findPivot(leverEnd, [0, 86, -42]);
   return combineProps(
     createInclineBench({ backLength: 24, seatLength: 44 }),
@@ -74,10 +82,10 @@ function createCrunchMachine(): Prop {
       createFrameTube(
         [
           leverEnd,
-          atTrunk('chest', [-20, 0, 24 * sign]),
-          atTrunk('chest', [-12, 9, 24 * sign]),
-          atTrunk('chest', [8, 9, 24 * sign]),
-          atTrunk('chest', [24, 0, 24 * sign]),
+          createTrunkAnchor('chest', [-20, 0, 24 * sign]),
+          createTrunkAnchor('chest', [-12, 9, 24 * sign]),
+          createTrunkAnchor('chest', [8, 9, 24 * sign]),
+          createTrunkAnchor('chest', [24, 0, 24 * sign]),
         ],
         { radius: 1.8, color: PALETTE.iron, coveredBy: [`forearm-${side}`] },
       ),
@@ -103,8 +111,8 @@ function createCaptainsChair(padHeight: number): Prop {
       createFrameTube(
         [
           [-20, railHeight, 25 * sign],
-          alignAnchor(atJoint('grip', side), { y: railHeight }),
-          offsetAnchor(atJoint('grip', side), [0, -8, 0]),
+          alignAnchor(createJointAnchor('grip', side), { y: railHeight }),
+          offsetAnchor(createJointAnchor('grip', side), [0, -8, 0]),
         ],
         { radius: 2 },
       ),

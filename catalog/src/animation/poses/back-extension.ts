@@ -1,4 +1,4 @@
-import { alignAnchor, atJoint, atSurface, freezeAnchor } from '../equipment/anchors';
+import { alignAnchor, createJointAnchor, createSurfaceAnchor, freezeAnchor } from '../equipment/anchors';
 import { createBodyPad, createSeat } from '../equipment/benches';
 import { createWeightStack } from '../equipment/cable-tower';
 import { freezeProp } from '../equipment/compose';
@@ -14,9 +14,9 @@ import {
 import type { PoseTable } from '../motion/pose';
 import { ARMS_CROSSED, PRONE_ON_FLOOR } from '../motion/presets';
 
-const ankleRoller = freezeAnchor(atSurface({ segment: 'shank', station: 33, face: 'back' }, ROLLER_RADIUS));
-const backRoller = atSurface({ segment: 'torso', station: 42, face: 'back' }, ROLLER_RADIUS);
-const hipPivot = alignAnchor(freezeAnchor(atJoint('hip')), { z: -28 });
+const ankleRoller = freezeAnchor(createSurfaceAnchor({ segment: 'shank', station: 33, face: 'back' }, ROLLER_RADIUS));
+const backRoller = createSurfaceAnchor({ segment: 'torso', station: 42, face: 'back' }, ROLLER_RADIUS);
+const hipPivot = alignAnchor(freezeAnchor(createJointAnchor('hip')), { z: -28 });
 
 export const poses: PoseTable = {
   'back-extension': {

@@ -1,4 +1,4 @@
-import { atJoint, atSurface, atTrunk } from '../equipment/anchors';
+import { createJointAnchor, createSurfaceAnchor, createTrunkAnchor } from '../equipment/anchors';
 import { BAR_END, createBarbell } from '../equipment/bars';
 import { createInclineBench, createLyingBench } from '../equipment/benches';
 import { createDumbbells } from '../equipment/free-weights';
@@ -7,7 +7,7 @@ import type { Prop } from '../equipment/prop';
 import { createSmithMachine } from '../equipment/stations';
 import type { Mistake, Pose, PoseTable } from '../motion/pose';
 import { SEATED, SUPINE_ON_BENCH, SUPINE_ON_FLOOR } from '../motion/presets';
-import { moveThrough } from '../motion/track';
+import { moveThroughPoints } from '../motion/track';
 import { createBandFromBehind } from './shared/bands';
 import { createLeverMachine, moveAlongArc, type LeverArc } from './shared/upper-body-machines';
 import { RECLINED, SPLIT_STANCE } from './shared/upper-body-postures';
@@ -40,7 +40,7 @@ const dumbbellPress = {
   ...SUPINE_ON_BENCH,
   camera: [32, 24],
   arms: {
-    upperArm: moveThrough([0.06, 1, 0.06], [0.36, 0.5, 0.78], [0.42, -0.55, 0.72]),
+    upperArm: moveThroughPoints([0.06, 1, 0.06], [0.36, 0.5, 0.78], [0.42, -0.55, 0.72]),
     forearm: [0, 1, [-0.05, -0.12, 0]],
     space: 'shoulders',
     protraction: -1,
@@ -64,7 +64,7 @@ const machinePress = {
 
 const HIPS_LIFT = {
   highlight: ['glutes', 'lower_back'],
-  markers: [atTrunk('pelvis', [-14, 0, 0])],
+  markers: [createTrunkAnchor('pelvis', [-14, 0, 0])],
   traces: [],
 } satisfies Mistake;
 
@@ -73,8 +73,8 @@ function fitToEndPosition(bench: Prop): Prop {
   return ({ keyBodies: [, middle, end], ...context }) => bench({ ...context, keyBodies: [end, middle, end] });
 }
 
-const ankleRoller = atSurface({ segment: 'shank', station: 35, face: 'front' }, ROLLER_RADIUS);
-const kneeRoller = atSurface({ segment: 'shank', station: 13, face: 'back' }, ROLLER_RADIUS);
+const ankleRoller = createSurfaceAnchor({ segment: 'shank', station: 35, face: 'front' }, ROLLER_RADIUS);
+const kneeRoller = createSurfaceAnchor({ segment: 'shank', station: 13, face: 'back' }, ROLLER_RADIUS);
 
 export const poses: PoseTable = {
   'barbell-bench-press': {
@@ -122,7 +122,10 @@ export const poses: PoseTable = {
     ...dumbbellPress,
     ...SUPINE_ON_FLOOR,
     camera: [22, 26],
-    arms: { ...dumbbellPress.arms, upperArm: moveThrough([0.07, 1, 0.05], [0.55, 0.62, 0.55], [0.7, -0.19, 0.7]) },
+    arms: {
+      ...dumbbellPress.arms,
+      upperArm: moveThroughPoints([0.07, 1, 0.05], [0.55, 0.62, 0.55], [0.7, -0.19, 0.7]),
+    },
     equipment: [createDumbbells()],
     thumbnailProgress: 0,
   },
@@ -131,7 +134,7 @@ export const poses: PoseTable = {
     ...SPLIT_STANCE,
     camera: [32, 6],
     arms: {
-      grip: moveThrough([15, -12, 29], [62, -6, 17]),
+      grip: moveThroughPoints([15, -12, 29], [62, -6, 17]),
       space: 'shoulders',
       straight: 'end',
       elbowOut: 40,
@@ -161,11 +164,11 @@ export const poses: PoseTable = {
     mistake: {
       arms: {
         ...dumbbellPress.arms,
-        upperArm: moveThrough([0.06, 1, 0.06], [0.32, 0.62, 0.7]),
+        upperArm: moveThroughPoints([0.06, 1, 0.06], [0.32, 0.62, 0.7]),
         forearm: [0, 1, [-0.05, -0.12]],
       },
       highlight: ['chest'],
-      markers: [atJoint('elbow', 'right'), atJoint('elbow', 'left')],
+      markers: [createJointAnchor('elbow', 'right'), createJointAnchor('elbow', 'left')],
     },
   },
   'smith-machine-incline-bench-press': {

@@ -1,4 +1,11 @@
-import { alignAnchor, atSurface, atTrunk, offsetAnchor, resolveAnchor, type Anchor } from '../equipment/anchors';
+import {
+  alignAnchor,
+  createSurfaceAnchor,
+  createTrunkAnchor,
+  offsetAnchor,
+  resolveAnchor,
+  type Anchor,
+} from '../equipment/anchors';
 import { createBarbell } from '../equipment/bars';
 import { createSeat } from '../equipment/benches';
 import { createWeightStack } from '../equipment/cable-tower';
@@ -40,7 +47,7 @@ function createStandingCalfMachine(): Prop {
     createStep(0),
     createWeightStack({ position: [stackX, 0], height: 188, lift: [2, 13] }),
     mirrorProps((_side, sign) => {
-      const pad = atTrunk('chest', [-1, 9.5, 18 * sign]);
+      const pad = createTrunkAnchor('chest', [-1, 9.5, 18 * sign]);
       const arm = [
         offsetAnchor(pad, [10, 0, 0]),
         alignAnchor(pad, { x: stackX - 16 }),
@@ -56,7 +63,7 @@ function createStandingCalfMachine(): Prop {
 
 /** A thigh roller on a plate-loaded lever that pivots under the seat. */
 function createSeatedCalfMachine(): Prop {
-  const roller = atSurface({ segment: 'thigh', station: 35, face: 'front' }, ROLLER_RADIUS);
+  const roller = createSurfaceAnchor({ segment: 'thigh', station: 35, face: 'front' }, ROLLER_RADIUS);
   const pivot = [3, 38, 0] as const;
   const junction = offsetAnchor(roller, [4, -32, 0]);
   const hub: Anchor = (context) => addScaled(pivot, getDirection(pivot, resolveAnchor(junction, context)), 82);

@@ -1,4 +1,4 @@
-import { alignAnchor, atJoint, offsetAnchor, type Anchor } from '../equipment/anchors';
+import { alignAnchor, createJointAnchor, offsetAnchor, type Anchor } from '../equipment/anchors';
 import { createShaftParts, getBarLine } from '../equipment/bars';
 import { combineProps, freezeProp, mirrorProps } from '../equipment/compose';
 import { createPlate } from '../equipment/free-weights';
@@ -28,10 +28,10 @@ function createRower(): Prop {
     createFrameTube([[-112, 27, 0], [-16, 27, 0], [16, 27, 0], flywheel]),
     createPost([-112, 27, 0]),
     createPost([60, 40, 0]),
-    createBlock({ top: offsetAnchor(atJoint('hip'), [-3, -10.5, 0]), size: [24, 5, 30] }),
+    createBlock({ top: offsetAnchor(createJointAnchor('hip'), [-3, -10.5, 0]), size: [24, 5, 30] }),
     freezeProp(createFootPlatform({ length: 36, width: 40 }), 1),
     createPlate({ center: offsetAnchor(flywheel, [0, 0, 9]), axis: Z_AXIS, radius: 24, thickness: 12 }),
-    createFrameTube([[56, 64, 0], atJoint('grip')], {
+    createFrameTube([[56, 64, 0], createJointAnchor('grip')], {
       name: 'chain',
       role: 'loose',
       radius: 0.5,

@@ -5,7 +5,7 @@ import { createDumbbells } from '../equipment/free-weights';
 import type { Prop } from '../equipment/prop';
 import type { Pose, PoseTable } from '../motion/pose';
 import { SEATED, SUPINE_ON_BENCH } from '../motion/presets';
-import { moveThrough } from '../motion/track';
+import { moveThroughPoints } from '../motion/track';
 import { createBandFromBehind } from './shared/bands';
 import { createPecDeck } from './shared/upper-body-machines';
 import { createFlyArms, RECLINED, SPLIT_STANCE } from './shared/upper-body-postures';
@@ -14,8 +14,8 @@ const dumbbellFly = {
   ...SUPINE_ON_BENCH,
   camera: [58, 30],
   arms: {
-    upperArm: moveThrough([0.05, 1, 0.04], [0.07, 0.68, 0.75], [0.08, -0.1, 1]),
-    forearm: moveThrough([0.05, 1, -0.35], [0.07, 0.91, 0.42], [0.08, 0.3, 0.95]),
+    upperArm: moveThroughPoints([0.05, 1, 0.04], [0.07, 0.68, 0.75], [0.08, -0.1, 1]),
+    forearm: moveThroughPoints([0.05, 1, -0.35], [0.07, 0.91, 0.42], [0.08, 0.3, 0.95]),
     space: 'shoulders',
     supination: 90,
   },
@@ -50,8 +50,8 @@ export const poses: PoseTable = {
     camera: [80, 5],
     lean: 16,
     arms: {
-      upperArm: moveThrough([-0.08, 0, 1], [0.36, -0.6, 0.72], [0.56, -0.83, 0]),
-      forearm: moveThrough([0.34, -0.08, 0.94], [0.64, -0.66, 0.4], [0.64, -0.66, -0.4]),
+      upperArm: moveThroughPoints([-0.08, 0, 1], [0.36, -0.6, 0.72], [0.56, -0.83, 0]),
+      forearm: moveThroughPoints([0.34, -0.08, 0.94], [0.64, -0.66, 0.4], [0.64, -0.66, -0.4]),
       space: 'shoulders',
       supination: 45,
     },
@@ -62,8 +62,8 @@ export const poses: PoseTable = {
     camera: [80, 5],
     lean: 5,
     arms: {
-      upperArm: moveThrough([-0.14, -0.8, 0.58], [0.58, -0.7, 0.42], [1, -0.16, -0.04]),
-      forearm: moveThrough([0.22, -0.82, 0.53], [0.85, -0.5, 0.2], [0.93, 0.06, -0.36]),
+      upperArm: moveThroughPoints([-0.14, -0.8, 0.58], [0.58, -0.7, 0.42], [1, -0.16, -0.04]),
+      forearm: moveThroughPoints([0.22, -0.82, 0.53], [0.85, -0.5, 0.2], [0.93, 0.06, -0.36]),
       space: 'shoulders',
       supination: 70,
     },

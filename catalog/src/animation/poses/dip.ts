@@ -2,7 +2,7 @@ import { createFlatBench, createSeat } from '../equipment/benches';
 import { createDipBars } from '../equipment/stations';
 import type { Pose, PoseTable } from '../motion/pose';
 import { BENCH_HEIGHT, SEATED } from '../motion/presets';
-import { moveThrough } from '../motion/track';
+import { moveThroughPoints } from '../motion/track';
 import {
   createAssistanceMachine,
   createLeverMachine,
@@ -13,7 +13,7 @@ import {
 
 const chestDip = {
   camera: [26, 6],
-  root: { shoulders: moveThrough([6, 179, 0], [20, 147, 0]) },
+  root: { shoulders: moveThroughPoints([6, 179, 0], [20, 147, 0]) },
   lean: [14, 36],
   neck: [-4, -14],
   legs: { hip: [22, 38], knee: 80, abduction: -2, plantarFlexion: 30 },
@@ -28,7 +28,7 @@ export const poses: PoseTable = {
   'triceps-dip': {
     ...chestDip,
     camera: [-28, 6],
-    root: { shoulders: moveThrough([2, 179, 0], [15, 149, 0]) },
+    root: { shoulders: moveThroughPoints([2, 179, 0], [15, 149, 0]) },
     lean: [3, 14],
     neck: [0, -6],
     legs: { ...chestDip.legs, hip: [8, 18], knee: 75 },
@@ -44,7 +44,7 @@ export const poses: PoseTable = {
   },
   'bench-dip': {
     camera: [-14, 8],
-    root: { shoulders: moveThrough([8, 101, 0], [14, 80, 0]) },
+    root: { shoulders: moveThroughPoints([8, 101, 0], [14, 80, 0]) },
     lean: [-7, 2],
     legs: { sole: [80, 0, 11], toeRaise: 25 },
     arms: { palm: [-8, BENCH_HEIGHT, 25], elbowOut: 8 },

@@ -1,4 +1,4 @@
-import { alignAnchor, atJoint, atSurface, freezeAnchor, offsetAnchor } from '../equipment/anchors';
+import { alignAnchor, createJointAnchor, createSurfaceAnchor, freezeAnchor, offsetAnchor } from '../equipment/anchors';
 import { BAR_END, BAR_RADIUS, createBarbell, createTrapBar } from '../equipment/bars';
 import { createCableTower } from '../equipment/cable-tower';
 import { mirrorProps } from '../equipment/compose';
@@ -51,7 +51,7 @@ const romanianDeadlift = {
 
 /** Uprights in front of the athlete, with safety arms under the bar's start position. */
 const halfRack = mirrorProps((_side, sign) => {
-  const support = offsetAnchor(freezeAnchor(atJoint('grip')), [0, -BAR_RADIUS - FRAME_RADIUS, 54 * sign]);
+  const support = offsetAnchor(freezeAnchor(createJointAnchor('grip')), [0, -BAR_RADIUS - FRAME_RADIUS, 54 * sign]);
   return [
     createPost([52, 175, 54 * sign], [24, 0, 0]),
     createFrameTube([alignAnchor(support, { x: -14 }), alignAnchor(support, { x: 52 })]),
@@ -68,7 +68,7 @@ export const poses: PoseTable = {
       spine: { flexion: [52, 56, 42, 8] },
       neck: [-14, -6, 4],
       highlight: ['lower_back'],
-      markers: [atSurface({ segment: 'torso', station: 22, face: 'back' })],
+      markers: [createSurfaceAnchor({ segment: 'torso', station: 22, face: 'back' })],
     },
   },
   'sumo-deadlift': {

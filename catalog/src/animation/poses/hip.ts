@@ -1,4 +1,11 @@
-import { alignAnchor, atJoint, atSurface, atTrunk, findPivot, offsetAnchor } from '../equipment/anchors';
+import {
+  alignAnchor,
+  createJointAnchor,
+  createSurfaceAnchor,
+  createTrunkAnchor,
+  findPivot,
+  offsetAnchor,
+} from '../equipment/anchors';
 import { createBarbell } from '../equipment/bars';
 import { createBodyPad, createFlatBench, createInclineBench } from '../equipment/benches';
 import { createCableTower, createWeightStack } from '../equipment/cable-tower';
@@ -37,7 +44,7 @@ const gluteBridge = {
 
 /** A roller across the hips, on a plate-loaded lever that pivots beyond the feet. */
 function createHipThrustMachine(): Prop {
-  const roller = atTrunk('pelvis', [14.5, 8, 0]);
+  const roller = createTrunkAnchor('pelvis', [14.5, 8, 0]);
   const leverEnd = alignAnchor(roller, { z: -34 });
   const pivot = findPivot(leverEnd, [128, 40, -34]);
   return combineProps(
@@ -56,17 +63,18 @@ function createThighMachine(padFace: 'inside' | 'outside'): Prop {
   return combineProps(
     createInclineBench({ backLength: 70, seatLength: 28 }),
     mirrorProps((side) => {
-      const locateBehindShank = (station: number) => atSurface({ segment: 'shank', station, face: 'back', side }, 5);
-      const peg = offsetAnchor(atJoint('sole', side), [0, -2, 0]);
+      const locateBehindShank = (station: number) =>
+        createSurfaceAnchor({ segment: 'shank', station, face: 'back', side }, 5);
+      const peg = offsetAnchor(createJointAnchor('sole', side), [0, -2, 0]);
       const lever = [
-        offsetAnchor(atJoint('hip', side), [0, -19, 0]),
+        offsetAnchor(createJointAnchor('hip', side), [0, -19, 0]),
         locateBehindShank(18),
         offsetAnchor(locateBehindShank(43), [0, -9.5, 0]),
         peg,
       ];
       return [
         createHandle(side),
-        createFrameTube([[-6, 46, 0], offsetAnchor(atJoint('grip', side), [-8, -2, 0])], { radius: 1.6 }),
+        createFrameTube([[-6, 46, 0], offsetAnchor(createJointAnchor('grip', side), [-8, -2, 0])], { radius: 1.6 }),
         createBodyPad({ segment: 'thigh', face: padFace, stations: [28, 43], side, width: 17, isMoving: true }),
         createFrameTube(lever, { radius: 2, color: PALETTE.iron }),
       ];

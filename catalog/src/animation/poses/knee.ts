@@ -1,4 +1,11 @@
-import { alignAnchor, atJoint, atSurface, freezeAnchor, offsetAnchor, type AnchorSide } from '../equipment/anchors';
+import {
+  alignAnchor,
+  createJointAnchor,
+  createSurfaceAnchor,
+  freezeAnchor,
+  offsetAnchor,
+  type AnchorSide,
+} from '../equipment/anchors';
 import { createBodyPad, createInclineBench } from '../equipment/benches';
 import { createWeightStack } from '../equipment/cable-tower';
 import { combineProps, freezeProp, mirrorProps } from '../equipment/compose';
@@ -16,7 +23,7 @@ import {
 import type { Prop } from '../equipment/prop';
 import type { Pose, PoseTable } from '../motion/pose';
 import { ARMS_CROSSED, KNEELING_KNEE_OFFSET } from '../motion/presets';
-import { moveThrough } from '../motion/track';
+import { moveThroughPoints } from '../motion/track';
 
 const LEVER_Z = -24;
 const FULL_STACK_LIFT = 40;
@@ -26,8 +33,8 @@ const KNEE_PAD_HEIGHT = 72;
 
 /** A roller on `face` of the lower shank, on a lever that pivots in line with the knee. */
 function createKneeLever(face: 'front' | 'back', side: AnchorSide = 'center', z = LEVER_Z): Prop {
-  const roller = atSurface({ segment: 'shank', station: 34, face, side }, ROLLER_RADIUS);
-  const pivot = alignAnchor(freezeAnchor(atJoint('knee', side)), { z });
+  const roller = createSurfaceAnchor({ segment: 'shank', station: 34, face, side }, ROLLER_RADIUS);
+  const pivot = alignAnchor(freezeAnchor(createJointAnchor('knee', side)), { z });
   return combineProps(
     createRoller(roller, { length: side === 'center' ? 44 : 22 }),
     createLever(pivot, alignAnchor(roller, { z })),
@@ -36,9 +43,9 @@ function createKneeLever(face: 'front' | 'back', side: AnchorSide = 'center', z 
 }
 
 const handles = mirrorProps((side) => [createHandle(side)]);
-const thighRoller = freezeAnchor(atSurface({ segment: 'thigh', station: 33, face: 'front' }, ROLLER_RADIUS));
+const thighRoller = freezeAnchor(createSurfaceAnchor({ segment: 'thigh', station: 33, face: 'front' }, ROLLER_RADIUS));
 const locateAnkleRoller = (face: 'front' | 'back') =>
-  freezeAnchor(atSurface({ segment: 'shank', station: 33, face }, ROLLER_RADIUS));
+  freezeAnchor(createSurfaceAnchor({ segment: 'shank', station: 33, face }, ROLLER_RADIUS));
 
 const createLegExtensionMachine = (stackLift: number): Prop =>
   combineProps(
@@ -53,7 +60,10 @@ const createLegCurlMachine = (stackLift: number): Prop =>
     createInclineBench({ backLength: 66, seatLength: 34 }),
     createKneeLever('back'),
     createRoller(thighRoller),
-    createFrameTube([alignAnchor(thighRoller, { z: LEVER_Z - 4 }), alignAnchor(atJoint('knee'), { z: LEVER_Z - 4 })]),
+    createFrameTube([
+      alignAnchor(thighRoller, { z: LEVER_Z - 4 }),
+      alignAnchor(createJointAnchor('knee'), { z: LEVER_Z - 4 }),
+    ]),
     handles,
     createWeightStack({ position: [-62, -14], lift: [2, stackLift] }),
   );
@@ -78,7 +88,7 @@ const seatedLegCurl = {
   equipment: [createLegCurlMachine(FULL_STACK_LIFT)],
 } satisfies Pose;
 
-const ankleTrace = [atJoint('ankle', 'right')];
+const ankleTrace = [createJointAnchor('ankle', 'right')];
 
 export const poses: PoseTable = {
   'leg-extension': {
@@ -90,7 +100,7 @@ export const poses: PoseTable = {
       equipment: [createLegExtensionMachine(PARTIAL_STACK_LIFT)],
       traces: ankleTrace,
       highlight: ['quadriceps'],
-      markers: [atJoint('knee', 'right')],
+      markers: [createJointAnchor('knee', 'right')],
     },
   },
   'seated-leg-curl': {
@@ -102,7 +112,7 @@ export const poses: PoseTable = {
       equipment: [createLegCurlMachine(PARTIAL_STACK_LIFT)],
       traces: ankleTrace,
       highlight: ['hamstrings'],
-      markers: [atJoint('knee', 'right')],
+      markers: [createJointAnchor('knee', 'right')],
     },
   },
   'lying-leg-curl': {
@@ -118,7 +128,7 @@ export const poses: PoseTable = {
       createKneeLever('back'),
       handles,
       mirrorProps((side) => [
-        createFrameTube([[28, 32, 0], offsetAnchor(atJoint('grip', side), [0, -9, 0])], { radius: 2 }),
+        createFrameTube([[28, 32, 0], offsetAnchor(createJointAnchor('grip', side), [0, -9, 0])], { radius: 2 }),
       ]),
       createWeightStack({ position: [22, -52], height: 115 }),
     ],
@@ -150,7 +160,7 @@ export const poses: PoseTable = {
       createKneeLever('back', 'right', 1),
       handles,
       mirrorProps((side) => [
-        createFrameTube([[60, 100, 10], offsetAnchor(atJoint('grip', side), [0, -8, 0])], { radius: 2 }),
+        createFrameTube([[60, 100, 10], offsetAnchor(createJointAnchor('grip', side), [0, -8, 0])], { radius: 2 }),
       ]),
       createWeightStack({ position: [76, 17], height: 150 }),
     ],
@@ -163,7 +173,7 @@ export const poses: PoseTable = {
     lean: [0, 70],
     neck: [0, -12],
     legs: { hip: 0, knee: [94, 24], plantarFlexion: 58 },
-    arms: { palm: moveThrough([30, 78, 23], [80, 50, 24], [100, 0, 26]), elbowOut: 25 },
+    arms: { palm: moveThroughPoints([30, 78, 23], [80, 50, 24], [100, 0, 26]), elbowOut: 25 },
     equipment: [
       createBox([-22, MAT_HEIGHT, 0], 76, 50),
       createRoller(locateAnkleRoller('back')),

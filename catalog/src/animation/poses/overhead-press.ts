@@ -1,4 +1,4 @@
-import { atJoint } from '../equipment/anchors';
+import { createJointAnchor } from '../equipment/anchors';
 import { BAR_END, createBarbell } from '../equipment/bars';
 import { createInclineBench } from '../equipment/benches';
 import { createDumbbells, createKettlebell } from '../equipment/free-weights';
@@ -6,7 +6,7 @@ import { createLandmine } from '../equipment/landmine';
 import { createSmithMachine } from '../equipment/stations';
 import type { Pose, PoseTable } from '../motion/pose';
 import { SEATED, STANDING } from '../motion/presets';
-import { evaluateTrack, moveThrough, type Track, type VectorTrack } from '../motion/track';
+import { evaluateTrack, moveThroughPoints, type Track, type VectorTrack } from '../motion/track';
 import { createBandUnderFeet } from './shared/bands';
 import { RACKED_BAR_ALLOWANCE } from './shared/lower-body-postures';
 import { createLeverMachine, moveAlongArc, type LeverArc } from './shared/upper-body-machines';
@@ -21,7 +21,7 @@ const barbellPress = {
     grip: [{ 0: 11.5, 0.4: 13, 1: 0 }, [5, 66], 30],
     space: 'shoulders',
     straight: 'end',
-    pole: moveThrough([0.6, -1, 0.2], [0.55, -0.6, 0.8], [0.4, 0, 1]),
+    pole: moveThroughPoints([0.6, -1, 0.2], [0.55, -0.6, 0.8], [0.4, 0, 1]),
     thumb: 'inward',
   },
   equipment: [createBarbell({ plateRadius: 18 })],
@@ -35,7 +35,7 @@ const dumbbellPress = {
   ...STANDING,
   camera: [66, 5],
   arms: {
-    upperArm: moveThrough([0.36, -0.68, 0.62], [0.45, 0.25, 0.85], [0.05, 1, 0.09]),
+    upperArm: moveThroughPoints([0.36, -0.68, 0.62], [0.45, 0.25, 0.85], [0.05, 1, 0.09]),
     forearm: [[0, -0.02], 1, [0.04, -0.12, -0.05]],
     space: 'shoulders',
     thumb: 'inward',
@@ -89,8 +89,8 @@ export const poses: PoseTable = {
     camera: [68, 0],
     arms: {
       ...dumbbellPress.arms,
-      upperArm: moveThrough([0.66, -0.75, -0.06], [0.66, 0.05, 0.75], [0.05, 1, 0.09]),
-      thumb: moveThrough([-0.15, 0, 1], [-1, 0, -0.3], [-0.15, 0, -1]),
+      upperArm: moveThroughPoints([0.66, -0.75, -0.06], [0.66, 0.05, 0.75], [0.05, 1, 0.09]),
+      thumb: moveThroughPoints([-0.15, 0, 1], [-1, 0, -0.3], [-0.15, 0, -1]),
     },
     thumbnailProgress: 0.12,
   },
@@ -117,8 +117,8 @@ export const poses: PoseTable = {
     ...RIGHT_ARM_ONLY,
     camera: [88, 5],
     arms: {
-      upperArm: moveThrough([0.36, -0.93, 0.06], [0.72, 0.1, 0.68], [0.06, 1, 0.1]),
-      forearm: moveThrough([0.26, 0.94, -0.2], [0, 1, -0.04], [-0.03, 1, 0.02]),
+      upperArm: moveThroughPoints([0.36, -0.93, 0.06], [0.72, 0.1, 0.68], [0.06, 1, 0.1]),
+      forearm: moveThroughPoints([0.26, 0.94, -0.2], [0, 1, -0.04], [-0.03, 1, 0.02]),
     },
     equipment: [createKettlebell('right', 'rack')],
   },
@@ -126,7 +126,7 @@ export const poses: PoseTable = {
     ...dumbbellPress,
     arms: {
       ...dumbbellPress.arms,
-      upperArm: moveThrough([0.36, -0.75, 0.55], [0.45, 0.2, 0.85], [0.08, 1, 0.24]),
+      upperArm: moveThroughPoints([0.36, -0.75, 0.55], [0.45, 0.2, 0.85], [0.08, 1, 0.24]),
       forearm: [0, 1, [0.04, -0.06, 0.12]],
     },
     equipment: [createBandUnderFeet()],
@@ -137,13 +137,13 @@ export const poses: PoseTable = {
     camera: [24, 5],
     lean: [7, 13],
     arms: {
-      grip: moveThrough([26.2, 139, 18], [65, 180, 14]),
+      grip: moveThroughPoints([26.2, 139, 18], [65, 180, 14]),
       space: 'world',
       straight: 'end',
       elbowOut: 10,
       protraction: [0, 3],
     },
-    equipment: [createLandmine({ pivot: [205, 5, 14], hold: atJoint('grip', 'right'), plateOffset: -28 })],
+    equipment: [createLandmine({ pivot: [205, 5, 14], hold: createJointAnchor('grip', 'right'), plateOffset: -28 })],
   },
   'push-press': {
     ...barbellPress,

@@ -1,4 +1,4 @@
-import { alignAnchor, atJoint, atSurface, freezeAnchor, type Anchor } from '../equipment/anchors';
+import { alignAnchor, createJointAnchor, createSurfaceAnchor, freezeAnchor, type Anchor } from '../equipment/anchors';
 import { createInclineBench, createLyingBench } from '../equipment/benches';
 import { createCableTower, createWeightStack } from '../equipment/cable-tower';
 import { combineProps, mirrorProps } from '../equipment/compose';
@@ -13,8 +13,8 @@ import { PALETTE } from '../scene/palette';
 function createPulloverMachine(): Prop {
   const z = -36;
   const stackX = -66;
-  const roller = atSurface({ segment: 'upperArm', station: 26, face: 'back' }, ROLLER_RADIUS);
-  const pivot = alignAnchor(freezeAnchor(atJoint('shoulder'), 0.5), { z });
+  const roller = createSurfaceAnchor({ segment: 'upperArm', station: 26, face: 'back' }, ROLLER_RADIUS);
+  const pivot = alignAnchor(freezeAnchor(createJointAnchor('shoulder'), 0.5), { z });
   const leverEnd = alignAnchor(roller, { z });
   return combineProps(
     createInclineBench({ backLength: 62 }),
@@ -26,8 +26,8 @@ function createPulloverMachine(): Prop {
       const tubeOptions = { radius: 1.4, color: PALETTE.iron };
       return [
         createRoller(alignAnchor(roller, { z: 23 * sign }), { length: 14 }),
-        createFrameTube([locateOnFrame(roller), locateOnFrame(atJoint('grip'))], tubeOptions),
-        createFrameTube([locateOnFrame(atJoint('grip')), atJoint('grip')], {
+        createFrameTube([locateOnFrame(roller), locateOnFrame(createJointAnchor('grip'))], tubeOptions),
+        createFrameTube([locateOnFrame(createJointAnchor('grip')), createJointAnchor('grip')], {
           ...tubeOptions,
           coveredBy: [`forearm-${side}`],
         }),

@@ -5,7 +5,7 @@ import { createDumbbells } from '../equipment/free-weights';
 import { createBand } from '../equipment/machine-parts';
 import type { Pose, PoseTable } from '../motion/pose';
 import { PRONE_ON_FLOOR, SEATED, STANDING } from '../motion/presets';
-import { moveThrough } from '../motion/track';
+import { moveThroughPoints } from '../motion/track';
 import { createChestPad, createPecDeck } from './shared/upper-body-machines';
 import { BOTH_GRIPS, createFlyArms, RIGHT_ARM_ONLY } from './shared/upper-body-postures';
 
@@ -53,8 +53,8 @@ export const poses: PoseTable = {
     ...STANDING,
     camera: [-50, 12],
     arms: {
-      upperArm: moveThrough([1, 0.12, -0.1], [0.65, 0.05, 0.76], [-0.14, 0.02, 1]),
-      forearm: moveThrough([1, 0.18, -0.28], [0.62, 0.34, -0.74], [0.38, 0.62, -0.7]),
+      upperArm: moveThroughPoints([1, 0.12, -0.1], [0.65, 0.05, 0.76], [-0.14, 0.02, 1]),
+      forearm: moveThroughPoints([1, 0.18, -0.28], [0.62, 0.34, -0.74], [0.38, 0.62, -0.7]),
       protraction: [3, -2],
     },
     equipment: [createCableTower({ pulley: [112, 164, 0], attachment: 'rope' })],

@@ -1,4 +1,4 @@
-import { atJoint, offsetAnchor } from '../equipment/anchors';
+import { createJointAnchor, offsetAnchor } from '../equipment/anchors';
 import { BAR_END, createBarbell, PLATE_RADIUS } from '../equipment/bars';
 import { createBodyPad, createFlatBench, createSeat } from '../equipment/benches';
 import type { CableAttachment } from '../equipment/cable-attachments';
@@ -21,7 +21,7 @@ import {
   SEATED_HIP_OFFSET,
   SUPINE_ON_FLOOR,
 } from '../motion/presets';
-import { moveThrough } from '../motion/track';
+import { moveThroughPoints } from '../motion/track';
 import { PALETTE } from '../scene/palette';
 import { createBandUnderFeet } from './shared/bands';
 import {
@@ -40,7 +40,7 @@ const barbellRow = {
   neck: -10,
   legs: HIP_WIDTH_STANCE,
   arms: {
-    grip: moveThrough([-4, -64, 28], [-12, -24, 28]),
+    grip: moveThroughPoints([-4, -64, 28], [-12, -24, 28]),
     space: 'shoulders',
     straight: 'start',
     elbowOut: 28,
@@ -53,7 +53,7 @@ const barbellRow = {
 } satisfies Pose;
 
 const HANGING_ROW_ARM = {
-  grip: moveThrough([1, -62, 23], [-19, -25, 26]),
+  grip: moveThroughPoints([1, -62, 23], [-19, -25, 26]),
   space: 'shoulders',
   straight: 'start',
   elbowOut: 8,
@@ -64,7 +64,7 @@ const createRowStation = (attachment: CableAttachment): Prop =>
   combineProps(
     createFlatBench({ top: [-5, 36, 0], length: 72 }),
     createFootPlatform({ length: 34, width: 44 }),
-    createFrameTube([offsetAnchor(atJoint('sole'), [6, -4, 0]), [104, FRAME_RADIUS, 0]]),
+    createFrameTube([offsetAnchor(createJointAnchor('sole'), [6, -4, 0]), [104, FRAME_RADIUS, 0]]),
     createFrameTube([
       [-26, FRAME_RADIUS, 0],
       [114, FRAME_RADIUS, 0],
@@ -78,7 +78,7 @@ const cableRow = {
   lean: [10, -5],
   legs: { ankle: [77, 33, 13], footPitch: 58, toeOut: 5 },
   arms: {
-    grip: moveThrough([68, 70, 7], [16, 69, 7]),
+    grip: moveThroughPoints([68, 70, 7], [16, 69, 7]),
     space: 'world',
     straight: 'start',
     elbowOut: 28,
@@ -102,7 +102,7 @@ const machineRow = {
   equipment: [CHEST_SUPPORTED_SEAT, createLeverMachine(ROW_ARC, { halfWidth: 36, columnX: 96 })],
 } satisfies Pose;
 
-const tBarHold = offsetAnchor(atJoint('grip'), [3, -11, 0]);
+const tBarHold = offsetAnchor(createJointAnchor('grip'), [3, -11, 0]);
 
 export const poses: PoseTable = {
   'barbell-row': {
@@ -112,7 +112,7 @@ export const poses: PoseTable = {
       ...LOWER_BACK_FAULT,
       root: { shank: [9, 6], thigh: [34, 12] },
       lean: [58, 16],
-      arms: { ...barbellRow.arms, grip: moveThrough([-4, -64, 28], [5, -34, 28]) },
+      arms: { ...barbellRow.arms, grip: moveThroughPoints([-4, -64, 28], [5, -34, 28]) },
     },
   },
   'underhand-barbell-row': {
@@ -123,7 +123,7 @@ export const poses: PoseTable = {
     lean: 50,
     arms: {
       ...barbellRow.arms,
-      grip: moveThrough([-3, -64, 23], [-13, -32, 23]),
+      grip: moveThroughPoints([-3, -64, 23], [-13, -32, 23]),
       elbowOut: 8,
       protraction: [0, -3],
       shrug: -2,
@@ -149,12 +149,12 @@ export const poses: PoseTable = {
     camera: [-24, 10],
     lean: 54,
     legs: { sole: [0, 0, 22], toeOut: 14 },
-    arms: { ...cableRow.arms, grip: moveThrough([25, 49, 6], [14, 84, 6]) },
+    arms: { ...cableRow.arms, grip: moveThroughPoints([25, 49, 6], [14, 84, 6]) },
     equipment: [
       createLandmine({ pivot: [-135, 5, 0], hold: tBarHold, plateOffset: 24 }),
       mirrorProps((side) => [
         createHandle(side, 13),
-        createFrameTube([atJoint('grip', side), tBarHold], {
+        createFrameTube([createJointAnchor('grip', side), tBarHold], {
           radius: 1.1,
           color: PALETTE.steel,
           coveredBy: [`forearm-${side}`],
@@ -177,7 +177,7 @@ export const poses: PoseTable = {
     neck: -8,
     legs: { sole: [-10, 0, 26], toeOut: 12 },
     leftLeg: { ...KNEELING_LEG, hip: 88, knee: 102, plantarFlexion: 35 },
-    arms: { ...HANGING_ROW_ARM, grip: moveThrough([3, -62, 22], [-21, -21, 25]), thumb: [0.25, 1, 0] },
+    arms: { ...HANGING_ROW_ARM, grip: moveThroughPoints([3, -62, 22], [-21, -21, 25]), thumb: [0.25, 1, 0] },
     leftArm: { palm: [48, BENCH_HEIGHT, -14] },
     equipment: [createFlatBench({ top: [18, BENCH_HEIGHT, -10], length: 108 }), createDumbbell()],
     workingSide: 'right',
@@ -196,7 +196,7 @@ export const poses: PoseTable = {
     lean: 52,
     neck: -4,
     legs: { sole: [-62, 0, 15], heelRaise: 45 },
-    arms: { ...HANGING_ROW_ARM, grip: moveThrough([1, -62, 24], [-15, -27, 28]), thumb: [0.7, 1, 0] },
+    arms: { ...HANGING_ROW_ARM, grip: moveThroughPoints([1, -62, 24], [-15, -27, 28]), thumb: [0.7, 1, 0] },
     equipment: [
       createBodyPad({ segment: 'torso', face: 'front', stations: [0, 46], width: 26 }),
       createFrameTube([
@@ -215,20 +215,20 @@ export const poses: PoseTable = {
       root: { pelvis: [0, 37 + SEATED_HIP_OFFSET, 0] },
       lean: [20, -42],
       neck: [0, 16],
-      arms: { ...cableRow.arms, grip: moveThrough([76, 70, 7], [-2, 76, 7]) },
+      arms: { ...cableRow.arms, grip: moveThroughPoints([76, 70, 7], [-2, 76, 7]) },
     },
   },
   'wide-grip-cable-row': {
     ...cableRow,
     camera: [-46, 14],
-    arms: { ...cableRow.arms, grip: moveThrough([70, 78, 36], [14, 83, 36]), elbowOut: 48, thumb: 'inward' },
+    arms: { ...cableRow.arms, grip: moveThroughPoints([70, 78, 36], [14, 83, 36]), elbowOut: 48, thumb: 'inward' },
     equipment: [createRowStation('wideBar')],
   },
   'one-arm-cable-row': {
     ...cableRow,
     ...RIGHT_ARM_ONLY,
     lean: [6, -2],
-    arms: { ...cableRow.arms, grip: moveThrough([68, 72, 12], [12, 69, 21]), elbowOut: 10 },
+    arms: { ...cableRow.arms, grip: moveThroughPoints([68, 72, 12], [12, 69, 21]), elbowOut: 10 },
     equipment: [createRowStation('handle')],
   },
   'machine-row': machineRow,
@@ -256,7 +256,7 @@ export const poses: PoseTable = {
     root: { pelvis: [0, FLOOR_HIP_HEIGHT, 0] },
     lean: [3, -4],
     legs: { ankle: [82, 9.5, 10], footPitch: 72 },
-    arms: { ...cableRow.arms, grip: moveThrough([62, 34, 17], [12, 34, 21]), elbowOut: 12 },
+    arms: { ...cableRow.arms, grip: moveThroughPoints([62, 34, 17], [12, 34, 21]), elbowOut: 12 },
     equipment: [createBandUnderFeet()],
   },
   'inverted-row': {
@@ -273,7 +273,7 @@ export const poses: PoseTable = {
     lean: [-90, -72],
     neck: [-8, -4],
     arms: {
-      upperArm: moveThrough([17.5, -8, 24.3], [18.5, -13.9, 20.6], [19.2, -19.8, 14]),
+      upperArm: moveThroughPoints([17.5, -8, 24.3], [18.5, -13.9, 20.6], [19.2, -19.8, 14]),
       forearm: [0, 1, 0],
       space: 'shoulders',
       protraction: [0, -4],

@@ -1,4 +1,10 @@
-import { alignAnchor, atJoint, atSurface, atTrunk, freezeAnchor } from '../equipment/anchors';
+import {
+  alignAnchor,
+  createJointAnchor,
+  createSurfaceAnchor,
+  createTrunkAnchor,
+  freezeAnchor,
+} from '../equipment/anchors';
 import { createBarbell } from '../equipment/bars';
 import { createInclineBench } from '../equipment/benches';
 import { createCableTower, createWeightStack } from '../equipment/cable-tower';
@@ -8,7 +14,7 @@ import { createFrameTube, createLever, createRoller, ROLLER_RADIUS } from '../eq
 import { X_AXIS } from '../geometry/vector';
 import type { Pose, PoseTable } from '../motion/pose';
 import { ARMS_AT_SIDES, SEATED, STANDING } from '../motion/presets';
-import { moveThrough } from '../motion/track';
+import { moveThroughPoints } from '../motion/track';
 import { PALETTE } from '../scene/palette';
 import { createBandUnderFeet } from './shared/bands';
 import { BOTH_GRIPS, LOWER_BACK_FAULT, RIGHT_ARM_ONLY } from './shared/upper-body-postures';
@@ -41,8 +47,8 @@ const shrug = {
 } satisfies Pose;
 
 const lateralRaiseLevers = mirrorProps((side) => {
-  const pad = atSurface({ segment: 'upperArm', station: 25, face: 'outside', side }, ROLLER_RADIUS);
-  const pivot = alignAnchor(freezeAnchor(atJoint('shoulder', side)), { x: -24 });
+  const pad = createSurfaceAnchor({ segment: 'upperArm', station: 25, face: 'outside', side }, ROLLER_RADIUS);
+  const pivot = alignAnchor(freezeAnchor(createJointAnchor('shoulder', side)), { x: -24 });
   const leverEnd = alignAnchor(pad, { x: -24 });
   return [
     createFrameTube([alignAnchor(pivot, { x: -42, z: 0 }), pivot]),
@@ -71,12 +77,16 @@ export const poses: PoseTable = {
     ...lateralRaise,
     ...RIGHT_ARM_ONLY,
     arms: {
-      upperArm: moveThrough([0.26, -1, -0.06], [0.28, -0.72, 0.66], [0.2, -0.02, 1]),
-      forearm: moveThrough([0.46, -1, -0.2], [0.52, -0.7, 0.58], [0.48, 0, 1]),
+      upperArm: moveThroughPoints([0.26, -1, -0.06], [0.28, -0.72, 0.66], [0.2, -0.02, 1]),
+      forearm: moveThroughPoints([0.46, -1, -0.2], [0.52, -0.7, 0.58], [0.48, 0, 1]),
     },
     equipment: [createCableTower({ pulley: [26, 14, -50], attachment: 'handle' })],
     secondCamera: [-62, 8],
-    mistake: { spine: { sideBend: [14, -28] }, highlight: ['obliques'], markers: [atTrunk('pelvis', [0, 20, 0])] },
+    mistake: {
+      spine: { sideBend: [14, -28] },
+      highlight: ['obliques'],
+      markers: [createTrunkAnchor('pelvis', [0, 20, 0])],
+    },
   },
   'machine-lateral-raise': {
     ...SEATED,
@@ -96,7 +106,7 @@ export const poses: PoseTable = {
     ...frontRaise,
     camera: [34, 6],
     arms: { elevation: [18, 84], abduction: -1, elbow: 14 },
-    equipment: [createPlate({ center: atJoint('grip'), axis: 'forearm', radius: 17 })],
+    equipment: [createPlate({ center: createJointAnchor('grip'), axis: 'forearm', radius: 17 })],
   },
   'dumbbell-upright-row': {
     ...lateralRaise,

@@ -1,11 +1,11 @@
-import { atJoint } from '../equipment/anchors';
+import { createJointAnchor } from '../equipment/anchors';
 import { BAR_END, createBarbell } from '../equipment/bars';
 import { createDumbbells, createKettlebell, createSharedDumbbell } from '../equipment/free-weights';
 import { createBox } from '../equipment/machine-parts';
 import { createSmithMachine } from '../equipment/stations';
 import type { Pose, PoseTable, Shot } from '../motion/pose';
 import { ARMS_AT_SIDES, BAR_ON_BACK } from '../motion/presets';
-import { moveThrough } from '../motion/track';
+import { moveThroughPoints } from '../motion/track';
 import { createBandUnderFeet } from './shared/bands';
 import {
   createHackSquat,
@@ -65,7 +65,7 @@ export const poses: PoseTable = {
       root: { shank: [5, 32], thigh: [-1, 64] },
       legs: { ...backSquat.legs, kneeOut: [14, -11, -8] },
       highlight: [],
-      markers: [atJoint('knee', 'right'), atJoint('knee', 'left')],
+      markers: [createJointAnchor('knee', 'right'), createJointAnchor('knee', 'left')],
     },
   },
   'barbell-front-squat': {
@@ -115,7 +115,7 @@ export const poses: PoseTable = {
   },
   'hack-squat': {
     camera: [0, 0],
-    root: { pelvis: moveThrough(locateOnHackSquat([-28, 80.5, 0]), locateOnHackSquat([-28, 37, 0])) },
+    root: { pelvis: moveThroughPoints(locateOnHackSquat([-28, 80.5, 0]), locateOnHackSquat([-28, 37, 0])) },
     lean: HACK_SQUAT_LEAN,
     neck: 6,
     legs: { ankle: locateOnHackSquat([0, 0, 17]), footPitch: 25, toeOut: 12 },
@@ -127,7 +127,7 @@ export const poses: PoseTable = {
     ...createLegPressStroke(23),
     camera: [0, 0],
     secondCamera: [-48, 22],
-    mistake: { ...createLegPressStroke(5.5), highlight: ['quadriceps'], markers: [atJoint('knee', 'right')] },
+    mistake: { ...createLegPressStroke(5.5), highlight: ['quadriceps'], markers: [createJointAnchor('knee', 'right')] },
   },
   'seated-leg-press': {
     ...IN_SEATED_LEG_PRESS,

@@ -1,11 +1,11 @@
-import { atJoint } from '../equipment/anchors';
+import { createJointAnchor } from '../equipment/anchors';
 import { createBarbell } from '../equipment/bars';
 import { createLyingBench } from '../equipment/benches';
 import { createCableTower } from '../equipment/cable-tower';
 import { createDumbbell, createDumbbells, createSharedDumbbell } from '../equipment/free-weights';
 import type { Pose, PoseTable } from '../motion/pose';
 import { HIP_WIDTH_STANCE, STANDING, SUPINE_ON_BENCH } from '../motion/presets';
-import { moveThrough } from '../motion/track';
+import { moveThroughPoints } from '../motion/track';
 import { createAnchoredBand } from './shared/bands';
 import { createElbowMachine } from './shared/upper-body-machines';
 import { AT_PREACHER_PAD, RIGHT_ARM_ONLY, SPLIT_STANCE, SUPPORTED_HINGE } from './shared/upper-body-postures';
@@ -44,8 +44,8 @@ export const poses: PoseTable = {
       camera: [-12, 4],
       arms: { ...pushdown.arms, elevation: [72, 8], elbow: [100, 26] },
       highlight: ['front_deltoids'],
-      markers: [atJoint('elbow', 'right')],
-      traces: [atJoint('elbow', 'right')],
+      markers: [createJointAnchor('elbow', 'right')],
+      traces: [createJointAnchor('elbow', 'right')],
     },
   },
   'rope-pushdown': ropePushdown,
@@ -61,7 +61,7 @@ export const poses: PoseTable = {
     neck: 6,
     arms: {
       upperArm: [0.08, 1, -0.06],
-      forearm: moveThrough([-0.04, 1, -0.34], [-0.87, 0.37, -0.32], [-0.78, -0.54, -0.32]),
+      forearm: moveThroughPoints([-0.04, 1, -0.34], [-0.87, 0.37, -0.32], [-0.78, -0.54, -0.32]),
     },
     equipment: [createSharedDumbbell([-0.25, -1, 0], 6)],
     thumbnailProgress: 0.75,

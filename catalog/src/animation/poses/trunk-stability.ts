@@ -1,4 +1,4 @@
-import { atJoint } from '../equipment/anchors';
+import { createJointAnchor } from '../equipment/anchors';
 import { mirrorProps } from '../equipment/compose';
 import { createDumbbells, createPlate } from '../equipment/free-weights';
 import { createHandle } from '../equipment/machine-parts';
@@ -68,7 +68,7 @@ export const poses: PoseTable = {
       thumb: 'inward',
     },
     equipment: [
-      createPlate({ center: atJoint('grip'), axis: Z_AXIS, radius: WHEEL_RADIUS, thickness: 6 }),
+      createPlate({ center: createJointAnchor('grip'), axis: Z_AXIS, radius: WHEEL_RADIUS, thickness: 6 }),
       mirrorProps((side) => [createHandle(side)]),
     ],
     thumbnailProgress: 0.7,

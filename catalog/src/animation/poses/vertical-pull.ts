@@ -1,4 +1,4 @@
-import { atJoint, atTrunk } from '../equipment/anchors';
+import { createJointAnchor, createTrunkAnchor } from '../equipment/anchors';
 import { createSeat } from '../equipment/benches';
 import type { CableAttachment } from '../equipment/cable-attachments';
 import { createCableTower } from '../equipment/cable-tower';
@@ -9,7 +9,7 @@ import type { Vector } from '../geometry/vector';
 import type { GrippingArm } from '../motion/motion';
 import type { Mistake, Pose, PoseTable } from '../motion/pose';
 import { KNEELING, PRONE_ON_FLOOR, SEATED } from '../motion/presets';
-import { moveThrough } from '../motion/track';
+import { moveThroughPoints } from '../motion/track';
 import { createAnchoredBand } from './shared/bands';
 import {
   createAssistanceMachine,
@@ -45,7 +45,7 @@ const HALF_REPETITION = {
   root: { shoulders: [[-2, -12], [152, 180], 0] },
   lean: [-2, -7],
   highlight: ['lats'],
-  markers: [atTrunk('head', [8, -11, 0]), atJoint('grip')],
+  markers: [createTrunkAnchor('head', [8, -11, 0]), createJointAnchor('grip')],
 } satisfies Mistake;
 
 const ON_ASSISTANCE_PAD = {
@@ -66,7 +66,7 @@ const latPulldown = {
   lean: [-6, -16],
   neck: [0, -8],
   arms: {
-    grip: moveThrough([7, 166, 39], [3, 104, 39]),
+    grip: moveThroughPoints([7, 166, 39], [3, 104, 39]),
     space: 'world',
     straight: 'start',
     pole: [0.3, -1, 0.7],
@@ -79,7 +79,7 @@ const latPulldown = {
 
 /** Arms that pull from `start` to `end` with the elbows in front of the trunk. */
 function createNarrowPullArms(start: Vector, end: Vector): GrippingArm {
-  return { grip: moveThrough(start, end), space: 'world', straight: 'start', elbowOut: 16, shrug: [1, -2] };
+  return { grip: moveThroughPoints(start, end), space: 'world', straight: 'start', elbowOut: 16, shrug: [1, -2] };
 }
 
 const PULLDOWN_ARC: LeverArc = { axle: [94, 134], start: [11, 167, 34], sweep: 42 };
@@ -105,7 +105,7 @@ export const poses: PoseTable = {
       camera: [-20, 5],
       lean: [-6, -48],
       neck: [0, 8],
-      arms: { ...latPulldown.arms, grip: moveThrough([7, 166, 39], [-17, 96, 39]) },
+      arms: { ...latPulldown.arms, grip: moveThroughPoints([7, 166, 39], [-17, 96, 39]) },
     },
   },
   'close-grip-lat-pulldown': {
@@ -144,8 +144,8 @@ export const poses: PoseTable = {
     spine: { flexion: -10 },
     neck: 8,
     arms: {
-      upperArm: moveThrough([0.14, 1, 0.26], [0, 0.1, 1], [-0.22, -0.8, 0.55]),
-      forearm: moveThrough([0.14, 1, 0.14], [0.16, 1, 0.05], [0.2, 0.9, 0.36]),
+      upperArm: moveThroughPoints([0.14, 1, 0.26], [0, 0.1, 1], [-0.22, -0.8, 0.55]),
+      forearm: moveThroughPoints([0.14, 1, 0.14], [0.16, 1, 0.05], [0.2, 0.9, 0.36]),
       thumb: 'inward',
       isHandOpen: true,
     },

@@ -12,14 +12,14 @@ import { PALETTE } from './palette';
 
 const exercise = getCatalogExercise('dumbbell-curl')!;
 
-function drawStanding(overrides: Partial<Pose>, progress = 0, primaryMuscles = exercise.primaryMuscles) {
+function drawStandingPose(overrides: Partial<Pose>, progress = 0, primaryMuscles = exercise.primaryMuscles) {
   const pose: Pose = { ...STANDING, arms: ARMS_AT_SIDES, camera: [90, 0], ...overrides };
   const [clip] = listClips({ exercise: { ...exercise, primaryMuscles }, pose });
   return listDrawings(buildScene(clip).layers, findSampleIndex(exercise.tempo, progress));
 }
 
 function listOrder(names: string[], overrides: Partial<Pose>, progress = 0): string[] {
-  return drawStanding(overrides, progress)
+  return drawStandingPose(overrides, progress)
     .map(({ name }) => name)
     .filter((name) => names.includes(name));
 }
@@ -40,12 +40,12 @@ describe('buildScene', () => {
   it('lets layerOrder override the depth, and rejects an unknown part name', () => {
     const equipment = [createPlate({ center: [-30, 125, 0], axis: [1, 0, 0] })];
     expect(listOrder(['torso', 'plate'], { equipment, layerOrder: [['plate', 'torso']] })).toEqual(['torso', 'plate']);
-    expect(() => drawStanding({ layerOrder: [['bench', 'torso']] })).toThrow('"bench" matches no part');
+    expect(() => drawStandingPose({ layerOrder: [['bench', 'torso']] })).toThrow('"bench" matches no part');
   });
 
   it.each(muscleSchema.options)('shows %s from the front or from behind', (muscle) => {
     const isVisible = [50, -50].some((yaw) =>
-      drawStanding({ camera: [yaw, 5] }, 0, [muscle]).some(({ shapes }) =>
+      drawStandingPose({ camera: [yaw, 5] }, 0, [muscle]).some(({ shapes }) =>
         shapes.some(({ paint }) => paint.fill?.toUpperCase() === PALETTE.primaryMuscle),
       ),
     );

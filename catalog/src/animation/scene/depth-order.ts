@@ -3,7 +3,7 @@ import { meanBy, range, sumBy } from 'es-toolkit/math';
 
 import type { Camera } from '../geometry/camera';
 import { getItem } from '../geometry/scalar';
-import { dot } from '../geometry/vector';
+import { dotVectors } from '../geometry/vector';
 import type { Shot } from '../motion/pose';
 import type { Drawing } from './drawing';
 import { measureOcclusion, OcclusionMatrix } from './occlusion';
@@ -65,11 +65,11 @@ function optimizeOrder(initialOrder: number[], matrix: OcclusionMatrix): number[
 /** Returns the longest subsequence of `items` whose ranks increase. */
 function findIncreasingSubsequence<Item>(items: Item[], getRank: (item: Item) => number): Item[] {
   const chains: Item[][] = [];
-  const findLongest = (candidates: Item[][]) => minBy(candidates, (chain) => -chain.length) ?? [];
+  const findLongestChain = (candidates: Item[][]) => minBy(candidates, (chain) => -chain.length) ?? [];
   for (const item of items) {
-    chains.push([...findLongest(chains.filter((chain) => getRank(getItem(chain, -1)) < getRank(item))), item]);
+    chains.push([...findLongestChain(chains.filter((chain) => getRank(getItem(chain, -1)) < getRank(item))), item]);
   }
-  return findLongest(chains);
+  return findLongestChain(chains);
 }
 
 /** Applies `order` from sample `from` on. As few layers as possible end there and continue as a copy. */
@@ -110,7 +110,7 @@ export function orderLayers(frames: Drawing[][], camera: Camera, overrides: Shot
 
   const depths = middleFrame.map((drawing, partIndex) => ({
     partIndex,
-    depth: meanBy(drawing.listSpheres(), ({ center }) => dot(center, camera.depth)),
+    depth: meanBy(drawing.listSpheres(), ({ center }) => dotVectors(center, camera.depth)),
   }));
   const initialOrder = sortBy(depths, ['depth']).map(({ partIndex }) => partIndex);
   const layers: Layer[] = [];

@@ -1,7 +1,7 @@
 import { clamp } from 'es-toolkit/math';
 
 import { projectVector, type Camera } from '../geometry/camera';
-import { dot } from '../geometry/vector';
+import { dotVectors } from '../geometry/vector';
 import type { Drawing } from './drawing';
 
 const CELL_SIZE = 3;
@@ -37,7 +37,7 @@ function rasterizeDepth(drawing: Drawing, camera: Camera): Map<number, number> {
   const depthByCell = new Map<number, number>();
   for (const { center, radius } of drawing.listSpheres()) {
     const [x, y] = projectVector(camera, center);
-    const centerDepth = dot(center, camera.depth);
+    const centerDepth = dotVectors(center, camera.depth);
     const reach = Math.max(radius + 0.5, 0.7 * CELL_SIZE);
     for (let row = Math.ceil((y - reach) / CELL_SIZE); row * CELL_SIZE <= y + reach; row++) {
       for (let column = Math.ceil((x - reach) / CELL_SIZE); column * CELL_SIZE <= x + reach; column++) {

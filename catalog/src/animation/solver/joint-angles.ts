@@ -1,10 +1,10 @@
 import { atan2Degrees } from '../geometry/scalar';
-import { dot, measureAngle } from '../geometry/vector';
+import { dotVectors, measureAngle } from '../geometry/vector';
 import type { Side, Skeleton } from './skeleton';
 
 export function measureHipFlexion(body: Skeleton, side: Side): number {
   const { axis } = body[side].thigh;
-  return atan2Degrees(dot(axis, body.pelvis.forward), -dot(axis, body.pelvis.up));
+  return atan2Degrees(dotVectors(axis, body.pelvis.forward), -dotVectors(axis, body.pelvis.up));
 }
 
 /** Anatomical angles in degrees; all are 0 when standing upright. `ankle` is dorsiflexion. */

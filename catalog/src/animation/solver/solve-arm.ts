@@ -2,21 +2,21 @@ import { clamp } from 'es-toolkit/math';
 
 import { transformDirection, transformPoint, WORLD_FRAME, type Frame } from '../geometry/frame';
 import {
-  add,
+  addVectors,
   addScaled,
-  cross,
-  dot,
+  crossVectors,
+  dotVectors,
   getDirection,
   measureAngle,
   measureDistance,
   measureLength,
-  normalize,
+  normalizeVector,
   rejectAxis,
   rotateToward,
   rotateVector,
-  scale,
+  scaleVector,
   setHeight,
-  subtract,
+  subtractVectors,
   ZERO,
   type Vector,
 } from '../geometry/vector';
@@ -52,7 +52,7 @@ function getSpaceFrame(space: GrippingArm['space'], trunk: Trunk): Frame {
 
 /** The scapula rotates upward as `reach`, the vector from the chest to the hand, points overhead. */
 function locateShoulder({ side, motion, sampler }: LimbInput<ArmMotion>, chest: Frame, reach: Vector): Vector {
-  const overhead = clamp(dot(reach, chest.up) / 50, 0, 1);
+  const overhead = clamp(dotVectors(reach, chest.up) / 50, 0, 1);
   return transformPoint(chest, [
     sampler.getNumber(motion.protraction),
     sampler.getNumber(motion.shrug) + 3 * overhead,
@@ -74,14 +74,20 @@ function locateTarget(input: LimbInput<TargetedArm>, trunk: Trunk): Vector {
 /** Returns the offset of the grip target that straightens the arm and keeps the grip width. */
 export function computeStraighteningOffset(input: LimbInput<GrippingArm>, trunk: Trunk): Vector {
   const target = locateTarget(input, trunk);
-  const reach = subtract(target, locateShoulder(input, trunk.chest, subtract(target, trunk.chest.origin)));
+  const reach = subtractVectors(
+    target,
+    locateShoulder(input, trunk.chest, subtractVectors(target, trunk.chest.origin)),
+  );
   const { right } = getSpaceFrame(input.motion.space, trunk);
   const sagittal = rejectAxis(reach, right);
-  return scale(normalize(sagittal), computeCathetus(STRAIGHT_ARM_SPAN, dot(reach, right)) - measureLength(sagittal));
+  return scaleVector(
+    normalizeVector(sagittal),
+    computeCathetus(STRAIGHT_ARM_SPAN, dotVectors(reach, right)) - measureLength(sagittal),
+  );
 }
 
 function computePole({ motion, sampler }: LimbInput<ElbowOptions>, chain: Chain, target: Vector, chest: Frame): Vector {
-  if (motion.elbowToward) return subtract(sampler.getVector(motion.elbowToward), chain.start);
+  if (motion.elbowToward) return subtractVectors(sampler.getVector(motion.elbowToward), chain.start);
   const hingePole = computeHingePole(chain, target, chest.right, sampler.getNumber(motion.elbowOut ?? 15));
   if (motion.pole === undefined) return hingePole;
   // The hinge pole takes over as the arm approaches vertical, where "below" is undefined.
@@ -93,9 +99,9 @@ function solveTargetedArm(input: LimbInput<TargetedArm>, trunk: Trunk, targetOff
   const isPlanted = 'palm' in input.motion;
   const lengths = isPlanted ? WRIST_LENGTHS : GRIP_LENGTHS;
   const authoredTarget = locateTarget(input, trunk);
-  const reach = 'hang' in input.motion ? ZERO : subtract(authoredTarget, trunk.chest.origin);
+  const reach = 'hang' in input.motion ? ZERO : subtractVectors(authoredTarget, trunk.chest.origin);
   const shoulder = locateShoulder(input, trunk.chest, reach);
-  const target = add(authoredTarget, targetOffset);
+  const target = addVectors(authoredTarget, targetOffset);
   const shortfall = measureDistance(shoulder, target) - computeSpan(lengths, STRAIGHT_ELBOW_FLEXION);
   const start = addScaled(shoulder, getDirection(shoulder, target), clamp(shortfall, 0, MAX_SHOULDER_TRAVEL));
   const chain: Chain = { side: input.side, start, lengths, flexionSign: 1 };
@@ -106,13 +112,13 @@ function buildAngledArm(input: LimbInput<AngledArm>, trunk: Trunk): [Bone, Bone]
   const { side, motion, sampler } = input;
   const sign = SIGN_BY_SIDE[side];
   const { forward, up, right } = getSpaceFrame(motion.space ?? 'chest', trunk);
-  const swingAxis = cross(rotateToward(forward, right, sign * sampler.getNumber(motion.plane)), up);
+  const swingAxis = crossVectors(rotateToward(forward, right, sign * sampler.getNumber(motion.plane)), up);
   const elevation = sampler.getNumber(motion.elevation);
   const swungAnterior = rotateVector(forward, swingAxis, elevation);
-  const swungAxis = rotateVector(scale(up, -1), swingAxis, elevation);
+  const swungAxis = rotateVector(scaleVector(up, -1), swingAxis, elevation);
   const axis = rotateVector(swungAxis, swungAnterior, -sign * sampler.getNumber(motion.abduction));
   const anterior = rotateVector(swungAnterior, axis, sign * sampler.getNumber(motion.rotation));
-  const start = locateShoulder(input, trunk.chest, scale(axis, STRAIGHT_ARM_SPAN));
+  const start = locateShoulder(input, trunk.chest, scaleVector(axis, STRAIGHT_ARM_SPAN));
   return buildChain(
     { side, start, lengths: GRIP_LENGTHS, flexionSign: 1 },
     { axis, anterior },
@@ -123,12 +129,12 @@ function buildAngledArm(input: LimbInput<AngledArm>, trunk: Trunk): [Bone, Bone]
 function buildDirectedArm(input: LimbInput<DirectedArm>, trunk: Trunk): [Bone, Bone] {
   const { side, motion, sampler } = input;
   const frame = getSpaceFrame(motion.space ?? 'chest', trunk);
-  const axis = normalize(transformDirection(frame, sampler.getVector(motion.upperArm)));
+  const axis = normalizeVector(transformDirection(frame, sampler.getVector(motion.upperArm)));
   const forearmAxis = transformDirection(frame, sampler.getVector(motion.forearm));
-  const start = locateShoulder(input, trunk.chest, scale(axis, STRAIGHT_ARM_SPAN));
+  const start = locateShoulder(input, trunk.chest, scaleVector(axis, STRAIGHT_ARM_SPAN));
   return buildChain(
     { side, start, lengths: GRIP_LENGTHS, flexionSign: 1 },
-    { axis, anterior: normalize(rejectAxis(forearmAxis, axis)) },
+    { axis, anterior: normalizeVector(rejectAxis(forearmAxis, axis)) },
     measureAngle(axis, forearmAxis),
   );
 }

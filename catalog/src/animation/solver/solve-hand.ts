@@ -1,5 +1,13 @@
 import { pitchFrame, transformDirection, WORLD_FRAME, type Frame } from '../geometry/frame';
-import { addScaled, cross, normalize, rejectAxis, rotateToward, scale, type Vector } from '../geometry/vector';
+import {
+  addScaled,
+  crossVectors,
+  normalizeVector,
+  rejectAxis,
+  rotateToward,
+  scaleVector,
+  type Vector,
+} from '../geometry/vector';
 import type { ArmMotion, SupportingArm } from '../motion/motion';
 import type { LimbInput } from './select-limb';
 import { FOREARM_LENGTH, SIGN_BY_SIDE, WRIST_TO_GRIP, type Arm, type Bone } from './skeleton';
@@ -11,8 +19,8 @@ export const getPalmSurface = ({ isOnWall }: SupportingArm): Frame => pitchFrame
 function computeHandleAxis({ side, motion, sampler }: LimbInput<ArmMotion>, forearm: Bone, chest: Frame): Vector {
   const { thumb } = motion;
   if (thumb === undefined) return rotateToward(forearm.anterior, forearm.lateral, sampler.getNumber(motion.supination));
-  if (typeof thumb === 'string') return scale(chest.right, SIGN_BY_SIDE[side] * (thumb === 'outward' ? 1 : -1));
-  return normalize(transformDirection(chest, sampler.getVector(thumb)));
+  if (typeof thumb === 'string') return scaleVector(chest.right, SIGN_BY_SIDE[side] * (thumb === 'outward' ? 1 : -1));
+  return normalizeVector(transformDirection(chest, sampler.getVector(thumb)));
 }
 
 /** Completes an arm from its solved chain, whose distal bone may extend past the wrist to the grip. */
@@ -23,13 +31,13 @@ export function attachHand(input: LimbInput<ArmMotion>, [upperArm, distal]: [Bon
   if ('palm' in motion) {
     const { forward, up, right } = getPalmSurface(motion);
     const axis = rotateToward(forward, right, sign * sampler.getNumber(motion.fingersOut));
-    const anterior = scale(cross(up, axis), sign);
+    const anterior = scaleVector(crossVectors(up, axis), sign);
     const hand = createBone(side, forearm.end, WRIST_TO_GRIP, { axis, anterior });
     return { upperArm, forearm, hand, handShape: 'planted', handleAxis: anterior };
   }
   const handleAxis = computeHandleAxis(input, forearm, chest);
-  const anterior = normalize(rejectAxis(handleAxis, forearm.axis), forearm.anterior);
-  const palmNormal = scale(cross(anterior, forearm.axis), sign);
+  const anterior = normalizeVector(rejectAxis(handleAxis, forearm.axis), forearm.anterior);
+  const palmNormal = scaleVector(crossVectors(anterior, forearm.axis), sign);
   const axis = rotateToward(forearm.axis, palmNormal, 'elbow' in motion ? sampler.getNumber(motion.wristFlexion) : 0);
   const hand = createBone(side, forearm.end, WRIST_TO_GRIP, { axis, anterior });
   return { upperArm, forearm, hand, handShape: motion.isHandOpen ? 'open' : 'fist', handleAxis };

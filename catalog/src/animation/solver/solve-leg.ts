@@ -2,7 +2,7 @@ import { clamp } from 'es-toolkit/math';
 
 import { pitchFrame, transformPoint, translateFrame, WORLD_FRAME, yawFrame, type Frame } from '../geometry/frame';
 import { sinDegrees } from '../geometry/scalar';
-import { addScaled, cross, rotateVector, scale, Y_AXIS } from '../geometry/vector';
+import { addScaled, crossVectors, rotateVector, scaleVector, Y_AXIS } from '../geometry/vector';
 import type { AngledLeg, LegMotion, PlantedLeg, ReachingLeg } from '../motion/motion';
 import type { Sampler } from './sampler';
 import type { LimbInput } from './select-limb';
@@ -52,7 +52,7 @@ export function placeFoot({
 
 function attachFoot({ end, axis, anterior }: Bone, plantarFlexion: number): Frame {
   return pitchFrame(
-    { origin: end, forward: anterior, up: scale(axis, -1), right: cross(axis, anterior) },
+    { origin: end, forward: anterior, up: scaleVector(axis, -1), right: crossVectors(axis, anterior) },
     plantarFlexion,
   );
 }
@@ -60,7 +60,7 @@ function attachFoot({ end, axis, anterior }: Bone, plantarFlexion: number): Fram
 function buildAngledLeg(chain: Chain, pelvis: Frame, motion: AngledLeg, sampler: Sampler): Leg {
   const sign = SIGN_BY_SIDE[chain.side];
   const flexed = flexOrientation(
-    { axis: scale(pelvis.up, -1), anterior: pelvis.forward },
+    { axis: scaleVector(pelvis.up, -1), anterior: pelvis.forward },
     sampler.getNumber(motion.hip),
   );
   const axis = rotateVector(flexed.axis, flexed.anterior, -sign * sampler.getNumber(motion.abduction));

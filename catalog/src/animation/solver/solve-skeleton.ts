@@ -1,4 +1,4 @@
-import { scale, ZERO, type Vector } from '../geometry/vector';
+import { scaleVector, ZERO, type Vector } from '../geometry/vector';
 import type { Motion } from '../motion/motion';
 import { Sampler } from './sampler';
 import { selectArm, selectLeg } from './select-limb';
@@ -18,7 +18,7 @@ function computeGripOffset(motion: Motion, side: Side, sampler: Sampler, trunk: 
     { side, motion: arm, sampler: new Sampler(progress, input.sampler.zSign, false) },
     solveTrunk(motion, new Sampler(progress, sampler.zSign, false)),
   );
-  return scale(offset, 1 - Math.abs(sampler.progress - progress));
+  return scaleVector(offset, 1 - Math.abs(sampler.progress - progress));
 }
 
 /** Negative `progress` solves the mirror image. Throws a `RangeError` if a target is out of reach. */

@@ -4,12 +4,12 @@ import { pitchFrame, rollFrame, transformPoint, WORLD_FRAME, yawFrame, type Fram
 import {
   addScaled,
   averageVectors,
-  dot,
+  dotVectors,
   measureLength,
-  normalize,
+  normalizeVector,
   rotateToward,
-  scale,
-  subtract,
+  scaleVector,
+  subtractVectors,
   X_AXIS,
   Y_AXIS,
   type Vector,
@@ -51,11 +51,11 @@ function requireLeadingFoot(motion: Motion, sampler: Sampler): Frame {
 }
 
 function locateStandingPelvis(root: Extract<Root, { shank: unknown }>, ankle: Vector, sampler: Sampler): Vector {
-  const shank = scale(rotateToward(Y_AXIS, X_AXIS, sampler.getNumber(root.shank)), SHANK_LENGTH);
+  const shank = scaleVector(rotateToward(Y_AXIS, X_AXIS, sampler.getNumber(root.shank)), SHANK_LENGTH);
   const leg = addScaled(shank, rotateToward(Y_AXIS, X_AXIS, -sampler.getNumber(root.thigh)), THIGH_LENGTH);
   const pelvisZ = sampler.getMirroredNumber(root.pelvisZ);
   const lateralOffset = pelvisZ + HIP_HALF_WIDTH * sampler.zSign - ankle[2];
-  const [x, y] = addScaled(ankle, normalize(leg), computeCathetus(measureLength(leg), lateralOffset));
+  const [x, y] = addScaled(ankle, normalizeVector(leg), computeCathetus(measureLength(leg), lateralOffset));
   return [x, y, pelvisZ];
 }
 
@@ -68,8 +68,8 @@ function locatePivotingPelvis(motion: Motion, direction: Vector, right: Vector, 
   });
   const center = averageVectors(bases);
   const distances = bases.map((base) => {
-    const offset = subtract(base, center);
-    const along = dot(offset, direction);
+    const offset = subtractVectors(base, center);
+    const along = dotVectors(offset, direction);
     return along + computeCathetus(STRAIGHT_LEG_SPAN, computeCathetus(measureLength(offset), along));
   });
   return addScaled(center, direction, Math.min(...distances));
@@ -80,7 +80,7 @@ function lowerPelvisToReach(motion: Motion, pelvis: Frame, sampler: Sampler): Ve
   const excesses = SIDES.map((side) => {
     const foot = findTargetFoot(motion, side, sampler);
     if (!foot) return 0;
-    const [x, y, z] = subtract(transformPoint(pelvis, [0, 0, HIP_HALF_WIDTH * SIGN_BY_SIDE[side]]), foot.origin);
+    const [x, y, z] = subtractVectors(transformPoint(pelvis, [0, 0, HIP_HALF_WIDTH * SIGN_BY_SIDE[side]]), foot.origin);
     return y - computeCathetus(STRAIGHT_LEG_SPAN, Math.hypot(x, z));
   });
   return addScaled(pelvis.origin, Y_AXIS, -clamp(Math.max(...excesses), 0, MAX_PELVIS_DROP));
@@ -92,7 +92,7 @@ function locatePelvis(motion: Motion, orientation: Frame, sampler: Sampler): Vec
     return lowerPelvisToReach(motion, { ...orientation, origin: sampler.getVector(root.pelvis) }, sampler);
   if ('shank' in root) return locateStandingPelvis(root, requireLeadingFoot(motion, sampler).origin, sampler);
   if ('shoulders' in root) {
-    return subtract(sampler.getVector(root.shoulders), buildTrunk(orientation, motion, sampler).chest.origin);
+    return subtractVectors(sampler.getVector(root.shoulders), buildTrunk(orientation, motion, sampler).chest.origin);
   }
   const direction = pitchFrame(orientation, -sampler.getNumber(root.hipFlexion)).up;
   if ('knees' in root) return addScaled(sampler.getVector(root.knees), direction, THIGH_LENGTH);

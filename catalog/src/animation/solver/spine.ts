@@ -2,7 +2,7 @@ import { clamp } from 'es-toolkit/math';
 
 import { pitchFrame, rollFrame, translateFrame, yawFrame, type Frame } from '../geometry/frame';
 import { getItem } from '../geometry/scalar';
-import { lerpVectors, normalize } from '../geometry/vector';
+import { lerpVectors, normalizeVector } from '../geometry/vector';
 import type { Motion } from '../motion/motion';
 import type { Sampler } from './sampler';
 import { TRUNK_LENGTH, type Trunk } from './skeleton';
@@ -36,13 +36,13 @@ export function getSpineFrame({ spine }: Trunk, station: number): Frame {
   const flexibleStation = clamp(station, FIRST_STATION, LAST_STATION);
   const position = (flexibleStation - FIRST_STATION) / SEGMENT_LENGTH;
   const index = Math.min(Math.floor(position), SEGMENT_COUNT - 1);
-  const blend = (key: keyof Frame) =>
+  const blendVector = (key: keyof Frame) =>
     lerpVectors(getItem(spine, index)[key], getItem(spine, index + 1)[key], position - index);
   const frame = {
-    origin: blend('origin'),
-    forward: normalize(blend('forward')),
-    up: normalize(blend('up')),
-    right: normalize(blend('right')),
+    origin: blendVector('origin'),
+    forward: normalizeVector(blendVector('forward')),
+    up: normalizeVector(blendVector('up')),
+    right: normalizeVector(blendVector('right')),
   };
   return translateFrame(frame, [0, station - flexibleStation, 0]);
 }

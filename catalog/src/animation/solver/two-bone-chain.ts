@@ -3,13 +3,13 @@ import { clamp } from 'es-toolkit/math';
 import { cosDegrees, RADIANS_PER_DEGREE } from '../geometry/scalar';
 import {
   addScaled,
-  cross,
+  crossVectors,
   getDirection,
   measureDistance,
-  normalize,
+  normalizeVector,
   rejectAxis,
   rotateToward,
-  scale,
+  scaleVector,
   type Vector,
 } from '../geometry/vector';
 import { SIGN_BY_SIDE, type Bone, type Side } from './skeleton';
@@ -27,7 +27,7 @@ type Orientation = Pick<Bone, 'axis' | 'anterior'>;
 export const formatVector = (vector: Vector): string => `[${vector.map((value) => value.toFixed(1)).join(', ')}]`;
 
 export function createBone(side: Side, start: Vector, length: number, { axis, anterior }: Orientation): Bone {
-  const lateral = scale(cross(axis, anterior), SIGN_BY_SIDE[side]);
+  const lateral = scaleVector(crossVectors(axis, anterior), SIGN_BY_SIDE[side]);
   return { start, end: addScaled(start, axis, length), axis, anterior, lateral };
 }
 
@@ -66,7 +66,7 @@ export function solveChain(chain: Chain, target: Vector, pole: Vector, targetNam
         formatVector(addScaled(chain.start, direction, reachableDistance)),
     );
   }
-  const anterior = scale(normalize(rejectAxis(pole, direction)), -chain.flexionSign);
+  const anterior = scaleVector(normalizeVector(rejectAxis(pole, direction)), -chain.flexionSign);
   const startAngle = computeTriangleAngle(proximal, distance, distal);
   const orientation = flexOrientation({ axis: direction, anterior }, -startAngle * chain.flexionSign);
   return buildChain(chain, orientation, 180 - computeTriangleAngle(proximal, distal, distance));
@@ -75,8 +75,8 @@ export function solveChain(chain: Chain, target: Vector, pole: Vector, targetNam
 /** Returns the pole of a joint that hinges about the body's `right` axis, turned outward by `outwardAngle`. */
 export function computeHingePole(chain: Chain, target: Vector, right: Vector, outwardAngle: number): Vector {
   const direction = getDirection(chain.start, target);
-  const sagittal = scale(normalize(cross(right, direction)), -chain.flexionSign);
-  const outward = scale(normalize(rejectAxis(right, direction)), SIGN_BY_SIDE[chain.side]);
+  const sagittal = scaleVector(normalizeVector(crossVectors(right, direction)), -chain.flexionSign);
+  const outward = scaleVector(normalizeVector(rejectAxis(right, direction)), SIGN_BY_SIDE[chain.side]);
   return rotateToward(sagittal, outward, outwardAngle);
 }
 

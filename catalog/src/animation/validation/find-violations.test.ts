@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { loadPoses } from '../build/load-poses';
-import { atJoint } from '../equipment/anchors';
+import { createJointAnchor } from '../equipment/anchors';
 import { createFlatBench } from '../equipment/benches';
 import { createLever } from '../equipment/machine-parts';
 import type { Pose } from '../motion/pose';
@@ -18,7 +18,7 @@ const FAULTS: [exerciseId: string, expectedMessage: RegExp, overrides: Partial<P
   ['dumbbell-curl', /floats 6.0 cm/, { root: { pelvis: [0, 100, 0] }, legs: { hip: 0, knee: 0 } }],
   ['dumbbell-curl', /foot is 4.0 cm below the floor/, { root: { pelvis: [0, 90, 0] }, legs: { hip: 0, knee: 0 } }],
   ['dumbbell-curl', /a joint jumps/, { arms: { elevation: 0, elbow: (progress) => (progress < 0.5 ? 20 : 130) } }],
-  ['dumbbell-curl', /lever is rigid/, { equipment: [createLever([60, 5, 40], atJoint('grip', 'right'))] }],
+  ['dumbbell-curl', /lever is rigid/, { equipment: [createLever([60, 5, 40], createJointAnchor('grip', 'right'))] }],
   ['barbell-back-squat', /from mid-foot/, { lean: [5, 60] }],
   ['barbell-deadlift', /plate-right is .* below the floor/, { root: { shank: [25, 0], thigh: [90, 3] } }],
   ['barbell-bench-press', /bar-right overlaps torso/, { arms: { grip: [12, [55, 8], 38], space: 'shoulders' } }],

@@ -1,4 +1,4 @@
-import { atJoint, offsetAnchor, type Anchor } from '../../equipment/anchors';
+import { createJointAnchor, offsetAnchor, type Anchor } from '../../equipment/anchors';
 import { combineProps, mirrorProps } from '../../equipment/compose';
 import { createBand, createPost } from '../../equipment/machine-parts';
 import type { Prop } from '../../equipment/prop';
@@ -7,10 +7,10 @@ import { lerpVectors, type Vector } from '../../geometry/vector';
 /** A band that passes under both soles to the hands. */
 export function createBandUnderFeet(): Prop {
   return mirrorProps((side, sign) => {
-    const outerEdge = offsetAnchor(atJoint('sole', side), [0, 1, 6 * sign]);
+    const outerEdge = offsetAnchor(createJointAnchor('sole', side), [0, 1, 6 * sign]);
     return [
-      createBand(offsetAnchor(atJoint('sole'), [0, 1, 0]), outerEdge),
-      createBand(outerEdge, atJoint('grip', side)),
+      createBand(offsetAnchor(createJointAnchor('sole'), [0, 1, 0]), outerEdge),
+      createBand(outerEdge, createJointAnchor('grip', side)),
     ];
   });
 }
@@ -21,7 +21,7 @@ const createAnchorPost = (anchor: Vector): Prop => createPost(offsetAnchor(ancho
 export function createAnchoredBand(anchor: Vector): Prop {
   return combineProps(
     createAnchorPost(anchor),
-    mirrorProps((side) => [createBand(anchor, atJoint('grip', side))]),
+    mirrorProps((side) => [createBand(anchor, createJointAnchor('grip', side))]),
   );
 }
 
@@ -36,7 +36,7 @@ export function createBandFromBehind(anchor: Vector): Prop {
         const [x, y, z] = lerpVectors(anchor, grip, (body.chest.origin[0] - anchor[0]) / (grip[0] - anchor[0]));
         return [x, y, Math.max(Math.abs(z), ribHalfWidth) * sign];
       };
-      return [createBand(anchor, besideRibs), createBand(besideRibs, atJoint('grip', side))];
+      return [createBand(anchor, besideRibs), createBand(besideRibs, createJointAnchor('grip', side))];
     }),
   );
 }

@@ -1,5 +1,12 @@
 import { getSoleFrame } from '../../body/body-volumes';
-import { alignAnchor, atJoint, atTrunk, offsetAnchor, resolveAnchor, type Anchor } from '../../equipment/anchors';
+import {
+  alignAnchor,
+  createJointAnchor,
+  createTrunkAnchor,
+  offsetAnchor,
+  resolveAnchor,
+  type Anchor,
+} from '../../equipment/anchors';
 import { createBackRest, createInclineBench, createSeat } from '../../equipment/benches';
 import { createWeightStack } from '../../equipment/cable-tower';
 import { combineProps, mirrorProps } from '../../equipment/compose';
@@ -123,7 +130,7 @@ export function createHackSquat(): Prop {
     mirrorProps((side, sign) => {
       const railTop = locateOnHackSquat([-52, 165, 14 * sign]);
       const railBottom = locateOnHackSquat([-52, 8.5, 14 * sign]);
-      const locateOnSled = (x: number, y: number, z = 14) => atTrunk('chest', [x, y, z * sign]);
+      const locateOnSled = (x: number, y: number, z = 14) => createTrunkAnchor('chest', [x, y, z * sign]);
       return [
         createFrameTube([
           railBottom,
@@ -136,7 +143,7 @@ export function createHackSquat(): Prop {
           color: PALETTE.iron,
         }),
         createRoller(locateOnSled(-3, 9, 18), { length: 16, radius: 4, axis: HACK_SQUAT_FRAME.forward }),
-        createFrameTube([locateOnSled(5, 9, 18), atJoint('grip', side)], {
+        createFrameTube([locateOnSled(5, 9, 18), createJointAnchor('grip', side)], {
           radius: 1.6,
           color: PALETTE.steel,
           coveredBy: [`forearm-${side}`],

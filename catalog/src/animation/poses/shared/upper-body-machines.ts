@@ -1,7 +1,7 @@
 import {
   alignAnchor,
-  atJoint,
-  atSurface,
+  createJointAnchor,
+  createSurfaceAnchor,
   freezeAnchor,
   offsetAnchor,
   resolveAnchor,
@@ -21,7 +21,7 @@ import {
   ROLLER_RADIUS,
 } from '../../equipment/machine-parts';
 import type { Prop } from '../../equipment/prop';
-import { addScaled, lerpVectors, rotateVector, subtract, Z_AXIS, type Vector } from '../../geometry/vector';
+import { addScaled, lerpVectors, rotateVector, subtractVectors, Z_AXIS, type Vector } from '../../geometry/vector';
 import type { Track, VectorTrack } from '../../motion/track';
 import { PALETTE } from '../../scene/palette';
 import type { Side } from '../../solver/skeleton';
@@ -41,7 +41,7 @@ export interface LeverArc {
 }
 
 export function moveAlongArc({ axle: [x, y], start, sweep }: LeverArc): VectorTrack {
-  const rotateLever = (progress: number) => rotateVector(subtract(start, [x, y, 0]), Z_AXIS, sweep * progress);
+  const rotateLever = (progress: number) => rotateVector(subtractVectors(start, [x, y, 0]), Z_AXIS, sweep * progress);
   return [(progress) => x + rotateLever(progress)[0], (progress) => y + rotateLever(progress)[1], start[2]];
 }
 
@@ -74,7 +74,7 @@ export function createLeverMachine(
       [0, FRAME_RADIUS, 0],
     ]),
     mirrorProps((side, sign) => {
-      const grip = atJoint('grip', side);
+      const grip = createJointAnchor('grip', side);
       const pivot: Vector = [x, y, halfWidth * sign];
       const leverEnd = alignAnchor(grip, { z: halfWidth * sign });
       const parts = [
@@ -100,8 +100,8 @@ export function createPecDeck(stackX: number): Prop {
   return combineProps(
     createWeightStack({ position: [stackX, 0], height }),
     mirrorProps((side) => {
-      const grip = atJoint('grip', side);
-      const pivot = alignAnchor(atJoint('shoulder', side), { y: height });
+      const grip = createJointAnchor('grip', side);
+      const pivot = alignAnchor(createJointAnchor('shoulder', side), { y: height });
       const leverEnd = alignAnchor(grip, { y: height });
       return [
         createFrameTube([[stackX, height, 0], pivot]),
@@ -114,8 +114,8 @@ export function createPecDeck(stackX: number): Prop {
 
 /** A seat, an arm pad and a lever that pivots in line with the elbows. */
 export function createElbowMachine(): Prop {
-  const pivot = alignAnchor(atJoint('elbow'), { z: -34 });
-  const leverEnd = alignAnchor(atJoint('grip'), { z: -34 });
+  const pivot = alignAnchor(createJointAnchor('elbow'), { z: -34 });
+  const leverEnd = alignAnchor(createJointAnchor('grip'), { z: -34 });
   return combineProps(
     createSeat(),
     createPreacherPad(),
@@ -123,8 +123,8 @@ export function createElbowMachine(): Prop {
     createFrameTube([pivot, alignAnchor(pivot, { z: -62 })]),
     createPost(alignAnchor(pivot, { z: -38 }), [14, 0, 0]),
     createLever(pivot, leverEnd),
-    createGripTube('left', [leverEnd, atJoint('grip')]),
-    createGripTube('right', [atJoint('grip'), atJoint('grip', 'right')]),
+    createGripTube('left', [leverEnd, createJointAnchor('grip')]),
+    createGripTube('right', [createJointAnchor('grip'), createJointAnchor('grip', 'right')]),
     mirrorProps((side) => [createHandle(side)]),
   );
 }
@@ -132,8 +132,8 @@ export function createElbowMachine(): Prop {
 /** Fixed handles and a knee pad that slides on a column. `lift` is the track of the counterweight. */
 export function createAssistanceMachine(lift: Track): Prop {
   const columnX = 46;
-  const carriage = offsetAnchor(atJoint('knee'), [-6, -10, 0]);
-  const columnTop = alignAnchor(freezeAnchor(atJoint('grip')), { x: columnX });
+  const carriage = offsetAnchor(createJointAnchor('knee'), [-6, -10, 0]);
+  const columnTop = alignAnchor(freezeAnchor(createJointAnchor('grip')), { x: columnX });
   return combineProps(
     createWeightStack({ position: [columnX + 26, 0], height: 115, lift }),
     createPost(columnTop),
@@ -153,7 +153,7 @@ export function createAssistanceMachine(lift: Track): Prop {
 
 /** A roller on a post that holds the thighs of a seated athlete down. */
 export function createThighRestraint(): Prop {
-  const center = freezeAnchor(atSurface({ segment: 'thigh', station: 32, face: 'front' }, ROLLER_RADIUS));
+  const center = freezeAnchor(createSurfaceAnchor({ segment: 'thigh', station: 32, face: 'front' }, ROLLER_RADIUS));
   return combineProps(createRoller(center), createPost(center));
 }
 

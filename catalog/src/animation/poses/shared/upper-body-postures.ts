@@ -1,4 +1,4 @@
-import { atJoint, atSurface } from '../../equipment/anchors';
+import { createJointAnchor, createSurfaceAnchor } from '../../equipment/anchors';
 import type { AngledArm, Motion } from '../../motion/motion';
 import type { Mistake, Shot } from '../../motion/pose';
 import { HANDS_ON_HIPS, SEATED } from '../../motion/presets';
@@ -32,12 +32,12 @@ export const RIGHT_ARM_ONLY = {
   workingSide: 'right',
 } satisfies Partial<Shot>;
 
-export const BOTH_GRIPS = [atJoint('grip', 'right'), atJoint('grip', 'left')];
+export const BOTH_GRIPS = [createJointAnchor('grip', 'right'), createJointAnchor('grip', 'left')];
 
 /** Annotates a mistake that loads the lumbar spine. */
 export const LOWER_BACK_FAULT = {
   highlight: ['lower_back'],
-  markers: [atSurface({ segment: 'torso', station: 16, face: 'back' })],
+  markers: [createSurfaceAnchor({ segment: 'torso', station: 16, face: 'back' })],
 } satisfies Mistake;
 
 /** Arms that sweep across the chest between two `plane` angles, with a fixed elbow flexion in the plane of the sweep. */
