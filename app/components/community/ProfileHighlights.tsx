@@ -1,6 +1,5 @@
 import { ACHIEVEMENT_DEFINITIONS } from '@ironweek/core/achievements/achievements';
 import type { PublicProfile } from '@ironweek/core/community/profile';
-import { roundConvertedRecord } from '@ironweek/core/community/shared-training';
 import { uniqBy } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -43,11 +42,7 @@ export function ProfileHighlights({ profile }: { profile: PublicProfile }) {
             {personalRecords.map((record) => (
               <Card key={record.exerciseId} accessible padding="sm" style={styles.tile}>
                 <ExerciseThumbnail exerciseId={record.exerciseId} size={56} style={styles.figure} />
-                <Stat
-                  align="center"
-                  color="record"
-                  {...formatRecordParts(record.kind, roundConvertedRecord(record, unit).value, unit)}
-                />
+                <Stat align="center" color="record" {...formatRecordParts(record.kind, record.value, unit)} />
                 <Text variant="caption" color="textSecondary" align="center" numberOfLines={2}>
                   {getSharedExerciseName(record)}
                 </Text>

@@ -1,4 +1,4 @@
-import { roundConvertedRecord, type SharedRecord } from '@ironweek/core/community/shared-training';
+import type { SharedRecord } from '@ironweek/core/community/shared-training';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -13,10 +13,9 @@ import { Text } from '../common/Text';
 import { ExerciseThumbnail } from '../exercises/ExerciseThumbnail';
 import { getSharedExerciseName } from './workout-text';
 
-export function RecordHighlight(props: { record: SharedRecord }) {
+export function RecordHighlight({ record }: { record: SharedRecord }) {
   const { t } = useTranslation();
   const { unit } = useWeightFormat();
-  const record = roundConvertedRecord(props.record, unit);
   const gain = formatRecordGain(record, unit);
   return (
     <Card tone="record" padding="none" style={styles.card}>

@@ -1,9 +1,4 @@
-import {
-  roundConvertedWeightKg,
-  type SharedExercise,
-  type SharedRecord,
-  type SharedWorkout,
-} from '@ironweek/core/community/shared-training';
+import { type SharedExercise, type SharedRecord, type SharedWorkout } from '@ironweek/core/community/shared-training';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
@@ -24,7 +19,6 @@ import { getSharedExerciseName, getWorkoutName } from './workout-text';
 function ExerciseLine({ exercise, hasRecord }: { exercise: SharedExercise; hasRecord: boolean }) {
   const { t } = useTranslation();
   const { unit } = useWeightFormat();
-  const [weightKg, amount] = exercise.bestSet;
   return (
     <Row gap="sm">
       <ExerciseThumbnail exerciseId={exercise.exerciseId} size={38} style={styles.thumbnail} />
@@ -42,7 +36,7 @@ function ExerciseLine({ exercise, hasRecord }: { exercise: SharedExercise; hasRe
         </View>
       )}
       <Text color="textSecondary" isFixedLayout>
-        {formatBestSet([roundConvertedWeightKg(weightKg, unit), amount], exercise.loadType, unit)}
+        {formatBestSet(exercise.bestSet, exercise.loadType, unit)}
       </Text>
     </Row>
   );

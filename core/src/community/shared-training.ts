@@ -1,10 +1,7 @@
 import { z } from 'zod';
-import { roundToDecimals } from '../common/math';
 import { loadTypeSchema } from '../exercises/taxonomy';
-import { isWeightKind } from '../records/exercise-bests';
 import { personalRecordSchema } from '../records/schemas';
 import { getSessionDurationSec, type SessionSummary } from '../sessions/session-summary';
-import { convertFromKg, convertToKg, type WeightUnit } from '../units/weight';
 
 /** A list carries this many exercises and records of a workout; a single post carries all of them. */
 export const WORKOUT_PREVIEW_LENGTH = 3;
@@ -48,20 +45,4 @@ export function previewSharedWorkout(session: SessionSummary): SharedWorkout {
   }));
   const durationSec = getSessionDurationSec(session);
   return { name, date, durationSec, setCount, volumeKg, exerciseCount: session.exercises.length, exercises };
-}
-
-/** Rounds to one decimal in `unit` a weight that was logged in the other unit: 380 lb reads 172.4 kg, and 61.25 kg stays. */
-export function roundConvertedWeightKg(weightKg: number, unit: WeightUnit): number {
-  const weight = convertFromKg(weightKg, unit);
-  return weight % 0.25 === 0 ? weightKg : convertToKg(roundToDecimals(weight, 1), unit);
-}
-
-export function roundConvertedRecord(record: SharedRecord, unit: WeightUnit): SharedRecord {
-  if (!isWeightKind(record.kind)) return record;
-  const { value, previousValue } = record;
-  return {
-    ...record,
-    value: roundConvertedWeightKg(value, unit),
-    previousValue: previousValue && roundConvertedWeightKg(previousValue, unit),
-  };
 }

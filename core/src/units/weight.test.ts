@@ -8,17 +8,31 @@ test.each([
   [225, 'lb'],
   [233, 'lb'],
   [61.25, 'kg'],
+  [80.35, 'kg'],
+  [17.33, 'lb'],
 ] as const)('%d %s is unchanged by a round trip through storage', (weight, unit) => {
   expect(convertFromKg(convertToKg(weight, unit), unit)).toBe(weight);
 });
 
-test('every lb value with two decimals is unchanged by a round trip', () => {
+test('every multiple of 0.1 or 0.25 is unchanged by a round trip', () => {
   fc.assert(
-    fc.property(fc.integer({ min: 0, max: 220_000 }), (hundredths) => {
-      expect(convertFromKg(convertToKg(hundredths / 100, 'lb'), 'lb')).toBe(hundredths / 100);
+    fc.property(fc.nat(4000), fc.constantFrom(4, 10), fc.constantFrom('kg', 'lb'), (numerator, denominator, unit) => {
+      const weight = numerator / denominator;
+      expect(convertFromKg(convertToKg(weight, unit), unit)).toBe(weight);
     }),
     { seed: 1 },
   );
+});
+
+test.each([
+  [380, 'lb', 172.4, 'kg'],
+  [10, 'lb', 4.5, 'kg'],
+  [50, 'lb', 22.7, 'kg'],
+  [100, 'kg', 220.5, 'lb'],
+  [102.5, 'kg', 226, 'lb'],
+  [61.25, 'kg', 135, 'lb'],
+] as const)('%d %s converts to %d %s', (weight, enteredUnit, expectedWeight, displayedUnit) => {
+  expect(convertFromKg(convertToKg(weight, enteredUnit), displayedUnit)).toBe(expectedWeight);
 });
 
 test('weightKgSchema rounds to three decimals and rejects values outside 0 to 1000', () => {
