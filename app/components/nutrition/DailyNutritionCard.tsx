@@ -1,7 +1,7 @@
 import type { LocalDate } from '@ironweek/core/dates/local-date';
 import { sumMacros } from '@ironweek/core/nutrition/macros';
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useNutritionTargets } from '../../hooks/use-nutrition-targets';
 import { useWaterDay } from '../../hooks/use-water-day';
 import { useEntitiesInRange } from '../../store/entities';
@@ -25,6 +25,9 @@ function DayCalories({ date }: { date: LocalDate }) {
       style={styles.calories}
     >
       <CalorieRing kcal={sumMacros(entries).kcal} targetKcal={targets.kcal} />
+      <View style={styles.mealStatus}>
+        <GroupSyncBadge type="meal" entities={entries} />
+      </View>
     </PressableScale>
   );
 }
@@ -56,4 +59,5 @@ export function DailyNutritionCard({ date }: { date: LocalDate }) {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: spacing.lg, paddingVertical: 14 },
   calories: { flex: 1, justifyContent: 'center' },
+  mealStatus: { position: 'absolute', top: 0, right: 0 },
 });

@@ -1,6 +1,7 @@
 import type { SessionSummary } from '@ironweek/core/sessions/session-summary';
 import { isCountedSet } from '@ironweek/core/sessions/set-rules';
 import { findRecentSessions } from '@ironweek/core/workout/prefill';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWeightFormat } from '../../hooks/use-weight-format';
@@ -17,6 +18,7 @@ const SESSION_LIMIT = 3;
 interface ExerciseHistoryCardProps {
   exerciseId: string;
   onSelectSession?: (sessionId: string) => void;
+  onOpenProgress?: () => void;
 }
 
 function HistoryRow({ exerciseId, summary, onSelectSession }: ExerciseHistoryCardProps & { summary: SessionSummary }) {
@@ -54,6 +56,9 @@ export function ExerciseHistoryCard(props: ExerciseHistoryCardProps) {
       {recentSummaries.map((summary) => (
         <HistoryRow key={summary.id} summary={summary} {...props} />
       ))}
+      {props.onOpenProgress && (
+        <ListRow icon={TrendingUp} tone="accent" title={t('workout.records.charts')} onPress={props.onOpenProgress} />
+      )}
     </ListGroup>
   );
 }

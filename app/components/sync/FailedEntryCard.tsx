@@ -16,14 +16,14 @@ import { Column, Row } from '../common/Stack';
 import { Text } from '../common/Text';
 import { showErrorToast } from '../common/toast';
 import { describeMutation } from './describe-mutation';
-import { findEntityEditor } from './entity-editors';
+import { findMutationEditor } from './entity-editors';
 
 export function FailedEntryCard({ entry }: { entry: QueueEntry }) {
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
   const { mutation, failure } = entry;
   const { icon, title, subtitle } = describeMutation(mutation);
-  const openEditor = mutation.type === 'profile' ? undefined : findEntityEditor(mutation.type, mutation.entity);
+  const openEditor = findMutationEditor(mutation);
 
   async function retryEntry() {
     await retryQueueEntry(entry);

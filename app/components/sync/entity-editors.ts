@@ -1,5 +1,6 @@
 import type { Entity, EntityType } from '@ironweek/core/sync/registry';
 import type { RootNavigation } from '../../navigation/param-lists';
+import type { Mutation } from '../../services/sync/mutation-queue';
 
 type OpenEditor<Type extends EntityType> = (navigation: RootNavigation, entity: Entity<Type>) => void;
 
@@ -12,22 +13,29 @@ const ENTITY_EDITORS: { [Type in EntityType]?: OpenEditor<Type> } = {
   session: (navigation, { id }) => navigation.navigate('SessionEditor', { sessionId: id }),
   routine: (navigation, { id }) => navigation.navigate('RoutineEditor', { routineId: id }),
   injury: (navigation, { id }) => navigation.navigate('InjuryEditor', { injuryId: id }),
-  customExercise: (navigation, { id }) => navigation.navigate('ExerciseDetail', { exerciseId: id }),
+  customExercise: (navigation, { id }) => navigation.navigate('ExerciseDetail', { exerciseId: id, opensEditor: true }),
   planVersion: openPlan,
   planOverride: openPlan,
   timeOff: openPlan,
-  meal: (navigation, { date, meal }) => navigation.navigate('Meal', { date, meal }),
+  meal: (navigation, { id, date, meal }) => navigation.navigate('Meal', { date, meal, entryId: id }),
   water: (navigation, { date }) => navigation.popTo('Tabs', { screen: 'Nutrition', params: { date } }),
   metric: (navigation, { date }) => navigation.navigate('DailyMetrics', { date }),
   customFood: (navigation, { id }) => navigation.navigate('CustomFood', { foodId: id }),
   hydrationSettings: (navigation) => navigation.navigate('HydrationSettings'),
   nutritionTargets: (navigation) => navigation.navigate('NutritionTargets'),
+  workoutPreferences: (navigation) => navigation.navigate('WorkoutSettings'),
+  plannerPreferences: (navigation) => navigation.navigate('PlannerSettings'),
 };
 
-export function findEntityEditor<Type extends EntityType>(
+function findEntityEditor<Type extends EntityType>(
   type: Type,
   entity: Entity<Type> | null,
 ): ((navigation: RootNavigation) => void) | undefined {
   const openEditor = ENTITY_EDITORS[type];
   return entity && openEditor ? (navigation) => openEditor(navigation, entity) : undefined;
+}
+
+export function findMutationEditor(mutation: Mutation): ((navigation: RootNavigation) => void) | undefined {
+  if (mutation.type === 'profile') return (navigation) => navigation.navigate('Settings');
+  return findEntityEditor(mutation.type, mutation.entity);
 }

@@ -219,6 +219,7 @@ export const workout = {
     reachWithLoad: '{{amount}} at {{weight}} beats your best',
     yours: 'Your records',
     recentSessions: 'Recent workouts',
+    charts: 'Charts and full history',
   },
   celebration: {
     recordTitle_one: 'New record',

@@ -1,7 +1,10 @@
 import { ExerciseDetailScreen } from '../../screens/exercises/ExerciseDetailScreen';
 import type { Feature } from '../feature';
 
-export type ExercisesParamList = { ExerciseDetail: { exerciseId: string } };
+export type ExercisesParamList = {
+  /** `opensEditor` applies to a custom exercise. */
+  ExerciseDetail: { exerciseId: string; opensEditor?: boolean };
+};
 
 export const exercisesFeature: Feature<ExercisesParamList> = {
   screens: { ExerciseDetail: { getComponent: () => ExerciseDetailScreen } },

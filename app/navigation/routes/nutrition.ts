@@ -7,7 +7,8 @@ import { ScanPlateScreen } from '../../screens/nutrition/ScanPlateScreen';
 import type { Feature } from '../feature';
 
 export type NutritionParamList = {
-  Meal: MealSlot;
+  /** `entryId` opens the editor of that entry. */
+  Meal: MealSlot & { entryId?: string };
   /** `customFoodId` opens the amount sheet of that food. */
   AddFood: MealSlot & { hasScanFailed?: boolean; customFoodId?: string };
   /** A new food returns to `AddFood` for `slot`. */

@@ -21,12 +21,14 @@ import type { ScreenProps } from '../../navigation/param-lists';
 
 export function ExerciseDetailScreen({ route, navigation }: ScreenProps<'ExerciseDetail'>) {
   const { t } = useTranslation();
-  const { exerciseId } = route.params;
+  const { exerciseId, opensEditor } = route.params;
   const exercise = useExerciseLookup()(exerciseId);
   const demonstratedExercise = useDemonstratedExercise(exerciseId);
   const warning = useInjuryWarning(exercise);
   // The sections that start outside the viewport render after the first paint.
   const isFirstRenderDone = useDeferredValue(true, false);
+
+  const openProgress = () => navigation.navigate('ExerciseProgress', { exerciseId });
 
   if (!exercise) {
     return (
@@ -47,22 +49,20 @@ export function ExerciseDetailScreen({ route, navigation }: ScreenProps<'Exercis
         <BackHeader
           title={exercise.name}
           subtitle={<ExerciseCaption exercise={exercise} warning={warning} />}
-          actions={<ExerciseMenu exercise={exercise} />}
+          actions={<ExerciseMenu exercise={exercise} opensEditor={opensEditor} />}
         />
       }
       footer={<ExerciseFooter exercise={exercise} />}
     >
       <ExerciseDemonstration exerciseId={exerciseId} />
-      <ExerciseRecordsCard
-        exerciseId={exerciseId}
-        onPress={() => navigation.navigate('ExerciseProgress', { exerciseId })}
-      />
+      <ExerciseRecordsCard exerciseId={exerciseId} onPress={openProgress} />
       {isFirstRenderDone && (
         <>
           {demonstratedExercise && <TechniqueGuide exercise={demonstratedExercise} />}
           <ExerciseHistoryCard
             exerciseId={exerciseId}
             onSelectSession={(sessionId) => navigation.navigate('SessionDetail', { sessionId })}
+            onOpenProgress={openProgress}
           />
           <ExerciseFacts exercise={exercise} />
           <AlternativeList exercise={exercise} loadsActiveInjury={warning?.status === 'active'} />

@@ -1,6 +1,5 @@
 import { sumMacros } from '@ironweek/core/nutrition/macros';
 import { selectMealEntries } from '@ironweek/core/nutrition/meal-entries';
-import type { MealEntry } from '@ironweek/core/nutrition/schemas';
 import Copy from 'lucide-react-native/icons/copy';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { useState } from 'react';
@@ -24,13 +23,15 @@ import type { ScreenProps } from '../../navigation/param-lists';
 import { useEntitiesInRange } from '../../store/entities';
 import { useToday } from '../../store/today';
 
-export function MealScreen({ route: { params: slot } }: ScreenProps<'Meal'>) {
+export function MealScreen({ route }: ScreenProps<'Meal'>) {
+  const { entryId, ...slot } = route.params;
   const { t } = useTranslation();
   const today = useToday();
   const dayMeals = useEntitiesInRange('meal', slot.date, slot.date);
-  const [editedEntry, setEditedEntry] = useState<MealEntry | null>(null);
+  const [editedEntryId, setEditedEntryId] = useState(entryId);
   const [isCopying, setIsCopying] = useState(false);
   const entries = selectMealEntries(dayMeals.entities, slot.meal);
+  const editedEntry = entries.find(({ id }) => id === editedEntryId);
   const copyAction = { icon: Copy, label: t('nutrition.copy.title'), onPress: () => setIsCopying(true) };
 
   return (
@@ -60,7 +61,7 @@ export function MealScreen({ route: { params: slot } }: ScreenProps<'Meal'>) {
                 <FoodRow
                   key={entry.id}
                   food={entry}
-                  onPress={() => setEditedEntry(entry)}
+                  onPress={() => setEditedEntryId(entry.id)}
                   badges={
                     <>
                       {entry.source === 'scan' && <Badge label={t('nutrition.scan.estimate')} />}
@@ -74,7 +75,7 @@ export function MealScreen({ route: { params: slot } }: ScreenProps<'Meal'>) {
           </>
         )}
       </StorageLoadState>
-      {editedEntry && <MealEntrySheet entry={editedEntry} onClose={() => setEditedEntry(null)} />}
+      {editedEntry && <MealEntrySheet entry={editedEntry} onClose={() => setEditedEntryId(undefined)} />}
       {isCopying && <CopyMealSheet slot={slot} onClose={() => setIsCopying(false)} />}
     </Screen>
   );

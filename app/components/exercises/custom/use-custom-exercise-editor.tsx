@@ -11,8 +11,11 @@ interface CustomExerciseEditor {
   editExercise: (input: CustomExerciseInput) => void;
 }
 
-export function useCustomExerciseEditor(onSaved?: (exerciseId: string) => void): CustomExerciseEditor {
-  const [input, setInput] = useState<CustomExerciseInput | null>(null);
+export function useCustomExerciseEditor(
+  onSaved?: (exerciseId: string) => void,
+  initialInput: CustomExerciseInput | null = null,
+): CustomExerciseEditor {
+  const [input, setInput] = useState(initialInput);
   const createExercise = useCallback((name = '') => setInput(createCustomExerciseInput(generateId(), name)), []);
 
   return {

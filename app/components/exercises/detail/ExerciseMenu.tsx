@@ -14,11 +14,14 @@ import { IconButton } from '../../common/IconButton';
 import { setExerciseArchived } from '../custom/archive-exercise';
 import { useCustomExerciseEditor } from '../custom/use-custom-exercise-editor';
 
-export function ExerciseMenu({ exercise }: { exercise: Exercise }) {
+export function ExerciseMenu({ exercise, opensEditor = false }: { exercise: Exercise; opensEditor?: boolean }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const openExercise = useOpenExercise();
-  const editor = useCustomExerciseEditor(isCustomExercise(exercise) ? undefined : openExercise);
+  const editor = useCustomExerciseEditor(
+    isCustomExercise(exercise) ? undefined : openExercise,
+    opensEditor && isCustomExercise(exercise) ? exercise : null,
+  );
 
   const actions = isCustomExercise(exercise)
     ? [
