@@ -11,6 +11,7 @@ import { spacing } from '../../theme/tokens';
 import { ActionSheet } from './ActionSheet';
 import { ReorderRow } from './reorder/ReorderRow';
 import { getRowOffset, type RowHeights } from './reorder/row-order';
+import { useAutoScroll } from './reorder/use-auto-scroll';
 
 interface ReorderListProps<Item> {
   items: readonly Item[];
@@ -23,7 +24,7 @@ interface ReorderListProps<Item> {
   gap?: number;
 }
 
-/** A short list with rows of any height. It does not scroll by itself. */
+/** A short list with rows of any height. A drag near an edge scrolls the enclosing `Screen` or `Sheet`. */
 export function ReorderList<Item>({
   items,
   getKey,
@@ -36,6 +37,7 @@ export function ReorderList<Item>({
   const keys = items.map((item) => getKey(item));
   const labels = items.map((item) => getLabel(item));
   const orderedKeys = useSharedValue(keys);
+  const autoScroll = useAutoScroll();
   const [heights, setHeights] = useState<RowHeights>({});
   const [menuIndex, setMenuIndex] = useState(-1);
   const lastIndex = items.length - 1;
@@ -74,6 +76,7 @@ export function ReorderList<Item>({
           index={index}
           orderedKeys={orderedKeys}
           heights={heights}
+          autoScroll={autoScroll}
           onMeasure={(height) => height > 0 && setHeights((current) => ({ ...current, [getKey(item)]: height + gap }))}
           onMove={(toIndex) => moveRow(index, toIndex)}
           onOpenMenu={() => setMenuIndex(index)}

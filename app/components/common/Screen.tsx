@@ -1,9 +1,11 @@
-import { type ReactNode, useState } from 'react';
-import { type ScrollViewProps, type StyleProp, View, type ViewStyle } from 'react-native';
+import { type ReactNode, useCallback, useState } from 'react';
+import { type ScrollView, type ScrollViewProps, type StyleProp, View, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useAnimatedRef } from 'react-native-reanimated';
 import { createStyles } from '../../theme/create-styles';
 import { spacing } from '../../theme/tokens';
 import { useScreenInsets } from './screen-insets';
+import { ScrollContainerContext } from './scroll-container';
 
 interface ScreenProps {
   /** A `TabHeader` or `BackHeader`. It does not scroll. */
@@ -23,6 +25,8 @@ const FOCUSED_FIELD_MARGIN = 56;
 export function Screen({ header, footer, layout = 'scroll', contentStyle, refreshControl, children }: ScreenProps) {
   const styles = useStyles();
   const insets = useScreenInsets();
+  const scrollViewRef = useAnimatedRef<ScrollView>();
+  const attachScrollView = useCallback((view: ScrollView | null) => void scrollViewRef(view), [scrollViewRef]);
   const [footerHeight, setFooterHeight] = useState(0);
   const contentInset = footer ? 0 : insets.bottom;
   return (
@@ -30,13 +34,14 @@ export function Screen({ header, footer, layout = 'scroll', contentStyle, refres
       {header}
       {layout === 'scroll' ? (
         <KeyboardAwareScrollView
+          ref={attachScrollView}
           style={styles.body}
           contentContainerStyle={[styles.scrollContent, { paddingBottom: contentInset + spacing.lg }, contentStyle]}
           bottomOffset={(footer ? footerHeight : 0) + FOCUSED_FIELD_MARGIN}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
         >
-          {children}
+          <ScrollContainerContext value={scrollViewRef}>{children}</ScrollContainerContext>
         </KeyboardAwareScrollView>
       ) : (
         <View style={[styles.body, { paddingBottom: contentInset }, contentStyle]}>{children}</View>

@@ -1,11 +1,13 @@
-import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { type ReactNode, useRef } from 'react';
-import { type LayoutChangeEvent, Platform, TextInput, View } from 'react-native';
+import { type LayoutChangeEvent, Platform, type ScrollView, TextInput, View } from 'react-native';
+import { useAnimatedRef } from 'react-native-reanimated';
 import { spacing } from '../../../theme/tokens';
+import { ScrollContainerContext } from '../scroll-container';
 
 /** Keeps the focused field visible while the keyboard shrinks the sheet. Android's scroll view does that itself. */
 export function SheetScrollView({ children }: { children: ReactNode }) {
-  const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
+  const scrollViewRef = useAnimatedRef<ScrollView>();
   const contentRef = useRef<View>(null);
 
   function revealFocusedField({ nativeEvent: { layout } }: LayoutChangeEvent) {
@@ -26,7 +28,7 @@ export function SheetScrollView({ children }: { children: ReactNode }) {
       onLayout={revealFocusedField}
     >
       <View ref={contentRef} collapsable={false}>
-        {children}
+        <ScrollContainerContext value={scrollViewRef}>{children}</ScrollContainerContext>
       </View>
     </BottomSheetScrollView>
   );

@@ -3,11 +3,19 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { type SharedValue, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  clamp,
+  type SharedValue,
+  useAnimatedReaction,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { durationsMs } from '../../../theme/tokens';
 import { IconButton } from '../IconButton';
-import { getOrderAfterDrag, getRowOffset, type RowHeights } from './row-order';
+import { getAutoScrollSpeed, getOrderAfterDrag, getRowOffset, type RowHeights } from './row-order';
+import type { AutoScroll } from './use-auto-scroll';
 
 interface ReorderRowProps {
   rowKey: string;
@@ -16,6 +24,7 @@ interface ReorderRowProps {
   /** The displayed order, which follows the drag. */
   orderedKeys: SharedValue<string[]>;
   heights: RowHeights;
+  autoScroll: AutoScroll;
   onMeasure: (height: number) => void;
   onMove: (toIndex: number) => void;
   onOpenMenu: () => void;
@@ -30,35 +39,60 @@ export function ReorderRow({
   index,
   orderedKeys,
   heights,
+  autoScroll,
   onMeasure,
   onMove,
   onOpenMenu,
   renderContent,
 }: ReorderRowProps) {
   const { t } = useTranslation();
-  const startOffset = useSharedValue(0);
+  const { scrollOffset, speed, viewport, start: startAutoScroll, stop: stopAutoScroll } = autoScroll;
+  const pointerY = useSharedValue<number | null>(null);
+  // The pointer's position in the scrolled content at which the row's offset is 0.
+  const dragOrigin = useSharedValue(0);
   const dragOffset = useSharedValue<number | null>(null);
   const hasDragged = useSharedValue(false);
 
+  function followPointer(y: number) {
+    'worklet';
+    const keys = orderedKeys.get();
+    const maxOffset = getRowOffset(keys, heights, keys.length) - (heights[rowKey] ?? 0);
+    const pointerOffset = y + scrollOffset.get() - dragOrigin.get();
+    const offset = clamp(pointerOffset, 0, maxOffset);
+    const nextKeys = getOrderAfterDrag(keys, heights, rowKey, offset);
+    dragOffset.set(offset);
+    if (nextKeys.indexOf(rowKey) !== keys.indexOf(rowKey)) orderedKeys.set(nextKeys);
+
+    // Scrolling ends one row's height past either end of the list, where the row is fully visible.
+    const edgeSpeed = getAutoScrollSpeed(y, viewport.get());
+    speed.set((pointerOffset - offset) * Math.sign(edgeSpeed) > (heights[rowKey] ?? 0) ? 0 : edgeSpeed);
+  }
+
   const panGesture = Gesture.Pan()
     .minDistance(4)
-    .onBegin(() => hasDragged.set(false))
+    .onBegin(({ absoluteY }) => {
+      hasDragged.set(false);
+      dragOrigin.set(absoluteY + scrollOffset.get() - getRowOffset(orderedKeys.get(), heights, index));
+    })
     .onStart(() => {
       hasDragged.set(true);
-      startOffset.set(getRowOffset(orderedKeys.get(), heights, index));
+      startAutoScroll();
     })
-    .onUpdate(({ translationY }) => {
-      const keys = orderedKeys.get();
-      const maxOffset = getRowOffset(keys, heights, keys.length) - (heights[rowKey] ?? 0);
-      const offset = Math.max(0, Math.min(maxOffset, startOffset.get() + translationY));
-      const nextKeys = getOrderAfterDrag(keys, heights, rowKey, offset);
-      dragOffset.set(offset);
-      if (nextKeys.indexOf(rowKey) !== keys.indexOf(rowKey)) orderedKeys.set(nextKeys);
-    })
+    .onUpdate(({ absoluteY }) => pointerY.set(clamp(absoluteY, viewport.get().top, viewport.get().bottom)))
     .onEnd(() => {
+      const lastPointerY = pointerY.get();
+      if (lastPointerY !== null) followPointer(lastPointerY);
+      pointerY.set(null);
       dragOffset.set(null);
+      stopAutoScroll();
       scheduleOnRN(onMove, orderedKeys.get().indexOf(rowKey));
     });
+
+  // The row also follows a resting pointer while the list scrolls under it.
+  useAnimatedReaction(
+    () => ({ y: pointerY.get(), scrollOffset: scrollOffset.get() }),
+    ({ y }) => y !== null && followPointer(y),
+  );
 
   const animatedStyle = useAnimatedStyle(() => {
     const keys = orderedKeys.get();
