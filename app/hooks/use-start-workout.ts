@@ -1,4 +1,5 @@
 import { getDeviceDate } from '@ironweek/core/dates/local-date';
+import { buildDayView } from '@ironweek/core/planner/week-view';
 import type { Routine } from '@ironweek/core/routines/schemas';
 import { createRepeatDraft, createRoutineDraft } from '@ironweek/core/workout/create-draft';
 import { createEmptyDraft, type WorkoutDraft } from '@ironweek/core/workout/draft';
@@ -8,11 +9,12 @@ import { showFailureToast } from '../components/common/failure-toast';
 import { dismissToast } from '../components/common/toast';
 import { requestChoice } from '../components/workout/choice-request';
 import { i18n } from '../locales/i18n';
-import { generateId } from '../store/entities';
+import { generateId, getEntity } from '../store/entities';
 import { loadPrefillSource } from '../store/prefill-source';
 import { loadSession } from '../store/sessions';
 import { getToday } from '../store/today';
 import { workoutDraftStore } from '../store/workout-draft';
+import { getPlannerContext } from './use-planner-context';
 
 /** Without either field, the workout starts empty. */
 export interface WorkoutTemplate {
@@ -25,9 +27,9 @@ async function createDraft({ routine, repeatSessionId }: WorkoutTemplate): Promi
   const identity = { sessionId: generateId(), date: getDeviceDate(now), startedAt: now.toISOString() };
   if (routine) return createRoutineDraft(identity, routine, await loadPrefillSource(routine.items));
   const session = repeatSessionId ? await loadSession(repeatSessionId) : undefined;
-  return session
-    ? createRepeatDraft(identity, session, await loadPrefillSource(session.sets))
-    : createEmptyDraft(identity);
+  if (!session) return createEmptyDraft(identity);
+  const sessionRoutine = getEntity('routine', session.routineId);
+  return createRepeatDraft(identity, session, await loadPrefillSource(session.sets), sessionRoutine);
 }
 
 /** Resolves to null when the user dismisses the question. */
@@ -63,4 +65,10 @@ export function useStartWorkout(): (template?: WorkoutTemplate) => void {
     },
     [navigation],
   );
+}
+
+/** Returns a function that starts the routine planned for today, or an empty workout when there is none. */
+export function useStartPlannedWorkout(): () => void {
+  const startWorkout = useStartWorkout();
+  return () => startWorkout({ routine: buildDayView(getPlannerContext(), getToday()).routine });
 }

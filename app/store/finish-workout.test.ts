@@ -13,7 +13,11 @@ import { workoutDraftStore } from './workout-draft';
 
 const plannedDraft = buildRoutineDraft([{ targetWeightKg: 60 }]);
 const draft = listSetKeys(plannedDraft).reduce((current, setKey) => tickSet(current, setKey, 0), plannedDraft);
-const endedAtMs = Date.parse(draft.startedAt) + 3_600_000;
+const timing = {
+  date: draft.date,
+  startedAt: draft.startedAt,
+  endedAtMs: Date.parse(draft.startedAt) + 3_600_000,
+};
 
 let adapters: FakeAdapters;
 
@@ -61,10 +65,7 @@ it('opens with the history and the queue intact when the stored draft is truncat
 });
 
 it('saves one session and returns one result when Finish is tapped three times', async () => {
-  const results = [
-    ...(await Promise.all([finishWorkout(endedAtMs), finishWorkout(endedAtMs)])),
-    await finishWorkout(endedAtMs),
-  ];
+  const results = [...(await Promise.all([finishWorkout(timing), finishWorkout(timing)])), await finishWorkout(timing)];
   expect(results).toMatchObject([
     { records: [{ kind: 'max_weight', value: 60 }, {}, {}], achievements: [{ code: 'first_workout' }] },
     null,
@@ -75,16 +76,16 @@ it('saves one session and returns one result when Finish is tapped three times',
 
 it('keeps the draft when the session cannot be stored, and saves it on the next attempt', async () => {
   const setItem = jest.spyOn(adapters.storage, 'setItem').mockRejectedValue(new Error('storage is full'));
-  await expect(finishWorkout(endedAtMs)).rejects.toThrow('failed to write');
+  await expect(finishWorkout(timing)).rejects.toThrow('failed to write');
   clearDraftIfSaved();
   expect(workoutDraftStore.getState().draft).toBe(draft);
 
   setItem.mockRestore();
-  expect(await finishWorkout(endedAtMs)).toMatchObject({ summary: { setCount: 3 } });
+  expect(await finishWorkout(timing)).toMatchObject({ summary: { setCount: 3 } });
 });
 
 it('drops a draft that a kill left behind after its session was queued', async () => {
-  await finishWorkout(endedAtMs);
+  await finishWorkout(timing);
   await relaunchApp();
   clearDraftIfSaved();
   expect(workoutDraftStore.getState().draft).toBeNull();

@@ -3,13 +3,16 @@ import { getRecordsBefore } from '@ironweek/core/records/record-history';
 import type { Session } from '@ironweek/core/sessions/schemas';
 import { summarizeSession, type SessionSummary } from '@ironweek/core/sessions/session-summary';
 import type { Streak } from '@ironweek/core/streak/schemas';
+import type { WorkoutDraft } from '@ironweek/core/workout/draft';
 import { convertToSession } from '@ironweek/core/workout/finish';
 import { rankRecords, type RankedRecord } from '@ironweek/core/workout/record-significance';
+import { findRoutineUpdate, type RoutineUpdate } from '@ironweek/core/workout/routine-update';
+import type { WorkoutTiming } from '@ironweek/core/workout/session-timing';
 import { getExerciseLookup } from '../hooks/use-exercise-lookup';
 import { getPersonalRecords } from '../hooks/use-personal-records';
 import { getStreak } from '../hooks/use-streak';
 import { unlockEarnedAchievements } from './achievements';
-import { saveEntity } from './entities';
+import { getEntity, saveEntity } from './entities';
 import { getSessionSummaries } from './sessions';
 import { clearWorkoutDraft, workoutDraftStore } from './workout-draft';
 
@@ -24,11 +27,13 @@ export interface WorkoutResult {
   sessionCount: number;
   /** The volume of the previous session of the same routine. */
   previousVolumeKg: number | null;
+  routineUpdate: RoutineUpdate | null;
 }
 
-function buildResult(session: Session, previousStreak: Streak): WorkoutResult {
+function buildResult(draft: WorkoutDraft, session: Session, previousStreak: Streak): WorkoutResult {
   const history = getPersonalRecords();
   const streak = getStreak();
+  const routine = getEntity('routine', draft.routineId);
   const previousSession = history.summaries
     .filter(({ routineId, startedAt }) => routineId && routineId === session.routineId && startedAt < session.startedAt)
     .pop();
@@ -40,6 +45,7 @@ function buildResult(session: Session, previousStreak: Streak): WorkoutResult {
     achievements: unlockEarnedAchievements(session.endedAt ?? session.startedAt),
     sessionCount: history.summaries.length,
     previousVolumeKg: previousSession?.volumeKg ?? null,
+    routineUpdate: routine ? findRoutineUpdate(routine, draft) : null,
   };
 }
 
@@ -54,13 +60,14 @@ let isSaving = false;
  * Queues the workout in progress; `clearDraftIfSaved` must follow. Resolves to null when there is no draft or another
  * call saves it. Rejects when the queue entry cannot be stored.
  */
-export async function finishWorkout(endedAtMs: number): Promise<WorkoutResult | null> {
+export async function finishWorkout({ endedAtMs, ...start }: WorkoutTiming): Promise<WorkoutResult | null> {
   const { draft } = workoutDraftStore.getState();
   if (!draft || isSaving || isDraftSaved()) return null;
   isSaving = true;
   try {
     const previousStreak = getStreak();
-    return buildResult(await saveEntity('session', convertToSession(draft, endedAtMs)), previousStreak);
+    const session = await saveEntity('session', convertToSession({ ...draft, ...start }, endedAtMs));
+    return buildResult(draft, session, previousStreak);
   } finally {
     isSaving = false;
   }

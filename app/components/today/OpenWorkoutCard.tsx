@@ -1,4 +1,4 @@
-import { reviewDraft } from '@ironweek/core/workout/finish';
+import { countSets } from '@ironweek/core/workout/draft';
 import { useNavigation } from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
@@ -11,17 +11,13 @@ import { HeroCard } from './HeroCard';
 export function OpenWorkoutCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { name, doneCount, untickedCount } = useWorkoutDraft(
-    useShallow((draft) => {
-      const review = draft && reviewDraft(draft);
-      return { name: draft?.name, doneCount: review?.doneCount ?? 0, untickedCount: review?.untickedCount ?? 0 };
-    }),
+  const { name, doneCount, totalCount } = useWorkoutDraft(
+    useShallow((draft) => ({ name: draft?.name, ...countSets(draft?.exercises ?? []) })),
   );
-  const setCount = doneCount + untickedCount;
-  const progressText = t('today.open.progress', { doneCount, count: setCount });
+  const progressText = t('today.open.progress', { doneCount, count: totalCount });
   return (
     <HeroCard overline={t('today.open.overline')} title={name || t('workout.defaultName')} subtitle={progressText}>
-      {setCount > 0 && <ProgressBar label={progressText} progress={doneCount / setCount} />}
+      {totalCount > 0 && <ProgressBar label={progressText} progress={doneCount / totalCount} />}
       <Button
         icon={Play}
         isIconFilled

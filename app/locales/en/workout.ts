@@ -148,6 +148,8 @@ export const workout = {
     idleMessage: 'Your last set was {{duration}} ago.',
     atLastSet: 'After my last set, at {{time}}',
     now: 'Just now',
+    staleTitle: 'When did you train?',
+    staleMessage: 'This workout was left open, so its length is an estimate. You can edit it later.',
   },
   discard: { action: 'Discard workout', title: 'Discard this workout?', message: 'Nothing from it will be saved.' },
   editor: {
@@ -220,6 +222,19 @@ export const workout = {
     yours: 'Your records',
     recentSessions: 'Recent workouts',
     charts: 'Charts and full history',
+  },
+  routineUpdate: {
+    title: 'Update your routine?',
+    added: 'Added',
+    removed: 'Removed',
+    targetSets_one: '{{count}} set instead of {{previousValue}}',
+    targetSets_other: '{{count}} sets instead of {{previousValue}}',
+    restSec: 'Rest: {{value}} instead of {{previousValue}}',
+    order: 'New exercise order',
+    supersets: 'Different supersets',
+    accept: 'Update routine',
+    decline: 'Keep it as it was',
+    done: '{{name}} updated',
   },
   celebration: {
     recordTitle_one: 'New record',

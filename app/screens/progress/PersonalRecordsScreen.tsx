@@ -4,13 +4,13 @@ import { BackHeader } from '../../components/common/BackHeader';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Screen } from '../../components/common/Screen';
 import { RecordList } from '../../components/progress/records/RecordList';
-import { useStartWorkout } from '../../hooks/use-start-workout';
+import { useStartPlannedWorkout } from '../../hooks/use-start-workout';
 import { useTrainingLog } from '../../hooks/use-training-log';
 
 export function PersonalRecordsScreen() {
   const { t } = useTranslation();
   const log = useTrainingLog();
-  const startWorkout = useStartWorkout();
+  const startWorkout = useStartPlannedWorkout();
   return (
     <Screen layout="fixed" header={<BackHeader title={t('progress.records.title')} />}>
       {log.history.summaries.some(({ setCount }) => setCount > 0) ? (

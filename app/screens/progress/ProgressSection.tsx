@@ -15,7 +15,7 @@ import { WeekSummaryCard } from '../../components/progress/overview/WeekSummaryC
 import { ImportHistoryButton } from '../../components/transfer/ImportHistoryButton';
 import { useAchievements } from '../../hooks/use-achievements';
 import { useFirstWeekday } from '../../hooks/use-first-weekday';
-import { useStartWorkout } from '../../hooks/use-start-workout';
+import { useStartPlannedWorkout } from '../../hooks/use-start-workout';
 import { useStreak } from '../../hooks/use-streak';
 import { useTrainingLog } from '../../hooks/use-training-log';
 import { spacing } from '../../theme/tokens';
@@ -26,7 +26,7 @@ const WEEK_COUNT = 12;
 export function ProgressSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const startWorkout = useStartWorkout();
+  const startWorkout = useStartPlannedWorkout();
   const log = useTrainingLog();
   const { history, display } = log;
   const streak = useStreak();

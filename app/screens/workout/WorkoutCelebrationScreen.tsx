@@ -16,9 +16,11 @@ import { CelebrationHero } from '../../components/workout/celebration/Celebratio
 import { ExerciseSummaryList } from '../../components/workout/celebration/ExerciseSummaryList';
 import { MilestoneTiles } from '../../components/workout/celebration/MilestoneTiles';
 import { OtherRecords } from '../../components/workout/celebration/OtherRecords';
+import { RoutineUpdateSheet } from '../../components/workout/celebration/RoutineUpdateSheet';
 import { useAndroidBackButton } from '../../hooks/use-android-back-button';
 import { useIsBefore } from '../../hooks/use-clock';
 import type { ScreenProps } from '../../navigation/param-lists';
+import { getEntity } from '../../store/entities';
 import { clearDraftIfSaved } from '../../store/finish-workout';
 import { spacing } from '../../theme/tokens';
 
@@ -28,9 +30,10 @@ const ENTRANCE_DURATION_MS = 600;
 /** It plays once: `result` exists only in this route's params, and navigation state is not persisted. */
 export function WorkoutCelebrationScreen({ navigation, route }: ScreenProps<'WorkoutCelebration'>) {
   const { result } = route.params;
-  const { summary } = result;
+  const { summary, routineUpdate } = result;
   const { t } = useTranslation();
-  const [isSharing, setIsSharing] = useState(false);
+  const [sheet, setSheet] = useState<'share' | 'routineUpdate' | null>(null);
+  const matchesRoutine = !routineUpdate && getEntity('routine', summary.routineId) !== undefined;
   const [enteredAtMs] = useState(() => Date.now() + ENTRANCE_DURATION_MS);
   const isEntering = useIsBefore(enteredAtMs);
   // The lists mount after the hero is painted.
@@ -45,7 +48,8 @@ export function WorkoutCelebrationScreen({ navigation, route }: ScreenProps<'Wor
     clearDraftIfSaved();
     navigation.popToTop();
   }
-  useAndroidBackButton(useIsFocused(), closeCelebration);
+  const handleDone = routineUpdate ? () => setSheet('routineUpdate') : closeCelebration;
+  useAndroidBackButton(useIsFocused() && sheet === null, handleDone);
 
   const footer = (
     <Row wrap gap="sm" style={isEntering && styles.inert}>
@@ -61,10 +65,10 @@ export function WorkoutCelebrationScreen({ navigation, route }: ScreenProps<'Wor
         variant="secondary"
         icon={Share}
         label={t('common.share')}
-        onPress={() => setIsSharing(true)}
+        onPress={() => setSheet('share')}
         style={styles.action}
       />
-      <Button label={t('common.done')} onPress={closeCelebration} style={styles.action} />
+      <Button label={t('common.done')} onPress={handleDone} style={styles.action} />
     </Row>
   );
   return (
@@ -72,25 +76,26 @@ export function WorkoutCelebrationScreen({ navigation, route }: ScreenProps<'Wor
       <CelebrationHero result={result} isAnimated />
       {showsDetails && (
         <FadeInView style={styles.details}>
+          <DaySwapOffer session={summary} />
           <OtherRecords records={result.records.slice(1)} />
           <MilestoneTiles result={result} />
-          <DaySwapOffer session={summary} />
           <ExerciseSummaryList exercises={summary.exercises} />
-          <Button
-            variant="secondary"
-            size="medium"
-            icon={ClipboardList}
-            label={t('workout.celebration.saveAsRoutine')}
-            onPress={() => navigation.navigate('RoutineEditor', { sourceSessionId: summary.id })}
-          />
+          {!matchesRoutine && (
+            <Button
+              variant="secondary"
+              size="medium"
+              icon={ClipboardList}
+              label={t('workout.celebration.saveAsRoutine')}
+              onPress={() => navigation.navigate('RoutineEditor', { sourceSessionId: summary.id })}
+            />
+          )}
         </FadeInView>
       )}
-      {isSharing && (
-        <ImageShareSheet
-          title={t('workout.celebration.shareTitle')}
-          date={summary.date}
-          onClose={() => setIsSharing(false)}
-        >
+      {sheet === 'routineUpdate' && routineUpdate && (
+        <RoutineUpdateSheet update={routineUpdate} onClose={() => setSheet(null)} onAnswered={closeCelebration} />
+      )}
+      {sheet === 'share' && (
+        <ImageShareSheet title={t('workout.celebration.shareTitle')} date={summary.date} onClose={() => setSheet(null)}>
           <CelebrationHero result={result} isAnimated={false} />
         </ImageShareSheet>
       )}

@@ -1,3 +1,4 @@
+import { groupBy } from 'es-toolkit/array';
 import { sortItems } from '../routines/routine-items';
 import type { Routine } from '../routines/schemas';
 import type { Session, SessionExercise } from '../sessions/schemas';
@@ -85,10 +86,22 @@ function copySession(
   return appendExercises(draft, exercises);
 }
 
-/** Creates a new workout with the exercises and sets of `session`, unticked. */
-export function createRepeatDraft(identity: DraftIdentity, session: Session, source: PrefillSource): WorkoutDraft {
+/** Creates a new workout with the sets of `session`, unticked, and the rest times and notes of its `routine`. */
+export function createRepeatDraft(
+  identity: DraftIdentity,
+  session: Session,
+  source: PrefillSource,
+  routine?: Pick<Routine, 'items'>,
+): WorkoutDraft {
+  const itemsByExerciseId = groupBy(sortItems(routine?.items ?? []), (item) => item.exerciseId);
   return expandFirstGroup(
-    copySession(identity, session, source, ({ sets }) => ({ sets: sets.map(convertToPlannedSet) })),
+    copySession(identity, session, source, ({ exerciseId, sets }) => {
+      const item = itemsByExerciseId[exerciseId]?.shift();
+      return {
+        sets: sets.map(convertToPlannedSet),
+        ...(item && { restSec: item.restSec, routineNotes: item.notes ?? '' }),
+      };
+    }),
   );
 }
 
