@@ -13,8 +13,8 @@ import { UnreadBadge } from '../components/notifications/UnreadBadge';
 import { useUnreadCount } from '../services/api/notifications';
 import { createStyles } from '../theme/create-styles';
 import { spacing } from '../theme/tokens';
-import { FeatureSlot } from './FeatureSlots';
 import type { TabParamList } from './param-lists';
+import { TabBarAccessories } from './TabBarAccessories';
 
 const TABS = {
   Today: { icon: House, labelKey: 'common.tabs.today' },
@@ -30,8 +30,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const unreadCount = useUnreadCount({ isCacheOnly: true });
   return (
     <View>
-      <FeatureSlot name="StatusStrip" />
-      <FeatureSlot name="TabBarAccessory" />
+      <TabBarAccessories />
       <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
         {state.routes.map((route, index) => {
           const { icon, labelKey } = TABS[route.name as keyof TabParamList];

@@ -48,10 +48,10 @@ defineScreens('today', [
       await pressButtons(page, 'Finish', 'Save ticked sets only');
       await page.getByRole('button', { name: 'Swap days' }).scrollIntoViewIfNeeded();
       await capture('swap-offer');
-      await pressButtons(page, 'Swap days', 'Save as a routine');
+      await pressButtons(page, 'Swap days', 'Done', /^push/, 'More options', 'Save as a routine');
       await page.getByText('1 × 10 · 60 kg').waitFor();
       await capture('save-as-routine');
-      await pressButtons(page, 'Save routine', 'Done');
+      await pressButtons(page, 'Save routine', 'Back');
       await page.getByText('Next: legs').waitFor();
     },
   },

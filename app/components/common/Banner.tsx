@@ -65,7 +65,7 @@ export function Banner({ title, message, tone = 'accent', icon, action, onDismis
 
 const styles = StyleSheet.create({
   banner: { flexDirection: 'row', alignItems: 'center' },
-  content: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  content: { flexGrow: 1, flexShrink: 1, flexBasis: 144 },
   wideContent: { flexBasis: 220 },
   action: { maxWidth: '100%', borderWidth: 1, paddingHorizontal: spacing.md },
   dismiss: { marginVertical: -spacing.md, marginRight: -spacing.sm },

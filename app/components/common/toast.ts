@@ -12,7 +12,16 @@ export interface Toast {
   bottomOffset?: number;
 }
 
-export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+export const useToastStore = create<{ toast: Toast | null; extraOffset: number }>(() => ({
+  toast: null,
+  extraOffset: 0,
+}));
+
+/** Moves toasts up by `extraOffset` until the returned function is called. */
+export function raiseToasts(extraOffset: number): () => void {
+  useToastStore.setState({ extraOffset });
+  return () => useToastStore.setState({ extraOffset: 0 });
+}
 
 /** Shows `toast`, replacing the current one. Callable outside React. */
 export function showToast(toast: Toast): void {

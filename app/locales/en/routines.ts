@@ -6,6 +6,7 @@ export const routines = {
   save: 'Save routine',
   duplicate: 'Duplicate',
   start: 'Start {{name}}',
+  emptyWorkout: 'Empty workout',
   optionsFor: 'Options for {{name}}',
   addToRoutine: 'Add to routine',
   addedTo: 'Added to {{name}}',
@@ -74,7 +75,6 @@ export const routines = {
   },
   suggestion: {
     title: 'Suggest routine',
-    description: 'Fitted to your goal, level and equipment',
     focusLabel: 'What to train',
     listLabel: 'Suggested routine',
     regenerate: 'Regenerate',

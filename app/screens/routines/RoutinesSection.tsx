@@ -17,10 +17,8 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { ActionSheet } from '../../components/common/ActionSheet';
 import { Button } from '../../components/common/Button';
-import { Card } from '../../components/common/Card';
 import { EmptyState } from '../../components/common/EmptyState';
-import { IconTile } from '../../components/common/IconTile';
-import { ListRow } from '../../components/common/ListRow';
+import { Row } from '../../components/common/Stack';
 import { duplicateRoutine, requestRoutineDeletion } from '../../components/routines/routine-actions';
 import { formatWeekdays } from '../../components/routines/routine-text';
 import { RoutineCard } from '../../components/routines/RoutineCard';
@@ -37,6 +35,12 @@ function listRoutinesPlannedFirst(context: PlannerContext): RoutineFields[] {
   const isPlanned = ({ id }: RoutineFields) => getRoutineSchedule(context, id).weekdays.length > 0;
   return partition(sortRoutines(context.routinesById.values()), isPlanned).flat();
 }
+
+const HEADER_BUTTON_PROPS = {
+  variant: 'secondary',
+  size: 'medium',
+  style: { flexGrow: 1, paddingHorizontal: spacing.sm },
+} as const;
 
 function RowGap() {
   return <View style={styles.rowGap} />;
@@ -119,15 +123,20 @@ export function RoutinesSection() {
           initialNumToRender={4}
           contentContainerStyle={styles.content}
           ListHeaderComponent={
-            <Card padding="none" style={styles.header}>
-              <ListRow
-                aria-label={t('routines.suggestion.title')}
-                leading={<IconTile icon={Sparkles} tone="accent" />}
-                title={t('routines.suggestion.title')}
-                subtitle={t('routines.suggestion.description')}
+            <Row wrap gap="sm" style={styles.header}>
+              <Button
+                {...HEADER_BUTTON_PROPS}
+                icon={Sparkles}
+                label={t('routines.suggestion.title')}
                 onPress={openSuggestion}
               />
-            </Card>
+              <Button
+                {...HEADER_BUTTON_PROPS}
+                icon={Play}
+                label={t('routines.emptyWorkout')}
+                onPress={() => startWorkout()}
+              />
+            </Row>
           }
         />
       )}

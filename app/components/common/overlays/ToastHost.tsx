@@ -30,10 +30,11 @@ function ToastView({ toast }: { toast: Toast }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
+  const extraOffset = useToastStore((state) => state.extraOffset);
 
   const position = useIsSheetOpen()
     ? { top: insets.top + sizes.header + spacing.xxl }
-    : { bottom: Math.max(insets.bottom, keyboardHeight) + (toast.bottomOffset ?? DEFAULT_BOTTOM_OFFSET) };
+    : { bottom: Math.max(insets.bottom + extraOffset, keyboardHeight) + (toast.bottomOffset ?? DEFAULT_BOTTOM_OFFSET) };
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);

@@ -1,0 +1,17 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { View } from 'react-native';
+import { raiseToasts } from '../components/common/toast';
+import { FeatureSlot } from './FeatureSlots';
+
+/** The strips above the tab bar. Toasts stay clear of them while the tabs are in front. */
+export function TabBarAccessories() {
+  const [height, setHeight] = useState(0);
+  useFocusEffect(useCallback(() => raiseToasts(height), [height]));
+  return (
+    <View onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
+      <FeatureSlot name="StatusStrip" />
+      <FeatureSlot name="TabBarAccessory" />
+    </View>
+  );
+}
