@@ -1,4 +1,4 @@
-import { findNextFreeDay } from '@ironweek/core/planner/missed-workouts';
+import { findNextFreeDay, isWorkoutRescheduled } from '@ironweek/core/planner/missed-workouts';
 import { findRoutineInjuryWarning } from '@ironweek/core/planner/plan-warnings';
 import type { DayView } from '@ironweek/core/planner/week-view';
 import { useNavigation } from '@react-navigation/native';
@@ -34,7 +34,8 @@ export function DayWorkout({ day, onMove, onClose }: DayWorkoutProps) {
   const injuries = useEntities('injury');
   const startWorkout = useStartWorkout();
   const { routine, date } = day;
-  const freeDay = day.state === 'missed' && routine ? findNextFreeDay(context) : undefined;
+  const isOutstanding = day.state === 'missed' && !isWorkoutRescheduled(context, day);
+  const freeDay = isOutstanding && routine ? findNextFreeDay(context) : undefined;
 
   const createClosingHandler = (action: () => unknown) => () => {
     onClose();
@@ -92,7 +93,11 @@ export function DayWorkout({ day, onMove, onClose }: DayWorkoutProps) {
           </Column>
         </Card>
       )}
-      {day.state === 'missed' && <Text color="textSecondary">{t('planner.missed.explanation')}</Text>}
+      {day.state === 'missed' && (
+        <Text color="textSecondary">
+          {t(isOutstanding ? 'planner.missed.explanation' : 'planner.missed.rescheduled')}
+        </Text>
+      )}
       {date < context.today && (
         <Button
           variant="secondary"

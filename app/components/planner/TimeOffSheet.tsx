@@ -1,5 +1,4 @@
-import { addDays } from '@ironweek/core/dates/local-date';
-import { addTimeOff, validateTimeOff } from '@ironweek/core/planner/time-off';
+import { addTimeOff, proposeTimeOff, validateTimeOff } from '@ironweek/core/planner/time-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getPlannerContext } from '../../hooks/use-planner-context';
@@ -16,7 +15,7 @@ import { commitPlanChanges } from './commit-plan-changes';
 export function TimeOffSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const today = useToday();
-  const [timeOff, setTimeOff] = useState(() => ({ id: generateId(), startDate: today, endDate: addDays(today, 6) }));
+  const [timeOff, setTimeOff] = useState(() => ({ id: generateId(), ...proposeTimeOff(getPlannerContext()) }));
   const error = validateTimeOff(timeOff, today);
   const errorMessage = error ? t(`planner.timeOff.errors.${error}`) : undefined;
 

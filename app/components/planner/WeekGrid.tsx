@@ -15,6 +15,8 @@ import { WeekProgress } from './WeekProgress';
 
 interface WeekGridProps {
   days: readonly DayView[];
+  /** The days that the progress ring counts. */
+  countedDays: readonly DayView[];
   warnings: readonly PlanWarning[];
   onSelect: (day: DayView) => void;
   onMove: (source: DayView, target: DayView) => Promise<unknown>;
@@ -33,7 +35,7 @@ function previewSourceDay({ source, target }: DragState): DayView {
   return { ...source, state: 'rest', dayPlan: { kind: 'rest' }, routine: undefined };
 }
 
-export function WeekGrid({ days, warnings, onSelect, onMove }: WeekGridProps) {
+export function WeekGrid({ days, countedDays, warnings, onSelect, onMove }: WeekGridProps) {
   const [width, measureWidth] = useMeasuredWidth();
   const [dragState, setDragState] = useState<DragState | null>(null);
   const position = useSharedValue<Point>({ x: 0, y: 0 });
@@ -97,7 +99,7 @@ export function WeekGrid({ days, warnings, onSelect, onMove }: WeekGridProps) {
         );
       })}
       <View style={[styles.cell, styles.progress]}>
-        <WeekProgress days={days} />
+        <WeekProgress days={countedDays} />
       </View>
       {dragState && (
         <Animated.View aria-hidden style={[styles.cell, styles.lifted, liftedStyle]}>

@@ -50,6 +50,7 @@ export const planner = {
     streakNote: "Moving it won't bring your streak back.",
     explanation:
       "Moving a missed workout won't bring your streak back. If you did train that day, log it and it will count.",
+    rescheduled: 'This workout moved to another day. If you did train on this one, log it and it will count.',
     moveTo: 'Move to {{day}}',
     moveToToday: 'Move to today',
   },
@@ -63,8 +64,8 @@ export const planner = {
     recovery: '{{muscles}} two days in a row ({{first}}, {{second}})',
     noRest: 'No rest day this week',
     injury: { active: '{{name}} loads your injured {{areas}}', recovering: '{{name}} works your recovering {{areas}}' },
-    showMore_one: 'Show {{count}} more tip',
-    showMore_other: 'Show {{count}} more tips',
+    showMore_one: 'Show {{count}} more warning',
+    showMore_other: 'Show {{count}} more warnings',
   },
   fixes: {
     move: 'Move {{source}} to {{target}}',

@@ -1,4 +1,5 @@
 import { addDays, getWeekStart, type LocalDate } from '@ironweek/core/dates/local-date';
+import { omitRescheduledDays } from '@ironweek/core/planner/missed-workouts';
 import { findPlanWarnings } from '@ironweek/core/planner/plan-warnings';
 import { buildWeekView } from '@ironweek/core/planner/week-view';
 import { useNavigation } from '@react-navigation/native';
@@ -36,6 +37,7 @@ export function PlanSection() {
 
   const weekStart = addDays(getWeekStart(context.today, context.firstWeekday), weekOffset * 7);
   const days = useMemo(() => buildWeekView(context, weekStart), [context, weekStart]);
+  const countedDays = useMemo(() => omitRescheduledDays(context, days), [context, days]);
   const warnings = useMemo(() => findPlanWarnings(context, weekStart, injuries), [context, weekStart, injuries]);
   const openSettings = useCallback(() => navigation.navigate('PlannerSettings'), [navigation]);
   const needsPlan =
@@ -45,7 +47,13 @@ export function PlanSection() {
     <ScrollView contentContainerStyle={styles.content}>
       <TrainHeaderAction icon={CalendarCog} label={t('planner.settings.title')} onPress={openSettings} />
       <WeekPager weekStart={weekStart} weekOffset={weekOffset} onChange={setWeekOffset} />
-      <WeekGrid days={days} warnings={warnings} onSelect={(day) => setSelectedDate(day.date)} onMove={commitMove} />
+      <WeekGrid
+        days={days}
+        countedDays={countedDays}
+        warnings={warnings}
+        onSelect={(day) => setSelectedDate(day.date)}
+        onMove={commitMove}
+      />
       {needsPlan && (
         <Banner
           icon={Sparkles}
@@ -59,7 +67,7 @@ export function PlanSection() {
           <PlanWarnings context={context} warnings={warnings} />
           <AdjustedWeekCard context={context} weekStart={weekStart} />
           {weekOffset === 0 && <MissedWorkoutBanner context={context} />}
-          <MuscleSetsCard days={days} />
+          <MuscleSetsCard days={countedDays} />
           <TrainingTimeCard days={days} />
           <PlanTools />
           <Text variant="caption" color="textSecondary" align="center">

@@ -11,11 +11,9 @@ export interface RescheduleOffer {
   freeDay: DayView;
 }
 
-/** Whether the routine is done or planned as often as the weekly plan has it, from its week to a week from today. */
-function isWorkoutRescheduled(context: PlannerContext, missedDay: DayView): boolean {
+/** Whether, among `days`, the routine of `missedDay` is done or planned as often as the weekly plan has it. */
+function isRescheduledWithin(context: PlannerContext, missedDay: DayView, days: readonly DayView[]): boolean {
   const { routineId } = missedDay.dayPlan;
-  const weekStart = getWeekStart(missedDay.date, context.firstWeekday);
-  const days = buildDayViews(context, weekStart, countDaysBetween(weekStart, context.today) + 7);
   const weeklyDays = days.filter(
     (day) => day.state !== 'time_off' && resolveWeeklyDayPlan(context.plan, day.date).routineId === routineId,
   );
@@ -29,6 +27,19 @@ function isWorkoutRescheduled(context: PlannerContext, missedDay: DayView): bool
 
 function fulfillsRoutine(day: DayView, routineId: string | undefined): boolean {
   return day.dayPlan.routineId === routineId || day.sessions.some((session) => session.routineId === routineId);
+}
+
+/** Considers the days from the week of `missedDay` to a week after today, or after the last day of its offer. */
+export function isWorkoutRescheduled(context: PlannerContext, missedDay: DayView): boolean {
+  const weekStart = getWeekStart(missedDay.date, context.firstWeekday);
+  const elapsedDayCount = Math.min(countDaysBetween(missedDay.date, context.today), OFFER_DAY_COUNT);
+  const dayCount = countDaysBetween(weekStart, missedDay.date) + elapsedDayCount + 7;
+  return isRescheduledWithin(context, missedDay, buildDayViews(context, weekStart, dayCount));
+}
+
+/** Omits each missed day whose workout is on another of `days`, so that a week's totals count that workout once. */
+export function omitRescheduledDays(context: PlannerContext, days: readonly DayView[]): DayView[] {
+  return days.filter((day) => day.state !== 'missed' || !isRescheduledWithin(context, day, days));
 }
 
 /** Returns the first day without a workout in the seven days from today. */

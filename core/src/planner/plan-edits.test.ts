@@ -12,13 +12,14 @@ import { describe, expect, test } from 'vitest';
 import { addDays } from '../dates/local-date';
 import { computeStreak } from '../streak/compute-streak';
 import { applyWeek } from './apply-week';
-import { findRescheduleOffer } from './missed-workouts';
+import { findRescheduleOffer, omitRescheduledDays } from './missed-workouts';
 import { applyPlanChanges, invertPlanChanges, type PlanChange } from './plan-changes';
 import { assignDays, listAdjustedDates, moveWorkout, repeatWeek } from './plan-edits';
 import { deleteRoutine, getRoutineSchedule } from './routine-schedule';
 import { findSwapOffer } from './swap-offer';
-import { addTimeOff, endTimeOff, validateTimeOff } from './time-off';
+import { addTimeOff, endTimeOff, proposeTimeOff, validateTimeOff } from './time-off';
 import type { FixContext } from './warning-fixes';
+import { buildWeekView, countWorkouts } from './week-view';
 
 const [MONDAY, TUESDAY, THURSDAY, FRIDAY, SATURDAY, SUNDAY] = [
   '2027-01-04',
@@ -103,12 +104,26 @@ describe('a missed workout', () => {
     expect(findRescheduleOffer(buildContext('legs - - upper push - -', { sessions }))).toBeUndefined();
   });
 
+  test('counts once in its week, before and after it is moved', () => {
+    const totalCounts = [source, applyPlanChanges(source, moveWorkout(source, MONDAY, SUNDAY))].map(
+      (context) => countWorkouts(omitRescheduledDays(context, buildWeekView(context, MONDAY))).totalCount,
+    );
+    expect(totalCounts).toEqual([3, 3]);
+  });
+
   test('is not offered without a free day', () => {
     expect(findRescheduleOffer(buildContext('legs pull push legs pull push arms'))).toBeUndefined();
   });
 });
 
 describe('time off', () => {
+  test.each([
+    ['- - - upper - - -', THURSDAY],
+    ['- - - - push - -', FRIDAY],
+  ])('is proposed for the week "%s" from %s', (layout, expectedDate) => {
+    expect(proposeTimeOff(buildContext(layout, { appOpenDates: new Set([THURSDAY]) })).startDate).toBe(expectedDate);
+  });
+
   test.each([
     [THURSDAY, THURSDAY, null],
     [TUESDAY, FRIDAY, 'starts_in_past'],

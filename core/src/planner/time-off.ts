@@ -2,6 +2,7 @@ import { addDays, countDaysBetween, type LocalDate } from '../dates/local-date';
 import type { TimeOffFields } from './day-plan';
 import type { PlanChange } from './plan-changes';
 import type { PlannerContext } from './planner-context';
+import { buildDayView } from './week-view';
 
 const MAX_TIME_OFF_DAY_COUNT = 366;
 
@@ -14,6 +15,12 @@ export function validateTimeOff(
   if (startDate < today) return 'starts_in_past';
   if (endDate < startDate) return 'ends_before_start';
   return countDaysBetween(startDate, endDate) >= MAX_TIME_OFF_DAY_COUNT ? 'too_long' : null;
+}
+
+/** Proposes a week. It starts tomorrow when today has counted for the streak, which time off could take back. */
+export function proposeTimeOff(context: PlannerContext): Omit<TimeOffFields, 'id'> {
+  const startDate = addDays(context.today, buildDayView(context, context.today).countsForStreak ? 1 : 0);
+  return { startDate, endDate: addDays(startDate, 6) };
 }
 
 /** Adds `range`, merged with every range that it overlaps or adjoins. An invalid `range` changes nothing. */

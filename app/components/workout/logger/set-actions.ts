@@ -63,6 +63,7 @@ export async function resolveUntickedSets(logger: Logger): Promise<'save' | 'dis
   const hasTickedSets = doneCount > 0;
   if (hasTickedSets && untickedCount === 0) return 'save';
 
+  const isUnstarted = logger.isLive && !hasTickedSets;
   const continueChoice = { value: null, label: i18n.t('workout.finish.keepGoing') };
   const choice = await requestChoice({
     title: hasTickedSets
@@ -70,14 +71,14 @@ export async function resolveUntickedSets(logger: Logger): Promise<'save' | 'dis
       : i18n.t('workout.finish.emptyTitle'),
     message: i18n.t('workout.finish.untickedMessage'),
     choices: [
-      hasTickedSets ? { value: 'save', label: i18n.t('workout.finish.dropUnticked') } : continueChoice,
+      isUnstarted && continueChoice,
+      hasTickedSets && { value: 'save', label: i18n.t('workout.finish.dropUnticked') },
       completableSetKeys.length > 0 && {
         value: 'complete',
         label: i18n.t('workout.finish.tickRest', { count: completableSetKeys.length }),
       },
-      hasTickedSets && continueChoice,
-      !hasTickedSets &&
-        logger.isLive && { value: 'discard', label: i18n.t('workout.discard.action'), isDestructive: true },
+      !isUnstarted && continueChoice,
+      isUnstarted && { value: 'discard', label: i18n.t('workout.discard.action'), isDestructive: true },
     ],
   });
   if (choice !== 'complete') return choice;
