@@ -2,6 +2,7 @@ export const today = {
   planned: { overline: "Today's workout", start: 'Start workout' },
   open: {
     overline: 'Workout in progress',
+    since: 'Open since {{date}}',
     progress_zero: 'No sets yet',
     progress_one: '{{doneCount}} of {{count}} set done',
     progress_other: '{{doneCount}} of {{count}} sets done',

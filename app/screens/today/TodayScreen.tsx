@@ -7,6 +7,7 @@ import { TabHeader } from '../../components/common/TabHeader';
 import { DaySheet } from '../../components/planner/DaySheet';
 import { MissedWorkoutBanner } from '../../components/planner/MissedWorkoutBanner';
 import { StreakButton } from '../../components/today/StreakButton';
+import { TodayInjuryAdvice } from '../../components/today/TodayInjuryAdvice';
 import { TodayWorkout } from '../../components/today/TodayWorkout';
 import { WeekStrip } from '../../components/today/WeekStrip';
 import { usePlannerContext } from '../../hooks/use-planner-context';
@@ -30,6 +31,7 @@ export function TodayScreen() {
     >
       <WeekStrip days={days} onSelect={setSelectedDate} />
       <TodayWorkout context={context} onSelectDate={setSelectedDate} />
+      <TodayInjuryAdvice context={context} />
       {days.some((day) => day.isToday && isFreeDay(day)) && <MissedWorkoutBanner context={context} />}
       <DailyCards />
       {selectedDate && <DaySheet date={selectedDate} onClose={() => setSelectedDate(null)} />}

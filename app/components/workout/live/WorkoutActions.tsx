@@ -3,24 +3,17 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../common/Button';
-import { requestConfirmation } from '../../common/confirmation';
 import { Row } from '../../common/Stack';
 import { openSheet } from '../logger/field-actions';
 import type { Logger } from '../logger/logger';
+import { confirmWorkoutDiscard } from './confirm-discard';
 
 export function WorkoutActions({ logger, onDiscard }: { logger: Logger; onDiscard: () => void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
   async function confirmDiscard() {
-    const isConfirmed = await requestConfirmation({
-      title: t('workout.discard.title'),
-      message: t('workout.discard.message'),
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('workout.finish.keepGoing'),
-      isDestructive: true,
-    });
-    if (isConfirmed) onDiscard();
+    if (await confirmWorkoutDiscard()) onDiscard();
   }
 
   return (
