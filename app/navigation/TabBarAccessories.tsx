@@ -1,13 +1,12 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
-import { raiseToasts } from '../components/common/toast';
+import { useRaisedToasts } from '../components/common/use-raised-toasts';
 import { FeatureSlot } from './FeatureSlots';
 
 /** The strips above the tab bar. Toasts stay clear of them while the tabs are in front. */
 export function TabBarAccessories() {
   const [height, setHeight] = useState(0);
-  useFocusEffect(useCallback(() => raiseToasts(height), [height]));
+  useRaisedToasts(height);
   return (
     <View onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
       <FeatureSlot name="StatusStrip" />

@@ -2,6 +2,7 @@ import { NavigationContext, NavigationRouteContext } from '@react-navigation/nat
 import { useContext, useId, useLayoutEffect } from 'react';
 import { Keyboard } from 'react-native';
 import { closeSheet, openSheet, type SheetContent } from './overlays/sheet-store';
+import { dismissToast, useToastStore } from './toast';
 
 export interface SheetProps extends SheetContent {
   isOpen: boolean;
@@ -24,6 +25,8 @@ export function Sheet({ isOpen, ...content }: SheetProps) {
   useLayoutEffect(() => {
     if (!isOpen) return;
     Keyboard.dismiss();
+    // An earlier Undo would cover the top of the sheet for several seconds.
+    if (useToastStore.getState().toast?.action) dismissToast();
     return () => closeSheet(ownerId);
   }, [isOpen, ownerId]);
 

@@ -17,12 +17,6 @@ export const useToastStore = create<{ toast: Toast | null; extraOffset: number }
   extraOffset: 0,
 }));
 
-/** Moves toasts up by `extraOffset` until the returned function is called. */
-export function raiseToasts(extraOffset: number): () => void {
-  useToastStore.setState({ extraOffset });
-  return () => useToastStore.setState({ extraOffset: 0 });
-}
-
 /** Shows `toast`, replacing the current one. Callable outside React. */
 export function showToast(toast: Toast): void {
   useToastStore.setState({ toast });

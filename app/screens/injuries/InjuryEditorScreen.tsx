@@ -13,7 +13,7 @@ import { useAppForm } from '../../components/common/form/use-app-form';
 import { IconButton } from '../../components/common/IconButton';
 import { Screen } from '../../components/common/Screen';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
-import { showErrorToast, showUndoToast } from '../../components/common/toast';
+import { dismissToast, showErrorToast, showUndoToast } from '../../components/common/toast';
 import { BodyAreaField } from '../../components/injuries/BodyAreaField';
 import { TreatmentsEditor } from '../../components/injuries/TreatmentsEditor';
 import { MedicalDisclaimerNote } from '../../components/onboarding/MedicalDisclaimer';
@@ -51,6 +51,7 @@ export function InjuryEditorScreen({ route, navigation }: ScreenProps<'InjuryEdi
   const { allowLeave } = useUnsavedChangesGuard(useStore(form.store, ({ values }) => !isEqual(values, defaultValues)));
 
   async function writeAndLeaveScreen(write: () => Promise<unknown>): Promise<void> {
+    dismissToast();
     try {
       await write();
       allowLeave();

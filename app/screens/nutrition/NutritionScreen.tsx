@@ -8,6 +8,7 @@ import { DatePager } from '../../components/common/DatePager';
 import { Screen } from '../../components/common/Screen';
 import { StorageLoadState } from '../../components/common/StorageLoadState';
 import { TabHeader } from '../../components/common/TabHeader';
+import { useRaisedToasts } from '../../components/common/use-raised-toasts';
 import { WaterCard } from '../../components/hydration/WaterCard';
 import { DayTotalsCard } from '../../components/nutrition/DayTotalsCard';
 import { LogFoodButtons } from '../../components/nutrition/LogFoodButtons';
@@ -20,7 +21,7 @@ import { useNutritionTargets } from '../../hooks/use-nutrition-targets';
 import type { TabScreenProps } from '../../navigation/param-lists';
 import { useEntitiesInRange } from '../../store/entities';
 import { useToday } from '../../store/today';
-import { spacing } from '../../theme/tokens';
+import { sizes, spacing } from '../../theme/tokens';
 
 /** Meals can be planned this many days ahead. */
 const FUTURE_DAY_COUNT = 365;
@@ -32,6 +33,7 @@ export function NutritionScreen({ route, navigation }: TabScreenProps<'Nutrition
   const weekStart = getWeekStart(date, useFirstWeekday());
   const weekMeals = useEntitiesInRange('meal', weekStart, addDays(weekStart, 6));
   const targets = useNutritionTargets();
+  useRaisedToasts(sizes.button + spacing.md);
   const days = useMemo(() => listLoggedDays(weekMeals.entities), [weekMeals.entities]);
   const entries = days.find((day) => day.date === date)?.entries ?? [];
   // The chart starts below the visible area, so it does not delay the first paint.

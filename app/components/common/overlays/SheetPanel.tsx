@@ -32,6 +32,7 @@ export function SheetPanel({
   subtitle,
   onClose,
   layout = 'content',
+  hasDraggableContent = false,
   headerAction,
   footer,
   children,
@@ -105,7 +106,7 @@ export function SheetPanel({
         animationConfigs={ANIMATION_CONFIG}
         snapPoints={isFull ? FULL_SNAP_POINTS : undefined}
         enableDynamicSizing={!isFull}
-        enableContentPanningGesture={!isFull}
+        enableContentPanningGesture={!isFull && !hasDraggableContent}
         enablePanDownToClose
         // Over-drag pads the sheet below the screen, and focusing a field can scroll that padding into view.
         enableOverDrag={false}

@@ -13,6 +13,8 @@ export interface SheetContent {
    * neither margin nor scrolling, for children with their own list.
    */
   layout?: 'content' | 'full';
+  /** For children with a vertical drag of their own: only the sheet's handle then swipes it down. */
+  hasDraggableContent?: boolean;
   headerAction?: ReactNode;
   footer?: ReactNode;
   children?: ReactNode;

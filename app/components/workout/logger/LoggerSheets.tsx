@@ -28,6 +28,7 @@ function ReorderSheet({ logger, draft, onClose }: LoggerSheetProps) {
   return (
     <Sheet
       isOpen
+      hasDraggableContent
       title={t('workout.exercise.reorder')}
       footer={<Button label={t('common.done')} onPress={onClose} />}
       onClose={onClose}
