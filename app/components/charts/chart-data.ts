@@ -32,7 +32,8 @@ export function createValueAxis(
   const scale = scaleLinear([minimum, maximum], [bottom, top]).nice(minimum === 0 ? FINE_TICK_COUNT : tickCount);
   const ticks = scale.ticks(tickCount);
   // A count must not get a grid line at 0.5.
-  return { scale, ticks: minimum === 0 && maximum >= 1 ? ticks.filter(Number.isInteger) : ticks };
+  const integerTicks = ticks.filter(Number.isInteger);
+  return { scale, ticks: integerTicks.length > 1 ? integerTicks : ticks };
 }
 
 /** Widens `extent` so that a line stays clear of the plot's edges, also when all its values are equal. */

@@ -32,3 +32,8 @@ it('describes a chart in words', () => {
     'Estimated 1RM: from 90 kg on Jan 1, 2020 to 102 kg on Jan 3, 2020. Lowest 85 kg, highest 102 kg.',
   );
 });
+
+it('draws no grid line between the counts of a flat line', () => {
+  const { valueTicks } = layOutLineChart(buildPoints([10, 10]), [], OPTIONS)!;
+  expect(valueTicks.map(({ value }) => value)).toEqual([9, 10, 11]);
+});

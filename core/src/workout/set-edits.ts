@@ -5,6 +5,7 @@ import {
   findSet,
   isMainSet,
   isSameSeries,
+  type DraftExercise,
   type DraftSet,
   type PlannedSet,
   type SetField,
@@ -77,12 +78,14 @@ export function moveSet(draft: WorkoutDraft, setKey: number, offset: number): Wo
   });
 }
 
+/** A band has no weight to enter. */
+export function isWeightRequired({ loadType, implement }: Pick<DraftExercise, 'loadType' | 'implement'>): boolean {
+  return (loadType === 'external' || loadType === 'assisted') && implement !== 'band';
+}
+
 /** Returns the first field that needs a value before the set can be ticked. */
 export function findMissingField({ exercise, set }: Omit<SetLocation, 'setIndex'>): SetField | null {
-  // A band has no weight to enter.
-  const isLoaded =
-    (exercise.loadType === 'external' || exercise.loadType === 'assisted') && exercise.implement !== 'band';
-  if (isLoaded && set.weightKg === null) return 'weightKg';
+  if (isWeightRequired(exercise) && set.weightKg === null) return 'weightKg';
   const amountFields = exercise.fields.filter((field) => field !== 'weightKg');
   return amountFields.some((field) => set[field] !== null) ? null : (amountFields[0] ?? null);
 }

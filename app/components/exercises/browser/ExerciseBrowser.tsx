@@ -1,3 +1,4 @@
+import { isExerciseNameTaken } from '@ironweek/core/exercises/custom-exercise';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useCallback, useDeferredValue, useEffect, useRef, useState } from 'react';
@@ -46,6 +47,7 @@ export function ExerciseBrowser({ columnCount = 1, renderExercise, onCreate, ...
   const areFiltersHidden = useKeyboardState(({ isVisible }) => isVisible && options.scope !== 'library');
   // The results paint first.
   const footerQuery = useDeferredValue(query);
+  const hasExactMatch = isExerciseNameTaken({ id: '', name: query }, exercises.slice(0, 1));
   const noMatchKey = hiddenCount > 0 ? 'filtered' : 'all';
   const emptyKey = isCollectionEmpty ? filter.collection : noMatchKey;
 
@@ -98,7 +100,7 @@ export function ExerciseBrowser({ columnCount = 1, renderExercise, onCreate, ...
             query={footerQuery}
             hiddenCount={hiddenCount}
             onChangeFilter={updateFilter}
-            onCreate={onCreate}
+            onCreate={hasExactMatch ? undefined : onCreate}
           />
         }
       />

@@ -1,6 +1,7 @@
 import type { LoadType } from '@ironweek/core/exercises/taxonomy';
 import type { WeightUnit } from '@ironweek/core/units/weight';
 import { findSet, getPreviousSet, getSetOrdinal, type DraftSet, type PlannedSet } from '@ironweek/core/workout/draft';
+import { isWeightRequired } from '@ironweek/core/workout/set-edits';
 import Check from 'lucide-react-native/icons/check';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { memo } from 'react';
@@ -131,7 +132,7 @@ export const SetRow = memo(function SetRow({ logger, setKey, unit }: SetProps & 
           logger={logger}
           setKey={setKey}
           field={field}
-          value={set[field]}
+          value={field === 'weightKg' && !isWeightRequired(row) ? set.weightKg || null : set[field]}
           unit={unit}
           label={i18n.t('workout.field.label', { set: setName, field: formatFieldName(field, row) })}
           color={valueColor}
