@@ -1,11 +1,11 @@
 import { clientNutritionSchema, clientTrainingSchema, sessionSummarySchema } from '@ironweek/core/coach/clients';
 import { uuidSchema } from '@ironweek/core/common/field-schemas';
-import { createPageSchema } from '@ironweek/core/common/pagination';
+import { createPageSchema, type Page } from '@ironweek/core/common/pagination';
 import { waterLogSchema } from '@ironweek/core/hydration/schemas';
 import { injurySchema } from '@ironweek/core/injuries/schemas';
 import { dailyMetricSchema } from '@ironweek/core/metrics/schemas';
 import { sessionSchema } from '@ironweek/core/sessions/schemas';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { idParamsSchema } from '../../common/route-schemas';
 import type { Executor } from '../../database/database';
 import type { ServerContext } from '../../server-context';
@@ -26,9 +26,11 @@ import {
 
 interface ClientList {
   kind: ScopedKind;
-  response: z.ZodType;
-  readPage(executor: Executor, clientId: string, query: RangeQuery, coach: Viewer): Promise<unknown>;
+  response: ReturnType<typeof createPageSchema<z.ZodObject>>;
+  readPage(executor: Executor, clientId: string, query: RangeQuery, coach: Viewer): Promise<Page<object>>;
 }
+
+const ownerFields = { userId: uuidSchema };
 
 /** By the last segment of the path. */
 const CLIENT_LISTS: Record<string, ClientList> = {
@@ -59,15 +61,17 @@ const CLIENT_LISTS: Record<string, ClientList> = {
 
 export function registerClientDataRoutes(app: ApiServer, { database }: ServerContext): void {
   for (const [segment, list] of Object.entries(CLIENT_LISTS)) {
+    const itemSchema = list.response.shape.items.element.extend(ownerFields);
     const schema = {
       summary: `List a client's ${segment.replace('-', ' ')}, latest first`,
       params: idParamsSchema,
       querystring: datedPageQuerySchema,
-      response: { 200: list.response },
+      response: { 200: list.response.extend({ items: z.array(itemSchema) }) },
     };
     app.get(`/coach/clients/:id/${segment}`, { schema }, async ({ user, params, query }) => {
       await authorizeView(database, user, params.id, list.kind);
-      return list.readPage(database, params.id, { ...query, ...getQueryRange(query) }, user);
+      const page = await list.readPage(database, params.id, { ...query, ...getQueryRange(query) }, user);
+      return { ...page, items: page.items.map((item) => ({ ...item, userId: params.id })) };
     });
   }
 
@@ -77,12 +81,12 @@ export function registerClientDataRoutes(app: ApiServer, { database }: ServerCon
       schema: {
         summary: "Get a client's completed session",
         params: idParamsSchema.extend({ sessionId: uuidSchema }),
-        response: { 200: sessionSchema },
+        response: { 200: sessionSchema.extend(ownerFields) },
       },
     },
     async ({ user, params }) => {
       await authorizeView(database, user, params.id, 'workouts');
-      return getCompletedSession(database, params.id, params.sessionId);
+      return { ...(await getCompletedSession(database, params.id, params.sessionId)), userId: params.id };
     },
   );
 

@@ -189,3 +189,18 @@ describe('an assignment', () => {
     expect(await listIds(client, '/routines')).toEqual([copy.id]);
   });
 });
+
+it.each([
+  ['session', 'sessions', '/sessions'],
+  ['metric', 'metrics', '/metrics'],
+  ['injury', 'injuries', '/injuries'],
+  ['meal', 'nutrition', '/meals'],
+  ['water', 'water', '/water'],
+] as const)("returns a client's %s with the fields that its owner receives", async (type, segment, ownerPath) => {
+  const [owner, viewer] = await Promise.all([createTestUser(server), createTestUser(server)]);
+  await connectCoach(owner, viewer);
+  const expectedPage = { items: [{ ...(await putTestEntity(owner, type)), userId: owner.id }] };
+
+  expect((await owner.get(ownerPath)).body).toMatchObject(expectedPage);
+  expect((await viewer.get(`/coach/clients/${owner.id}/${segment}`)).body).toMatchObject(expectedPage);
+});
