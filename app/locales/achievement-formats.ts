@@ -1,14 +1,20 @@
 import type { AchievementDefinition } from '@ironweek/core/achievements/achievements';
-import type { WeightUnit } from '@ironweek/core/units/weight';
+import { convertFromKg, type WeightUnit } from '@ironweek/core/units/weight';
 import { i18n } from './i18n';
 import { formatNumber, formatWeight } from './number-formats';
 
-const KG_PER_TONNE = 1000;
+/** A metric tonne, and a US ton. */
+const TON_WEIGHTS: Record<WeightUnit, number> = { kg: 1000, lb: 2000 };
 
-/** `First workout`, `7-day streak` or `10 tonnes` */
-export function formatAchievementName({ metric, threshold }: AchievementDefinition): string {
-  const count = metric === 'volumeKg' ? threshold / KG_PER_TONNE : threshold;
-  return i18n.t(`workout.achievements.name.${metric}`, { count, value: formatNumber(count) });
+function countTons(weightKg: number, unit: WeightUnit): number {
+  return Math.floor(convertFromKg(weightKg, unit) / TON_WEIGHTS[unit]);
+}
+
+/** `First workout`, `7-day streak`, `10 tonnes` or `11 tons` */
+export function formatAchievementName({ metric, threshold }: AchievementDefinition, unit: WeightUnit): string {
+  return metric === 'volumeKg'
+    ? i18n.t(`workout.achievements.name.volume.${unit}`, { value: formatNumber(countTons(threshold, unit)) })
+    : i18n.t(`workout.achievements.name.${metric}`, { count: threshold, value: formatNumber(threshold) });
 }
 
 /** `Finish 100 workouts` or `Lift 22,046 lb in total` */
@@ -18,8 +24,8 @@ export function formatAchievementDescription({ metric, threshold }: AchievementD
 }
 
 /** The number on a badge: `100` or `50t`. */
-export function formatAchievementThreshold({ metric, threshold }: AchievementDefinition): string {
+export function formatAchievementThreshold({ metric, threshold }: AchievementDefinition, unit: WeightUnit): string {
   return metric === 'volumeKg'
-    ? i18n.t('workout.achievements.tonnes', { value: threshold / KG_PER_TONNE })
+    ? i18n.t('workout.achievements.tonnes', { value: countTons(threshold, unit) })
     : String(threshold);
 }

@@ -1,3 +1,5 @@
+import { ACHIEVEMENT_DEFINITIONS } from '@ironweek/core/achievements/achievements';
+import { formatAchievementName } from './achievement-formats';
 import { formatRecordGain, joinValueParts } from './record-formats';
 import { formatSet } from './set-formats';
 
@@ -22,4 +24,12 @@ it.each([
   ['distance', { distanceM: 2000, durationSec: 480 }, '2,000 m · 8:00'],
 ] as const)('formats a set of load type %s with %j as %s', (loadType, set, expectedText) => {
   expect(formatSet(set, loadType, 'kg')).toBe(expectedText);
+});
+
+it.each([
+  ['kg', '10 tonnes'],
+  ['lb', '11 tons'],
+] as const)('names the first volume achievement in %s "%s"', (unit, expectedName) => {
+  const achievement = ACHIEVEMENT_DEFINITIONS.find(({ metric }) => metric === 'volumeKg')!;
+  expect(formatAchievementName(achievement, unit)).toBe(expectedName);
 });

@@ -154,14 +154,14 @@ test('a workout and its rest survive a relaunch, and a late finish asks for the 
   expect(Date.parse(session!.endedAt!) - Date.parse(session!.startedAt)).toBeLessThan(600_000);
 });
 
-test('at 360 x 640, the number pad never covers the edited row, and a deleted set can be restored', async ({
+test('at 360 x 640, the pad never covers the edited row, a deleted set returns, and an added one joins the routine', async ({
   page,
   phone,
   user,
 }) => {
   const workout = new WorkoutPage(page);
   await page.setViewportSize({ width: 360, height: 640 });
-  await planDailyRoutine(user, [{ targetSets: 10, targetWeightKg: 60 }]);
+  const routineId = await planDailyRoutine(user, [{ targetSets: 10, targetWeightKg: 60 }]);
   await phone.open(user);
   await workout.pressButtons('Start workout');
 
@@ -180,6 +180,11 @@ test('at 360 x 640, the number pad never covers the edited row, and a deleted se
   await expect(page.getByRole('checkbox')).toHaveCount(9);
   await workout.pressButtons('Undo');
   await expect(page.getByRole('checkbox')).toHaveCount(10);
+
+  await workout.pressButtons('Add set', 'Finish', /^I did them/, 'Done');
+  await expect(page.getByText('11 sets instead of 10')).toBeVisible();
+  await workout.pressButtons('Update routine');
+  await expect.poll(() => user.get(`/routines/${routineId}`)).toMatchObject({ body: { items: [{ targetSets: 11 }] } });
 });
 
 test('editing or deleting a past session removes its record, reports that and keeps an open draft', async ({

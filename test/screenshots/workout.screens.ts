@@ -43,7 +43,7 @@ async function startUpperBody({ phone, createUser }: Pick<AppFixtures, 'phone' |
 
 defineScreens('workout', [
   {
-    name: 'share',
+    name: 'routine-update',
     login: 'none',
     async steps({ page, capture, ...fixtures }) {
       const workout = await startUpperBody(fixtures);
@@ -57,7 +57,7 @@ defineScreens('workout', [
       await workout.getCell('Set 3 weight').click();
       await workout.typeOnPad('85');
       await capture('number-pad');
-      await workout.pressButtons('Finish');
+      await workout.pressButtons('Hide number pad', 'Add set', 'Finish');
       await capture('unticked-sets');
       await workout.pressButtons(/^I did them/);
       await page.getByText('Summary').waitFor();
@@ -65,6 +65,8 @@ defineScreens('workout', [
       await page.getByText(/best 1:15$/).scrollIntoViewIfNeeded();
       await capture('celebration-summary');
       await workout.pressButtons('Share');
+      await capture('share');
+      await workout.pressButtons('Close', 'Done');
     },
   },
   {
@@ -82,7 +84,7 @@ defineScreens('workout', [
       await page.getByRole('switch', { name: 'Log RPE' }).click();
       await capture('settings');
       await workout.pressButtons('Back');
-      await workout.getButton('Discard workout').scrollIntoViewIfNeeded();
+      await workout.getButton(/^Superset A1/).evaluate((header) => header.scrollIntoView());
       await capture('superset');
       await workout.getCell('Set 1 time').click();
       await capture('timed-set');

@@ -59,7 +59,7 @@ export function ProfileHighlights({ profile }: { profile: PublicProfile }) {
               <Column key={achievement.code} gap="xs" style={styles.tile}>
                 <AchievementBadge achievement={achievement} size={44} />
                 <Text variant="caption" color="textSecondary" align="center" isFixedLayout>
-                  {formatAchievementName(achievement)}
+                  {formatAchievementName(achievement, unit)}
                 </Text>
               </Column>
             ))}

@@ -7,6 +7,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import Weight from 'lucide-react-native/icons/weight';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Polygon } from 'react-native-svg';
+import { useWeightFormat } from '../../hooks/use-weight-format';
 import { formatAchievementThreshold } from '../../locales/achievement-formats';
 import { blendColors } from '../../theme/color-math';
 import type { Tone } from '../../theme/themes';
@@ -50,6 +51,7 @@ interface AchievementBadgeProps {
 
 /** A decorative badge: the adjacent text names the achievement. */
 export function AchievementBadge({ achievement, isLocked = false, size = 72 }: AchievementBadgeProps) {
+  const { unit } = useWeightFormat();
   const { colors } = useTheme();
   const { icon, tone } = ACHIEVEMENT_APPEARANCES[achievement.metric];
   const rimColor = isLocked ? colors.track : colors[tone];
@@ -77,7 +79,7 @@ export function AchievementBadge({ achievement, isLocked = false, size = 72 }: A
             allowFontScaling={false}
             style={{ fontSize: size * 0.16, lineHeight: size * 0.21 }}
           >
-            {formatAchievementThreshold(achievement)}
+            {formatAchievementThreshold(achievement, unit)}
           </Text>
         )}
       </Column>

@@ -269,7 +269,7 @@ export const workout = {
       sessionCount_other: '{{value}} sessions',
       longestStreak: '{{value}}-day streak',
       recordCount: '{{value}} records',
-      volumeKg: '{{value}} tonnes',
+      volume: { kg: '{{value}} tonnes', lb: '{{value}} tons' },
     },
     description: {
       sessionCount_one: 'Finish a workout',

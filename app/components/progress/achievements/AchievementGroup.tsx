@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import type { AchievementStatus } from '../../../hooks/use-achievements';
+import { useWeightFormat } from '../../../hooks/use-weight-format';
 import { formatAchievementName } from '../../../locales/achievement-formats';
 import { formatDate } from '../../../locales/date-formats';
 import { spacing } from '../../../theme/tokens';
@@ -20,10 +21,11 @@ interface AchievementGroupProps {
 }
 
 function AchievementTile({ achievement, onPress }: { achievement: AchievementStatus; onPress: () => void }) {
+  const { unit } = useWeightFormat();
   const { t } = useTranslation();
-  const name = formatAchievementName(achievement);
+  const name = formatAchievementName(achievement, unit);
   const date = achievement.unlockDate && formatDate(achievement.unlockDate, 'withYear');
-  const status = date ? t('progress.achievements.unlockedOn', { date }) : formatAchievementProgress(achievement);
+  const status = date ? t('progress.achievements.unlockedOn', { date }) : formatAchievementProgress(achievement, unit);
   return (
     <FlatPressable aria-label={`${name}, ${status}`} onPress={onPress} style={styles.tile}>
       <AchievementBadge achievement={achievement} isLocked={!date} size={68} />

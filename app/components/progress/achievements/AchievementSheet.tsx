@@ -27,7 +27,7 @@ export function AchievementSheet({ achievement, unit, onClose }: AchievementShee
     <Column align="center" gap="xs" style={styles.description}>
       <AchievementBadge achievement={achievement} isLocked={!unlockDate} size={128} />
       <Text variant="title" align="center" style={styles.name}>
-        {formatAchievementName(achievement)}
+        {formatAchievementName(achievement, unit)}
       </Text>
       <Text color="textSecondary" align="center">
         {formatAchievementDescription(achievement, unit)}
@@ -48,7 +48,7 @@ export function AchievementSheet({ achievement, unit, onClose }: AchievementShee
       {description}
       <AchievementProgressBar achievement={achievement} />
       <Text variant="label" align="center">
-        {formatAchievementProgress(achievement)}
+        {formatAchievementProgress(achievement, unit)}
       </Text>
     </Sheet>
   );

@@ -4,6 +4,7 @@ import { maxBy } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { AchievementStatus } from '../../../hooks/use-achievements';
+import { useWeightFormat } from '../../../hooks/use-weight-format';
 import { formatAchievementName } from '../../../locales/achievement-formats';
 import { spacing } from '../../../theme/tokens';
 import { Button } from '../../common/Button';
@@ -44,6 +45,7 @@ export function RecentActivity({
   log: TrainingLog;
   achievements: readonly AchievementStatus[];
 }) {
+  const { unit } = useWeightFormat();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const records = listRecentRecords(log.history.currentRecords).slice(0, RECORD_LIMIT);
@@ -77,9 +79,9 @@ export function RecentActivity({
         <ListGroup title={t('progress.achievements.next')}>
           <ListRow
             leading={<AchievementBadge achievement={nextAchievement} size={48} isLocked />}
-            title={formatAchievementName(nextAchievement)}
+            title={formatAchievementName(nextAchievement, unit)}
             subtitle={<AchievementProgressBar achievement={nextAchievement} />}
-            value={formatAchievementProgress(nextAchievement)}
+            value={formatAchievementProgress(nextAchievement, unit)}
             onPress={() => navigation.navigate('Achievements')}
           />
         </ListGroup>

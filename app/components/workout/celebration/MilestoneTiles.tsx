@@ -5,6 +5,7 @@ import Flame from 'lucide-react-native/icons/flame';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useWeightFormat } from '../../../hooks/use-weight-format';
 import { formatAchievementName } from '../../../locales/achievement-formats';
 import { formatNumber, formatSignedNumber } from '../../../locales/number-formats';
 import type { WorkoutResult } from '../../../store/finish-workout';
@@ -51,6 +52,7 @@ export function MilestoneTiles({
 }: {
   result: WorkoutResult;
 }) {
+  const { unit } = useWeightFormat();
   const { t } = useTranslation();
   const nextAchievement = ACHIEVEMENT_DEFINITIONS.find(
     ({ metric, threshold }) => metric === 'sessionCount' && threshold > sessionCount,
@@ -83,7 +85,7 @@ export function MilestoneTiles({
               {t('workout.celebration.unlocked')}
             </Text>
           }
-          title={formatAchievementName(achievement)}
+          title={formatAchievementName(achievement, unit)}
           caption={t('workout.celebration.newAchievement')}
         />
       ))}
