@@ -2,6 +2,7 @@ import type { Muscle } from '@ironweek/core/exercises/taxonomy';
 import { listDaySets, rankMuscles } from '@ironweek/core/planner/muscle-sets';
 import type { DayState, DayView } from '@ironweek/core/planner/week-view';
 import { uniq } from 'es-toolkit/array';
+import { clamp } from 'es-toolkit/math';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
@@ -10,7 +11,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useExerciseLookup } from '../../hooks/use-exercise-lookup';
 import { createStyles } from '../../theme/create-styles';
 import type { ColorName } from '../../theme/themes';
@@ -19,7 +20,7 @@ import { Icon } from '../common/Icon';
 import { Column, Row } from '../common/Stack';
 import { Text } from '../common/Text';
 import { getDayTitle, hasWorkout } from './day-text';
-import { TILE_HEIGHT } from './grid-geometry';
+import { COLUMN_COUNT, TILE_HEIGHT } from './grid-geometry';
 
 interface DayTileProps {
   day: DayView;
@@ -35,11 +36,23 @@ const STATUS_APPEARANCE: Partial<Record<DayState, { icon: LucideIcon; color: Col
 };
 const FREE_DAY_ICONS: Partial<Record<DayState, LucideIcon>> = { rest: Moon, time_off: TreePalm };
 
+/** The page margins and gaps, and each tile's padding and border. */
+const GRID_CHROME_WIDTH = 104;
+const CHARACTER_WIDTH_EM = 0.57;
+
+/** Shrinks a title until its longest word fits the tile, so that "Shoulders" does not break across two lines. */
+function getTitleFontSize(title: string, windowWidth: number): number {
+  const wordLength = Math.max(...title.split(' ').map((word) => word.length));
+  return clamp((windowWidth - GRID_CHROME_WIDTH) / COLUMN_COUNT / (wordLength * CHARACTER_WIDTH_EM), 10, 14);
+}
+
 function WorkoutContent({ day, warnedMuscles = [] }: DayTileProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const lookupExercise = useExerciseLookup();
   const status = STATUS_APPEARANCE[day.state];
+  const title = getDayTitle(day);
+  const fontSize = getTitleFontSize(title, useWindowDimensions().width);
   const isDue = day.isToday && day.state === 'planned';
   const muscles = uniq([...warnedMuscles, ...rankMuscles(listDaySets(day), lookupExercise)]).slice(0, 2);
   return (
@@ -62,9 +75,9 @@ function WorkoutContent({ day, warnedMuscles = [] }: DayTileProps) {
         color={day.state === 'missed' ? 'textSecondary' : 'textPrimary'}
         numberOfLines={2}
         isFixedLayout
-        style={styles.title}
+        style={[styles.title, { fontSize }]}
       >
-        {getDayTitle(day)}
+        {title}
       </Text>
       <View style={styles.muscles}>
         {muscles.map((muscle) => (

@@ -18,7 +18,6 @@ const ENTITY_EDITORS: { [Type in EntityType]?: OpenEditor<Type> } = {
   planOverride: openPlan,
   timeOff: openPlan,
   meal: (navigation, { id, date, meal }) => navigation.navigate('Meal', { date, meal, entryId: id }),
-  water: (navigation, { date }) => navigation.popTo('Tabs', { screen: 'Nutrition', params: { date } }),
   metric: (navigation, { date }) => navigation.navigate('DailyMetrics', { date }),
   customFood: (navigation, { id }) => navigation.navigate('CustomFood', { foodId: id }),
   hydrationSettings: (navigation) => navigation.navigate('HydrationSettings'),
