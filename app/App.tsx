@@ -6,14 +6,16 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { LockGate } from './components/account/lock/LockGate';
 import { ErrorBoundary } from './components/common/ErrorBoundary';
 import { OverlayHost } from './components/common/overlays/OverlayHost';
+import { FirstSyncGate } from './components/sync/FirstSyncGate';
 import { i18n } from './locales/i18n';
-import { FeatureGates } from './navigation/FeatureSlots';
 import { RootNavigator } from './navigation/RootNavigator';
 import { StartupGate } from './navigation/StartupGate';
 import { ThemedNavigationContainer } from './navigation/ThemedNavigationContainer';
 import type { PlatformAdapters } from './platform/platform-adapters';
 import { PlatformProvider } from './platform/PlatformProvider';
 import { DataProvider } from './store/DataProvider';
+// Loaded at launch, because a login can end while the app is locked, before `NotificationEffects` mounts.
+import './store/push-registration';
 import { ThemeProvider } from './theme/ThemeProvider';
 
 void preventAutoHideAsync();
@@ -25,9 +27,9 @@ function AppContent() {
         <ErrorBoundary>
           <ThemedNavigationContainer>
             <OverlayHost>
-              <FeatureGates>
+              <FirstSyncGate>
                 <RootNavigator />
-              </FeatureGates>
+              </FirstSyncGate>
             </OverlayHost>
           </ThemedNavigationContainer>
         </ErrorBoundary>

@@ -5,9 +5,9 @@ import { createRepeatDraft, createRoutineDraft } from '@ironweek/core/workout/cr
 import { createEmptyDraft, type WorkoutDraft } from '@ironweek/core/workout/draft';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
+import { requestChoice } from '../components/common/choice-request';
 import { showFailureToast } from '../components/common/failure-toast';
 import { dismissToast } from '../components/common/toast';
-import { requestChoice } from '../components/workout/choice-request';
 import { i18n } from '../locales/i18n';
 import { generateId, getEntity } from '../store/entities';
 import { loadPrefillSource } from '../store/prefill-source';

@@ -4,7 +4,6 @@ import { BackHeader } from '../components/common/BackHeader';
 import { ErrorBoundary } from '../components/common/ErrorBoundary';
 import { useAccountStatus, useExpiredLoginEmail, useNeedsOnboarding } from '../store/account';
 import { features } from './features';
-import { FeatureSlot } from './FeatureSlots';
 import { profileSetupScreens, signedOutScreens } from './routes/onboarding';
 import { TabNavigator } from './TabNavigator';
 
@@ -46,7 +45,7 @@ export function RootNavigator() {
         {isOnboarded && <Stack.Screen name="Tabs" getComponent={() => TabNavigator} options={{ animation: 'fade' }} />}
         {isOnboarded && features.flatMap((feature) => renderScreens(feature.screens))}
       </Stack.Navigator>
-      {isOnboarded && <FeatureSlot name="Effects" />}
+      {isOnboarded && features.map(({ Effects }, index) => Effects && <Effects key={index} />)}
     </>
   );
 }

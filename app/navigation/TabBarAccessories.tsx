@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useRaisedToasts } from '../components/common/use-raised-toasts';
-import { FeatureSlot } from './FeatureSlots';
+import { SyncStrip } from '../components/sync/SyncStrip';
+import { MinimizedWorkoutBar } from '../components/workout/MinimizedWorkoutBar';
 
 /** The strips above the tab bar. Toasts stay clear of them while the tabs are in front. */
 export function TabBarAccessories() {
@@ -9,8 +10,8 @@ export function TabBarAccessories() {
   useRaisedToasts(height);
   return (
     <View onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
-      <FeatureSlot name="StatusStrip" />
-      <FeatureSlot name="TabBarAccessory" />
+      <SyncStrip />
+      <MinimizedWorkoutBar />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { ParamListBase } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
-import type { ComponentType, ReactNode } from 'react';
+import type { ComponentType } from 'react';
 import type { RootStackParamList, ScreenProps } from './param-lists';
 
 /** What a feature contributes to the app's frame. */
@@ -15,12 +15,6 @@ export interface Feature<ParamList extends ParamListBase = Record<never, never>>
   };
   /** Mounted while an account is signed in, for background work such as reminders. */
   Effects?: ComponentType;
-  /** Wraps the navigator in every account status, and renders either `children` or a blocking screen. */
-  Gate?: ComponentType<{ children: ReactNode }>;
-  /** A line of status above the tab bar and its accessories. */
-  StatusStrip?: ComponentType;
-  /** Rendered directly above the tab bar. */
-  TabBarAccessory?: ComponentType;
 }
 
 export const SLIDE_UP_OPTIONS = {

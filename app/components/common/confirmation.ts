@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import type { ConfirmationOptions } from './ConfirmSheet';
+import type { ConfirmationOptions } from './overlays/ConfirmSheet';
 
 interface ConfirmationRequest {
   options: ConfirmationOptions;

@@ -1,6 +1,6 @@
 import type { SharedExercise, SharedWorkout } from '@ironweek/core/community/shared-training';
 import { i18n } from '../../locales/i18n';
-import { getExerciseName } from '../workout/exercise-name';
+import { getExerciseName } from '../exercises/exercise-name';
 
 export function getWorkoutName({ name }: Pick<SharedWorkout, 'name'>): string {
   return name ?? i18n.t('workout.defaultName');

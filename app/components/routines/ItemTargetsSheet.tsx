@@ -19,7 +19,7 @@ import { useAppForm } from '../common/form/use-app-form';
 import { Sheet } from '../common/Sheet';
 import { Row } from '../common/Stack';
 import { Stepper } from '../common/Stepper';
-import { getExerciseName } from '../workout/exercise-name';
+import { getExerciseName } from '../exercises/exercise-name';
 
 interface ItemTargetsSheetProps {
   item: RoutineItem;

@@ -5,9 +5,9 @@ import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { ListRow } from '../common/ListRow';
 import { Text } from '../common/Text';
+import { getExerciseName } from '../exercises/exercise-name';
 import { ExerciseThumbnail } from '../exercises/ExerciseThumbnail';
 import { InjuryWarning } from '../injuries/InjuryWarning';
-import { getExerciseName } from '../workout/exercise-name';
 import { formatItemTargets } from './routine-text';
 
 interface RoutineItemRowProps {

@@ -9,7 +9,7 @@ import { useEntities } from '../../store/entities';
 import { spacing } from '../../theme/tokens';
 import { Divider } from '../common/Divider';
 import { IconButton } from '../common/IconButton';
-import { getExerciseName } from '../workout/exercise-name';
+import { getExerciseName } from '../exercises/exercise-name';
 import { ReplacementPicker } from './ReplacementPicker';
 import { RoutineItemRow } from './RoutineItemRow';
 import { TechniqueSheet } from './TechniqueSheet';

@@ -1,6 +1,6 @@
 import { Sheet } from '../common/Sheet';
+import { getExerciseName } from '../exercises/exercise-name';
 import { ExerciseDemonstration } from '../exercises/ExerciseDemonstration';
-import { getExerciseName } from '../workout/exercise-name';
 
 /** The animation and cues of an exercise. It is open while mounted. */
 export function TechniqueSheet({ exerciseId, onClose }: { exerciseId: string; onClose: () => void }) {

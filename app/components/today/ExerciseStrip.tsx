@@ -4,9 +4,9 @@ import { useOpenExercise } from '../../hooks/use-open-exercise';
 import { spacing } from '../../theme/tokens';
 import { PressableScale } from '../common/PressableScale';
 import { Text } from '../common/Text';
+import { getExerciseName } from '../exercises/exercise-name';
 import { ExerciseThumbnail } from '../exercises/ExerciseThumbnail';
 import { formatSetsAndReps } from '../routines/routine-text';
-import { getExerciseName } from '../workout/exercise-name';
 
 const COLUMN_COUNT = 4;
 /** With more exercises, a column that is cut off signals that the row scrolls. */

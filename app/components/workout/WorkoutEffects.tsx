@@ -3,7 +3,6 @@ import { navigationRef } from '../../navigation/navigation-ref';
 import { usePlatform } from '../../platform/PlatformProvider';
 import { clearDraftIfSaved } from '../../store/finish-workout';
 import { workoutDraftStore } from '../../store/workout-draft';
-import { ChoiceSheet } from './ChoiceSheet';
 import { useRestAlert } from './use-rest-alert';
 
 function openActiveWorkout(): void {
@@ -15,5 +14,5 @@ export function WorkoutEffects() {
   useEffect(clearDraftIfSaved, []);
   useEffect(() => notifications.subscribeToPresses('rest_timer', openActiveWorkout), [notifications]);
   useRestAlert();
-  return <ChoiceSheet />;
+  return null;
 }

@@ -1,8 +1,6 @@
 import { NotificationEffects } from '../../components/notifications/NotificationEffects';
 import { InboxScreen } from '../../screens/notifications/InboxScreen';
 import type { Feature } from '../feature';
-// Loaded at launch, because a login can end while the app is locked, before `Effects` mounts.
-import '../../store/push-registration';
 
 export type NotificationsParamList = { Inbox: undefined };
 

@@ -1,5 +1,4 @@
 import type { LocalDate } from '@ironweek/core/dates/local-date';
-import { MinimizedWorkoutBar } from '../../components/workout/MinimizedWorkoutBar';
 import { WorkoutEffects } from '../../components/workout/WorkoutEffects';
 import { ActiveWorkoutScreen } from '../../screens/workout/ActiveWorkoutScreen';
 import { SessionEditorScreen } from '../../screens/workout/SessionEditorScreen';
@@ -28,5 +27,4 @@ export const workoutFeature: Feature<WorkoutParamList> = {
     WorkoutSettings: { getComponent: () => WorkoutSettingsScreen },
   },
   Effects: WorkoutEffects,
-  TabBarAccessory: MinimizedWorkoutBar,
 };

@@ -4,9 +4,9 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/common/EmptyState';
+import { getExerciseName } from '../../components/exercises/exercise-name';
 import { ExerciseProgress } from '../../components/progress/exercise/ExerciseProgress';
 import type { TrainingLog } from '../../components/progress/training-log';
-import { getExerciseName } from '../../components/workout/exercise-name';
 import type { ScreenProps } from '../../navigation/param-lists';
 import { ClientLogScreen } from './ClientLogScreen';
 

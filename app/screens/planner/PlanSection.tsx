@@ -3,9 +3,8 @@ import { omitRescheduledDays } from '@ironweek/core/planner/missed-workouts';
 import { findPlanWarnings } from '@ironweek/core/planner/plan-warnings';
 import { buildWeekView } from '@ironweek/core/planner/week-view';
 import { useNavigation } from '@react-navigation/native';
-import CalendarCog from 'lucide-react-native/icons/calendar-cog';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Banner } from '../../components/common/Banner';
@@ -23,7 +22,6 @@ import { WeekPager } from '../../components/planner/WeekPager';
 import { usePlannerContext } from '../../hooks/use-planner-context';
 import { useEntities } from '../../store/entities';
 import { spacing } from '../../theme/tokens';
-import { TrainHeaderAction } from '../train/TrainHeaderAction';
 
 export function PlanSection() {
   const { t } = useTranslation();
@@ -39,13 +37,11 @@ export function PlanSection() {
   const days = useMemo(() => buildWeekView(context, weekStart), [context, weekStart]);
   const countedDays = useMemo(() => omitRescheduledDays(context, days), [context, days]);
   const warnings = useMemo(() => findPlanWarnings(context, weekStart, injuries), [context, weekStart, injuries]);
-  const openSettings = useCallback(() => navigation.navigate('PlannerSettings'), [navigation]);
   const needsPlan =
     weekOffset >= 0 && days.every(({ dayPlan }) => dayPlan.kind === 'unplanned' || dayPlan.kind === 'rest');
 
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <TrainHeaderAction icon={CalendarCog} label={t('planner.settings.title')} onPress={openSettings} />
       <WeekPager weekStart={weekStart} weekOffset={weekOffset} onChange={setWeekOffset} />
       <WeekGrid
         days={days}

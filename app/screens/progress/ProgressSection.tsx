@@ -1,9 +1,7 @@
 import { getWeekStart } from '@ironweek/core/dates/local-date';
 import { sumSessionsByWeek } from '@ironweek/core/progress/session-totals';
-import { useNavigation } from '@react-navigation/native';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
-import { useCallback, useDeferredValue, useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { EmptyState } from '../../components/common/EmptyState';
@@ -19,13 +17,11 @@ import { useStartPlannedWorkout } from '../../hooks/use-start-workout';
 import { useStreak } from '../../hooks/use-streak';
 import { useTrainingLog } from '../../hooks/use-training-log';
 import { spacing } from '../../theme/tokens';
-import { TrainHeaderAction } from '../train/TrainHeaderAction';
 
 const WEEK_COUNT = 12;
 
 export function ProgressSection() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const startWorkout = useStartPlannedWorkout();
   const log = useTrainingLog();
   const { history, display } = log;
@@ -34,14 +30,12 @@ export function ProgressSection() {
   const weekStart = getWeekStart(display.today, useFirstWeekday());
   const weeks = useMemo(() => sumSessionsByWeek(history.summaries, weekStart, WEEK_COUNT), [history, weekStart]);
   const currentWeek = weeks.at(-1);
-  const addSession = useCallback(() => navigation.navigate('SessionEditor'), [navigation]);
   // The cards below the weekly chart render after the first paint.
   const isFirstRenderDone = useDeferredValue(true, false);
   const links = <ProgressLinks history={history} achievements={achievements} />;
 
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <TrainHeaderAction icon={CalendarPlus} label={t('workout.editor.addTitle')} onPress={addSession} />
       {history.summaries.length > 0 && currentWeek ? (
         <>
           <WeekSummaryCard streak={streak} week={currentWeek} unit={display.unit} />

@@ -9,10 +9,9 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
-import Plus from 'lucide-react-native/icons/plus';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { ActionSheet } from '../../components/common/ActionSheet';
@@ -29,7 +28,6 @@ import { formatRelativeDate } from '../../locales/date-formats';
 import { useEntities } from '../../store/entities';
 import { useSessionSummaries } from '../../store/sessions';
 import { spacing } from '../../theme/tokens';
-import { TrainHeaderAction } from '../train/TrainHeaderAction';
 
 function listRoutinesPlannedFirst(context: PlannerContext): RoutineFields[] {
   const isPlanned = ({ id }: RoutineFields) => getRoutineSchedule(context, id).weekdays.length > 0;
@@ -59,10 +57,7 @@ export function RoutinesSection() {
     () => new Map(sessions.map(({ routineId, date }) => [routineId, date])),
     [sessions],
   );
-  const openEditor = useCallback(
-    (routineId?: string) => navigation.navigate('RoutineEditor', { routineId }),
-    [navigation],
-  );
+  const openEditor = (routineId?: string) => navigation.navigate('RoutineEditor', { routineId });
   const openSuggestion = () => navigation.navigate('SuggestRoutine');
 
   function renderRoutine({ item: routine }: { item: RoutineFields }) {
@@ -99,7 +94,6 @@ export function RoutinesSection() {
 
   return (
     <>
-      <TrainHeaderAction icon={Plus} label={t('routines.create')} onPress={openEditor} />
       {routines.length === 0 ? (
         <EmptyState
           icon={ClipboardList}

@@ -1,26 +1,34 @@
-import type { LucideIcon } from 'lucide-react-native';
-import { useLayoutEffect } from 'react';
-import { create } from 'zustand';
+import { useNavigation } from '@react-navigation/native';
+import CalendarCog from 'lucide-react-native/icons/calendar-cog';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/common/IconButton';
+import { useCustomExerciseEditor } from '../../components/exercises/custom/use-custom-exercise-editor';
+import { useOpenExercise } from '../../hooks/use-open-exercise';
+import type { TrainSection } from '../../navigation/param-lists';
 
-interface TrainHeaderActionProps {
-  icon: LucideIcon;
-  label: string;
-  onPress: () => void;
+const LINKS = {
+  plan: { icon: CalendarCog, labelKey: 'planner.settings.title', route: 'PlannerSettings' },
+  routines: { icon: Plus, labelKey: 'routines.create', route: 'RoutineEditor' },
+  progress: { icon: CalendarPlus, labelKey: 'workout.editor.addTitle', route: 'SessionEditor' },
+} as const;
+
+function CreateExerciseButton() {
+  const { t } = useTranslation();
+  const editor = useCustomExerciseEditor(useOpenExercise());
+  return (
+    <>
+      <IconButton variant="raised" icon={Plus} label={t('exercises.create')} onPress={() => editor.createExercise()} />
+      {editor.sheet}
+    </>
+  );
 }
 
-const useActionStore = create<{ action: TrainHeaderActionProps | null }>(() => ({ action: null }));
-
-/** Rendered anywhere in a section, it shows that section's button in the Train tab's header. */
-export function TrainHeaderAction({ icon, label, onPress }: TrainHeaderActionProps) {
-  useLayoutEffect(() => {
-    useActionStore.setState({ action: { icon, label, onPress } });
-    return () => useActionStore.setState({ action: null });
-  }, [icon, label, onPress]);
-  return null;
-}
-
-export function TrainHeaderActionSlot() {
-  const action = useActionStore((state) => state.action);
-  return action && <IconButton variant="raised" {...action} onPress={() => action.onPress()} />;
+export function TrainHeaderAction({ section }: { section: TrainSection }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (section === 'library') return <CreateExerciseButton />;
+  const { icon, labelKey, route } = LINKS[section];
+  return <IconButton variant="raised" icon={icon} label={t(labelKey)} onPress={() => navigation.navigate(route)} />;
 }

@@ -7,7 +7,7 @@ import { LibrarySection } from '../exercises/LibrarySection';
 import { PlanSection } from '../planner/PlanSection';
 import { ProgressSection } from '../progress/ProgressSection';
 import { RoutinesSection } from '../routines/RoutinesSection';
-import { TrainHeaderActionSlot } from './TrainHeaderAction';
+import { TrainHeaderAction } from './TrainHeaderAction';
 
 const SECTIONS: TrainSection[] = ['plan', 'routines', 'library', 'progress'];
 
@@ -16,7 +16,10 @@ export function TrainScreen({ route, navigation }: TabScreenProps<'Train'>) {
   const { t } = useTranslation();
   const section = route.params?.section ?? 'plan';
   return (
-    <Screen layout="fixed" header={<TabHeader title={t('common.tabs.train')} actions={<TrainHeaderActionSlot />} />}>
+    <Screen
+      layout="fixed"
+      header={<TabHeader title={t('common.tabs.train')} actions={<TrainHeaderAction section={section} />} />}
+    >
       <SectionTabs
         label={t('common.tabs.train')}
         sections={SECTIONS}

@@ -14,7 +14,7 @@ import { Icon } from '../../common/Icon';
 import { Column, Row } from '../../common/Stack';
 import { Text } from '../../common/Text';
 import { PersonAvatar } from '../../community/PersonAvatar';
-import { getExerciseName } from '../../workout/exercise-name';
+import { getExerciseName } from '../../exercises/exercise-name';
 import { AdherenceMeter } from '../AdherenceMeter';
 import { SCOPE_ICONS } from '../scope-icons';
 

@@ -1,8 +1,10 @@
 import { type ReactNode, useEffect } from 'react';
 import { onAccountClosed } from '../../../store/account';
+import { dismissChoice } from '../choice-request';
 import { settleConfirmation, useConfirmationStore } from '../confirmation';
-import { ConfirmSheet } from '../ConfirmSheet';
 import { dismissToast } from '../toast';
+import { ConfirmSheet } from './ConfirmSheet';
+import { RequestedChoice } from './RequestedChoice';
 import { SheetHost } from './SheetHost';
 import { ToastHost } from './ToastHost';
 
@@ -20,18 +22,20 @@ function RequestedConfirmation() {
   );
 }
 
-// An Undo or a confirmation must not outlive the account that it belongs to.
+// An Undo or a question must not outlive the account that it belongs to.
 function dismissOverlays() {
   dismissToast();
+  dismissChoice();
   settleConfirmation(false);
 }
 
-/** Renders sheets, confirmations and toasts above `children`. */
+/** Renders sheets, questions and toasts above `children`. */
 export function OverlayHost({ children }: { children: ReactNode }) {
   useEffect(() => onAccountClosed(dismissOverlays), []);
   return (
     <>
       <SheetHost>{children}</SheetHost>
+      <RequestedChoice />
       <RequestedConfirmation />
       <ToastHost />
     </>

@@ -11,7 +11,7 @@ import { Badge } from '../../common/Badge';
 import { Card } from '../../common/Card';
 import { Row } from '../../common/Stack';
 import { Text } from '../../common/Text';
-import { getExerciseName } from '../../workout/exercise-name';
+import { getExerciseName } from '../../exercises/exercise-name';
 import { formatCount } from '../progress-text';
 import type { TrainingLog } from '../training-log';
 

@@ -10,8 +10,8 @@ import { formatRecordParts } from '../../../locales/record-formats';
 import { formatBestSet } from '../../../locales/set-formats';
 import { ListRow } from '../../common/ListRow';
 import { Stat } from '../../common/Stat';
+import { getExerciseName } from '../../exercises/exercise-name';
 import { ExerciseThumbnail } from '../../exercises/ExerciseThumbnail';
-import { getExerciseName } from '../../workout/exercise-name';
 import { formatRecordSet } from '../progress-text';
 import type { TrainingLog } from '../training-log';
 

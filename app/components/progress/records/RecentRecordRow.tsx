@@ -2,9 +2,9 @@ import type { PersonalRecord } from '@ironweek/core/records/schemas';
 import { useTranslation } from 'react-i18next';
 import { formatRelativeDate } from '../../../locales/date-formats';
 import { ListRow } from '../../common/ListRow';
+import { getExerciseName } from '../../exercises/exercise-name';
 import { ExerciseThumbnail } from '../../exercises/ExerciseThumbnail';
 import { RecordValue } from '../../records/RecordValue';
-import { getExerciseName } from '../../workout/exercise-name';
 import type { TrainingLog } from '../training-log';
 
 interface RecentRecordRowProps extends Pick<TrainingLog, 'display' | 'onSelectExercise'> {

@@ -13,7 +13,7 @@ import { Pill } from '../../common/Pill';
 import { NO_SCROLL_ANCHORING } from '../../common/scroll-anchoring';
 import { SearchField } from '../../common/SearchField';
 import { Column, Row } from '../../common/Stack';
-import { getExerciseName } from '../../workout/exercise-name';
+import { getExerciseName } from '../../exercises/exercise-name';
 import type { TrainingLog } from '../training-log';
 import { ExerciseRecordsRow } from './ExerciseRecordsRow';
 

@@ -14,8 +14,8 @@ import { Card } from '../../common/Card';
 import { Icon } from '../../common/Icon';
 import { ListRow } from '../../common/ListRow';
 import { Text } from '../../common/Text';
+import { getExerciseName } from '../../exercises/exercise-name';
 import { ExerciseThumbnail } from '../../exercises/ExerciseThumbnail';
-import { getExerciseName } from '../../workout/exercise-name';
 import type { DisplayOptions } from '../training-log';
 
 interface PerformedExerciseCardProps {

@@ -17,7 +17,7 @@ import { Divider } from '../../common/Divider';
 import { Column, Row } from '../../common/Stack';
 import { Stat } from '../../common/Stat';
 import { Text } from '../../common/Text';
-import { getExerciseName } from '../exercise-name';
+import { getExerciseName } from '../../exercises/exercise-name';
 import { CountUpValue } from './CountUpValue';
 import { Medal } from './Medal';
 

@@ -4,8 +4,8 @@ import { useWeightFormat } from '../../../hooks/use-weight-format';
 import { formatBestSet } from '../../../locales/set-formats';
 import { ListGroup } from '../../common/ListGroup';
 import { ListRow } from '../../common/ListRow';
+import { getExerciseName } from '../../exercises/exercise-name';
 import { ExerciseThumbnail } from '../../exercises/ExerciseThumbnail';
-import { getExerciseName } from '../exercise-name';
 
 export function ExerciseSummaryList({ exercises }: { exercises: readonly ExerciseSummary[] }) {
   const { t } = useTranslation();

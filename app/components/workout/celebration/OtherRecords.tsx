@@ -7,9 +7,9 @@ import { formatRecordWithKind, preventLineBreaks } from '../../../locales/record
 import { Badge } from '../../common/Badge';
 import { ListGroup } from '../../common/ListGroup';
 import { ListRow } from '../../common/ListRow';
+import { getExerciseName } from '../../exercises/exercise-name';
 import { ExerciseThumbnail } from '../../exercises/ExerciseThumbnail';
 import { RecordValue } from '../../records/RecordValue';
-import { getExerciseName } from '../exercise-name';
 
 /** One row for each improved record, then one quieter row for all first records of an exercise. */
 export function OtherRecords({ records }: { records: readonly RankedRecord[] }) {

@@ -12,8 +12,8 @@ import { IconTile } from '../../common/IconTile';
 import { Sheet } from '../../common/Sheet';
 import { Column, Row } from '../../common/Stack';
 import { Text } from '../../common/Text';
+import { getExerciseName } from '../../exercises/exercise-name';
 import { saveRoutine } from '../../routines/routine-actions';
-import { getExerciseName } from '../exercise-name';
 import { formatRestTime } from '../RestTimePicker';
 
 const CHANGE_APPEARANCES = {

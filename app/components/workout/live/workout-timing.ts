@@ -5,7 +5,7 @@ import { formatRelativeDate, formatTime } from '../../../locales/date-formats';
 import { formatDuration } from '../../../locales/duration-formats';
 import { i18n } from '../../../locales/i18n';
 import { getToday } from '../../../store/today';
-import { requestChoice } from '../choice-request';
+import { requestChoice } from '../../common/choice-request';
 
 function formatTiming({ date, startedAt, endedAtMs }: WorkoutTiming): string {
   const day = formatRelativeDate(date, getToday(), 'withWeekday');

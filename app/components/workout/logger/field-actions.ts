@@ -6,9 +6,9 @@ import { findMissingField, listLinkedSetKeys, updateSets } from '@ironweek/core/
 import { i18n } from '../../../locales/i18n';
 import { formatSetField } from '../../../locales/set-formats';
 import { getUser } from '../../../store/account';
+import { requestChoice } from '../../common/choice-request';
 import { playHaptic } from '../../common/haptics';
 import { dismissToast } from '../../common/toast';
-import { requestChoice } from '../choice-request';
 import { editDraft, getDraft, locateSet, type FieldEdit, type Logger, type LoggerSheet } from './logger';
 
 function beginEdit(logger: Logger, setKey: number, field: SetField, problem: FieldEdit['problem'] = null): void {

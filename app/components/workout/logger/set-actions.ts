@@ -5,8 +5,8 @@ import { tickSet, untickSet } from '@ironweek/core/workout/set-sequence';
 import { pick } from 'es-toolkit/object';
 import { AccessibilityInfo } from 'react-native';
 import { i18n } from '../../../locales/i18n';
+import { requestChoice } from '../../common/choice-request';
 import { playHaptic } from '../../common/haptics';
-import { requestChoice } from '../choice-request';
 import { closePad, focusField, verifySet } from './field-actions';
 import { editDraft, getDraft, locateSet, offerUndo, type Logger } from './logger';
 

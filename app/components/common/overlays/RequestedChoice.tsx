@@ -1,13 +1,11 @@
-import { useEffect } from 'react';
-import { Button } from '../common/Button';
-import { Sheet } from '../common/Sheet';
-import { Text } from '../common/Text';
-import { useChoiceStore } from './choice-request';
+import { Button } from '../Button';
+import { useChoiceStore } from '../choice-request';
+import { Sheet } from '../Sheet';
+import { Text } from '../Text';
 
 /** Renders the open question of `requestChoice`. */
-export function ChoiceSheet() {
+export function RequestedChoice() {
   const request = useChoiceStore((state) => state.request);
-  useEffect(() => () => useChoiceStore.getState().request?.settle(), []);
   if (!request) return null;
 
   const buttons = request.choices.map(({ label, isDestructive }, choiceIndex) => (
@@ -16,11 +14,11 @@ export function ChoiceSheet() {
       label={label}
       variant={choiceIndex === 0 ? 'primary' : 'secondary'}
       tone={isDestructive ? 'error' : undefined}
-      onPress={() => request.settle(choiceIndex)}
+      onPress={() => request.settleChoice(choiceIndex)}
     />
   ));
   return (
-    <Sheet isOpen title={request.title} footer={buttons} onClose={() => request.settle()}>
+    <Sheet isOpen title={request.title} footer={buttons} onClose={() => request.settleChoice()}>
       <Text variant="bodyLarge" color="textSecondary">
         {request.message}
       </Text>

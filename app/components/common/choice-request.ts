@@ -17,20 +17,24 @@ interface Question<Value> {
 interface ChoiceRequest extends Question<unknown> {
   choices: readonly Choice<unknown>[];
   /** Without `choiceIndex`, the question is dismissed. */
-  settle: (choiceIndex?: number) => void;
+  settleChoice: (choiceIndex?: number) => void;
 }
 
 export const useChoiceStore = create<{ request: ChoiceRequest | null }>(() => ({ request: null }));
 
-/** Shows `question` in `ChoiceSheet` and resolves to the chosen value, or to null when it is dismissed or superseded. */
+export function dismissChoice(): void {
+  useChoiceStore.getState().request?.settleChoice();
+}
+
+/** Shows `question` in a sheet and resolves to the chosen value, or to null when it is dismissed or superseded. */
 export function requestChoice<const Value>(question: Question<Value>): Promise<Value | null> {
-  useChoiceStore.getState().request?.settle();
+  dismissChoice();
   const choices = compact(question.choices);
   return new Promise((resolve) => {
-    function settle(choiceIndex = -1) {
+    function settleChoice(choiceIndex = -1) {
       useChoiceStore.setState({ request: null });
       resolve(choices[choiceIndex]?.value ?? null);
     }
-    useChoiceStore.setState({ request: { ...question, choices, settle } });
+    useChoiceStore.setState({ request: { ...question, choices, settleChoice } });
   });
 }

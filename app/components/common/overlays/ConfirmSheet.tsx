@@ -1,8 +1,7 @@
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from './Button';
-import { Sheet } from './Sheet';
-import { Text } from './Text';
+import { Button } from '../Button';
+import { Sheet } from '../Sheet';
+import { Text } from '../Text';
 
 export interface ConfirmationOptions {
   title: string;
@@ -14,33 +13,24 @@ export interface ConfirmationOptions {
 
 interface ConfirmSheetProps extends ConfirmationOptions {
   isOpen: boolean;
-  /** Called on cancel only: `onConfirm` closes the sheet when its work is done. */
+  /** Called on cancel only. */
   onClose: () => void;
   onConfirm: () => void;
-  isLoading?: boolean;
-  children?: ReactNode;
 }
 
-/** For a plain question, `requestConfirmation` shows this sheet without any local state. */
+/** The sheet of `requestConfirmation`. */
 export function ConfirmSheet({
   message,
   confirmLabel,
   cancelLabel,
   isDestructive = false,
   onConfirm,
-  isLoading,
-  children,
   ...props
 }: ConfirmSheetProps) {
   const { t } = useTranslation();
   const footer = (
     <>
-      <Button
-        label={confirmLabel}
-        tone={isDestructive ? 'error' : 'accent'}
-        isLoading={isLoading}
-        onPress={() => onConfirm()}
-      />
+      <Button label={confirmLabel} tone={isDestructive ? 'error' : 'accent'} onPress={() => onConfirm()} />
       <Button label={cancelLabel ?? t('common.cancel')} variant="secondary" onPress={() => props.onClose()} />
     </>
   );
@@ -51,7 +41,6 @@ export function ConfirmSheet({
           {message}
         </Text>
       ) : null}
-      {children}
     </Sheet>
   );
 }
