@@ -101,7 +101,7 @@ describe('with a routine, a session and an open workout', () => {
       await completeOnboarding();
       routeParams.routineId = (await saveEntity('routine', buildEntity('routine'))).id;
       workoutDraftStore.setState({ draft });
-      routeParams.result = await finishWorkout(Date.now());
+      routeParams.result = await finishWorkout({ ...DRAFT_IDENTITY, endedAtMs: Date.now() });
       workoutDraftStore.setState({ draft: { ...draft, sessionId: randomUUID() } });
     }),
   );
