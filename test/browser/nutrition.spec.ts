@@ -15,7 +15,7 @@ test('logs 200 g of a 130 kcal food as 260 kcal, then edits, moves, deletes and 
   await getButton(page, 'Add to lunch').click();
   await page.getByRole('searchbox').fill('rice');
   await getButton(page, /^White rice, long-grain, cooked, 1/).click();
-  await getField(page, 'Amount').fill('5001');
+  await getField(page, 'Amount').fill('5,001');
   await getButton(page, 'Add to lunch').click();
   await expect(page.getByText('Enter an amount between 1 and 5,000 g')).toBeVisible();
   await getField(page, 'Amount').fill('200');

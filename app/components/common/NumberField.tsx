@@ -67,6 +67,7 @@ export function NumberField({
   // More digits can still make a lone separator or a number below `min` valid.
   const isIncomplete = /^[.,]$/.test(text) || (parseNumberInput(text, 'decimal') ?? min) < min;
   const isRangeErrorVisible = isInvalid && (Boolean(error) || !isTyping || !isIncomplete);
+  const rangeKey = kind === 'integer' ? 'common.validation.integerRange' : 'common.validation.decimalRange';
   const maximum = [formatNumber(max), props.unit].filter(Boolean).join(' ');
 
   return (
@@ -81,11 +82,7 @@ export function NumberField({
         setIsTyping(false);
         onBlur?.(event);
       }}
-      error={
-        isRangeErrorVisible
-          ? (rangeMessage ?? t(`common.validation.${kind}Range`, { minimum: formatNumber(min), maximum }))
-          : error
-      }
+      error={isRangeErrorVisible ? (rangeMessage ?? t(rangeKey, { minimum: formatNumber(min), maximum })) : error}
     />
   );
 }

@@ -91,6 +91,7 @@ export function FoodAmountSheet({ option, submitLabel, onSubmit, children, ...sh
                 ? t('nutrition.amount.timesPortion', { grams: formatNumber(unitGrams) })
                 : t('nutrition.unit.grams')
             }
+            kind={values.portion ? 'decimal' : 'groupedDecimal'}
             min={MIN_GRAMS / unitGrams}
             max={MAX_GRAMS / unitGrams}
             rangeMessage={rangeMessage}

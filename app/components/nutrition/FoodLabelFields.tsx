@@ -59,6 +59,7 @@ export const FoodLabelFields = withForm({
               <field.NumberField
                 label={t(hasServing ? 'nutrition.customFood.servingSize' : 'nutrition.amount.label')}
                 unit={t('nutrition.unit.grams')}
+                kind="groupedDecimal"
                 min={MIN_GRAMS}
                 max={MAX_GRAMS}
                 style={styles.field}
@@ -82,7 +83,14 @@ export const FoodLabelFields = withForm({
         <MacroFields
           renderField={(name, texts) => (
             <form.AppField name={name}>
-              {(field) => <field.NumberField {...texts} min={0} max={name === 'kcal' ? MAX_ENTRY_KCAL : MAX_GRAMS} />}
+              {(field) => (
+                <field.NumberField
+                  {...texts}
+                  kind={name === 'kcal' ? 'groupedDecimal' : 'decimal'}
+                  min={0}
+                  max={name === 'kcal' ? MAX_ENTRY_KCAL : MAX_GRAMS}
+                />
+              )}
             </form.AppField>
           )}
         />
