@@ -19,6 +19,11 @@ export function useToday(): LocalDate {
   return useTodayStore();
 }
 
+/** Returns `unsubscribe`. */
+export function subscribeToDateChanges(listener: () => void): () => void {
+  return useTodayStore.subscribe(listener);
+}
+
 /** Returns undefined when the phone reports no valid IANA name. */
 export function getDeviceTimeZone(): string | undefined {
   const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();

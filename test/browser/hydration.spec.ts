@@ -8,7 +8,11 @@ async function openHydrationSettings(phone: Phone): Promise<void> {
   await phone.page.getByRole('button', { name: 'Hydration settings' }).click();
 }
 
-test('reminders stop once the target is met, and resume the next day', async ({ page, phone, user }) => {
+test('reminders stop once the target is met, and the next day resets them and the date pager', async ({
+  page,
+  phone,
+  user,
+}) => {
   const date = addDays(new Date().toISOString().slice(0, 10), -2);
   const countDelivered = async () => (await phone.listNotifications('hydration', 'delivered')).length;
   const getNextReminder = async () =>
@@ -38,6 +42,12 @@ test('reminders stop once the target is met, and resume the next day', async ({ 
   await expect.poll(getNextReminder).toContain(`${addDays(date, 1)}T09:00`);
   await page.clock.fastForward('13:00:00');
   expect(await countDelivered()).toBe(1);
+
+  const todayButton = page.getByRole('button', { name: 'Back to today' });
+  await page.getByRole('button', { name: 'Previous day' }).click();
+  await expect(todayButton).toBeVisible();
+  await page.clock.fastForward('02:00:00');
+  await expect(todayButton).toBeHidden();
 });
 
 test('reminders are cancelled when they are turned off, and when the login ends', async ({ page, phone, user }) => {

@@ -11,7 +11,7 @@ defineScreens('nutrition', [
     async steps({ page, phone, capture }) {
       await phone.getTab('Nutrition').click();
       await capture('day');
-      await page.getByText(/^Average of|day logged$/).scrollIntoViewIfNeeded();
+      await page.getByRole('img', { name: /^Calories by day/ }).scrollIntoViewIfNeeded();
       await capture('week');
       await pressButton(page, /^Lunch/);
       await capture('meal');

@@ -1,6 +1,7 @@
 import type { LocalDate } from '@ironweek/core/dates/local-date';
 import { GLASS_ML } from '@ironweek/core/hydration/schemas';
 import { useTranslation } from 'react-i18next';
+import { spacing } from '../../theme/tokens';
 import { Button } from '../common/Button';
 import { showFailureToast } from '../common/failure-toast';
 import { addWater } from './water-actions';
@@ -13,6 +14,7 @@ export function AddGlassButton({ date }: { date: LocalDate }) {
       size="medium"
       label={t('hydration.addGlass', { amount: GLASS_ML })}
       accessibilityHint={t('hydration.custom.title')}
+      style={{ paddingHorizontal: spacing.sm }}
       onPress={() => addWater(date, GLASS_ML).catch(showFailureToast)}
     />
   );

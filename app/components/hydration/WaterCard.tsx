@@ -56,5 +56,5 @@ export function WaterCard({ date }: { date: LocalDate }) {
 const useStyles = createStyles(({ colors }) => ({
   card: { gap: spacing.sm, paddingTop: spacing.md, paddingBottom: 14 },
   amount: { flex: 1 },
-  custom: { paddingHorizontal: 10, marginRight: spacing.xxs, borderWidth: 1, borderColor: colors.border },
+  custom: { paddingHorizontal: spacing.sm, marginRight: spacing.xxs, borderWidth: 1, borderColor: colors.border },
 }));

@@ -1,6 +1,5 @@
 import { addDays, listDates, type LocalDate } from '@ironweek/core/dates/local-date';
-import { averageMacros } from '@ironweek/core/nutrition/macros';
-import type { LoggedDay } from '@ironweek/core/nutrition/meal-entries';
+import { averageFinishedDays, type LoggedDay } from '@ironweek/core/nutrition/meal-entries';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDate, formatDateRange } from '../../locales/date-formats';
@@ -16,11 +15,12 @@ interface WeekChartCardProps {
   startDate: LocalDate;
   /** The days of the week that have entries. */
   days: readonly Pick<LoggedDay, 'date' | 'totals'>[];
+  today: LocalDate;
   selectedDate?: LocalDate;
   targetKcal?: number;
 }
 
-export function WeekChartCard({ startDate, days, selectedDate, targetKcal }: WeekChartCardProps) {
+export function WeekChartCard({ startDate, days, today, selectedDate, targetKcal }: WeekChartCardProps) {
   const { t } = useTranslation();
   const endDate = addDays(startDate, 6);
   const points = useMemo(
@@ -32,6 +32,7 @@ export function WeekChartCard({ startDate, days, selectedDate, targetKcal }: Wee
       })),
     [startDate, endDate, days, selectedDate],
   );
+  const average = averageFinishedDays(days, today);
   return (
     <Card>
       <Column gap="md">
@@ -53,11 +54,15 @@ export function WeekChartCard({ startDate, days, selectedDate, targetKcal }: Wee
               formatValue={formatKcal}
               formatAxisDate={(date) => formatDate(date, 'weekdayShort')}
             />
-            <Divider />
-            <Text variant="caption" color="textSecondary" align="center">
-              {t('nutrition.week.average', { count: days.length })}
-            </Text>
-            <MacroSummary macros={averageMacros(days.map((day) => day.totals))} />
+            {average && (
+              <>
+                <Divider />
+                <Text variant="caption" color="textSecondary" align="center">
+                  {t('nutrition.week.average', { count: average.dayCount })}
+                </Text>
+                <MacroSummary macros={average.macros} />
+              </>
+            )}
           </>
         )}
       </Column>

@@ -15,12 +15,13 @@ export const nutrition = {
     kcalOver: 'kcal over',
     kcalOfTarget: '{{value}} of {{target}} kcal',
     ofTargetGrams: '/ {{target}} g',
+    backToToday: 'Back to today',
     emptyMeal: 'Nothing logged yet',
   },
   week: {
     title: 'Calories by day',
-    average: 'Average of {{count}} logged days',
-    average_one: '{{count}} day logged',
+    average: 'Average of {{count}} finished days',
+    average_one: '{{count}} finished day',
     empty: 'Log a meal to see your week take shape.',
   },
   entries: {

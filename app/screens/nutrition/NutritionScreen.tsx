@@ -1,10 +1,11 @@
 import { addDays, getWeekStart } from '@ironweek/core/dates/local-date';
 import { sumMacros } from '@ironweek/core/nutrition/macros';
 import { listLoggedDays } from '@ironweek/core/nutrition/meal-entries';
-import { useDeferredValue, useMemo } from 'react';
+import { useDeferredValue, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DatePager } from '../../components/common/DatePager';
+import { Pill } from '../../components/common/Pill';
 import { Screen } from '../../components/common/Screen';
 import { StorageLoadState } from '../../components/common/StorageLoadState';
 import { TabHeader } from '../../components/common/TabHeader';
@@ -20,7 +21,7 @@ import { useFirstWeekday } from '../../hooks/use-first-weekday';
 import { useNutritionTargets } from '../../hooks/use-nutrition-targets';
 import type { TabScreenProps } from '../../navigation/param-lists';
 import { useEntitiesInRange } from '../../store/entities';
-import { useToday } from '../../store/today';
+import { subscribeToDateChanges, useToday } from '../../store/today';
 import { sizes, spacing } from '../../theme/tokens';
 
 /** Meals can be planned this many days ahead. */
@@ -38,19 +39,30 @@ export function NutritionScreen({ route, navigation }: TabScreenProps<'Nutrition
   const entries = days.find((day) => day.date === date)?.entries ?? [];
   // The chart starts below the visible area, so it does not delay the first paint.
   const isFirstRenderDone = useDeferredValue(true, false);
+  const selectDate = (nextDate: string) => navigation.setParams({ date: nextDate === today ? undefined : nextDate });
+  // A day that was left open must not receive the next morning's breakfast.
+  useEffect(() => subscribeToDateChanges(() => navigation.setParams({ date: undefined })), [navigation]);
 
+  const actions = (
+    <>
+      {date !== today && (
+        <Pill
+          label={t('common.today')}
+          aria-label={t('nutrition.day.backToToday')}
+          isSelected
+          onPress={() => selectDate(today)}
+        />
+      )}
+      <NutritionMenu />
+    </>
+  );
   return (
     <Screen
       header={
         <>
-          <TabHeader title={t('common.tabs.nutrition')} actions={<NutritionMenu />} />
+          <TabHeader title={t('common.tabs.nutrition')} actions={actions} />
           <View style={styles.pager}>
-            <DatePager
-              date={date}
-              today={today}
-              maxDate={addDays(today, FUTURE_DAY_COUNT)}
-              onChange={(nextDate) => navigation.setParams({ date: nextDate === today ? undefined : nextDate })}
-            />
+            <DatePager date={date} today={today} maxDate={addDays(today, FUTURE_DAY_COUNT)} onChange={selectDate} />
           </View>
         </>
       }
@@ -66,7 +78,13 @@ export function NutritionScreen({ route, navigation }: TabScreenProps<'Nutrition
         />
         <WaterCard date={date} />
         {isFirstRenderDone && (
-          <WeekChartCard startDate={weekStart} days={days} selectedDate={date} targetKcal={targets.kcal} />
+          <WeekChartCard
+            startDate={weekStart}
+            days={days}
+            today={today}
+            selectedDate={date}
+            targetKcal={targets.kcal}
+          />
         )}
       </StorageLoadState>
     </Screen>

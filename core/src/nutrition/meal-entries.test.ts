@@ -1,6 +1,7 @@
 import { buildEntity } from '@ironweek/test/fixtures/entities';
 import { describe, expect, it } from 'vitest';
 import {
+  averageFinishedDays,
   createOptionFromFood,
   createOptionFromSnapshot,
   createSnapshot,
@@ -53,6 +54,17 @@ describe('listRecentOptions', () => {
       { label: 'Corrected', kcal: 200 },
     ]);
     expect(listRecentOptions(entries, 'lunch', [])).toEqual([]);
+  });
+});
+
+describe('averageFinishedDays', () => {
+  it('omits today and later days', () => {
+    const days = listLoggedDays(
+      [2400, 2600, 300, 700].map((kcal, index) => buildEntity('meal', { date: `2027-01-0${index + 1}`, kcal })),
+    );
+
+    expect(averageFinishedDays(days, '2027-01-03')).toMatchObject({ dayCount: 2, macros: { kcal: 2500 } });
+    expect(averageFinishedDays(days, '2027-01-01')).toBeNull();
   });
 });
 

@@ -1,7 +1,7 @@
 import { groupBy, sortBy, uniqBy } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 import type { LocalDate } from '../dates/local-date';
-import { computeDensity, computeMacros, sumMacros, type NutrientDensity } from './macros';
+import { averageMacros, computeDensity, computeMacros, sumMacros, type NutrientDensity } from './macros';
 import type { CustomFood, Food, Macros, MealEntry, MealType, Portion } from './schemas';
 
 /** A food counts as recent for this many days after it was logged. */
@@ -85,6 +85,12 @@ export function listLoggedDays(entries: readonly MealEntry[]): LoggedDay[] {
     entries: dayEntries,
     totals: sumMacros(dayEntries),
   }));
+}
+
+/** Averages the days before `today`, because a day in progress or planned ahead is incomplete. Null without such a day. */
+export function averageFinishedDays(days: readonly Pick<LoggedDay, 'date' | 'totals'>[], today: LocalDate) {
+  const totals = days.filter(({ date }) => date < today).map((day) => day.totals);
+  return totals.length > 0 ? { dayCount: totals.length, macros: averageMacros(totals) } : null;
 }
 
 /** Returns the meal to preselect at `hour` (0 to 23). */

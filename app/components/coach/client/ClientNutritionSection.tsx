@@ -73,6 +73,7 @@ export function ClientNutritionSection({ client: { id, today } }: { client: Clie
               <WeekChartCard
                 startDate={weekStart}
                 days={listLoggedDays(mealEntries)}
+                today={today}
                 selectedDate={date}
                 targetKcal={targets?.kcal}
               />
