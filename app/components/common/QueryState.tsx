@@ -1,9 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { getErrorMessage } from '../../services/api/error-message';
 import { useIsOnline } from '../../store/sync-status';
-import { ErrorState } from './ErrorState';
 import { OfflineState } from './OfflineState';
+import { RequestErrorState } from './RequestErrorState';
 import { SkeletonList } from './Skeleton';
 
 interface QueryStateProps<Data> {
@@ -19,6 +18,6 @@ export function QueryState<Data>({ query, skeleton, children }: QueryStateProps<
   if (query.data !== undefined) return children(query.data);
   if (!isOnline || query.fetchStatus === 'paused') return <OfflineState onRetry={retryQuery} />;
   if (query.error && query.fetchStatus === 'idle')
-    return <ErrorState message={getErrorMessage(query.error)} onRetry={retryQuery} />;
+    return <RequestErrorState error={query.error} onRetry={retryQuery} />;
   return skeleton ?? <SkeletonList />;
 }

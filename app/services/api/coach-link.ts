@@ -1,7 +1,7 @@
 import type { CoachLink, Consent } from '@ironweek/core/coach/links';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { hasErrorCode } from './api-error';
-import { queryClient } from './query-client';
+import { PERSISTED_QUERY_OPTIONS, queryClient } from './query-client';
 import { requestApi } from './request';
 
 const LINK_KEY = ['coach-link'];
@@ -23,7 +23,12 @@ async function cacheLink(link: CoachLink | null): Promise<void> {
 
 /** Reads the user's link to their coach. `data` is null when there is none. */
 export function useCoachLinkQuery() {
-  return useQuery({ queryKey: LINK_KEY, queryFn: ({ signal }) => fetchLink(signal), staleTime: 0 });
+  return useQuery({
+    ...PERSISTED_QUERY_OPTIONS,
+    queryKey: LINK_KEY,
+    queryFn: ({ signal }) => fetchLink(signal),
+    staleTime: 0,
+  });
 }
 
 export async function submitInviteCode(code: string): Promise<void> {

@@ -1,6 +1,7 @@
 import type { Page } from '@ironweek/core/common/pagination';
 import type { Food } from '@ironweek/core/nutrition/schemas';
 import { keepPreviousData, skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { PERSISTED_QUERY_OPTIONS } from './query-client';
 import { requestApi } from './request';
 
 const MIN_QUERY_LENGTH = 2;
@@ -21,6 +22,7 @@ export function useFoodSearchQuery(query: string) {
 
 export function useCatalogFoodQuery(foodId: string | null | undefined) {
   return useQuery({
+    ...PERSISTED_QUERY_OPTIONS,
     queryKey: ['foods', 'detail', foodId],
     queryFn: foodId ? () => requestApi<Food>({ url: `/foods/${foodId}` }) : skipToken,
     staleTime: Infinity,

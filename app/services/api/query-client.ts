@@ -21,6 +21,9 @@ export const queryClient = new QueryClient({
   },
 });
 
+/** Options of a query that is stored on the phone. Garbage collection would also remove it from storage. */
+export const PERSISTED_QUERY_OPTIONS = { meta: { persist: true }, gcTime: Infinity };
+
 let stopPersisting: () => void = noop;
 
 /** Restores the account's allow-listed queries from `storage`, and stores their changes until `clearQueryCache`. */
@@ -28,6 +31,8 @@ export async function restoreQueryCache(storage: SynchronousStorage): Promise<vo
   const [unsubscribe, restoration] = persistQueryClient({
     queryClient,
     persister: createSyncStoragePersister({ storage, key: 'queryCache' }),
+    maxAge: Infinity,
+    hydrateOptions: { defaultOptions: { queries: PERSISTED_QUERY_OPTIONS } },
     dehydrateOptions: {
       shouldDehydrateQuery: (query) => query.meta?.persist === true && query.state.status === 'success',
       shouldDehydrateMutation: () => false,

@@ -1,11 +1,16 @@
 import { useMutation, useMutationState, useQuery } from '@tanstack/react-query';
-import { queryClient } from './query-client';
+import { PERSISTED_QUERY_OPTIONS, queryClient } from './query-client';
 import { requestApi } from './request';
 
 /** Reads and changes settings that only the server stores. `query.data` includes changes that are being sent. */
 export function useServerSettings<Settings extends object>(url: string, onSaved?: () => void) {
   const queryKey = ['settings', url];
-  const query = useQuery({ queryKey, queryFn: ({ signal }) => requestApi<Settings>({ url, signal }) });
+  const query = useQuery({
+    ...PERSISTED_QUERY_OPTIONS,
+    queryKey,
+    queryFn: ({ signal }) => requestApi<Settings>({ url, signal }),
+    staleTime: 0,
+  });
   const { mutateAsync } = useMutation({
     mutationKey: queryKey,
     scope: { id: url },

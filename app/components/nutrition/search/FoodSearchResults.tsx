@@ -6,12 +6,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebouncedValue } from '../../../hooks/use-debounced-value';
 import type { OwnFoodOptions } from '../../../hooks/use-own-food-options';
-import { getErrorMessage } from '../../../services/api/error-message';
 import { useFoodSearchQuery } from '../../../services/api/foods';
 import { useIsOnline } from '../../../store/sync-status';
 import { EmptyState } from '../../common/EmptyState';
-import { ErrorState } from '../../common/ErrorState';
 import { OfflineState } from '../../common/OfflineState';
+import { RequestErrorState } from '../../common/RequestErrorState';
 import { SkeletonList } from '../../common/Skeleton';
 import { Column } from '../../common/Stack';
 import { Text } from '../../common/Text';
@@ -22,8 +21,7 @@ const DEBOUNCE_MS = 150;
 function CatalogStatus({ search }: { search: ReturnType<typeof useFoodSearchQuery> }) {
   const { t } = useTranslation();
   if (!search.isEnabled) return null;
-  if (search.isError)
-    return <ErrorState message={getErrorMessage(search.error)} onRetry={() => void search.refetch()} />;
+  if (search.isError) return <RequestErrorState error={search.error} onRetry={() => void search.refetch()} />;
   if (search.isPending || search.isFetching) return <SkeletonList rowCount={3} rowHeight={64} />;
   if (search.data.length === 0)
     return (
