@@ -151,7 +151,7 @@ test('suggests targets from a bodyweight logged for a past day, and saves edited
   await phone.open(user);
   await phone.getTab('Nutrition').click();
   await getButton(page, 'Nutrition settings').click();
-  await getButton(page, 'Daily targets').click();
+  await getButton(page, 'Nutrition targets').click();
   await getButton(page, 'Log weight').click();
   await getButton(page, 'Previous day').click();
   await getField(page, 'Bodyweight').fill('220.5');

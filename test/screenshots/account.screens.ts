@@ -17,7 +17,7 @@ defineScreens('account', [
       await phone.getTab('Profile').click();
       await getButton(page, /^\d+ followers/i).waitFor();
       await capture('profile');
-      await getButton(page, 'Blocked users').scrollIntoViewIfNeeded();
+      await getButton(page, 'Blocked people').scrollIntoViewIfNeeded();
     },
   },
   {

@@ -45,7 +45,7 @@ defineScreens('nutrition', [
       await phone.getTab('Nutrition').click();
       await pressButton(page, 'Nutrition settings');
       await capture('menu');
-      await pressButton(page, 'Daily targets');
+      await pressButton(page, 'Nutrition targets');
     },
   },
   {

@@ -1,4 +1,4 @@
-import type { PostComment } from '@ironweek/core/community/posts';
+import { collapseBlankLines, type PostComment } from '@ironweek/core/community/posts';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -24,7 +24,7 @@ export function CommentRow({ comment, isOnOwnPost }: { comment: PostComment; isO
         />
       </Row>
       <Text selectable style={styles.text}>
-        {text}
+        {collapseBlankLines(text)}
       </Text>
     </Column>
   );

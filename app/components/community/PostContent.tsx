@@ -1,4 +1,4 @@
-import type { Post } from '@ironweek/core/community/posts';
+import { collapseBlankLines, type Post } from '@ironweek/core/community/posts';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import { useTranslation } from 'react-i18next';
 import { useMediaSource } from '../../hooks/use-media-source';
@@ -12,6 +12,8 @@ import { RecordHighlight } from './RecordHighlight';
 import { getWorkoutName } from './workout-text';
 import { WorkoutSummaryCard } from './WorkoutSummaryCard';
 
+const MAX_PREVIEW_LINE_COUNT = 14;
+
 /** A preview crops the photo, and lets a beaten record stand in for the list of exercises. */
 export function PostContent({ post, isPreview }: { post: Post; isPreview: boolean }) {
   const { t } = useTranslation();
@@ -22,7 +24,11 @@ export function PostContent({ post, isPreview }: { post: Post; isPreview: boolea
   const isCondensed = isPreview && (beatenRecord !== undefined || photoUrl !== null);
   return (
     <Column gap="md">
-      {text ? <Text selectable={!isPreview}>{text}</Text> : null}
+      {text ? (
+        <Text selectable={!isPreview} numberOfLines={isPreview ? MAX_PREVIEW_LINE_COUNT : undefined}>
+          {collapseBlankLines(text)}
+        </Text>
+      ) : null}
       {!text && !photoUrl && !workout && <Text color="textSecondary">{t('community.post.withoutContent')}</Text>}
       {photoUrl ? (
         <PostPhoto

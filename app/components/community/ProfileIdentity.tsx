@@ -25,7 +25,7 @@ export function ProfileIdentity({ profile, isEditable = false }: { profile: Publ
           <Row gap="xs">
             <Icon icon={Flame} color="streak" size={sizes.iconSmall} isFilled />
             <Text color="textSecondary" style={{ flex: 1 }}>
-              {t('community.profile.streak', streak)}
+              {t(streak.current > 0 ? 'community.profile.streak' : 'community.profile.noStreak', streak)}
             </Text>
           </Row>
         )}

@@ -1,3 +1,4 @@
+import { collapseBlankLines } from '@ironweek/core/community/posts';
 import type { ModerationAction } from '@ironweek/core/moderation/schemas';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
@@ -24,7 +25,7 @@ function ModerationActionCard({ entry, canReinstate }: { entry: ModerationAction
       </Row>
       {hiddenText ? (
         <Card tone="raised" padding="md">
-          <Text selectable>{hiddenText}</Text>
+          <Text selectable>{collapseBlankLines(hiddenText)}</Text>
         </Card>
       ) : null}
       {note ? <Text>{t('community.quotation', { text: note })}</Text> : null}

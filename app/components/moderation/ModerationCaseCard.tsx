@@ -1,3 +1,4 @@
+import { collapseBlankLines } from '@ironweek/core/community/posts';
 import type { ModerationCase } from '@ironweek/core/moderation/schemas';
 import Ban from 'lucide-react-native/icons/ban';
 import EyeOff from 'lucide-react-native/icons/eye-off';
@@ -22,7 +23,7 @@ function ReportedContent({ content, targetUser }: Pick<ModerationCase, 'content'
   return (
     <Card tone="raised" padding="md" style={{ gap: spacing.md }}>
       {!content && <Text color="textSecondary">{t('moderation.queue.deletedContent')}</Text>}
-      {content?.text ? <Text selectable>{content.text}</Text> : null}
+      {content?.text ? <Text selectable>{collapseBlankLines(content.text)}</Text> : null}
       {photoSource && (
         <PostPhoto source={photoSource} label={t('community.post.photo', { name: targetUser.displayName })} />
       )}

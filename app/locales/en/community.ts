@@ -105,6 +105,7 @@ export const community = {
       following: 'Following',
     },
     streak: '{{current}}-day streak · best {{longest}}',
+    noStreak: 'No streak now · best {{longest}}',
     achievements: 'Achievements',
     records: 'Personal records',
     workouts: 'Recent workouts',

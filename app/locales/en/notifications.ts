@@ -9,7 +9,7 @@ export const notifications = {
     follow: 'started following you',
     reaction: 'reacted to your post',
     comment: 'commented on your post',
-    coach_connected: 'connected with you as their coach',
+    coach_connected: 'is now your client',
     routine_assigned: 'assigned you a routine',
   },
   emptyTitle: 'Nothing new yet',

@@ -109,7 +109,7 @@ export const planner = {
     title: 'Training day reminder',
     description: "Skipped once you've trained that day",
     time: 'Reminder time',
-    denied: 'Notifications are off for Ironweek, so reminders are off too.',
+    denied: 'Notifications are off, so reminders are off.',
     openSettings: 'Open settings',
     channelName: 'Training day reminders',
     notificationTitle: 'Today: {{name}}',

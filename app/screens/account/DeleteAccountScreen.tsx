@@ -1,6 +1,5 @@
 import { DELETION_CONFIRMATION } from '@ironweek/core/accounts/credentials';
 import { useMutation } from '@tanstack/react-query';
-import { compact } from 'es-toolkit/array';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Handshake from 'lucide-react-native/icons/handshake';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
@@ -16,6 +15,7 @@ import { Screen } from '../../components/common/Screen';
 import { StepHeading } from '../../components/common/StepHeading';
 import { TextField } from '../../components/common/TextField';
 import { showToast } from '../../components/common/toast';
+import type { ScreenProps } from '../../navigation/param-lists';
 import { requestAccountDeletion } from '../../services/api/account';
 import { getErrorMessage } from '../../services/api/error-message';
 import { removeDeletedAccount, useUser } from '../../store/account';
@@ -27,7 +27,7 @@ const EFFECTS = [
   { key: 'devices', icon: Smartphone },
 ] as const;
 
-export function DeleteAccountScreen() {
+export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>) {
   const { t } = useTranslation();
   const { email, premium } = useUser();
   const [typedText, setTypedText] = useState('');
@@ -69,9 +69,7 @@ export function DeleteAccountScreen() {
   return (
     <Screen header={<BackHeader title={t('account.deletion.title')} />} footer={footer}>
       <StepHeading title={t('account.deletion.headline')} subtitle={t('account.deletion.subtitle', { email })} />
-      <ListGroup
-        footnote={compact([t('account.deletion.exportNote'), premium && t('account.deletion.premiumNote')]).join(' ')}
-      >
+      <ListGroup footnote={premium ? t('account.deletion.premiumNote') : undefined}>
         {EFFECTS.map(({ key, icon }) => (
           <ListRow
             key={key}
@@ -81,6 +79,13 @@ export function DeleteAccountScreen() {
           />
         ))}
       </ListGroup>
+      <Button
+        variant="ghost"
+        tone="accent"
+        size="medium"
+        label={t('account.deletion.exportFirst')}
+        onPress={() => navigation.navigate('Export')}
+      />
     </Screen>
   );
 }

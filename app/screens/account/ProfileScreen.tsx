@@ -66,11 +66,7 @@ export function ProfileScreen() {
           onPress={() => navigation.navigate('UserProfile', { userId: id })}
         />
         <ListRow icon={Eye} title={t('account.profile.privacy')} onPress={() => navigation.navigate('Privacy')} />
-        <ListRow
-          icon={Ban}
-          title={t('account.profile.blockedUsers')}
-          onPress={() => navigation.navigate('BlockedUsers')}
-        />
+        <ListRow icon={Ban} title={t('community.blocked.title')} onPress={() => navigation.navigate('BlockedUsers')} />
         {role === 'staff' && (
           <ListRow
             icon={ShieldAlert}

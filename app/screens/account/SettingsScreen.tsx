@@ -60,7 +60,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         />
         <ListRow
           icon={Utensils}
-          title={t('account.settings.nutritionTargets')}
+          title={t('nutrition.targets.title')}
           onPress={() => navigation.navigate('NutritionTargets')}
         />
       </ListGroup>

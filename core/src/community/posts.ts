@@ -57,6 +57,11 @@ export const postSchema = z.object({
 });
 export type Post = z.infer<typeof postSchema>;
 
+/** Allows one blank line in a row, so that 500 characters cannot fill many screens with nothing. */
+export function collapseBlankLines(text: string): string {
+  return text.replace(/\n\s*\n/g, '\n\n');
+}
+
 /** Returns `post` with the caller's reaction of `kind` added or removed. */
 export function applyReaction(post: Post, kind: ReactionKind, isOwn: boolean): Post {
   const current = post.reactions.find((reaction) => reaction.kind === kind) ?? { kind, count: 0, isOwn: false };

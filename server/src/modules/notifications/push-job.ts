@@ -9,7 +9,7 @@ const PUSH_BODIES: Record<NotificationType, string> = {
   follow: 'Started following you',
   reaction: 'Reacted to your post',
   comment: 'Commented on your post',
-  coach_connected: 'Connected with you as their coach',
+  coach_connected: 'Is now your client',
   routine_assigned: 'Assigned you a routine',
 };
 
