@@ -37,11 +37,15 @@ export const usePostDraft = createPersistedStore({
   initialState: EMPTY_DRAFT,
 });
 
-/** The photo is uploaded again, because an attempt that did arrive owns the earlier upload. */
+/** A new post uploads the photo again, because the server ties an upload to one post id. */
 export function editPostDraft(changes: Partial<Pick<PostDraft, 'text' | 'photo' | 'sessionId'>>): void {
-  const { postId, attemptedAtMs } = usePostDraft.getState();
+  const { postId, photoUrl, attemptedAtMs } = usePostDraft.getState();
   const isCorrection = Date.now() - attemptedAtMs < CORRECTION_WINDOW_MS;
-  usePostDraft.setState({ ...changes, postId: isCorrection ? postId : null, photoUrl: null });
+  usePostDraft.setState({
+    ...changes,
+    postId: isCorrection ? postId : null,
+    photoUrl: isCorrection && !('photo' in changes) ? photoUrl : null,
+  });
 }
 
 export function clearPostDraft(): void {
