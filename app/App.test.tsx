@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import type { User } from '@ironweek/core/accounts/user';
 import { findNativeTreeFaults } from '@ironweek/test/app/native-tree-faults';
 import { buildEntity } from '@ironweek/test/fixtures/entities';
 import { BENCH_PRESS_ID, buildSet } from '@ironweek/test/fixtures/training-history';

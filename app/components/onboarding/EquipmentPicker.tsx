@@ -1,11 +1,9 @@
 import { EQUIPMENT_BY_PRESET, EQUIPMENT_PRESETS, findEquipmentPreset } from '@ironweek/core/accounts/equipment-presets';
 import { type Equipment, equipmentSchema } from '@ironweek/core/exercises/taxonomy';
 import { xor } from 'es-toolkit/array';
-import Check from 'lucide-react-native/icons/check';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import House from 'lucide-react-native/icons/house';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
-import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { ChoicePills } from '../common/ChoicePills';
 import { OptionGroup } from '../common/OptionGroup';
