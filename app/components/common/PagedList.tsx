@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +8,7 @@ import { useIsOnline } from '../../store/sync-status';
 import { spacing } from '../../theme/tokens';
 import { Banner } from './Banner';
 import { QueryState } from './QueryState';
-import { NO_SCROLL_ANCHORING } from './scroll-anchoring';
+import { RecyclingList } from './RecyclingList';
 import { SkeletonList } from './Skeleton';
 import { Column } from './Stack';
 import { useRefreshControl } from './use-refresh-control';
@@ -55,7 +55,7 @@ export function PagedList<Item>({
     : query.data && <Banner tone="warning" icon={WifiOff} title={t('common.offline.title')} />;
 
   return (
-    <FlashList
+    <RecyclingList
       ref={ref}
       data={query.data}
       keyExtractor={getKey}
@@ -84,7 +84,6 @@ export function PagedList<Item>({
       refreshControl={refreshControl.element}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1.5}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}

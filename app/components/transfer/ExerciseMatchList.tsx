@@ -1,5 +1,4 @@
 import type { ExerciseMatch } from '@ironweek/core/transfer/schemas';
-import { FlashList } from '@shopify/flash-list';
 import { compact, partition, uniq } from 'es-toolkit/array';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
@@ -13,6 +12,7 @@ import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
+import { RecyclingList } from '../common/RecyclingList';
 import { SectionHeader } from '../common/SectionHeader';
 import { Sheet } from '../common/Sheet';
 import { Column } from '../common/Stack';
@@ -98,7 +98,7 @@ export function ExerciseMatchList({ matches, chosenMatches, onChange }: Exercise
 
   return (
     <>
-      <FlashList
+      <RecyclingList
         data={listItems(matches)}
         getItemType={(item) => typeof item}
         renderItem={({ item }) =>

@@ -1,5 +1,4 @@
 import type { FlaggedValue, ImportReport } from '@ironweek/core/transfer/schemas';
-import { FlashList } from '@shopify/flash-list';
 import { xor } from 'es-toolkit/array';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +10,7 @@ import { spacing } from '../../theme/tokens';
 import { Banner } from '../common/Banner';
 import { Card } from '../common/Card';
 import { ListGroup } from '../common/ListGroup';
+import { RecyclingList } from '../common/RecyclingList';
 import { Column } from '../common/Stack';
 import { Text } from '../common/Text';
 import { ToggleRow } from '../common/ToggleRow';
@@ -47,7 +47,7 @@ export function FlaggedValueList({ report, confirmedLines, onChange }: FlaggedVa
   }
 
   return (
-    <FlashList
+    <RecyclingList
       data={report.flaggedValues}
       renderItem={({ item }) => renderValue(item)}
       ListHeaderComponent={

@@ -1,5 +1,4 @@
 import type { AdjustedRow, ImportReport, SkippedRow } from '@ironweek/core/transfer/schemas';
-import { FlashList } from '@shopify/flash-list';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
@@ -7,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '../common/Icon';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
+import { RecyclingList } from '../common/RecyclingList';
 import { Sheet } from '../common/Sheet';
 
 interface ProblemListProps {
@@ -34,7 +34,7 @@ function ProblemList({ kind, rows, totalCount }: ProblemListProps) {
         subtitle={t(`transfer.rows.${kind}Hint`)}
         layout="full"
       >
-        <FlashList
+        <RecyclingList
           data={rows}
           renderItem={({ item: { line, reason, value } }) => (
             <ListRow

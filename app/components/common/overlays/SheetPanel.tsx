@@ -2,7 +2,7 @@ import BottomSheet from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View, type ViewProps } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import Animated, { Easing, interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../../../theme/create-styles';
@@ -49,6 +49,8 @@ export function SheetPanel({
     opacity: interpolate(animatedIndex.get(), [-1, 0], [0, 1], 'clamp'),
   }));
   const isFull = layout === 'full';
+  // The library sets the content's height after its first layout. Until then, a list inside would mount every item.
+  const fullStyle = { flex: 1, maxHeight: useWindowDimensions().height };
 
   useEffect(() => {
     isClosingRef.current = isClosing;
@@ -70,7 +72,7 @@ export function SheetPanel({
       aria-modal
       aria-label={title}
       onAccessibilityEscape={onClose}
-      style={[isFull && styles.fill, isClosing && styles.closing, { paddingBottom: insets.bottom }]}
+      style={[isFull && fullStyle, isClosing && styles.closing, { paddingBottom: insets.bottom }]}
     >
       <Row gap="xs" style={styles.header}>
         <Column flex={1}>

@@ -1,5 +1,5 @@
 import { isExerciseNameTaken } from '@ironweek/core/exercises/custom-exercise';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useCallback, useDeferredValue, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import type { Exercise } from '../../../hooks/use-exercise-lookup';
 import { spacing } from '../../../theme/tokens';
 import { EmptyState } from '../../common/EmptyState';
-import { NO_SCROLL_ANCHORING } from '../../common/scroll-anchoring';
+import { RecyclingList } from '../../common/RecyclingList';
 import { SearchField } from '../../common/SearchField';
 import { Column } from '../../common/Stack';
 import { FilterBar } from './FilterBar';
@@ -77,14 +77,13 @@ export function ExerciseBrowser({ columnCount = 1, renderExercise, onCreate, ...
           onChange={updateFilter}
         />
       )}
-      <FlashList
+      <RecyclingList
         ref={listRef}
         data={exercises}
         numColumns={columnCount}
         drawDistance={DRAW_DISTANCE}
         keyExtractor={getExerciseKey}
         renderItem={renderItem}
-        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={Keyboard.dismiss}
         contentContainerStyle={columnCount > 1 ? styles.grid : undefined}

@@ -1,5 +1,4 @@
 import { createSnapshot, getOptionKey, type FoodOption } from '@ironweek/core/nutrition/meal-entries';
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme/tokens';
 import { Divider } from '../../common/Divider';
 import { IconButton } from '../../common/IconButton';
-import { NO_SCROLL_ANCHORING } from '../../common/scroll-anchoring';
+import { RecyclingList } from '../../common/RecyclingList';
 import { SectionHeader } from '../../common/SectionHeader';
 import { FoodRow } from '../FoodRow';
 
@@ -54,7 +53,7 @@ export function FoodOptionList({ rows, footer, onSelect, onQuickAdd, onEndReache
   }
 
   return (
-    <FlashList
+    <RecyclingList
       data={rows}
       renderItem={renderRow}
       keyExtractor={(item) => (typeof item === 'string' ? item : getOptionKey(item))}
@@ -62,7 +61,6 @@ export function FoodOptionList({ rows, footer, onSelect, onQuickAdd, onEndReache
       ListFooterComponent={footer}
       ListFooterComponentStyle={styles.footer}
       onEndReached={onEndReached}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
     />

@@ -1,13 +1,13 @@
 import { getMonth, type LocalMonth } from '@ironweek/core/dates/local-date';
 import type { SessionSummary } from '@ironweek/core/sessions/session-summary';
 import type { WeightUnit } from '@ironweek/core/units/weight';
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { FlashListProps } from '@shopify/flash-list';
 import { groupBy } from 'es-toolkit/array';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDate } from '../../../locales/date-formats';
 import { spacing } from '../../../theme/tokens';
-import { NO_SCROLL_ANCHORING } from '../../common/scroll-anchoring';
+import { RecyclingList } from '../../common/RecyclingList';
 import { SessionGroupHeader } from './SessionGroupHeader';
 
 /** The list lays out every item that it is given, so it receives a long history in pages. */
@@ -66,13 +66,12 @@ export function SessionList({ summaries, unit, renderSession, title, ...listProp
   );
 
   return (
-    <FlashList
+    <RecyclingList
       {...listProps}
       data={items}
       keyExtractor={getItemKey}
       getItemType={getItemType}
       renderItem={renderItem}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       onEndReached={monthCount < months.length ? () => setMonthCount(monthCount + PAGE_MONTH_COUNT) : undefined}
       onEndReachedThreshold={4}
       contentContainerStyle={styles.content}

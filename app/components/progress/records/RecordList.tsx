@@ -1,6 +1,5 @@
 import { splitWords } from '@ironweek/catalog/exercises/name-terms';
 import { listLatestEntries } from '@ironweek/core/progress/exercise-history';
-import { FlashList } from '@shopify/flash-list';
 import { sortBy } from 'es-toolkit/array';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState } from 'react';
@@ -10,7 +9,7 @@ import { spacing } from '../../../theme/tokens';
 import { Divider } from '../../common/Divider';
 import { EmptyState } from '../../common/EmptyState';
 import { Pill } from '../../common/Pill';
-import { NO_SCROLL_ANCHORING } from '../../common/scroll-anchoring';
+import { RecyclingList } from '../../common/RecyclingList';
 import { SearchField } from '../../common/SearchField';
 import { Column, Row } from '../../common/Stack';
 import { getExerciseName } from '../../exercises/exercise-name';
@@ -57,7 +56,7 @@ export function RecordList({ history, display, onSelectExercise }: Omit<Training
           ))}
         </Row>
       </Column>
-      <FlashList
+      <RecyclingList
         key={order}
         data={order === 'recent' ? matches : sortBy(matches, ['searchText'])}
         keyExtractor={({ exerciseId }) => exerciseId}
@@ -70,7 +69,6 @@ export function RecordList({ history, display, onSelectExercise }: Omit<Training
           />
         )}
         ItemSeparatorComponent={RowDivider}
-        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={Keyboard.dismiss}
         ListEmptyComponent={
