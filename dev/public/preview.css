@@ -123,10 +123,11 @@ body {
 }
 
 /*
- * A covered screen keeps its layout, as on a phone. Under the stack's `display: none`, FlashList measures every row
- * as 0 high and mounts hundreds of them.
+ * A phone detaches a covered screen or tab and keeps its layout. The web stack uses `display: none`, under which
+ * FlashList measures every row as 0 high and mounts hundreds of them, and the web tabs stay rendered.
  */
-[aria-hidden='true'][style*='display: none'] {
+[aria-hidden='true'][style*='display: none'],
+[style*='z-index: -1'] > [aria-hidden='true'] {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
 }
