@@ -54,12 +54,14 @@ export function useStartWorkout(): (template?: WorkoutTemplate) => void {
     (template = {}) => {
       async function startWorkout() {
         const decision = await resolveOpenDraft(template);
-        if (decision === 'replace') {
-          // A pending Undo belongs to the replaced draft.
-          dismissToast();
-          workoutDraftStore.setState({ draft: await createDraft(template) });
-        }
-        if (decision) navigation.navigate('ActiveWorkout', undefined, { pop: true });
+        if (!decision) return;
+        const draft = decision === 'replace' ? await createDraft(template) : null;
+        // Navigating first covers the calling screen, so it does not render the new draft before the logger does.
+        navigation.navigate('ActiveWorkout', undefined, { pop: true });
+        if (!draft) return;
+        // A pending Undo belongs to the replaced draft.
+        dismissToast();
+        workoutDraftStore.setState({ draft });
       }
       startWorkout().catch(showFailureToast);
     },

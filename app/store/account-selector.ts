@@ -1,12 +1,11 @@
-import { useStore } from 'zustand';
-
 import type { AccountState } from '../services/account/account-manager';
 import { accountManagerStore } from '../services/account/current-account';
 import type { SyncEngine } from '../services/sync/sync-engine';
+import { useScreenStore } from './use-screen-store';
 
 /** Re-renders only when the result of `select` changes identity. */
 export function useAccountSelector<Result>(select: (state: AccountState | undefined) => Result): Result {
-  return useStore(accountManagerStore, ({ manager }) => select(manager?.state));
+  return useScreenStore(accountManagerStore, ({ manager }) => select(manager?.state));
 }
 
 /** `select` receives undefined while no account is signed in. */

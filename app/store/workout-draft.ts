@@ -1,7 +1,8 @@
 import { workoutDraftSchema, type WorkoutDraft } from '@ironweek/core/workout/draft';
 import { z } from 'zod';
-import { createStore, useStore, type StoreApi } from 'zustand';
+import { createStore, type StoreApi } from 'zustand';
 import { createPersistedStore } from './persisted-store';
+import { useScreenStore } from './use-screen-store';
 
 export type DraftStore = StoreApi<{ draft: WorkoutDraft | null }>;
 
@@ -20,7 +21,7 @@ export const workoutDraftStore = createPersistedStore({
 
 /** `select` receives null while no workout is in progress. */
 export function useWorkoutDraft<Result>(select: (draft: WorkoutDraft | null) => Result): Result {
-  return useStore(workoutDraftStore, ({ draft }) => select(draft));
+  return useScreenStore(workoutDraftStore, ({ draft }) => select(draft));
 }
 
 export function clearWorkoutDraft(): void {

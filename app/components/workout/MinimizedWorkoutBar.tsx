@@ -2,7 +2,7 @@ import { countSets, type WorkoutDraft } from '@ironweek/core/workout/draft';
 import { useNavigation } from '@react-navigation/native';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Timer from 'lucide-react-native/icons/timer';
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useElapsedSec, useRemainingSec } from '../../hooks/use-clock';
 import { formatTimer } from '../../locales/duration-formats';
@@ -48,8 +48,7 @@ const WorkoutBar = memo(function WorkoutBar({ draft }: { draft: WorkoutDraft }) 
 });
 
 export function MinimizedWorkoutBar() {
-  // The bar stays mounted below the logger, where its render must not delay a tick.
-  const draft = useDeferredValue(useWorkoutDraft((current) => current));
+  const draft = useWorkoutDraft((current) => current);
   return draft && <WorkoutBar draft={draft} />;
 }
 

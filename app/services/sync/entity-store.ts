@@ -46,7 +46,8 @@ export class EntityStore {
   private readonly getReplica = memoize(
     (type: EntityType) =>
       new Replica(type, this.options.storage, {
-        onChange: () => this.invalidateViews(type),
+        // The summaries of confirmed sessions have their own map, so loading a month leaves their view valid.
+        onChange: () => this.invalidateView(type),
         onCorruption: this.options.onCorruption,
         updateDerivedData: type === 'session' ? (month, updates) => this.updateSummaries(month, updates) : undefined,
       }),
@@ -70,9 +71,15 @@ export class EntityStore {
   }, compareSessions);
 
   constructor(private readonly options: EntityStoreOptions) {
-    this.queue = new MutationQueue(options.storage, (type) => this.invalidateViews(type));
+    this.queue = new MutationQueue(options.storage, (type) => {
+      if (type === 'session') this.summaryView.invalidate();
+      this.invalidateView(type);
+    });
     this.summaries = new PartitionedMap(options.storage, 'summaries', summaryCodec, {
-      onChange: () => this.invalidateViews('session'),
+      onChange: () => {
+        this.summaryView.invalidate();
+        options.onChange();
+      },
       onCorruption: options.onCorruption,
     });
   }
@@ -210,9 +217,8 @@ export class EntityStore {
     );
   }
 
-  private invalidateViews(type: MutationType): void {
+  private invalidateView(type: MutationType): void {
     if (type !== 'profile') this.getView(type).invalidate();
-    if (type === 'session') this.summaryView.invalidate();
     this.options.onChange();
   }
 }

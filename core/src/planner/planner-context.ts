@@ -19,7 +19,10 @@ export interface PlannerContext {
 
 export function groupSessionsByDate(sessions: readonly SessionSummary[]): PlannerContext['sessionsByDate'] {
   const sessionsByDate = new Map<LocalDate, SessionSummary[]>();
-  for (const session of sessions)
-    sessionsByDate.set(session.date, [...(sessionsByDate.get(session.date) ?? []), session]);
+  for (const session of sessions) {
+    const dateSessions = sessionsByDate.get(session.date);
+    if (dateSessions) dateSessions.push(session);
+    else sessionsByDate.set(session.date, [session]);
+  }
   return sessionsByDate;
 }
