@@ -23,7 +23,8 @@ export function PressableScale({
   children,
   ...props
 }: PressableScaleProps) {
-  const [isPressed, setIsPressed] = useState(false);
+  // Null until the first press, which attaches the transition: most controls are never pressed.
+  const [isPressed, setIsPressed] = useState<boolean | null>(null);
   const isMotionReduced = useReducedMotion();
   const isActive = isPressed && !disabled;
   return (
@@ -39,7 +40,7 @@ export function PressableScale({
         onPressOut?.(event);
       }}
       style={[
-        {
+        isPressed !== null && {
           transform: [{ scale: isActive && !isMotionReduced ? 0.97 : 1 }],
           transitionProperty: 'transform',
           transitionDuration: durationsMs.fast,

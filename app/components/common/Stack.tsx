@@ -1,4 +1,5 @@
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { memoize } from 'es-toolkit/function';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { spacing } from '../../theme/tokens';
 
 interface StackProps extends ViewProps {
@@ -8,15 +9,26 @@ interface StackProps extends ViewProps {
   flex?: number;
 }
 
-export function Column({ gap, align, justify, flex, style, ...props }: StackProps) {
-  return (
-    <View style={[{ gap: gap && spacing[gap], alignItems: align, justifyContent: justify, flex }, style]} {...props} />
-  );
+/** Equal layouts share one style object, which the renderer then compares by identity. */
+const getSharedStyle = memoize((layout: ViewStyle) => StyleSheet.create({ layout }).layout, {
+  getCacheKey: (layout) => JSON.stringify(layout),
+});
+
+function renderStack({ gap, align, justify, flex, style, ...props }: StackProps, baseStyle?: ViewStyle) {
+  const layoutStyle = getSharedStyle({ gap: gap && spacing[gap], alignItems: align, justifyContent: justify, flex });
+  return <View style={[baseStyle, layoutStyle, style]} {...props} />;
+}
+
+export function Column(props: StackProps) {
+  return renderStack(props);
 }
 
 /** Centres its children vertically unless `align` is given. */
-export function Row({ align = 'center', wrap = false, style, ...props }: StackProps & { wrap?: boolean }) {
-  return (
-    <Column align={align} style={[{ flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' }, style]} {...props} />
-  );
+export function Row({ align = 'center', wrap = false, ...props }: StackProps & { wrap?: boolean }) {
+  return renderStack({ align, ...props }, wrap ? styles.wrappingRow : styles.row);
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  wrappingRow: { flexDirection: 'row', flexWrap: 'wrap' },
+});

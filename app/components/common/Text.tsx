@@ -1,9 +1,10 @@
+import { mapValues } from 'es-toolkit/object';
 import { createContext, use } from 'react';
 import { Platform, Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+import { createStyles } from '../../theme/create-styles';
 import type { ColorName } from '../../theme/themes';
 import { FIXED_LAYOUT_FONT_SCALE, fontFamilies, type FontWeight } from '../../theme/tokens';
 import { type TextVariant, typography } from '../../theme/typography';
-import { useTheme } from '../../theme/use-theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -35,7 +36,7 @@ export function Text({
   children,
   ...props
 }: TextProps) {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   const isCapped = isFixedLayout || typography[variant].fontSize >= typography.title.fontSize;
   // Android gives a line the height of its last span, so a small unit would clip the large number before it.
   const inheritsLineHeight = Platform.OS === 'android' && use(NestedTextContext);
@@ -45,9 +46,9 @@ export function Text({
       style={[
         !containsHyphen(children) && styles.tabular,
         typography[variant],
-        { color: colors[color] },
-        weight && { fontFamily: fontFamilies[weight] },
-        align && { textAlign: align },
+        colorStyles[color],
+        weight && weightStyles[weight],
+        align && styles[align],
         style,
         inheritsLineHeight && styles.inheritedLineHeight,
       ]}
@@ -58,7 +59,13 @@ export function Text({
   );
 }
 
+const useColorStyles = createStyles(({ colors }) => mapValues(colors, (color) => ({ color })));
+const weightStyles = StyleSheet.create(mapValues(fontFamilies, (fontFamily) => ({ fontFamily })));
+
 const styles = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
   tabular: { fontVariant: ['tabular-nums'] },
   inheritedLineHeight: { lineHeight: undefined },
 });

@@ -12,6 +12,7 @@ import { PremiumCard } from '../../components/account/profile/PremiumCard';
 import { ProfileHeader } from '../../components/account/profile/ProfileHeader';
 import { TrainingTotalsCard } from '../../components/account/profile/TrainingTotalsCard';
 import { CoachProfileSection } from '../../components/coach/CoachProfileSection';
+import { BelowFold } from '../../components/common/BelowFold';
 import { IconButton } from '../../components/common/IconButton';
 import { ListGroup } from '../../components/common/ListGroup';
 import { ListRow } from '../../components/common/ListRow';
@@ -58,23 +59,29 @@ export function ProfileScreen() {
           onPress={() => navigation.navigate('DailyMetrics')}
         />
       </ListGroup>
-      <CoachProfileSection />
-      <ListGroup title={t('account.profile.community')}>
-        <ListRow
-          icon={CircleUserRound}
-          title={t('account.profile.publicProfile')}
-          onPress={() => navigation.navigate('UserProfile', { userId: id })}
-        />
-        <ListRow icon={Eye} title={t('account.profile.privacy')} onPress={() => navigation.navigate('Privacy')} />
-        <ListRow icon={Ban} title={t('community.blocked.title')} onPress={() => navigation.navigate('BlockedUsers')} />
-        {role === 'staff' && (
+      <BelowFold>
+        <CoachProfileSection />
+        <ListGroup title={t('account.profile.community')}>
           <ListRow
-            icon={ShieldAlert}
-            title={t('account.profile.moderation')}
-            onPress={() => navigation.navigate('ModerationQueue')}
+            icon={CircleUserRound}
+            title={t('account.profile.publicProfile')}
+            onPress={() => navigation.navigate('UserProfile', { userId: id })}
           />
-        )}
-      </ListGroup>
+          <ListRow icon={Eye} title={t('account.profile.privacy')} onPress={() => navigation.navigate('Privacy')} />
+          <ListRow
+            icon={Ban}
+            title={t('community.blocked.title')}
+            onPress={() => navigation.navigate('BlockedUsers')}
+          />
+          {role === 'staff' && (
+            <ListRow
+              icon={ShieldAlert}
+              title={t('account.profile.moderation')}
+              onPress={() => navigation.navigate('ModerationQueue')}
+            />
+          )}
+        </ListGroup>
+      </BelowFold>
     </Screen>
   );
 }

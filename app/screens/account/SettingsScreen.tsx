@@ -12,6 +12,7 @@ import { IdentitySection } from '../../components/account/settings/IdentitySecti
 import { SecuritySection } from '../../components/account/settings/SecuritySection';
 import { TrainingSection } from '../../components/account/settings/TrainingSection';
 import { BackHeader } from '../../components/common/BackHeader';
+import { BelowFold } from '../../components/common/BelowFold';
 import { ListGroup } from '../../components/common/ListGroup';
 import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/common/Screen';
@@ -64,25 +65,27 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           onPress={() => navigation.navigate('NutritionTargets')}
         />
       </ListGroup>
-      <SecuritySection />
-      <TransferSettingsSection />
-      <AboutSection />
-      <ListGroup title={t('account.settings.account')}>
-        <SyncRow onPress={() => navigation.navigate('SyncStatus')} />
-        <ListRow
-          icon={Crown}
-          title={t('account.premium.title')}
-          value={premium ? t('account.premium.active') : undefined}
-          onPress={() => navigation.navigate('Premium')}
-        />
-        <ListRow icon={LogOut} title={t('account.settings.signOut')} trailing={null} onPress={signOutWithWarning} />
-        <ListRow
-          icon={Trash2}
-          tone="error"
-          title={t('account.deletion.title')}
-          onPress={() => navigation.navigate('DeleteAccount')}
-        />
-      </ListGroup>
+      <BelowFold>
+        <SecuritySection />
+        <TransferSettingsSection />
+        <AboutSection />
+        <ListGroup title={t('account.settings.account')}>
+          <SyncRow onPress={() => navigation.navigate('SyncStatus')} />
+          <ListRow
+            icon={Crown}
+            title={t('account.premium.title')}
+            value={premium ? t('account.premium.active') : undefined}
+            onPress={() => navigation.navigate('Premium')}
+          />
+          <ListRow icon={LogOut} title={t('account.settings.signOut')} trailing={null} onPress={signOutWithWarning} />
+          <ListRow
+            icon={Trash2}
+            tone="error"
+            title={t('account.deletion.title')}
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        </ListGroup>
+      </BelowFold>
     </Screen>
   );
 }
