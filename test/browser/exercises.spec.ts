@@ -93,8 +93,8 @@ test('creates a custom exercise offline from a catalog exercise, and syncs it', 
   await phone.goOffline();
   await openLibrary(phone);
 
-  await getExerciseSearch(page).fill('back squat');
-  await page.getByRole('button', { name: 'Create “back squat”' }).click();
+  await page.getByRole('button', { name: 'Create exercise' }).click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('back squat');
   await page.getByRole('button', { name: 'Save exercise' }).click();
   await expect(page.getByText('There is already an exercise with this name')).toBeVisible();
   await page.getByRole('textbox', { name: 'Name' }).fill('Pause squat');
