@@ -2,7 +2,7 @@ import axios, { type AxiosRequestConfig, isAxiosError, isCancel } from 'axios';
 
 import { ApiError, NETWORK_ERROR_CODE, TIMEOUT_ERROR_CODE } from './api-error';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 export type ApiRequest = AxiosRequestConfig;
 

@@ -49,7 +49,7 @@ export function getBarLine({ body }: PropContext): BarLine {
   };
 }
 
-export function locateOnBar({ origin, axis }: BarLine, side: Side, offset: number): Vector {
+function locateOnBar({ origin, axis }: BarLine, side: Side, offset: number): Vector {
   return addScaled(origin, axis, offset * SIGN_BY_SIDE[side]);
 }
 

@@ -58,8 +58,6 @@ export const ARMS_AT_SIDES: AngledArm = { elevation: 0, abduction: 9, elbow: 8, 
 
 export const HANDS_ON_HIPS: GrippingArm = { grip: [5, 11, 18], space: 'pelvis', pole: [-0.5, 0, 1] };
 
-export const HANDS_AT_TEMPLES: GrippingArm = { grip: [0, 20, 12], space: 'chest', pole: [1, 0, 0.4] };
-
 export const ARMS_CROSSED: GrippingArm = { grip: [13, -1, -9], space: 'chest', pole: [0.7, -1, 0.2], protraction: 2 };
 
 export const BAR_ON_BACK: GrippingArm = {

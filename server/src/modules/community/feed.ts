@@ -56,7 +56,7 @@ const pageIds = sql`
   select case when (select count(*) from scanned) = ${rowCount}
     then array(select id from scanned) else array(select id from merged) end`;
 
-export const getFeedQuery = definePreparedQuery((executor) =>
+const getFeedQuery = definePreparedQuery((executor) =>
   selectPosts(executor, viewerId, sql`${posts.id} = any((${pageIds})::uuid[])`, WORKOUT_PREVIEW_LENGTH).prepare(
     'select_feed_page',
   ),

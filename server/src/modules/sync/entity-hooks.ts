@@ -1,10 +1,9 @@
 import type { EntityType } from '@ironweek/core/sync/registry';
 import { mealHooks } from '../meals/entity-hooks';
 import { achievementHooks, appOpenHooks } from '../progress/entity-hooks';
-import { planOverrideHooks, planVersionHooks, unassignDeletedRoutines } from '../routines/plan-days';
-import { timeOffHooks } from '../routines/time-off-hooks';
+import { routineHooks, timeOffHooks } from '../routines/entity-hooks';
+import { planOverrideHooks, planVersionHooks } from '../routines/plan-days';
 import { customExerciseHooks, sessionHooks } from '../sessions/entity-hooks';
-import { routineHooks } from './routine-hooks';
 import type { EntityHooks } from './write-context';
 
 export const entityHooks: { [Type in EntityType]?: EntityHooks<Type> } = {
@@ -14,7 +13,7 @@ export const entityHooks: { [Type in EntityType]?: EntityHooks<Type> } = {
   meal: mealHooks,
   planOverride: planOverrideHooks,
   planVersion: planVersionHooks,
-  routine: { ...routineHooks, handleChanges: unassignDeletedRoutines },
+  routine: routineHooks,
   session: sessionHooks,
   timeOff: timeOffHooks,
 };
