@@ -1,5 +1,5 @@
 import Fastify, { LogController } from 'fastify';
-import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Config } from './config/config';
 import { connectDatabase, setLockTimeouts } from './database/database';
 import { createJobQueue } from './jobs/job-queue';
@@ -9,6 +9,7 @@ import { handleError, handleUnknownRoute } from './middleware/error-handler';
 import { registerRequestLogging, serializeError } from './middleware/logging';
 import { registerOpenApi } from './middleware/openapi';
 import { compileRequestValidator } from './middleware/request-validation';
+import { compileResponseSerializer } from './middleware/response-serialization';
 import { registerSecurityHeaders } from './middleware/security-headers';
 import { serverModules } from './modules/registry';
 import type { ServerAdapters, ServerContext } from './server-context';
@@ -55,7 +56,7 @@ export async function buildServer({ config, adapters, logStream }: ServerOptions
   app.addHook('onClose', () => jobQueue.stop().finally(() => database.$client.end()));
 
   app.setValidatorCompiler(compileRequestValidator);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(compileResponseSerializer);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleUnknownRoute);
   registerRequestLogging(app);

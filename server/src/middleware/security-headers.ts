@@ -1,14 +1,16 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
+import helmet from 'helmet';
 import type { Config } from '../config/config';
 import type { ApiServer } from '../server-module';
 
 const PREFLIGHT_MAX_AGE_SEC = 86_400;
 
 export async function registerSecurityHeaders(app: ApiServer, config: Config): Promise<void> {
-  await app.register(helmet, {
+  // @fastify/helmet would build this middleware again for every request.
+  const setHelmetHeaders = helmet({
     contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] } },
   });
+  app.addHook('onRequest', (request, reply, done) => setHelmetHeaders(request.raw, reply.raw, () => done()));
   await app.register(cors, {
     origin: config.CORS_ORIGINS,
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
