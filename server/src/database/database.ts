@@ -1,6 +1,6 @@
-import { sql } from 'drizzle-orm';
+import { type Placeholder, sql } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
-import { noop } from 'es-toolkit/function';
+import { memoize, noop } from 'es-toolkit/function';
 import pg from 'pg';
 import { memoizeByInstance } from '../common/memoize-by-instance';
 
@@ -8,6 +8,8 @@ const CONNECTION_TIMEOUT_MS = 5_000;
 
 /** Runs queries, on the pool or inside a transaction. */
 export type Executor = Omit<NodePgDatabase, 'transaction'>;
+
+export type Placeholders = Partial<Record<string, Placeholder>>;
 
 export interface Database extends Executor {
   $client: pg.Pool;
@@ -63,6 +65,29 @@ export function connectDatabase(databaseUrl: string, options?: pg.PoolConfig): D
  */
 export function definePreparedQuery<Query>(buildQuery: (executor: Executor) => Query): (executor: Executor) => Query {
   return memoizeByInstance(buildQuery);
+}
+
+/**
+ * Like `definePreparedQuery`, for a query with optional parameters: one statement is prepared per combination of defined
+ * values. `buildQuery` receives a placeholder for each of those.
+ */
+export function definePreparedVariants<Result>(
+  name: string,
+  buildQuery: (
+    executor: Executor,
+    placeholders: Placeholders,
+  ) => { prepare(name: string): { execute(values: Record<string, unknown>): Promise<Result> } },
+): (executor: Executor, values: Record<string, unknown>) => Promise<Result> {
+  let variantCount = 0;
+  const getVariant = memoize((keyList: string) => {
+    const statementName = `${name}_${variantCount++}`;
+    const placeholders = Object.fromEntries(keyList.split(',').map((key) => [key, sql.placeholder(key)]));
+    return definePreparedQuery((executor) => buildQuery(executor, placeholders).prepare(statementName));
+  });
+  return (executor, values) => {
+    const definedKeys = Object.keys(values).filter((key) => values[key] !== undefined);
+    return getVariant(definedKeys.sort().join(','))(executor).execute(values);
+  };
 }
 
 /** Blocks other transactions that lock the same `key` until `transaction` ends. For state without a row to lock. */

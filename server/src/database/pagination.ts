@@ -3,6 +3,7 @@ import type { Page } from '@ironweek/core/common/pagination';
 import { asc, desc, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
 import { ApiError } from '../common/api-error';
+import type { Placeholders } from './database';
 
 type SortKey = readonly (string | number)[];
 
@@ -24,11 +25,20 @@ export function decodeCursor<Key>(cursor: string, keySchema: z.ZodType<Key>): Ke
 /** Defines the order of a list. `columns` must be unique together, and `keySchema` validates their values. */
 export function defineKeyset(direction: 'asc' | 'desc', columns: SQLWrapper[], keySchema: z.ZodType<SortKey>) {
   const operator = sql.raw(direction === 'asc' ? '>' : '<');
+  const keyPlaceholders = columns.map((_column, index) => sql.placeholder(`key${index}`));
   return {
     orderBy: columns.map(direction === 'asc' ? asc : desc),
     /** Returns the condition for the rows after `cursor`, or undefined for the first page. */
     buildCondition(cursor: string | undefined): SQL | undefined {
       return cursor ? sql`${columns} ${operator} ${decodeCursor(cursor, keySchema)}` : undefined;
+    },
+    /** `buildCondition` for `definePreparedVariants`, whose values must include those of `buildValues`. */
+    buildPreparedCondition(placeholders: Placeholders): SQL | undefined {
+      return placeholders.key0 && sql`${columns} ${operator} ${keyPlaceholders}`;
+    },
+    buildValues(cursor: string | undefined): Record<string, string | number> {
+      const key = cursor ? decodeCursor(cursor, keySchema) : [];
+      return Object.fromEntries(key.map((value, index) => [`key${index}`, value]));
     },
   };
 }

@@ -1,6 +1,6 @@
 import { and, between, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { definePreparedQuery, type Executor } from '../../database/database';
+import { definePreparedQuery, type Executor, getSingleRow } from '../../database/database';
 import { exerciseSummaries } from '../sessions/tables';
 import type { DateRange } from '../sync/queries';
 
@@ -13,7 +13,7 @@ export const progressPointSchema = z.object({
 
 const getPointsQuery = definePreparedQuery((executor) => {
   const { userId, exerciseId, startedAt, date, estimatedOneRepMaxKg, volumeKg } = exerciseSummaries;
-  return executor
+  const point = executor
     .select({ date, estimatedOneRepMaxKg, volumeKg })
     .from(exerciseSummaries)
     .where(
@@ -24,15 +24,31 @@ const getPointsQuery = definePreparedQuery((executor) => {
       ),
     )
     .orderBy(startedAt)
+    .as('point');
+  // The driver and Drizzle take several times longer to map a row than `JSON.parse` takes to read its values.
+  return executor
+    .select({
+      dates: sql<string[] | null>`json_agg(${point.date})`,
+      estimates: sql<(number | null)[]>`json_agg(${point.estimatedOneRepMaxKg})`,
+      volumes: sql<number[]>`json_agg(${point.volumeKg})`,
+    })
+    .from(point)
     .prepare('select_progress_points');
 });
 
 /** Lists one point per session that trained the exercise, oldest first. */
-export function listProgressPoints(
+export async function listProgressPoints(
   executor: Executor,
   userId: string,
   exerciseId: string,
   { from = '-infinity', to = 'infinity' }: DateRange,
 ): Promise<z.infer<typeof progressPointSchema>[]> {
-  return getPointsQuery(executor).execute({ userId, exerciseId, from, to });
+  const { dates, estimates, volumes } = getSingleRow(
+    await getPointsQuery(executor).execute({ userId, exerciseId, from, to }),
+  );
+  return (dates ?? []).map((date, index) => ({
+    date,
+    estimatedOneRepMaxKg: estimates[index] ?? null,
+    volumeKg: volumes[index] ?? 0,
+  }));
 }

@@ -6,7 +6,7 @@ import { recordKindSchema } from '@ironweek/core/records/schemas';
 import { and, desc, eq, gte, lt, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { defineBulkInsert } from '../../database/bulk-insert';
-import { definePreparedQuery, type Executor } from '../../database/database';
+import { definePreparedQuery, definePreparedVariants, type Executor } from '../../database/database';
 import { buildPage, defineKeyset } from '../../database/pagination';
 import { exerciseSummaries } from '../sessions/tables';
 import { personalRecords } from './tables';
@@ -90,6 +90,21 @@ const getSessionRecordsQuery = definePreparedQuery((executor) =>
     .prepare('select_session_records'),
 );
 
+const selectRecordPage = definePreparedVariants('select_record_page', (executor, placeholders) =>
+  executor
+    .select()
+    .from(personalRecords)
+    .where(
+      and(
+        eq(personalRecords.userId, userIdParameter),
+        placeholders.exerciseId && eq(personalRecords.exerciseId, placeholders.exerciseId),
+        keyset.buildPreparedCondition(placeholders),
+      ),
+    )
+    .orderBy(...keyset.orderBy)
+    .limit(sql.placeholder('rowCount')),
+);
+
 /**
  * Derives again the records of `exerciseIds` in the sessions from `startedAt` on. For the user's newest session, the
  * rows read and written do not depend on the length of the history.
@@ -122,17 +137,11 @@ export async function listRecordPage(
   userId: string,
   { exerciseId, cursor, limit }: PageQuery & { exerciseId?: string },
 ): Promise<Page<RecordRow>> {
-  const rows = await executor
-    .select()
-    .from(personalRecords)
-    .where(
-      and(
-        eq(personalRecords.userId, userId),
-        exerciseId ? eq(personalRecords.exerciseId, exerciseId) : undefined,
-        keyset.buildCondition(cursor),
-      ),
-    )
-    .orderBy(...keyset.orderBy)
-    .limit(limit + 1);
+  const rows = await selectRecordPage(executor, {
+    userId,
+    exerciseId,
+    rowCount: limit + 1,
+    ...keyset.buildValues(cursor),
+  });
   return buildPage(rows, limit, (row) => [row.achievedAt, row.sessionId, row.exerciseId, row.kind]);
 }

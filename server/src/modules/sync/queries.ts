@@ -5,7 +5,7 @@ import type { EntityVersion } from '@ironweek/core/sync/changes';
 import type { Entity, EntityType } from '@ironweek/core/sync/registry';
 import { and, eq, gte, isNotNull, lte, type Placeholder, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
-import { definePreparedQuery, type Executor } from '../../database/database';
+import { definePreparedQuery, definePreparedVariants, type Executor } from '../../database/database';
 import { buildPage, defineKeyset } from '../../database/pagination';
 import { syncedEntities } from './tables';
 
@@ -23,11 +23,14 @@ const keyset = defineKeyset(
 );
 
 /** Matches the rows of one user's entities of `type`, without tombstones. */
-export function matchEntities(userId: string | Placeholder, type: EntityType): SQL | undefined {
+export function matchEntities(userId: string | Placeholder, type: EntityType | Placeholder): SQL | undefined {
   return and(eq(syncedEntities.userId, userId), eq(syncedEntities.type, type), isNotNull(syncedEntities.entity));
 }
 
-export function matchDateRange({ from, to }: DateRange): SQL | undefined {
+export function matchDateRange({
+  from,
+  to,
+}: Partial<Record<keyof DateRange, LocalDate | Placeholder>>): SQL | undefined {
   return and(from ? gte(syncedEntities.date, from) : undefined, to ? lte(syncedEntities.date, to) : undefined);
 }
 
@@ -67,27 +70,32 @@ export async function findEntity<Type extends EntityType>(
   return (await findVersions(executor, userId, type, [key])).get(key)?.entity ?? undefined;
 }
 
-function selectEntities(
-  executor: Executor,
-  userId: string,
-  type: EntityType,
-  { from, to, cursor }: DateRange & { cursor?: string },
-) {
-  return executor
+// A `rowCount` of null selects all rows.
+const selectEntities = definePreparedVariants('select_entities', (executor, placeholders) =>
+  executor
     .select({ key: syncedEntities.key, sortKey: syncedEntities.sortKey, entity: syncedEntities.entity })
     .from(syncedEntities)
-    .where(and(matchEntities(userId, type), matchDateRange({ from, to }), keyset.buildCondition(cursor)))
-    .orderBy(...keyset.orderBy);
-}
+    .where(
+      and(
+        matchEntities(sql.placeholder('userId'), sql.placeholder('type')),
+        matchDateRange(placeholders),
+        keyset.buildPreparedCondition(placeholders),
+      ),
+    )
+    .orderBy(...keyset.orderBy)
+    .limit(sql.placeholder('rowCount')),
+);
 
 /** Lists all matching entities, latest first by the type's `sortField`. */
 export async function listEntities<Type extends EntityType>(
   executor: Executor,
   userId: string,
   type: Type,
-  range: DateRange = {},
+  { from, to }: DateRange = {},
 ): Promise<Entity<Type>[]> {
-  return (await selectEntities(executor, userId, type, range)).map((row) => row.entity as Entity<Type>);
+  return (await selectEntities(executor, { userId, type, from, to, rowCount: null })).map(
+    (row) => row.entity as Entity<Type>,
+  );
 }
 
 /** Lists one page of entities, latest first by the type's `sortField`. */
@@ -95,9 +103,10 @@ export async function listEntityPage<Type extends EntityType>(
   executor: Executor,
   userId: string,
   type: Type,
-  query: PageQuery & DateRange,
+  { from, to, cursor, limit }: PageQuery & DateRange,
 ): Promise<Page<Entity<Type>>> {
-  const rows = await selectEntities(executor, userId, type, query).limit(query.limit + 1);
-  const { items, nextCursor } = buildPage(rows, query.limit, (row) => [row.sortKey, row.key]);
+  const values = { userId, type, from, to, rowCount: limit + 1, ...keyset.buildValues(cursor) };
+  const rows = await selectEntities(executor, values);
+  const { items, nextCursor } = buildPage(rows, limit, (row) => [row.sortKey, row.key]);
   return { items: items.map((row) => row.entity as Entity<Type>), nextCursor };
 }
