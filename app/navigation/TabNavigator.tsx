@@ -7,10 +7,12 @@ import { TodayScreen } from '../screens/today/TodayScreen';
 import { TrainScreen } from '../screens/train/TrainScreen';
 import type { TabParamList } from './param-lists';
 import { TabBar } from './TabBar';
+import { useModulePreload } from './use-module-preload';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
+  useModulePreload();
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}

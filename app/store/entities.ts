@@ -92,8 +92,7 @@ export function useEntitiesInRange<Type extends MonthlyType>(
     () => (store ? () => store.loadRange(type, startDate, endDate) : null),
     [store, type, startDate, endDate],
   );
-  const { isLoading, error, retry } = useStorageLoad(load);
-  return { entities, isLoading: isLoading && !isLoaded, error, retry };
+  return { entities, ...useStorageLoad(load, isLoaded) };
 }
 
 /**

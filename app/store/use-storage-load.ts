@@ -9,21 +9,24 @@ export interface StorageLoad {
 
 type Load = () => Promise<unknown>;
 
-/** Runs `load` whenever its identity changes. Null means that there is nothing to load. */
-export function useStorageLoad(load: Load | null): StorageLoad {
+/**
+ * Runs `load` whenever its identity changes. Null means that there is nothing to load. With `isInMemory`, the data is
+ * already shown, so a successful load causes no render.
+ */
+export function useStorageLoad(load: Load | null, isInMemory = false): StorageLoad {
   const [result, setResult] = useState<{ load: Load; error: Error | null } | null>(null);
-  const isLoading = load !== null && result?.load !== load;
+  const isPending = load !== null && result?.load !== load;
 
   useEffect(() => {
-    if (!isLoading) return;
+    if (!isPending) return;
     let isCurrent = true;
     const storeResult = (error: Error | null) => isCurrent && setResult({ load, error });
-    load().then(() => storeResult(null), storeResult);
+    load().then(() => isInMemory || storeResult(null), storeResult);
     return () => {
       isCurrent = false;
     };
-  }, [load, isLoading]);
+  }, [load, isPending, isInMemory]);
 
   const retry = useCallback(() => setResult(null), []);
-  return { isLoading, error: result && result.load === load ? result.error : null, retry };
+  return { isLoading: isPending && !isInMemory, error: result && result.load === load ? result.error : null, retry };
 }

@@ -3,7 +3,16 @@ import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from '
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { durationsMs } from '../../theme/tokens';
 
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+/** `staticStyle` bypasses Reanimated, which flattens and copies `style` on every render. */
+function StyledPressable({
+  style,
+  staticStyle,
+  ...props
+}: PressableScaleProps & { staticStyle: StyleProp<ViewStyle> }) {
+  return <Pressable style={[style, staticStyle]} {...props} />;
+}
+
+const AnimatedPressable = Animated.createAnimatedComponent(StyledPressable);
 
 /** True for the content of a control, which a screen reader reads as that control's name. */
 export const ControlContentContext = createContext(false);
@@ -39,16 +48,14 @@ export function PressableScale({
         setIsPressed(false);
         onPressOut?.(event);
       }}
-      style={[
+      style={
         isPressed !== null && {
           transform: [{ scale: isActive && !isMotionReduced ? 0.97 : 1 }],
           transitionProperty: 'transform',
           transitionDuration: durationsMs.fast,
-        },
-        disabled && { opacity: 0.45 },
-        style,
-        isActive && { opacity: 0.8 },
-      ]}
+        }
+      }
+      staticStyle={[disabled && { opacity: 0.45 }, style, isActive && { opacity: 0.8 }]}
       {...props}
     >
       <ControlContentContext value>{children}</ControlContentContext>

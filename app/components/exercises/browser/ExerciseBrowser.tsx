@@ -17,7 +17,7 @@ import { ResultsFooter } from './ResultsFooter';
 import { type ExerciseResultsOptions, useExerciseResults } from './use-exercise-results';
 import { useLibraryFilter } from './use-library-filter';
 
-// A keystroke replaces every mounted item, so few are mounted outside the viewport.
+// A keystroke replaces every mounted item, so few are mounted outside the viewport, and none before a scroll.
 const DRAW_DISTANCE = 100;
 
 interface ExerciseBrowserProps extends ExerciseResultsOptions {
@@ -37,6 +37,7 @@ export function ExerciseBrowser({ columnCount = 1, renderExercise, onCreate, ...
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<Exercise>>(null);
   const [query, setQuery] = useState('');
+  const [hasScrolled, setHasScrolled] = useState(false);
   const [filter, updateFilter] = useLibraryFilter();
   const { exercises, hiddenCount, isCollectionEmpty, favoriteIds, prepareIndex } = useExerciseResults(
     query,
@@ -81,7 +82,8 @@ export function ExerciseBrowser({ columnCount = 1, renderExercise, onCreate, ...
         ref={listRef}
         data={exercises}
         numColumns={columnCount}
-        drawDistance={DRAW_DISTANCE}
+        drawDistance={hasScrolled ? DRAW_DISTANCE : 0}
+        onScroll={() => setHasScrolled(true)}
         keyExtractor={getExerciseKey}
         renderItem={renderItem}
         keyboardShouldPersistTaps="handled"

@@ -1,17 +1,22 @@
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../../common/Button';
 import { EmptyState } from '../../common/EmptyState';
 import { Screen } from '../../common/Screen';
 import { ExerciseCard } from './ExerciseCard';
 import { openSheet } from './field-actions';
-import { useDraftSelector, type Logger } from './logger';
+import { getDraft, useDraftSelector, type Logger } from './logger';
+import { countVisibleCards } from './logger-layout';
 import { LoggerScrollView } from './LoggerScrollView';
 import { LoggerSheets } from './LoggerSheets';
 import { NumberPad } from './NumberPad';
+
+const MIN_HEADER_HEIGHT = 56;
+const MIN_INTRO_HEIGHT = 250;
 
 interface LoggerBodyProps {
   logger: Logger;
@@ -33,6 +38,9 @@ function BottomPanel({ logger, dock }: Pick<LoggerBodyProps, 'logger' | 'dock'>)
 export function LoggerBody({ logger, header, intro, actions, dock }: LoggerBodyProps) {
   const { t } = useTranslation();
   const exerciseKeys = useDraftSelector(logger, (draft) => draft.exercises.map(({ key }) => key));
+  const viewportHeight = useWindowDimensions().height - MIN_HEADER_HEIGHT - (intro ? MIN_INTRO_HEIGHT : 0);
+  // Whatever starts below the viewport mounts after the first paint.
+  const cardLimit = useDeferredValue(Infinity, countVisibleCards(getDraft(logger)?.exercises ?? [], viewportHeight));
   if (!exerciseKeys) return null;
 
   const showsEmptyState = logger.isLive && exerciseKeys.length === 0;
@@ -47,7 +55,7 @@ export function LoggerBody({ logger, header, intro, actions, dock }: LoggerBodyP
             message={t('workout.logger.emptyMessage')}
           />
         )}
-        {exerciseKeys.map((exerciseKey) => (
+        {exerciseKeys.slice(0, cardLimit).map((exerciseKey) => (
           <ExerciseCard key={exerciseKey} logger={logger} exerciseKey={exerciseKey} />
         ))}
         <Button
