@@ -4,6 +4,7 @@ import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import House from 'lucide-react-native/icons/house';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import Utensils from 'lucide-react-native/icons/utensils';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../components/common/Icon';
@@ -24,49 +25,63 @@ const TABS = {
   Profile: { icon: CircleUserRound, labelKey: 'common.tabs.profile' },
 } as const;
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
+  route: BottomTabBarProps['state']['routes'][number];
+  isSelected: boolean;
+  badgeCount: number;
+}
+
+const TabButton = memo(function TabButton({ navigation, route, isSelected, badgeCount }: TabButtonProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const { icon, labelKey } = TABS[route.name as keyof TabParamList];
+  const color = isSelected ? 'accent' : 'textMuted';
+
+  function handlePress() {
+    const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (!isSelected && !event.defaultPrevented) navigation.navigate(route.name, route.params);
+  }
+
+  return (
+    <PressableScale
+      role="tab"
+      aria-label={t('notifications.unreadLabel', { label: t(labelKey), count: badgeCount })}
+      aria-selected={isSelected}
+      onPress={handlePress}
+      style={styles.tab}
+    >
+      <Icon icon={icon} color={color} size={24} strokeWidth={isSelected ? 2 : 1.75} />
+      <Text
+        variant="caption"
+        color={color}
+        weight={isSelected ? 'semibold' : 'medium'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.1}
+        style={styles.label}
+      >
+        {t(labelKey)}
+      </Text>
+      <UnreadBadge count={badgeCount} style={styles.badge} />
+    </PressableScale>
+  );
+});
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const unreadCount = useUnreadCount({ isCacheOnly: true });
   return (
     <View>
       <TabBarAccessories />
       <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-        {state.routes.map((route, index) => {
-          const { icon, labelKey } = TABS[route.name as keyof TabParamList];
-          const isSelected = index === state.index;
-          const color = isSelected ? 'accent' : 'textMuted';
-          const badgeCount = route.name === 'Community' ? unreadCount : 0;
-
-          function handlePress() {
-            const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-            if (!isSelected && !event.defaultPrevented) navigation.navigate(route.name, route.params);
-          }
-
-          return (
-            <PressableScale
-              key={route.key}
-              role="tab"
-              aria-label={t('notifications.unreadLabel', { label: t(labelKey), count: badgeCount })}
-              aria-selected={isSelected}
-              onPress={handlePress}
-              style={styles.tab}
-            >
-              <Icon icon={icon} color={color} size={24} strokeWidth={isSelected ? 2 : 1.75} />
-              <Text
-                variant="caption"
-                color={color}
-                weight={isSelected ? 'semibold' : 'medium'}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.1}
-                style={styles.label}
-              >
-                {t(labelKey)}
-              </Text>
-              <UnreadBadge count={badgeCount} style={styles.badge} />
-            </PressableScale>
-          );
-        })}
+        {state.routes.map((route, index) => (
+          <TabButton
+            key={route.key}
+            navigation={navigation}
+            route={route}
+            isSelected={index === state.index}
+            badgeCount={route.name === 'Community' ? unreadCount : 0}
+          />
+        ))}
       </View>
     </View>
   );

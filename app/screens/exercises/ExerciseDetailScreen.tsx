@@ -1,8 +1,8 @@
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BackHeader } from '../../components/common/BackHeader';
+import { BelowFold } from '../../components/common/BelowFold';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Screen } from '../../components/common/Screen';
 import { Text } from '../../components/common/Text';
@@ -25,8 +25,6 @@ export function ExerciseDetailScreen({ route, navigation }: ScreenProps<'Exercis
   const exercise = useExerciseLookup()(exerciseId);
   const demonstratedExercise = useDemonstratedExercise(exerciseId);
   const warning = useInjuryWarning(exercise);
-  // The sections that start outside the viewport render after the first paint.
-  const isFirstRenderDone = useDeferredValue(true, false);
 
   const openProgress = () => navigation.navigate('ExerciseProgress', { exerciseId });
 
@@ -56,21 +54,19 @@ export function ExerciseDetailScreen({ route, navigation }: ScreenProps<'Exercis
     >
       <ExerciseDemonstration exerciseId={exerciseId} />
       <ExerciseRecordsCard exerciseId={exerciseId} onPress={openProgress} />
-      {isFirstRenderDone && (
-        <>
-          {demonstratedExercise && <TechniqueGuide exercise={demonstratedExercise} />}
-          <ExerciseHistoryCard
-            exerciseId={exerciseId}
-            onSelectSession={(sessionId) => navigation.navigate('SessionDetail', { sessionId })}
-            onOpenProgress={openProgress}
-          />
-          <ExerciseFacts exercise={exercise} />
-          <AlternativeList exercise={exercise} loadsActiveInjury={warning?.status === 'active'} />
-          <Text variant="caption" color="textMuted" align="center">
-            {t('exercises.detail.disclaimer')}
-          </Text>
-        </>
-      )}
+      <BelowFold>
+        {demonstratedExercise && <TechniqueGuide exercise={demonstratedExercise} />}
+        <ExerciseHistoryCard
+          exerciseId={exerciseId}
+          onSelectSession={(sessionId) => navigation.navigate('SessionDetail', { sessionId })}
+          onOpenProgress={openProgress}
+        />
+        <ExerciseFacts exercise={exercise} />
+        <AlternativeList exercise={exercise} loadsActiveInjury={warning?.status === 'active'} />
+        <Text variant="caption" color="textMuted" align="center">
+          {t('exercises.detail.disclaimer')}
+        </Text>
+      </BelowFold>
     </Screen>
   );
 }

@@ -1,9 +1,10 @@
 import { addDays, getWeekStart } from '@ironweek/core/dates/local-date';
 import { sumMacros } from '@ironweek/core/nutrition/macros';
 import { listLoggedDays } from '@ironweek/core/nutrition/meal-entries';
-import { useDeferredValue, useEffect, useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { BelowFold } from '../../components/common/BelowFold';
 import { DatePager } from '../../components/common/DatePager';
 import { Pill } from '../../components/common/Pill';
 import { Screen } from '../../components/common/Screen';
@@ -37,8 +38,6 @@ export function NutritionScreen({ route, navigation }: TabScreenProps<'Nutrition
   useRaisedToasts(sizes.button + spacing.md);
   const days = useMemo(() => listLoggedDays(weekMeals.entities), [weekMeals.entities]);
   const entries = days.find((day) => day.date === date)?.entries ?? [];
-  // The chart starts below the visible area, so it does not delay the first paint.
-  const isFirstRenderDone = useDeferredValue(true, false);
   const selectDate = (nextDate: string) => navigation.setParams({ date: nextDate === today ? undefined : nextDate });
   // A day that was left open must not receive the next morning's breakfast.
   useEffect(() => subscribeToDateChanges(() => navigation.setParams({ date: undefined })), [navigation]);
@@ -77,7 +76,7 @@ export function NutritionScreen({ route, navigation }: TabScreenProps<'Nutrition
           renderStatus={(mealEntries) => <GroupSyncBadge type="meal" entities={mealEntries} />}
         />
         <WaterCard date={date} />
-        {isFirstRenderDone && (
+        <BelowFold>
           <WeekChartCard
             startDate={weekStart}
             days={days}
@@ -85,7 +84,7 @@ export function NutritionScreen({ route, navigation }: TabScreenProps<'Nutrition
             selectedDate={date}
             targetKcal={targets.kcal}
           />
-        )}
+        </BelowFold>
       </StorageLoadState>
     </Screen>
   );

@@ -4,10 +4,11 @@ import { findPlanWarnings } from '@ironweek/core/planner/plan-warnings';
 import { buildWeekView } from '@ironweek/core/planner/week-view';
 import { useNavigation } from '@react-navigation/native';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Banner } from '../../components/common/Banner';
+import { BelowFold } from '../../components/common/BelowFold';
 import { Text } from '../../components/common/Text';
 import { AdjustedWeekCard } from '../../components/planner/AdjustedWeekCard';
 import { commitMove } from '../../components/planner/commit-plan-changes';
@@ -28,8 +29,6 @@ export function PlanSection() {
   const navigation = useNavigation();
   const context = usePlannerContext();
   const injuries = useEntities('injury');
-  // The advice below the grid renders after the first paint.
-  const isFirstRenderDone = useDeferredValue(true, false);
   const [weekOffset, setWeekOffset] = useState(0);
   const [selectedDate, setSelectedDate] = useState<LocalDate | null>(null);
 
@@ -58,19 +57,17 @@ export function PlanSection() {
           action={{ label: t('planner.planWeek.title'), onPress: () => navigation.navigate('PlanWeek') }}
         />
       )}
-      {isFirstRenderDone && (
-        <>
-          <PlanWarnings context={context} warnings={warnings} />
-          <AdjustedWeekCard context={context} weekStart={weekStart} />
-          {weekOffset === 0 && <MissedWorkoutBanner context={context} />}
-          <MuscleSetsCard days={countedDays} />
-          <TrainingTimeCard days={days} />
-          <PlanTools />
-          <Text variant="caption" color="textSecondary" align="center">
-            {t('planner.dragHint')}
-          </Text>
-        </>
-      )}
+      <BelowFold>
+        <PlanWarnings context={context} warnings={warnings} />
+        <AdjustedWeekCard context={context} weekStart={weekStart} />
+        {weekOffset === 0 && <MissedWorkoutBanner context={context} />}
+        <MuscleSetsCard days={countedDays} />
+        <TrainingTimeCard days={days} />
+        <PlanTools />
+        <Text variant="caption" color="textSecondary" align="center">
+          {t('planner.dragHint')}
+        </Text>
+      </BelowFold>
       {selectedDate && <DaySheet date={selectedDate} onClose={() => setSelectedDate(null)} />}
     </ScrollView>
   );

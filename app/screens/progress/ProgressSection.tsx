@@ -1,9 +1,10 @@
 import { getWeekStart } from '@ironweek/core/dates/local-date';
 import { sumSessionsByWeek } from '@ironweek/core/progress/session-totals';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { BelowFold } from '../../components/common/BelowFold';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ProgressLinks } from '../../components/progress/overview/ProgressLinks';
 import { RecentActivity } from '../../components/progress/overview/RecentActivity';
@@ -30,8 +31,6 @@ export function ProgressSection() {
   const weekStart = getWeekStart(display.today, useFirstWeekday());
   const weeks = useMemo(() => sumSessionsByWeek(history.summaries, weekStart, WEEK_COUNT), [history, weekStart]);
   const currentWeek = weeks.at(-1);
-  // The cards below the weekly chart render after the first paint.
-  const isFirstRenderDone = useDeferredValue(true, false);
   const links = <ProgressLinks history={history} achievements={achievements} />;
 
   return (
@@ -41,8 +40,10 @@ export function ProgressSection() {
           <WeekSummaryCard streak={streak} week={currentWeek} unit={display.unit} />
           {links}
           <WeeklyTotalsCard weeks={weeks} unit={display.unit} />
-          {isFirstRenderDone && <RecentMusclesCard summaries={history.summaries} display={display} />}
-          {isFirstRenderDone && <RecentActivity log={log} achievements={achievements} />}
+          <BelowFold>
+            <RecentMusclesCard summaries={history.summaries} display={display} />
+            <RecentActivity log={log} achievements={achievements} />
+          </BelowFold>
         </>
       ) : (
         <>

@@ -6,9 +6,10 @@ import {
 } from '@ironweek/core/progress/exercise-history';
 import { listMeasuredPoints, listMeasures, type Measure } from '@ironweek/core/progress/exercise-measures';
 import type { PersonalRecord } from '@ironweek/core/records/schemas';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PeriodPills } from '../../charts/PeriodPills';
+import { BelowFold } from '../../common/BelowFold';
 import { Card } from '../../common/Card';
 import { Column } from '../../common/Stack';
 import { CardMenu } from '../CardMenu';
@@ -38,8 +39,6 @@ export function ExerciseProgress({ entries, records, display, onSelectSession, r
   const measure = measures.find((candidate) => candidate === selectedMeasure) ?? measures[0] ?? 'max_reps';
   const periodEntries = useMemo(() => filterByPeriod(entries, period, today), [entries, period, today]);
   const points = useMemo(() => listMeasuredPoints(periodEntries, measure, records), [periodEntries, measure, records]);
-  // The cards below the charts render after the first paint.
-  const isFirstRenderDone = useDeferredValue(true, false);
   const chart = { measure, points, display };
 
   const measureMenu = (
@@ -60,8 +59,8 @@ export function ExerciseProgress({ entries, records, display, onSelectSession, r
         </Card>
       </Column>
       <WorkloadCard entries={periodEntries} unit={unit} />
-      {isFirstRenderDone && entries[0] && (
-        <>
+      {entries[0] && (
+        <BelowFold>
           <RepMaxTable entries={entries} display={display} onSelectSession={onSelectSession} />
           <RecordTimeline
             records={records}
@@ -70,7 +69,7 @@ export function ExerciseProgress({ entries, records, display, onSelectSession, r
             onSelectSession={onSelectSession}
           />
           {renderFooter?.(chart)}
-        </>
+        </BelowFold>
       )}
     </>
   );
