@@ -1,4 +1,5 @@
-import { View, type ViewProps } from 'react-native';
+import { mapValues } from 'es-toolkit/object';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { createStyles } from '../../theme/create-styles';
 import type { Tone } from '../../theme/themes';
 import { radii, spacing } from '../../theme/tokens';
@@ -18,13 +19,15 @@ export function Card({ tone, padding = 'lg', onPress, style, ...props }: CardPro
   const styles = useStyles();
   const toneStyle =
     tone === 'raised' ? styles.raised : tone && { backgroundColor: tints[tone], borderColor: tintBorders[tone] };
-  const cardStyle = [styles.card, toneStyle, padding !== 'none' && { padding: spacing[padding] }, style];
+  const cardStyle = [styles.card, toneStyle, padding !== 'none' && paddingStyles[padding], style];
   return onPress ? (
     <PressableScale onPress={onPress} style={cardStyle} {...props} />
   ) : (
     <View style={cardStyle} {...props} />
   );
 }
+
+const paddingStyles = StyleSheet.create(mapValues(spacing, (padding) => ({ padding })));
 
 const useStyles = createStyles(({ colors }) => ({
   card: { borderRadius: radii.lg, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.card },

@@ -4,6 +4,7 @@ import { type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
+import { BelowFold } from '../../common/BelowFold';
 import { Button } from '../../common/Button';
 import { EmptyState } from '../../common/EmptyState';
 import { Screen } from '../../common/Screen';
@@ -64,7 +65,7 @@ export function LoggerBody({ logger, header, intro, actions, dock }: LoggerBodyP
           label={t('workout.logger.addExercises')}
           onPress={() => void openSheet(logger, { name: 'add' })}
         />
-        {actions}
+        <BelowFold>{actions}</BelowFold>
       </LoggerScrollView>
       <BottomPanel logger={logger} dock={dock} />
       <LoggerSheets logger={logger} />
