@@ -4,7 +4,7 @@ import { WORKOUT_PREVIEW_LENGTH } from '@ironweek/core/community/shared-training
 import { sql, type SQL } from 'drizzle-orm';
 import { definePreparedQuery, type Executor } from '../../database/database';
 import { buildPage, decodeCursor, timestampKeySchema } from '../../database/pagination';
-import { isPostUnhiddenOrOwn, isUserVisible } from '../access/visibility';
+import { isPostUnhiddenOrOwn, isPostVisible, isUserVisible } from '../access/visibility';
 import { selectPosts } from './post-query';
 import { follows, posts } from './tables';
 
@@ -18,6 +18,7 @@ const rowCount = sql`(select ${sql.placeholder('rowCount')}::int)`;
 const isAfterCursor = sql`(created_at, id) <
   ((select ${sql.placeholder('createdAt')}::timestamptz), (select ${sql.placeholder('id')}::uuid))`;
 const newestFirst = sql`order by created_at desc, id desc`;
+const followeeIds = sql`select followee_id as author_id from ${follows} where follower_id = (select ${viewerId}::uuid)`;
 
 /** Selects the newest `rowCount` of the posts that result from reading `postsPerAuthor` of each row of `authors`. */
 function mergeAuthorPosts(authors: SQL, postsPerAuthor: SQL): SQL {
@@ -38,19 +39,16 @@ function mergeAuthorPosts(authors: SQL, postsPerAuthor: SQL): SQL {
  *   it then merges the posts of those.
  */
 const pageIds = sql`
-  with authors as materialized (
-    select followee_id as author_id from ${follows}
-    where follower_id = (select ${viewerId}::uuid) and ${isUserVisible(viewerId, follows.followeeId)}
-    union all select ${viewerId}::uuid
-  ), scanned as materialized (
+  with scanned as materialized (
     select id from (
       select id, created_at, author_id, hidden from ${posts}
       where ${isAfterCursor} ${newestFirst} limit ${sql.raw(String(TIMELINE_SCAN_LENGTH))}
     ) as ${posts}
-    where (select count(*) from authors) >= ${TIMELINE_SCAN_MIN_AUTHORS}
-      -- "is true" keeps this a hashed filter; as a join, it would lose the order and read the whole scan.
-      and (author_id in (select author_id from authors)) is true and ${isPostUnhiddenOrOwn(viewerId)}
+    where exists (${followeeIds} offset ${sql.raw(String(TIMELINE_SCAN_MIN_AUTHORS - 1))})
+      and (author_id = ${viewerId} or author_id in (${followeeIds})) and ${isPostVisible(viewerId)}
     ${newestFirst} limit ${rowCount}
+  ), authors as (
+    ${followeeIds} and ${isUserVisible(viewerId, follows.followeeId)} union all select ${viewerId}::uuid
   ), leading_authors as (${mergeAuthorPosts(sql`authors`, sql`1`)}),
   merged as (${mergeAuthorPosts(sql`leading_authors`, rowCount)})
   select case when (select count(*) from scanned) = ${rowCount}

@@ -1,6 +1,6 @@
 import type { SharedExercise, SharedRecord, SharedWorkout } from '@ironweek/core/community/shared-training';
 import { MEASURED_KIND_ORDER } from '@ironweek/core/workout/record-significance';
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { buildJsonObject, selectJsonArray } from '../../database/json';
 import { personalRecords } from '../progress/tables';
 import { exerciseSummaries, sessionSummaries } from '../sessions/tables';
@@ -60,10 +60,13 @@ export function buildAttachmentFields(limit: ItemLimit) {
   const isShared = sql`${posts.sessionId} is not null and ${privacySettings.showWorkouts}`;
   const fromSession = sql`from ${sessionSummaries}
     where ${sessionSummaries.id} = ${posts.sessionId} and ${sessionSummaries.userId} = ${posts.authorId}`;
-  const records = selectSharedRecords(eq(personalRecords.sessionId, sessionSummaries.id), limit);
+  // "is true" keeps the planner from reading all of the author's records through an index on `userId`.
+  const isAuthorsRecord = sql`${personalRecords.sessionId} = ${posts.sessionId}
+    and (${personalRecords.userId} = ${posts.authorId}) is true`;
+  const records = selectSharedRecords(isAuthorsRecord, limit);
   return {
     workout: sql<SharedWorkout | null>`case when ${isShared} then (select ${buildSharedWorkout(limit)} ${fromSession}) end`,
     records: sql<SharedRecord[]>`coalesce(
-      case when ${isShared} and ${privacySettings.showPRs} then (select ${records} ${fromSession}) end, '[]')`,
+      case when ${isShared} and ${privacySettings.showPRs} then ${records} end, '[]')`,
   };
 }
