@@ -14,6 +14,8 @@ import { ApiError } from './api-error';
 import { getScopeKey, requestClientApi } from './coach-clients';
 import { queryClient } from './query-client';
 
+const HISTORY_TIMEOUT_MS = 120_000;
+
 type DateFilter = { from?: LocalDate; to?: LocalDate };
 
 /** Follows `nextCursor` to the end, and returns the first page with the items of all pages. */
@@ -40,9 +42,13 @@ export function useClientTrainingQuery(clientId: string) {
     async queryFn({ signal }) {
       const [training, summaries] = await Promise.all([
         requestClientApi<ClientTraining>(clientId, { url: '/training', signal }),
-        fetchAllPages<Page<SessionSummary>>(clientId, '/session-summaries', signal),
+        requestClientApi<SessionSummary[]>(clientId, {
+          url: '/session-summaries',
+          timeout: HISTORY_TIMEOUT_MS,
+          signal,
+        }),
       ]);
-      return { ...training, summaries: summaries.items.sort(compareSessions) };
+      return { ...training, summaries: summaries.sort(compareSessions) };
     },
   });
 }

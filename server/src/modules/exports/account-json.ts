@@ -1,22 +1,13 @@
 import { userSchema } from '@ironweek/core/accounts/user';
-import { ENTITY_TYPES, type EntityType } from '@ironweek/core/sync/registry';
+import { ENTITY_TYPES } from '@ironweek/core/sync/registry';
 import { and, eq, getTableColumns } from 'drizzle-orm';
+import { generateJsonArray } from '../../common/generate-json-array';
 import type { Executor } from '../../database/database';
 import { getUser } from '../accounts/users';
-import { readEntityPages } from './entity-pages';
+import { readEntityPages } from '../sync/entity-pages';
 import { TABLE_EXPORTS } from './exported-tables';
 
 const FORMAT_VERSION = 1;
-
-async function* generateEntityArray(executor: Executor, userId: string, type: EntityType): AsyncGenerator<string> {
-  let separator = '';
-  yield '[';
-  for await (const entities of readEntityPages(executor, userId, type)) {
-    yield separator + entities.map((entity) => JSON.stringify(entity)).join(',\n');
-    separator = ',\n';
-  }
-  yield ']';
-}
 
 /** Yields everything that the user owns as one JSON document, without holding it in memory. */
 export async function* generateAccountJson(executor: Executor, userId: string): AsyncGenerator<string> {
@@ -32,7 +23,7 @@ export async function* generateAccountJson(executor: Executor, userId: string): 
   yield ',\n"entities":{';
   for (const [index, type] of ENTITY_TYPES.entries()) {
     yield `${index > 0 ? ',' : ''}\n"${type}":`;
-    yield* generateEntityArray(executor, userId, type);
+    yield* generateJsonArray(readEntityPages(executor, userId, type));
   }
   yield '}}\n';
 }

@@ -5,7 +5,7 @@ import { resolveLoadType } from '@ironweek/core/sessions/session-summary';
 import { type Options, stringify } from 'csv-stringify/sync';
 import { iterateCooperatively } from '../../common/iterate-cooperatively';
 import type { Executor } from '../../database/database';
-import { readEntityPages } from './entity-pages';
+import { readEntityPages } from '../sync/entity-pages';
 import { escapeCell, WORKOUT_CSV_HEADERS } from './workout-csv-format';
 
 type Row = Partial<Record<keyof typeof WORKOUT_CSV_HEADERS, string | number | null>>;

@@ -1,7 +1,7 @@
 import { MAX_PAGE_SIZE } from '@ironweek/core/common/pagination';
 import type { Entity, EntityType } from '@ironweek/core/sync/registry';
 import type { Executor } from '../../database/database';
-import { listEntityPage } from '../sync/queries';
+import { listEntityPage } from './queries';
 
 /** Yields all of the user's entities of `type`, latest first. No connection is held while the client reads a page. */
 export async function* readEntityPages<Type extends EntityType>(
