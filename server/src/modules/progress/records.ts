@@ -1,7 +1,12 @@
 import { timestampSchema, uuidSchema } from '@ironweek/core/common/field-schemas';
 import type { Page, PageQuery } from '@ironweek/core/common/pagination';
 import { exerciseIdSchema } from '@ironweek/core/exercises/schemas';
-import { derivePersonalRecords, indexCurrentRecords } from '@ironweek/core/records/personal-records';
+import {
+  derivePersonalRecords,
+  deriveSessionRecords,
+  indexCurrentRecords,
+  type RecordSource,
+} from '@ironweek/core/records/personal-records';
 import { recordKindSchema } from '@ironweek/core/records/schemas';
 import { and, desc, eq, gte, lt, sql } from 'drizzle-orm';
 import { z } from 'zod';
@@ -12,6 +17,14 @@ import { exerciseSummaries } from '../sessions/tables';
 import { personalRecords } from './tables';
 
 export type RecordRow = typeof personalRecords.$inferSelect;
+
+interface HistoryChange {
+  exerciseIds: readonly string[];
+  /** Of the earliest session that was added or removed. */
+  startedAt: string;
+  addedSummaries: readonly RecordSource[];
+  hasRemovedRecords: boolean;
+}
 
 const userIdParameter = sql.placeholder('userId');
 const exerciseIdsParameter = sql`${sql.placeholder('exerciseIds')}::text[]`;
@@ -112,14 +125,17 @@ const selectRecordPage = definePreparedVariants('select_record_page', (executor,
 export async function replayRecords(
   transaction: Executor,
   userId: string,
-  exerciseIds: readonly string[],
-  startedAt: string,
+  { exerciseIds, startedAt, addedSummaries, hasRemovedRecords }: HistoryChange,
 ): Promise<void> {
   const parameters = { userId, exerciseIds, startedAt };
-  const priorRecords = await getPriorRecordsQuery(transaction).execute(parameters);
+  const priorRecords = indexCurrentRecords(await getPriorRecordsQuery(transaction).execute(parameters));
+  // Records only improve, so a session that beats none of `priorRecords` changes no later record either.
+  const canSetRecords = addedSummaries.some((summary) => deriveSessionRecords(summary, priorRecords).length > 0);
+  if (!canSetRecords && !hasRemovedRecords) return;
+
   const summaries = await getLaterSummariesQuery(transaction).execute(parameters);
   const sources = summaries.map(({ exercise, ...session }) => ({ ...session, exercises: [exercise] }));
-  const records = derivePersonalRecords(sources, indexCurrentRecords(priorRecords));
+  const records = derivePersonalRecords(sources, priorRecords);
   await getDeleteLaterRecordsQuery(transaction).execute(parameters);
   await insertRecords(
     transaction,

@@ -46,12 +46,17 @@ export const sessionHooks: EntityHooks<'session'> = {
     const latestSession = affectedSessions.at(-1);
     if (!earliestSession || !latestSession) return;
 
-    await deleteSummaries(
+    const hasRemovedRecords = await deleteSummaries(
       transaction,
       removedSessions.map((session) => session.id),
     );
-    await insertSummaries(transaction, user.id, addedSessions);
-    await replayRecords(transaction, user.id, listExerciseIds(affectedSessions), earliestSession.startedAt);
+    const addedSummaries = await insertSummaries(transaction, user.id, addedSessions);
+    await replayRecords(transaction, user.id, {
+      exerciseIds: listExerciseIds(affectedSessions),
+      startedAt: earliestSession.startedAt,
+      addedSummaries,
+      hasRemovedRecords,
+    });
     // `PUT /sessions/:id` unlocks achievements itself, because its response needs the result.
     if (context.origin === 'server') await unlockAchievements(context, getUnlockTime(latestSession));
   },

@@ -2,10 +2,11 @@ import { getCatalogExercise } from '@ironweek/catalog/exercises/exercise-catalog
 import type { LoadType } from '@ironweek/core/exercises/taxonomy';
 import { getExerciseBest } from '@ironweek/core/records/exercise-bests';
 import type { Session } from '@ironweek/core/sessions/schemas';
-import { summarizeSession } from '@ironweek/core/sessions/session-summary';
+import { type SessionSummary, summarizeSession } from '@ironweek/core/sessions/session-summary';
 import { and, eq, sql } from 'drizzle-orm';
 import { defineBulkInsert } from '../../database/bulk-insert';
 import { definePreparedQuery, type Executor } from '../../database/database';
+import { personalRecords } from '../progress/tables';
 import { exerciseSummaries, sessionSummaries } from './tables';
 
 const insertSessionRows = defineBulkInsert(sessionSummaries, (executor, selectRows) =>
@@ -20,6 +21,9 @@ const getDeleteQuery = definePreparedQuery((executor) =>
   executor
     .delete(sessionSummaries)
     .where(sql`${sessionSummaries.id} = any(${sql.placeholder('sessionIds')})`)
+    .returning({
+      hadRecords: sql<boolean>`exists (select from ${personalRecords} where session_id = ${sessionSummaries.id})`,
+    })
     .prepare('delete_session_summaries'),
 );
 
@@ -28,7 +32,7 @@ export async function insertSummaries(
   transaction: Executor,
   userId: string,
   sessions: readonly Session[],
-): Promise<void> {
+): Promise<SessionSummary[]> {
   const summaries = sessions.map((session) => summarizeSession(session, getCatalogExercise));
   await insertSessionRows(
     transaction,
@@ -43,11 +47,13 @@ export async function insertSummaries(
       }),
     ),
   );
+  return summaries;
 }
 
-/** Cascades to the sessions' exercise summaries and personal records. */
-export async function deleteSummaries(transaction: Executor, sessionIds: readonly string[]): Promise<void> {
-  if (sessionIds.length > 0) await getDeleteQuery(transaction).execute({ sessionIds });
+/** Cascades to the sessions' exercise summaries and personal records. Returns whether they had any records. */
+export async function deleteSummaries(transaction: Executor, sessionIds: readonly string[]): Promise<boolean> {
+  const rows = sessionIds.length > 0 ? await getDeleteQuery(transaction).execute({ sessionIds }) : [];
+  return rows.some((row) => row.hadRecords);
 }
 
 /** Returns the load type with which the exercise was first logged, or undefined when it never was. */
