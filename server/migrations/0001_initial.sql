@@ -295,6 +295,7 @@ CREATE TABLE "synced_entities" (
 	"revision" bigint NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"entity" jsonb,
+	"byte_count" integer NOT NULL,
 	"sort_key" text NOT NULL,
 	"date" date,
 	CONSTRAINT "synced_entities_user_id_type_key_pk" PRIMARY KEY("user_id","type","key")

@@ -6,6 +6,7 @@ import type { Executor } from '../../database/database';
 import { decodeCursor, encodeCursor } from '../../database/pagination';
 import { getUser } from '../accounts/users';
 import { countUnreadNotifications } from '../notifications/inbox';
+import { buildPageFields } from './queries';
 import { syncedEntities } from './tables';
 
 const cursorSchema = z.tuple([z.string(), z.int().min(0)]);
@@ -20,20 +21,22 @@ export async function listChanges(
   const user = await getUser(executor, userId);
   const startRevision = cursorEpoch === user.syncEpoch ? cursorRevision : 0;
 
-  const { type, key, revision, updatedAt, entity } = syncedEntities;
+  const { type, key, revision, updatedAt } = syncedEntities;
   const matchLaterRows = (lastRevision: number) => and(eq(syncedEntities.userId, userId), gt(revision, lastRevision));
   const rows = await executor
-    .select({ type, key, revision, updatedAt, entity })
+    .select({ type, key, revision, updatedAt, ...buildPageFields([revision]) })
     .from(syncedEntities)
     .where(matchLaterRows(startRevision))
     .orderBy(revision)
     .limit(limit);
 
-  const endRevision = rows.at(-1)?.revision ?? startRevision;
-  const remainingCount = rows.length < limit ? 0 : await executor.$count(syncedEntities, matchLaterRows(endRevision));
+  const items = rows.flatMap(({ fitsPage, ...row }) => (fitsPage ? [{ ...row, deleted: row.entity === null }] : []));
+  const isLastPage = rows.length < limit && items.length === rows.length;
+  const endRevision = items.at(-1)?.revision ?? startRevision;
+  const remainingCount = isLastPage ? 0 : await executor.$count(syncedEntities, matchLaterRows(endRevision));
   const syncCursor = encodeCursor([user.syncEpoch, endRevision]);
   return {
-    items: rows.map((row) => ({ ...row, deleted: row.entity === null })),
+    items,
     nextCursor: remainingCount > 0 ? syncCursor : null,
     syncCursor,
     syncEpoch: user.syncEpoch,

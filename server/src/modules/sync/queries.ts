@@ -3,9 +3,9 @@ import type { Page, PageQuery } from '@ironweek/core/common/pagination';
 import type { LocalDate } from '@ironweek/core/dates/local-date';
 import type { EntityVersion } from '@ironweek/core/sync/changes';
 import type { Entity, EntityType } from '@ironweek/core/sync/registry';
-import { and, eq, gte, isNotNull, lte, type Placeholder, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gte, isNotNull, lte, type Placeholder, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
-import { definePreparedQuery, definePreparedVariants, type Executor } from '../../database/database';
+import { definePreparedQuery, definePreparedVariants, type Executor, type Placeholders } from '../../database/database';
 import { buildPage, defineKeyset } from '../../database/pagination';
 import { syncedEntities } from './tables';
 
@@ -14,6 +14,9 @@ export interface DateRange {
   from?: LocalDate;
   to?: LocalDate;
 }
+
+/** A page ends with the entity that reaches this size. One session can have almost as many bytes. */
+export const MAX_PAGE_BYTES = 1_000_000;
 
 const sortKeyPartSchema = createTextSchema(1, 100);
 const keyset = defineKeyset(
@@ -32,6 +35,14 @@ export function matchDateRange({
   to,
 }: Partial<Record<keyof DateRange, LocalDate | Placeholder>>): SQL | undefined {
   return and(from ? gte(syncedEntities.date, from) : undefined, to ? lte(syncedEntities.date, to) : undefined);
+}
+
+/** Selects `entity` until the rows before it in `orderBy` reach `MAX_PAGE_BYTES`. From there on, `fitsPage` is false. */
+export function buildPageFields(orderBy: SQLWrapper[]) {
+  const { byteCount, entity } = syncedEntities;
+  const totalBytes = sql`sum(${byteCount}) over (order by ${sql.join(orderBy, sql`, `)} rows unbounded preceding)`;
+  const fitsPage = sql<boolean>`${totalBytes} - ${byteCount} < ${MAX_PAGE_BYTES}`;
+  return { fitsPage, entity: sql<Entity | null>`case when ${fitsPage} then ${entity} end` };
 }
 
 // One lookup per key: with stale statistics, as after an import, `key = any(…)` scans all of the user's rows.
@@ -70,18 +81,23 @@ export async function findEntity<Type extends EntityType>(
   return (await findVersions(executor, userId, type, [key])).get(key)?.entity ?? undefined;
 }
 
-// A `rowCount` of null selects all rows.
+function matchListedEntities(placeholders: Placeholders): SQL | undefined {
+  return and(matchEntities(sql.placeholder('userId'), sql.placeholder('type')), matchDateRange(placeholders));
+}
+
 const selectEntities = definePreparedVariants('select_entities', (executor, placeholders) =>
   executor
-    .select({ key: syncedEntities.key, sortKey: syncedEntities.sortKey, entity: syncedEntities.entity })
+    .select({ entity: syncedEntities.entity })
     .from(syncedEntities)
-    .where(
-      and(
-        matchEntities(sql.placeholder('userId'), sql.placeholder('type')),
-        matchDateRange(placeholders),
-        keyset.buildPreparedCondition(placeholders),
-      ),
-    )
+    .where(matchListedEntities(placeholders))
+    .orderBy(...keyset.orderBy),
+);
+
+const selectEntityPage = definePreparedVariants('select_entity_page', (executor, placeholders) =>
+  executor
+    .select({ key: syncedEntities.key, sortKey: syncedEntities.sortKey, ...buildPageFields(keyset.orderBy) })
+    .from(syncedEntities)
+    .where(and(matchListedEntities(placeholders), keyset.buildPreparedCondition(placeholders)))
     .orderBy(...keyset.orderBy)
     .limit(sql.placeholder('rowCount')),
 );
@@ -93,9 +109,7 @@ export async function listEntities<Type extends EntityType>(
   type: Type,
   { from, to }: DateRange = {},
 ): Promise<Entity<Type>[]> {
-  return (await selectEntities(executor, { userId, type, from, to, rowCount: null })).map(
-    (row) => row.entity as Entity<Type>,
-  );
+  return (await selectEntities(executor, { userId, type, from, to })).map((row) => row.entity as Entity<Type>);
 }
 
 /** Lists one page of entities, latest first by the type's `sortField`. */
@@ -106,7 +120,8 @@ export async function listEntityPage<Type extends EntityType>(
   { from, to, cursor, limit }: PageQuery & DateRange,
 ): Promise<Page<Entity<Type>>> {
   const values = { userId, type, from, to, rowCount: limit + 1, ...keyset.buildValues(cursor) };
-  const rows = await selectEntities(executor, values);
-  const { items, nextCursor } = buildPage(rows, limit, (row) => [row.sortKey, row.key]);
+  const rows = await selectEntityPage(executor, values);
+  const itemCount = Math.min(limit, rows.filter((row) => row.fitsPage).length);
+  const { items, nextCursor } = buildPage(rows, itemCount, (row) => [row.sortKey, row.key]);
   return { items: items.map((row) => row.entity as Entity<Type>), nextCursor };
 }

@@ -7,6 +7,7 @@ import { createTestServer } from '@ironweek/test/server/test-server';
 import { createTestUser } from '@ironweek/test/server/test-user';
 import { range } from 'es-toolkit/math';
 import { describe, expect, it } from 'vitest';
+import { MAX_PAGE_BYTES } from './queries';
 import { saveEntities } from './service';
 
 type Change = ChangePage['items'][number];
@@ -122,6 +123,17 @@ describe('/plan', () => {
     expect((await user.get('/plan?date=2024-06-01')).body).toMatchObject({ effectiveDate: '2024-01-01' });
     expect(await listAllItems(user, '/plan/versions')).toHaveLength(3);
   });
+});
+
+it.each(['/sync/changes', '/sessions'])('GET %s ends a page at MAX_PAGE_BYTES, and loses no entity', async (path) => {
+  const user = await createTestUser(server);
+  const exercises = range(100).map((exerciseIndex) => ({ exerciseIndex, exerciseId: 'push-up', notes: 'ä'.repeat(2000) }));
+  const sessions = range(7).map(() => buildEntity('session', { state: 'discarded', exercises }));
+  await server.database.transaction((transaction) => saveEntities(transaction, user.id, 'session', sessions));
+  const expectedLength = Math.ceil(MAX_PAGE_BYTES / Buffer.byteLength(JSON.stringify(sessions[0])));
+
+  expect((await user.get<{ items: unknown[] }>(path)).body.items).toHaveLength(expectedLength);
+  expect(await listAllItems(user, path, 100)).toHaveLength(sessions.length);
 });
 
 describe('GET /sync/changes', () => {

@@ -39,6 +39,7 @@ const upsertRows = defineBulkInsert(syncedEntities, (executor, selectRows) =>
         revision: sql`excluded.revision`,
         updatedAt: sql`excluded.updated_at`,
         entity: sql`excluded.entity`,
+        byteCount: sql`excluded.byte_count`,
         sortKey: sql`excluded.sort_key`,
         date: sql`excluded.date`,
       },
@@ -60,6 +61,7 @@ function buildRow(userId: string, change: EntityChange, revision: number): typeo
     revision,
     updatedAt,
     entity,
+    byteCount: Buffer.byteLength(JSON.stringify(entity)),
     sortKey: String(fields[sortField] ?? updatedAt),
     date,
   };

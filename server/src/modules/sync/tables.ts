@@ -1,6 +1,6 @@
 import type { Entity, EntityType } from '@ironweek/core/sync/registry';
 import { sql } from 'drizzle-orm';
-import { bigint, date, index, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { bigint, date, index, integer, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { isoTimestamp } from '../../database/columns';
 import { defineUserIdColumn } from '../accounts/tables';
 
@@ -17,6 +17,8 @@ export const syncedEntities = pgTable(
     updatedAt: isoTimestamp().notNull(),
     /** Null for a tombstone. */
     entity: jsonb().$type<Entity>(),
+    /** The size of `entity` as JSON, by which a page is bounded before its entities are read. */
+    byteCount: integer().notNull(),
     /** The value of the type's `sortField`. */
     sortKey: text().notNull(),
     /** The entity's `date` field, if it has one. */
