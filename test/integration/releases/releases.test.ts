@@ -6,13 +6,16 @@ import { prepareDatabase } from '@ironweek/server/database/prepare-database';
 import { refreshTokens } from '@ironweek/server/modules/accounts/tables';
 import { syncedEntities } from '@ironweek/server/modules/sync/tables';
 import { sql } from 'drizzle-orm';
-import { describe, expect, inject, it } from 'vitest';
+import { describe, expect, inject, it, vi } from 'vitest';
 import { deriveUniqueDatabaseUrl } from '../../server/temporary-databases';
 import { createTestServer } from '../../server/test-server';
 import { createSignedInPhone } from '../sync/test-phone';
 import { dumpDatabase, restoreDatabase } from './database-fixture';
 import { launchPhone, readPhoneState } from './phone-fixture';
 import { listReleaseVersions, readReleaseFile } from './release-files';
+
+// The stores' hooks import this package, which Node cannot load. No hook runs here.
+vi.mock('@react-navigation/native', () => ({}));
 
 describe.each(await listReleaseVersions())('the data of release %s', async (version) => {
   const databaseFixture = await readReleaseFile(version, 'database');

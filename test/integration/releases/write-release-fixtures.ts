@@ -1,5 +1,5 @@
 import { workoutDraftStore } from '@ironweek/app/store/workout-draft';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { buildEntity } from '../../fixtures/entities';
 import { BENCH_PRESS_ID, buildSessionOn, buildSet } from '../../fixtures/training-history';
 import { buildRoutineDraft } from '../../fixtures/workout-drafts';
@@ -10,6 +10,9 @@ import { createSignedInPhone, type TestPhone } from '../sync/test-phone';
 import { dumpDatabase } from './database-fixture';
 import { dumpPhone, launchPhone, readPhoneState, runWithStores } from './phone-fixture';
 import { writeReleaseFiles } from './release-files';
+
+// The stores' hooks import this package, which Node cannot load. No hook runs here.
+vi.mock('@react-navigation/native', () => ({}));
 
 const server = await createTestServer({ adapters: fakeServerAdapters });
 

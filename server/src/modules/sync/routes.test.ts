@@ -127,7 +127,11 @@ describe('/plan', () => {
 
 it.each(['/sync/changes', '/sessions'])('GET %s ends a page at MAX_PAGE_BYTES, and loses no entity', async (path) => {
   const user = await createTestUser(server);
-  const exercises = range(100).map((exerciseIndex) => ({ exerciseIndex, exerciseId: 'push-up', notes: 'ä'.repeat(2000) }));
+  const exercises = range(100).map((exerciseIndex) => ({
+    exerciseIndex,
+    exerciseId: 'push-up',
+    notes: 'ä'.repeat(2000),
+  }));
   const sessions = range(7).map(() => buildEntity('session', { state: 'discarded', exercises }));
   await server.database.transaction((transaction) => saveEntities(transaction, user.id, 'session', sessions));
   const expectedLength = Math.ceil(MAX_PAGE_BYTES / Buffer.byteLength(JSON.stringify(sessions[0])));
