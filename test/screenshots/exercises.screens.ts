@@ -47,6 +47,7 @@ defineScreens('exercises', [
     name: 'picker-preview',
     async steps({ page, phone, capture }) {
       await openPickerForNewRoutine(phone, 'Plank');
+      await getExerciseSearch(page).fill('bench');
       await getExerciseItem(page, 'Bench press', 'checkbox').click();
       await capture('picker');
       await page.getByRole('button', { name: 'How to do Bench press' }).click();
