@@ -32,6 +32,7 @@ describe('resolveExerciseName', () => {
     ['  PUSHUPS ', 'push-up'],
     ['Face Pull (Custom)', 'face-pull'],
     ['Elevacao Lateral (Halter)', 'dumbbell-lateral-raise'],
+    ['Standing Barbell Shoulder Press', 'barbell-overhead-press'],
   ])('resolves %j to %s', (name, expectedId) => {
     expect(resolveExerciseName(name)?.id).toBe(expectedId);
   });

@@ -72,7 +72,7 @@ export const CARDIO_DEFINITIONS: ExerciseDefinition[] = [
     ...treadmillRun,
     id: 'stationary-bike',
     name: 'Exercise bike',
-    aliases: ['Stationary bike', 'Indoor cycling', 'Spin bike'],
+    aliases: ['Stationary bike', 'Indoor cycling', 'Spin bike', 'Spinning'],
     primaryMuscles: ['quadriceps'],
     secondaryMuscles: ['glutes', 'hamstrings', 'calves'],
     stressedBodyAreas: ['knee', 'hip', 'calf', 'ankle'],

@@ -30,7 +30,7 @@ const tricepsDip: ExerciseDefinition = {
   ...chestDip,
   id: 'triceps-dip',
   name: 'Triceps dip',
-  aliases: ['Dip', 'Parallel bar dip'],
+  aliases: ['Dip', 'Parallel bar dip', 'Parallel bar triceps dip'],
   primaryMuscles: ['triceps'],
   secondaryMuscles: ['chest', 'front_deltoids'],
   cues: { ...chestDip.cues, Lower: 'Stay upright, elbows straight back' },

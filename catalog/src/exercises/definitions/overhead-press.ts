@@ -4,6 +4,7 @@ const overheadPress: ExerciseDefinition = {
   id: 'barbell-overhead-press',
   name: 'Overhead press',
   aliases: [
+    'Standing barbell shoulder press',
     'OHP',
     'Military press',
     'Strict press',

@@ -3,7 +3,7 @@ import type { ExerciseDefinition } from '../catalog-exercise';
 const straightArmPulldown: ExerciseDefinition = {
   id: 'straight-arm-pulldown',
   name: 'Straight-arm pulldown',
-  aliases: ['Straight-arm lat pulldown', 'Cable pullover', 'Lat prayer'],
+  aliases: ['Straight-arm lat pulldown', 'Cable pullover', 'Lat prayer', 'Rope straight-arm pulldown'],
   primaryMuscles: ['lats'],
   secondaryMuscles: ['triceps', 'chest'],
   equipment: ['cable'],
