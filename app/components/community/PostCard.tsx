@@ -82,5 +82,5 @@ const styles = StyleSheet.create({
   link: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
   commentLink: { gap: 6, marginLeft: 'auto' },
   latestComment: { gap: spacing.sm, marginTop: -spacing.sm },
-  smallText: { flexShrink: 1, fontSize: 13, lineHeight: 18 },
+  smallText: { flexShrink: 1, minWidth: 0, fontSize: 13, lineHeight: 18 },
 });

@@ -3,16 +3,15 @@ import {
   inviteCodeInputSchema,
   MAX_INVITE_CODE_INPUT_LENGTH,
 } from '@ironweek/core/coach/invite-codes';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { LinkHeading } from '../../components/coach/link/LinkHeading';
 import { BackHeader } from '../../components/common/BackHeader';
-import { Banner } from '../../components/common/Banner';
 import { SubmitButton } from '../../components/common/form/BoundFields';
 import { createSchemaValidation } from '../../components/common/form/schema-validation';
 import { useAppForm } from '../../components/common/form/use-app-form';
+import { OfflineBanner } from '../../components/common/OfflineBanner';
 import { Screen } from '../../components/common/Screen';
 import { Text } from '../../components/common/Text';
 import type { ScreenProps } from '../../navigation/param-lists';
@@ -43,7 +42,7 @@ export function CoachCodeScreen({ navigation }: ScreenProps<'CoachCode'>) {
   );
   return (
     <Screen header={<BackHeader title={t('coach.code.title')} />} footer={footer}>
-      {!isOnline && <Banner tone="warning" icon={WifiOff} title={t('common.offline.title')} />}
+      {!isOnline && <OfflineBanner />}
       <LinkHeading title={t('coach.code.heading')} message={t('coach.code.intro')} />
       <form.AppField name="code">
         {(field) => (

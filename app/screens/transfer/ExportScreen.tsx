@@ -10,10 +10,10 @@ import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { showFailureToast } from '../../components/common/failure-toast';
 import { IconTile } from '../../components/common/IconTile';
+import { OfflineBanner } from '../../components/common/OfflineBanner';
 import { Screen } from '../../components/common/Screen';
 import { Column, Row } from '../../components/common/Stack';
 import { Text } from '../../components/common/Text';
-import { OfflineNotice } from '../../components/transfer/OfflineNotice';
 import { getPlatform } from '../../platform/current-platform';
 import { downloadExport } from '../../services/api/transfer';
 import { syncNow, useIsOnline, useQueueCounts } from '../../store/sync-status';
@@ -66,7 +66,7 @@ export function ExportScreen() {
   const unsyncedCount = pendingCount + failedCount;
   return (
     <Screen header={<BackHeader title={t('transfer.export.title')} />}>
-      {!isOnline && <OfflineNotice />}
+      {!isOnline && <OfflineBanner />}
       {isOnline && unsyncedCount > 0 && (
         <Banner
           tone="warning"

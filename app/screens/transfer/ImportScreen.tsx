@@ -3,12 +3,12 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '../../components/common/BackHeader';
 import { Button } from '../../components/common/Button';
+import { OfflineBanner } from '../../components/common/OfflineBanner';
 import { Screen } from '../../components/common/Screen';
 import { Column } from '../../components/common/Stack';
 import { Text } from '../../components/common/Text';
 import { ExportInstructions } from '../../components/transfer/ExportInstructions';
 import { pickImportFile } from '../../components/transfer/import-actions';
-import { OfflineNotice } from '../../components/transfer/OfflineNotice';
 import { PastImports } from '../../components/transfer/PastImports';
 import type { ScreenProps } from '../../navigation/param-lists';
 import { useIsOnline } from '../../store/sync-status';
@@ -24,7 +24,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
         <Button icon={FolderOpen} label={t('transfer.start.chooseFile')} disabled={!isOnline} onPress={chooseFile} />
       }
     >
-      {!isOnline && <OfflineNotice />}
+      {!isOnline && <OfflineBanner />}
       <Column gap="xs">
         <Text variant="value">{t('transfer.start.heading')}</Text>
         <Text color="textSecondary">{t('transfer.start.message')}</Text>

@@ -4,13 +4,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '../../components/common/BackHeader';
 import { Button } from '../../components/common/Button';
+import { OfflineBanner } from '../../components/common/OfflineBanner';
 import { Screen } from '../../components/common/Screen';
 import { type ChosenMatches, ExerciseMatchList } from '../../components/transfer/ExerciseMatchList';
 import { FlaggedValueList } from '../../components/transfer/FlaggedValueList';
 import { ImportPreview } from '../../components/transfer/ImportPreview';
 import { ImportProgress } from '../../components/transfer/ImportProgress';
 import type { OptionsProps } from '../../components/transfer/ImportQuestion';
-import { OfflineNotice } from '../../components/transfer/OfflineNotice';
 import { useImport } from '../../components/transfer/use-import';
 import { useAndroidBackButton } from '../../hooks/use-android-back-button';
 import { useUnsavedChangesGuard } from '../../hooks/use-unsaved-changes-guard';
@@ -69,7 +69,7 @@ export function ImportSteps({
 
   function renderFooter() {
     if (report.sessionCount === 0) return <Button label={t('transfer.preview.chooseAnother')} onPress={onChooseFile} />;
-    if (!isOnline) return <OfflineNotice />;
+    if (!isOnline) return <OfflineBanner />;
     if (isLastStep) {
       const workouts = t('transfer.workoutCount', { count: report.sessionCount });
       return <Button label={t('transfer.submit', { workouts })} onPress={submitImport} />;

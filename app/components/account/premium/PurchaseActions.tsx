@@ -9,6 +9,7 @@ import { useIsOnline } from '../../../store/sync-status';
 import { sizes } from '../../../theme/tokens';
 import { Banner } from '../../common/Banner';
 import { Button } from '../../common/Button';
+import { OfflineBanner } from '../../common/OfflineBanner';
 import { SkeletonList } from '../../common/Skeleton';
 import { Text } from '../../common/Text';
 
@@ -56,7 +57,7 @@ export function PurchaseActions({ billing }: { billing: Billing }) {
       </>
     );
   }
-  if (!isOnline) return <Banner tone="warning" icon={CloudOff} title={t('common.offline.title')} />;
+  if (!isOnline) return <OfflineBanner />;
   if (offerQuery.isPending) return <SkeletonList rowCount={2} rowHeight={sizes.button} />;
   if (!offerQuery.data) {
     const retryAction = { label: t('common.retry'), onPress: () => void offerQuery.refetch() };

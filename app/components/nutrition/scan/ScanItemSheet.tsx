@@ -5,6 +5,7 @@ import { macrosSchema } from '@ironweek/core/nutrition/schemas';
 import { omit } from 'es-toolkit/object';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { confirmDiscardChanges } from '../../../hooks/use-unsaved-changes-guard';
 import { useAppForm } from '../../common/form/use-app-form';
 import { Sheet } from '../../common/Sheet';
 import { createFoodLabelValidation, FoodLabelFields, type FoodLabelValues } from '../FoodLabelFields';
@@ -43,11 +44,15 @@ export function ScanItemSheet({ item, onSave, onClose }: ScanItemSheetProps) {
     for (const field of MACRO_FIELDS) form.setFieldValue(field, label[field]);
   }
 
+  async function requestClose() {
+    if (form.state.isDefaultValue || (await confirmDiscardChanges())) onClose();
+  }
+
   return (
     <Sheet
       isOpen
       title={t('nutrition.scan.editItem')}
-      onClose={onClose}
+      onClose={requestClose}
       footer={
         <form.AppForm>
           <form.SubmitButton label={t('common.done')} />

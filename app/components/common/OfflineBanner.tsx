@@ -1,8 +1,9 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../common/Banner';
+import { Banner } from './Banner';
 
-export function OfflineNotice() {
+/** For a screen that keeps its content offline. `OfflineState` replaces the content. */
+export function OfflineBanner() {
   const { t } = useTranslation();
   return (
     <Banner tone="warning" icon={WifiOff} title={t('common.offline.title')} message={t('common.offline.message')} />
