@@ -48,7 +48,7 @@ export function NutritionScreen({ route, navigation }: TabScreenProps<'Nutrition
         <Pill
           label={t('common.today')}
           aria-label={t('nutrition.day.backToToday')}
-          isSelected
+          icon={Undo2}
           onPress={() => selectDate(today)}
         />
       )}
