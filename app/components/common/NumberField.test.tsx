@@ -94,13 +94,13 @@ describe('WeightField', () => {
     render(<WeightField label="Amount" valueKg={100} onChange={onChange} />);
     fireEvent(getInput(), 'focus');
     fireEvent(getInput(), 'blur');
-    expect(getInput().props.value).toBe('220.46');
+    expect(getInput().props.value).toBe('220.5');
     expect(onChange).not.toHaveBeenCalled();
   });
 
   it.each([
     ['kg', '1,000 kg'],
-    ['lb', '2,204.62 lb'],
+    ['lb', '2,204.6 lb'],
   ])('states the range in %s', (units, expectedMaximum) => {
     mockUser.units = units;
     render(<WeightField label="Amount" valueKg={null} onChange={jest.fn()} />);
