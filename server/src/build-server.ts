@@ -1,7 +1,7 @@
 import Fastify, { LogController } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Config } from './config/config';
-import { connectDatabase, setLockTimeouts } from './database/database';
+import { configureConnection, connectDatabase } from './database/database';
 import { createJobQueue } from './jobs/job-queue';
 import { registerAuthentication } from './middleware/authentication';
 import { registerBodyParsers } from './middleware/body-parsers';
@@ -17,6 +17,8 @@ import type { ApiServer } from './server-module';
 
 const MAX_JSON_BODY_BYTES = 1024 * 1024;
 const REQUEST_TIMEOUT_MS = 300_000;
+/** A new database connection must prepare and plan every statement again. */
+const IDLE_CONNECTION_TIMEOUT_MS = 300_000;
 
 declare module 'fastify' {
   interface FastifyInstance {
@@ -44,7 +46,11 @@ export async function buildServer({ config, adapters, logStream }: ServerOptions
     frameworkErrors: handleError,
   }).withTypeProvider<ZodTypeProvider>();
 
-  const database = connectDatabase(config.DATABASE_URL, { max: config.DATABASE_POOL_SIZE, onConnect: setLockTimeouts });
+  const database = connectDatabase(config.DATABASE_URL, {
+    max: config.DATABASE_POOL_SIZE,
+    idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
+    onConnect: configureConnection,
+  });
   const jobQueue = createJobQueue(database, config.RUN_JOBS);
   const context: ServerContext = { config, adapters, database, jobQueue, logger: app.log, modules: serverModules };
   app.decorate('context', context);

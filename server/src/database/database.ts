@@ -1,4 +1,4 @@
-import { type Placeholder, sql } from 'drizzle-orm';
+import { type Placeholder, sql, type SQL } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { memoize, noop } from 'es-toolkit/function';
 import pg from 'pg';
@@ -38,9 +38,14 @@ async function runTransaction<Result>(pool: pg.Pool, run: (transaction: Executor
   }
 }
 
-/** Without these, a process that stalls inside a transaction keeps its locks, and their waiters fill every other pool. */
-export function setLockTimeouts(client: pg.ClientBase): unknown {
-  return client.query(`set lock_timeout = '30s'; set idle_in_transaction_session_timeout = '60s'`);
+/**
+ * Without the timeouts, a process that stalls inside a transaction keeps its locks, and their waiters fill every other
+ * pool. With the default `random_page_cost`, a plan that is cached while a table is small scans it as it grows.
+ */
+export function configureConnection(client: pg.ClientBase): unknown {
+  return client.query(
+    `set lock_timeout = '30s'; set idle_in_transaction_session_timeout = '60s'; set random_page_cost = 1.1`,
+  );
 }
 
 /** Connections open on demand. Close them with `database.$client.end()`. */
@@ -65,6 +70,11 @@ export function connectDatabase(databaseUrl: string, options?: pg.PoolConfig): D
  */
 export function definePreparedQuery<Query>(buildQuery: (executor: Executor) => Query): (executor: Executor) => Query {
   return memoizeByInstance(buildQuery);
+}
+
+/** A placeholder whose value the planner cannot see, so that it keeps one generic plan instead of planning each execution. */
+export function createOpaquePlaceholder(name: string, sqlType: string): SQL {
+  return sql`(select ${sql.placeholder(name)}::${sql.raw(sqlType)})`;
 }
 
 /**

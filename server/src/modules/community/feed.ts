@@ -2,7 +2,7 @@ import type { Page, PageQuery } from '@ironweek/core/common/pagination';
 import type { Post } from '@ironweek/core/community/posts';
 import { WORKOUT_PREVIEW_LENGTH } from '@ironweek/core/community/shared-training';
 import { sql, type SQL } from 'drizzle-orm';
-import { definePreparedQuery, type Executor } from '../../database/database';
+import { createOpaquePlaceholder, definePreparedQuery, type Executor } from '../../database/database';
 import { buildPage, decodeCursor, timestampKeySchema } from '../../database/pagination';
 import { isPostUnhiddenOrOwn, isPostVisible, isUserVisible } from '../access/visibility';
 import { selectPosts } from './post-query';
@@ -13,12 +13,12 @@ export const TIMELINE_SCAN_LENGTH = 2000;
 const FIRST_PAGE_KEY = ['infinity', '00000000-0000-0000-0000-000000000000'];
 
 const viewerId = sql.placeholder('viewerId');
-// The subquery hides the value from the planner, which then keeps one generic plan instead of planning each request.
-const rowCount = sql`(select ${sql.placeholder('rowCount')}::int)`;
+const rowCount = createOpaquePlaceholder('rowCount', 'int');
 const isAfterCursor = sql`(created_at, id) <
-  ((select ${sql.placeholder('createdAt')}::timestamptz), (select ${sql.placeholder('id')}::uuid))`;
+  (${createOpaquePlaceholder('createdAt', 'timestamptz')}, ${createOpaquePlaceholder('id', 'uuid')})`;
 const newestFirst = sql`order by created_at desc, id desc`;
-const followeeIds = sql`select followee_id as author_id from ${follows} where follower_id = (select ${viewerId}::uuid)`;
+const followeeIds = sql`select followee_id as author_id from ${follows}
+  where follower_id = ${createOpaquePlaceholder('viewerId', 'uuid')}`;
 
 /** Selects the newest `rowCount` of the posts that result from reading `postsPerAuthor` of each row of `authors`. */
 function mergeAuthorPosts(authors: SQL, postsPerAuthor: SQL): SQL {

@@ -2,7 +2,7 @@ import { MIN_CORRECTABLE_LENGTH } from '@ironweek/core/nutrition/food-terms';
 import { RECENT_DAY_COUNT } from '@ironweek/core/nutrition/meal-entries';
 import type { Food } from '@ironweek/core/nutrition/schemas';
 import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
-import { definePreparedQuery, type Executor } from '../../database/database';
+import { createOpaquePlaceholder, definePreparedQuery, type Executor } from '../../database/database';
 import { matchEntities } from '../sync/queries';
 import { syncedEntities } from '../sync/tables';
 import { foods, foodTerms } from './tables';
@@ -47,9 +47,8 @@ function presentFood({
   return { id, name, kcalPer100g, proteinG, carbsG, fatG, portions, ownerId: null };
 }
 
-// A subquery hides a parameter's value from the planner, so PostgreSQL reuses one generic plan.
-const terms = sql`(select ${sql.placeholder('terms')}::text[])`;
-const pageSize = sql`(select ${sql.placeholder('limit')}::int)`;
+const terms = createOpaquePlaceholder('terms', 'text[]');
+const pageSize = createOpaquePlaceholder('limit', 'int');
 const startsWithWord = sql`term ~>=~ word and term ~<~ (word || '~')`;
 const isOneTypoFromWord = sql`deletion_variants && array(
   select overlay(word placing '' from character_index for 1) from generate_series(1, length(word) + 1) character_index

@@ -6,7 +6,7 @@ import { sortBy } from 'es-toolkit/array';
 import { omit } from 'es-toolkit/object';
 import { z } from 'zod';
 import { ApiError } from '../../common/api-error';
-import { definePreparedQuery, type Executor } from '../../database/database';
+import { createOpaquePlaceholder, definePreparedQuery, type Executor } from '../../database/database';
 import { buildPage, decodeCursor } from '../../database/pagination';
 import { findEntity, matchEntities } from '../sync/queries';
 import { syncedEntities } from '../sync/tables';
@@ -23,7 +23,7 @@ const getCustomFoodsQuery = definePreparedQuery((executor) =>
   executor
     .select({ food: sql<CustomFood>`${syncedEntities.entity}` })
     .from(syncedEntities)
-    .where(matchEntities(sql.placeholder('userId'), 'customFood'))
+    .where(matchEntities(createOpaquePlaceholder('userId', 'uuid'), 'customFood'))
     .prepare('select_custom_foods'),
 );
 

@@ -5,7 +5,7 @@ import { computeStreak } from '@ironweek/core/streak/compute-streak';
 import type { Streak } from '@ironweek/core/streak/schemas';
 import type { Entity, EntityType } from '@ironweek/core/sync/registry';
 import { count, eq, sql } from 'drizzle-orm';
-import { definePreparedQuery, type Executor, getSingleRow } from '../../database/database';
+import { createOpaquePlaceholder, definePreparedQuery, type Executor, getSingleRow } from '../../database/database';
 import { sessionSummaries } from '../sessions/tables';
 import { matchEntities } from '../sync/queries';
 import { syncedEntities } from '../sync/tables';
@@ -19,7 +19,7 @@ export interface TrainingTotals {
 }
 
 const getTotalsQuery = definePreparedQuery((executor) => {
-  const userId = sql.placeholder('userId');
+  const userId = createOpaquePlaceholder('userId', 'uuid');
   const selectEntities = <Type extends EntityType>(type: Type) =>
     sql<
       Entity<Type>[]

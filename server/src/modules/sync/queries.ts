@@ -5,7 +5,13 @@ import type { EntityVersion } from '@ironweek/core/sync/changes';
 import type { Entity, EntityType } from '@ironweek/core/sync/registry';
 import { and, eq, gte, isNotNull, lte, type Placeholder, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
-import { definePreparedQuery, definePreparedVariants, type Executor, type Placeholders } from '../../database/database';
+import {
+  createOpaquePlaceholder,
+  definePreparedQuery,
+  definePreparedVariants,
+  type Executor,
+  type Placeholders,
+} from '../../database/database';
 import { buildPage, defineKeyset } from '../../database/pagination';
 import { syncedEntities } from './tables';
 
@@ -26,8 +32,10 @@ const keyset = defineKeyset(
 );
 
 /** Matches the rows of one user's entities of `type`, without tombstones. */
-export function matchEntities(userId: string | Placeholder, type: EntityType | Placeholder): SQL | undefined {
-  return and(eq(syncedEntities.userId, userId), eq(syncedEntities.type, type), isNotNull(syncedEntities.entity));
+export function matchEntities(userId: string | SQLWrapper, type: EntityType | Placeholder): SQL | undefined {
+  // As a literal, `type` lets a generic plan use the statistics of that type.
+  const typeValue = typeof type === 'string' ? sql`${type}`.inlineParams() : type;
+  return and(eq(syncedEntities.userId, userId), eq(syncedEntities.type, typeValue), isNotNull(syncedEntities.entity));
 }
 
 export function matchDateRange({
@@ -56,7 +64,7 @@ const getVersionsQuery = definePreparedQuery((executor) => {
     .as('version');
   return executor
     .select({ key: version.key, updatedAt: version.updatedAt, entity: version.entity })
-    .from(sql`unnest(${sql.placeholder('keys')}::text[]) as requested_key`)
+    .from(sql`unnest(${createOpaquePlaceholder('keys', 'text[]')}) as requested_key`)
     .crossJoinLateral(version)
     .prepare('select_entity_versions');
 });
