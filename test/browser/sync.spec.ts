@@ -81,15 +81,23 @@ test("records the app-open date at launch and at midnight, and sends the phone's
   await expect.poll(listOpenDates).toEqual(['2031-05-05', '2031-05-04']);
 });
 
-test('shows an error when a workout in progress cannot be stored', async ({ page, phone, user }) => {
+test('shows an error for as long as a workout in progress cannot be stored', async ({ page, phone, user }) => {
   await phone.open(user);
-  await page.evaluate(() => {
+  const restoreStorage = await page.evaluateHandle(() => {
     const { storage } = window.previewDevice;
     const { setItem } = storage;
     storage.setItem = (key, text) =>
       key.includes('/stores/') ? Promise.reject(new Error('disk is full')) : setItem(key, text);
+    return () => void Object.assign(storage, { setItem });
   });
   await page.getByRole('button', { name: 'Start a workout' }).click();
   await page.getByRole('button', { name: 'Start empty workout' }).click();
-  await expect(page.getByText("your phone's storage is full")).toBeVisible();
+  const banner = page.getByRole('alert').filter({ hasText: "this workout isn't saved yet" });
+  await expect(banner).toBeVisible();
+
+  await restoreStorage.evaluate((restore) => restore());
+  await page.getByRole('button', { name: 'Add exercises' }).click();
+  await page.getByRole('checkbox', { name: /^Bench press/ }).click();
+  await page.getByRole('button', { name: 'Add 1 exercise' }).click();
+  await expect(banner).toBeHidden();
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useHasStorageError } from '../../store/sync-status';
 import { showErrorToast } from '../common/toast';
 
-/** Reports a failed background write on any screen; the strip is hidden during a workout, when the draft is written. */
+/** Reports a failed background write on any screen; `SyncStrip` is visible on the tabs only. */
 export function StorageErrorAlert() {
   const { t } = useTranslation();
   const hasStorageError = useHasStorageError();

@@ -10,6 +10,7 @@ export const workout = {
   setProgress_other: '{{doneCount}} of {{count}} sets',
   minimize: 'Minimise workout',
   resume: 'Resume',
+  storageFull: "Storage is full, so this workout isn't saved yet. Free up some space before closing the app.",
   resumeNamed: 'Return to {{name}}',
   start: {
     openTitle: '{{name}} is still in progress',

@@ -4,6 +4,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useState } from 'react';
 import { showFailureToast } from '../../components/common/failure-toast';
 import { dismissToast } from '../../components/common/toast';
+import { UnsavedDraftBanner } from '../../components/workout/live/UnsavedDraftBanner';
 import { resolveWorkoutTiming } from '../../components/workout/live/workout-timing';
 import { WorkoutActions } from '../../components/workout/live/WorkoutActions';
 import { WorkoutDock } from '../../components/workout/live/WorkoutDock';
@@ -51,7 +52,12 @@ export function ActiveWorkoutScreen({ navigation }: ScreenProps<'ActiveWorkout'>
   return (
     <LoggerBody
       logger={logger}
-      header={<WorkoutHeader logger={logger} onFinish={handleFinish} />}
+      header={
+        <>
+          <WorkoutHeader logger={logger} onFinish={handleFinish} />
+          <UnsavedDraftBanner />
+        </>
+      }
       actions={<WorkoutActions logger={logger} onDiscard={discardWorkout} />}
       dock={<WorkoutDock logger={logger} onFinish={handleFinish} />}
     />
