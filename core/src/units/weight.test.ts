@@ -9,15 +9,16 @@ test.each([
   [233, 'lb'],
   [61.25, 'kg'],
   [80.35, 'kg'],
+  [22.68, 'kg'],
   [17.33, 'lb'],
 ] as const)('%d %s is unchanged by a round trip through storage', (weight, unit) => {
   expect(convertFromKg(convertToKg(weight, unit), unit)).toBe(weight);
 });
 
-test('every multiple of 0.1 or 0.25 is unchanged by a round trip', () => {
+test('every value with two decimals is unchanged by a round trip', () => {
   fc.assert(
-    fc.property(fc.nat(4000), fc.constantFrom(4, 10), fc.constantFrom('kg', 'lb'), (numerator, denominator, unit) => {
-      const weight = numerator / denominator;
+    fc.property(fc.nat(100_000), fc.constantFrom('kg', 'lb'), (hundredths, unit) => {
+      const weight = hundredths / 100;
       expect(convertFromKg(convertToKg(weight, unit), unit)).toBe(weight);
     }),
     { seed: 1 },
@@ -27,7 +28,6 @@ test('every multiple of 0.1 or 0.25 is unchanged by a round trip', () => {
 test.each([
   [380, 'lb', 172.4, 'kg'],
   [10, 'lb', 4.5, 'kg'],
-  [50, 'lb', 22.7, 'kg'],
   [100, 'kg', 220.5, 'lb'],
   [102.5, 'kg', 226, 'lb'],
   [61.25, 'kg', 135, 'lb'],

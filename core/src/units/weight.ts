@@ -20,20 +20,12 @@ export function convertToKg(weight: number, unit: WeightUnit): number {
   return roundToDecimals(weight / UNITS_PER_KG[unit], 3);
 }
 
-/** Returns the multiple of `step` in `unit` that is stored as `weightKg`, or null when there is none. */
-function findEnteredWeight(weightKg: number, unit: WeightUnit, step: number): number | null {
-  const weight = roundToDecimals(Math.round((weightKg * UNITS_PER_KG[unit]) / step) * step, 2);
-  return convertToKg(weight, unit) === roundToDecimals(weightKg, 3) ? weight : null;
-}
-
 /**
- * Converts a stored weight to `unit`. A weight that was entered in `unit` keeps its two decimals (61.25 kg), and any
- * other has one (380 lb is 172.4 kg). A multiple of 0.25 in the other unit counts as entered there.
+ * Converts a stored weight to `unit`. A weight that can have been entered in `unit` keeps its two decimals (61.25 kg),
+ * and any other has one (380 lb is 172.4 kg).
  */
 export function convertFromKg(weightKg: number, unit: WeightUnit): number {
-  const isRoundInOtherUnit = findEnteredWeight(weightKg, unit === 'kg' ? 'lb' : 'kg', 0.25) !== null;
-  return (
-    findEnteredWeight(weightKg, unit, isRoundInOtherUnit ? 0.25 : 0.01) ??
-    roundToDecimals(weightKg * UNITS_PER_KG[unit], 1)
-  );
+  const weight = weightKg * UNITS_PER_KG[unit];
+  const isExactInUnit = convertToKg(roundToDecimals(weight, 2), unit) === roundToDecimals(weightKg, 3);
+  return roundToDecimals(weight, isExactInUnit ? 2 : 1);
 }
