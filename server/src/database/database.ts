@@ -40,7 +40,7 @@ async function runTransaction<Result>(pool: pg.Pool, run: (transaction: Executor
 
 /**
  * Without the timeouts, a process that stalls inside a transaction keeps its locks, and their waiters fill every other
- * pool. With the default `random_page_cost`, a plan that is cached while a table is small scans it as it grows.
+ * pool. The default `random_page_cost` assumes hard disks, and makes joins of a few hundred rows scan whole tables.
  */
 export function configureConnection(client: pg.ClientBase): unknown {
   return client.query(
