@@ -3,8 +3,9 @@ import type { LoadTypeLookup } from '@ironweek/core/sessions/session-summary';
 
 import type { KeyValueStorage } from '../../platform/key-value-storage';
 import type { SecureStorage } from '../../platform/secure-storage';
+import { ApiError } from '../api/api-error';
 import { type AuthenticatedClient, createAuthenticatedClient, type StoredTokens } from '../api/authenticated-client';
-import type { SendRequest } from '../api/http-client';
+import type { ApiRequest, SendRequest } from '../api/http-client';
 import { parseStoredJson, ScopedStorage } from '../storage/scoped-storage';
 import { getAccountKeyPrefix, SECURE_TOKENS_KEY } from '../storage/storage-keys';
 import { openSynchronousStorage, type SynchronousStorage } from '../storage/synchronous-storage';
@@ -79,9 +80,17 @@ export async function openAccount(
   if (!initialTokens || !user) return null;
 
   let isClosed = false;
+  function requireOpenLogin(): void {
+    if (isClosed) throw new ApiError('unauthorized', 401, `the login of user ${userId} has ended on this phone`);
+  }
   const client = createAuthenticatedClient({
     ...dependencies,
     initialTokens,
+    // A caller would store a late response in the query cache or a store, which the next account reads.
+    sendRequest: async <Body>(request: ApiRequest) => {
+      requireOpenLogin();
+      return dependencies.sendRequest<Body>(request).finally(requireOpenLogin);
+    },
     saveTokens: async (tokens) => {
       if (!isClosed) await saveTokens(secureStorage, userId, tokens);
     },

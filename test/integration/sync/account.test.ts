@@ -134,6 +134,15 @@ describe('signing out', () => {
     expect([...phone.storedValues]).toEqual([]);
   });
 
+  it('rejects a request that was in flight, and sends no later one', async () => {
+    const { phone } = await createAccountWithPhone(server);
+    const { request } = phone.account.client;
+    phone.network.runBeforeNextResponse = () => phone.manager.signOut();
+    await expect(request({ url: '/me/privacy' })).rejects.toMatchObject({ code: 'unauthorized' });
+    await expect(request({ url: '/me' })).rejects.toMatchObject({ code: 'unauthorized' });
+    expect(phone.network.requestLog).not.toContain('GET /me');
+  });
+
   it('is completed by the next launch after a kill', async () => {
     const { phone } = await createAccountWithPhone(server);
     phone.storageFaults.killPointsUntilKill = 5;
