@@ -16,6 +16,8 @@ interface ProfileStoreOptions {
 
 /** The signed-in user as the server last sent it, overlaid with the queued profile edits. */
 export class ProfileStore {
+  /** The number of calls to `setConfirmedUser`. */
+  confirmationCount = 0;
   private readonly runSerially = createSerialExecutor();
   private view: { confirmedUser: User; patch: ProfileUpdate | undefined; user: User } | undefined;
 
@@ -43,6 +45,7 @@ export class ProfileStore {
   }
 
   async setConfirmedUser(user: User): Promise<void> {
+    this.confirmationCount += 1;
     if (isEqual(user, this.confirmedUser)) return;
     await this.options.storage.write('state', 'user', JSON.stringify(user));
     this.confirmedUser = user;

@@ -1,6 +1,7 @@
 import type { User } from '@ironweek/core/accounts/user';
 import type { LoadTypeLookup } from '@ironweek/core/sessions/session-summary';
 import { ENTITY_TYPES } from '@ironweek/core/sync/registry';
+import { noop } from 'es-toolkit/function';
 import { isEqual } from 'es-toolkit/predicate';
 
 import { isConnectionError, isPermanentError } from '../api/api-error';
@@ -64,7 +65,7 @@ export class SyncEngine {
   constructor(private readonly options: SyncEngineOptions) {
     const { checkpoint } = options;
     const onEnqueue = () => this.scheduler.requestPass();
-    const onCorruption = () => (this.isFullPullRequested = true);
+    const onCorruption = () => this.requestFullPull();
     this.entities = new EntityStore({ ...options, onEnqueue, onCorruption });
     this.profile = new ProfileStore(options.user, { ...options, queue: this.entities.queue, onEnqueue });
     this.checkpoint = checkpoint;
@@ -146,6 +147,13 @@ export class SyncEngine {
     }
   }
 
+  /** Storage writes apply in call order, so the cursor is reset before a valid value replaces the corrupt partition. */
+  private requestFullPull(): void {
+    this.isFullPullRequested = true;
+    // The next pass repeats a failed write, and reports its error.
+    this.saveCheckpoint({ cursor: null }).catch(noop);
+  }
+
   private async resetCursor(): Promise<void> {
     await this.saveCheckpoint({ cursor: null, entityTypes: ENTITY_TYPES });
     this.isFullPullRequested = false;
@@ -165,6 +173,7 @@ export class SyncEngine {
 
   /** Returns whether the feed has been read to its end. */
   private async fetchAndApplyPage(): Promise<boolean> {
+    const { confirmationCount } = this.profile;
     const { changes, syncEpoch, ...page } = await fetchChanges(this.options.request, this.checkpoint.cursor);
     if (this.checkpoint.syncEpoch !== null && syncEpoch !== this.checkpoint.syncEpoch) {
       await this.entities.enqueueConfirmedVersions();
@@ -172,11 +181,13 @@ export class SyncEngine {
       return false;
     }
 
-    await this.profile.setConfirmedUser(page.user);
+    // A request outside the queue, such as a purchase, may have confirmed a newer user meanwhile.
+    if (confirmationCount === this.profile.confirmationCount) await this.profile.setConfirmedUser(page.user);
     await this.entities.applyConfirmedChanges(changes);
     const isLastPage = page.nextCursor === null;
     const isFirstSyncComplete = this.checkpoint.isFirstSyncComplete || isLastPage;
-    await this.saveCheckpoint({ cursor: page.syncCursor, syncEpoch, isFirstSyncComplete });
+    const cursor = this.isFullPullRequested ? null : page.syncCursor;
+    await this.saveCheckpoint({ cursor, syncEpoch, isFirstSyncComplete });
 
     const loadedCount = (this.status.firstSync?.loadedCount ?? 0) + changes.length;
     const totalCount = loadedCount + page.remainingCount;

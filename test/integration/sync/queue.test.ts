@@ -203,6 +203,17 @@ describe('the queue', () => {
     });
   });
 
+  it('keeps a user that was confirmed during a pull over the older user of that pull', async () => {
+    const { phone } = await createAccountWithPhone(server);
+    const { profile } = phone.engine;
+    phone.network.runBeforeNextResponse = async () =>
+      profile.setConfirmedUser(
+        await phone.account.client.request({ method: 'POST', url: '/coach/enrollment', data: {} }),
+      );
+    await phone.sync();
+    expect(profile.getUser().role).toBe('coach');
+  });
+
   it('keeps the identity of what a confirmation did not change', async () => {
     const { phone } = await createAccountWithPhone(server);
     const session = await phone.entities.save('session', buildEntity('session'));

@@ -112,6 +112,34 @@ describe('a long history', async () => {
   });
 });
 
+describe('a truncated partition', () => {
+  it.each(['push', 'pull'])(
+    'is downloaded again after a kill at any write of the %s that replaces it',
+    async (step) => {
+      const { phone, user } = await createAccountWithPhone(server);
+      await phone.entities.save('metric', buildEntity('metric', { date: '2025-01-01' }));
+      await phone.sync();
+      const metric = buildEntity('metric', { date: '2025-01-02' });
+      await (step === 'push' ? phone.entities.save('metric', metric) : user.put(`/metrics/${metric.date}`, metric));
+      const snapshot = [...phone.storedValues];
+
+      for (let killPoint = 0, isKilled = true; isKilled; killPoint++) {
+        for (const [key, text] of snapshot) {
+          phone.storedValues.set(key, key.includes('/entities/metric/') ? text.slice(0, 10) : text);
+        }
+        await phone.launch();
+        phone.storageFaults.killPointsUntilKill = killPoint;
+        await phone.sync();
+        ({ isKilled } = phone.storageFaults);
+
+        await phone.launch();
+        await phone.sync();
+        expect(await phone.listAll('metric')).toHaveLength(2);
+      }
+    },
+  );
+});
+
 describe('a large value', () => {
   it('is split, in the queue and in a month, so that no stored value reaches 1 MB', async () => {
     const { phone } = await createAccountWithPhone(server);
