@@ -1,4 +1,6 @@
 import { PREMIUM_PRODUCT_ID, type PurchaseReceipt, purchaseReceiptSchema } from '@ironweek/core/accounts/premium';
+import { unionWith } from 'es-toolkit/array';
+import { isEqual } from 'es-toolkit/predicate';
 import { z } from 'zod';
 import type { Billing } from '../platform/billing';
 import { redeemReceipt } from '../services/api/account';
@@ -20,7 +22,7 @@ let activeRedemption: Promise<PremiumOutcome> | null = null;
 
 /** Stops at the first receipt that the server accepts. Rejects with the last error if it refuses all of them. */
 async function redeemNextReceipt(): Promise<PremiumOutcome> {
-  const [receipt, ...remainingReceipts] = useReceiptStore.getState().receipts;
+  const [receipt] = useReceiptStore.getState().receipts;
   if (!receipt) return 'not_found';
   try {
     await setConfirmedUser(await redeemReceipt(receipt));
@@ -28,6 +30,7 @@ async function redeemNextReceipt(): Promise<PremiumOutcome> {
     return 'unlocked';
   } catch (error) {
     if (!isPermanentError(error)) return 'pending';
+    const remainingReceipts = useReceiptStore.getState().receipts.filter((other) => other !== receipt);
     useReceiptStore.setState({ receipts: remainingReceipts });
     if (remainingReceipts.length === 0) throw error;
     return redeemNextReceipt();
@@ -43,7 +46,7 @@ export function redeemPendingReceipts(): Promise<PremiumOutcome> {
 }
 
 function submitReceipts(receipts: PurchaseReceipt[]): Promise<PremiumOutcome> {
-  useReceiptStore.setState({ receipts });
+  useReceiptStore.setState((state) => ({ receipts: unionWith(state.receipts, receipts, isEqual) }));
   return redeemPendingReceipts();
 }
 
