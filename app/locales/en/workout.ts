@@ -150,7 +150,8 @@ export const workout = {
     atLastSet: 'After my last set, at {{time}}',
     now: 'Just now',
     staleTitle: 'When did you train?',
-    staleMessage: 'This workout was left open, so its length is an estimate. You can edit it later.',
+    staleMessage:
+      'This workout was left open or the clock changed, so its length is an estimate. You can edit it later.',
   },
   discard: { action: 'Discard workout', title: 'Discard this workout?', message: 'Nothing from it will be saved.' },
   editor: {

@@ -37,3 +37,13 @@ it('keeps the start of a workout that was ticked on time and finished days later
 
   expect(listStaleDraftTimings(draft, getDeviceInstant('2027-01-06', '12:00').getTime())).toEqual([]);
 });
+
+it('offers both days for a workout during which the clock was set back before its start', () => {
+  const nowMs = getDeviceInstant('2026-12-04', '12:00').getTime();
+  const draft = buildDraftTickedAt(getDeviceInstant('2027-01-04', '18:30').getTime());
+
+  expect(listStaleDraftTimings(draft, nowMs)).toEqual([
+    { date: '2026-12-04', startedAt: getDeviceInstant('2026-12-04', '11:45').toISOString(), endedAtMs: nowMs },
+    { date: '2027-01-04', startedAt: draft.startedAt, endedAtMs: getDeviceInstant('2027-01-04', '18:15').getTime() },
+  ]);
+});

@@ -22,19 +22,21 @@ export interface WorkoutTiming extends Pick<WorkoutDraft, 'date' | 'startedAt'> 
 }
 
 /**
- * When sets were logged more than five hours after the draft was opened, returns the two times at which the workout can
- * have taken place: up to the last set, and from the opening. Both last as long as the ticked sets are estimated to.
+ * When sets were logged more than five hours after the draft was opened, or the clock was set back before its opening,
+ * returns the two times at which the workout can have taken place: up to the last set, and from the opening. Both last
+ * as long as the ticked sets are estimated to.
  */
 export function listStaleDraftTimings(draft: WorkoutDraft, nowMs: number): WorkoutTiming[] {
   const { date, startedAt } = draft;
-  const loggedAtMs = draft.lastTick?.atMs ?? nowMs;
-  if (loggedAtMs - Date.parse(startedAt) <= MAX_PLAUSIBLE_DURATION_MS) return [];
+  const loggedAtMs = Math.min(draft.lastTick?.atMs ?? nowMs, nowMs);
+  const maxDurationMs = Date.parse(startedAt) > nowMs ? Infinity : loggedAtMs - Date.parse(startedAt);
+  if (maxDurationMs <= MAX_PLAUSIBLE_DURATION_MS) return [];
 
   const items = draft.exercises.flatMap(
     ({ exerciseId, restSec, supersetId, sets }) =>
       createItemFromSets({ exerciseId, restSec, supersetId }, sets.map(convertToSetValues)) ?? [],
   );
-  const durationMs = Math.min(estimateDurationMin(items) * MS_PER_MINUTE, loggedAtMs - Date.parse(startedAt));
+  const durationMs = Math.min(estimateDurationMin(items) * MS_PER_MINUTE, maxDurationMs);
   const lateStart = new Date(loggedAtMs - durationMs);
   return [
     { date: getDeviceDate(lateStart), startedAt: lateStart.toISOString(), endedAtMs: loggedAtMs },
