@@ -46,8 +46,10 @@ defineScreens('workout', [
     name: 'routine-update',
     login: 'none',
     async steps({ page, capture, ...fixtures }) {
+      await fixtures.phone.setClock(new Date());
       const workout = await startUpperBody(fixtures);
       await capture('started');
+      await page.clock.fastForward('09:48');
       await page.getByRole('checkbox', { name: 'Warm-up 1 done' }).click();
       await workout.tickSets(1);
       await workout.getCell('Set 2 weight').click();
@@ -57,6 +59,7 @@ defineScreens('workout', [
       await workout.getCell('Set 3 weight').click();
       await workout.typeOnPad('85');
       await capture('number-pad');
+      await page.clock.fastForward('42:00');
       await workout.pressButtons('Hide number pad', 'Add set', 'Finish');
       await capture('unticked-sets');
       await workout.pressButtons(/^I did them/);
