@@ -184,6 +184,33 @@ describe('the queue', () => {
     expect(await otherPhone.listAll('meal')).toEqual([{ ...meal, photoUrl: null }]);
   });
 
+  it('leaves a session and a meal unchanged when what they name is edited, and then deleted', async () => {
+    const { phone, addPhone } = await createAccountWithPhone(server);
+    const { entities } = phone;
+    const exercise = await entities.save('customExercise', buildEntity('customExercise'));
+    const routine = await entities.save('routine', buildEntity('routine'));
+    const food = await entities.save('customFood', buildEntity('customFood'));
+    const sets = [{ ...buildSet(60, 5), exerciseId: exercise.id }];
+    await entities.save('session', buildEntity('session', { routineId: routine.id, sets }));
+    await entities.save('meal', buildEntity('meal', { foodId: food.id, source: 'custom' }));
+    await phone.sync();
+    const readHistory = (source: typeof phone) => Promise.all([source.listAll('session'), source.listAll('meal')]);
+    const expectedHistory = await readHistory(phone);
+
+    await entities.save('customExercise', { ...exercise, name: 'Renamed' });
+    await entities.save('routine', { ...routine, name: 'Renamed' });
+    await entities.save('customFood', { ...food, name: 'Renamed', kcalPer100g: food.kcalPer100g + 1 });
+    await phone.sync();
+    expect(await readHistory(await addPhone())).toEqual(expectedHistory);
+
+    await entities.delete('customExercise', exercise.id);
+    await entities.delete('routine', routine.id);
+    await entities.delete('customFood', food.id);
+    await phone.sync();
+    expect(phone.queueEntries).toEqual([]);
+    expect(await readHistory(await addPhone())).toEqual(expectedHistory);
+  });
+
   it('merges profile edits made offline, and sends them later', async () => {
     const { phone, user } = await createAccountWithPhone(server);
     await Promise.all([
