@@ -16,7 +16,7 @@ export interface PartitionListeners {
   /** The partitions in memory changed. */
   onChange(): void;
   /** A stored partition could not be parsed, and counts as empty. */
-  onCorruption(): void;
+  onCorruption(name: string): void;
 }
 
 /** A persistent map with one stored value per partition. Only the ranges passed to `load` stay in memory. */
@@ -56,7 +56,7 @@ export class PartitionedMap<Value, Row> {
       const names = this.listUnloadedNames(firstName, lastName).sort();
       if (names.length === 0) return;
       for (const [name, text] of await this.storage.read(this.namespace, names)) {
-        this.loadedPartitions.set(name, this.parsePartition(text));
+        this.loadedPartitions.set(name, this.parsePartition(name, text));
       }
       this.listeners.onChange();
     });
@@ -92,13 +92,13 @@ export class PartitionedMap<Value, Row> {
     if (!this.storedNames.has(name)) return new Map();
     return (
       this.loadedPartitions.get(name) ??
-      this.parsePartition((await this.storage.read(this.namespace, [name])).get(name))
+      this.parsePartition(name, (await this.storage.read(this.namespace, [name])).get(name))
     );
   }
 
-  private parsePartition(text: string | null | undefined): Partition<Value> {
+  private parsePartition(name: string, text: string | null | undefined): Partition<Value> {
     const rows = parseStoredJson(text) as Row[] | undefined;
-    if (!rows) this.listeners.onCorruption();
+    if (!rows) this.listeners.onCorruption(name);
     return new Map(rows?.map(this.codec.decode));
   }
 }

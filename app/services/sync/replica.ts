@@ -6,6 +6,7 @@ import { memoize, noop } from 'es-toolkit/function';
 
 import { PartitionedMap, type PartitionListeners, type RowCodec } from '../storage/partitioned-map';
 import type { ScopedStorage } from '../storage/scoped-storage';
+import { createSerialExecutor } from '../storage/serial-executor';
 
 const SINGLE_PARTITION_NAME = 'all';
 
@@ -35,6 +36,8 @@ export class Replica {
   readonly partitions: PartitionedMap<EntityVersion, VersionRow>;
   /** The month of each id, partitioned by the id's first character. Null when the key implies the partition. */
   private readonly monthIndex: PartitionedMap<string, MonthRow> | null;
+  private readonly corruptIndexNames = new Set<string>();
+  private readonly runSerially = createSerialExecutor();
   private readonly loadedKeys = new Set<string>();
 
   constructor(
@@ -46,7 +49,10 @@ export class Replica {
     this.partitions = new PartitionedMap(storage, `entities/${type}`, versionCodec, listeners);
     this.monthIndex =
       isMonthly && keyField !== 'date'
-        ? new PartitionedMap(storage, `month-index/${type}`, monthCodec, { ...listeners, onChange: noop })
+        ? new PartitionedMap(storage, `month-index/${type}`, monthCodec, {
+            onChange: noop,
+            onCorruption: (name) => this.corruptIndexNames.add(name),
+          })
         : null;
   }
 
@@ -55,6 +61,7 @@ export class Replica {
     if (!this.monthIndex) return getEntityDefinition(this.type).isMonthly ? getMonth(key) : SINGLE_PARTITION_NAME;
     const indexName = key.charAt(0);
     await this.monthIndex.load(indexName, indexName);
+    if (this.corruptIndexNames.has(indexName)) await this.runSerially(() => this.rebuildMonthIndex(indexName));
     return (await this.monthIndex.read(indexName)).get(key);
   }
 
@@ -98,6 +105,19 @@ export class Replica {
         group.map(({ key, version }) => [key, version]),
       );
     }
+  }
+
+  /** A pull cannot repair the index, because a tombstone does not name the month that holds its entity. */
+  private async rebuildMonthIndex(indexName: string): Promise<void> {
+    if (!this.corruptIndexNames.has(indexName)) return;
+    const rows: MonthRow[] = [];
+    for (const month of this.partitions.listNames()) {
+      for (const key of (await this.partitions.read(month)).keys()) {
+        if (key.startsWith(indexName)) rows.push([key, month]);
+      }
+    }
+    await this.monthIndex?.update(indexName, rows);
+    this.corruptIndexNames.delete(indexName);
   }
 
   private async updatePartition(name: string, updates: VersionUpdate[]): Promise<void> {

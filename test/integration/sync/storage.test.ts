@@ -140,6 +140,34 @@ describe('a truncated partition', () => {
   );
 });
 
+describe('a truncated month index', () => {
+  async function createPhoneWithTruncatedIndex() {
+    const { phone, addPhone } = await createAccountWithPhone(server);
+    const session = await phone.entities.save('session', buildEntity('session', { date: '2025-01-01' }));
+    await phone.sync();
+    phone.storedValues.set(
+      [...phone.storedValues.keys()].find((key) => key.includes('/month-index/'))!,
+      '[["',
+    );
+    await phone.launch();
+    return { phone, addPhone, session };
+  }
+
+  it('still opens a session offline', async () => {
+    const { phone, session } = await createPhoneWithTruncatedIndex();
+    expect(await phone.entities.load('session', session.id)).toEqual(session);
+  });
+
+  it('does not keep a session that another phone deleted', async () => {
+    const { phone, addPhone, session } = await createPhoneWithTruncatedIndex();
+    const otherPhone = await addPhone();
+    await otherPhone.entities.delete('session', session.id);
+    await otherPhone.sync();
+    await phone.sync();
+    expect(phone.entities.listSessionSummaries()).toEqual([]);
+  });
+});
+
 describe('a large value', () => {
   it('is split, in the queue and in a month, so that no stored value reaches 1 MB', async () => {
     const { phone } = await createAccountWithPhone(server);
