@@ -20,9 +20,19 @@ export function groupExercises(exercises: readonly DraftExercise[]): DraftExerci
   return groups;
 }
 
-export function isWithinSessionLimits({ exercises }: WorkoutDraft): boolean {
+function isWithinSessionLimits({ exercises }: WorkoutDraft): boolean {
   return (
     exercises.length <= MAX_EXERCISES_PER_SESSION && sumBy(exercises, ({ sets }) => sets.length) <= MAX_SETS_PER_SESSION
+  );
+}
+
+/** A routine can start above the limits. Its draft then accepts any edit after which the ticked sets can be saved. */
+export function isEditWithinLimits(draft: WorkoutDraft, editedDraft: WorkoutDraft): boolean {
+  if (isWithinSessionLimits(draft)) return isWithinSessionLimits(editedDraft);
+  const { exercises } = editedDraft;
+  return (
+    exercises.length <= Math.max(draft.exercises.length, MAX_EXERCISES_PER_SESSION) &&
+    sumBy(exercises, ({ sets }) => sets.filter((set) => set.done).length) <= MAX_SETS_PER_SESSION
   );
 }
 

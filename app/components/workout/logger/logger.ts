@@ -10,7 +10,7 @@ import {
   type SetLocation,
   type WorkoutDraft,
 } from '@ironweek/core/workout/draft';
-import { isWithinSessionLimits } from '@ironweek/core/workout/exercise-edits';
+import { isEditWithinLimits } from '@ironweek/core/workout/exercise-edits';
 import { findLiveRecords } from '@ironweek/core/workout/live-records';
 import type { RankedRecord } from '@ironweek/core/workout/record-significance';
 import { findNextSet } from '@ironweek/core/workout/set-sequence';
@@ -103,8 +103,7 @@ export function editDraft(logger: Logger, edit: (draft: WorkoutDraft) => Workout
   const currentDraft = getDraft(logger);
   if (!currentDraft) return;
   const draft = edit(currentDraft);
-  // A routine can start above the limits, and removing sets from it must stay possible.
-  if (isWithinSessionLimits(draft) || !isWithinSessionLimits(currentDraft)) logger.draftStore.setState({ draft });
+  if (isEditWithinLimits(currentDraft, draft)) logger.draftStore.setState({ draft });
   else
     showErrorToast(
       i18n.t('workout.logger.limitReached', {

@@ -86,6 +86,7 @@ export async function resolveUntickedSets(logger: Logger): Promise<'save' | 'dis
   for (const setKey of completableSetKeys) {
     if (!(await verifySet(logger, setKey))) return null;
     editDraft(logger, (current) => updateSets(current, [setKey], { done: true }));
+    if (!locateSet(logger, setKey)?.set.done) return null;
   }
   return 'save';
 }
