@@ -1,5 +1,10 @@
+import BottomSheet from '@gorhom/bottom-sheet';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { FlashList } from '@shopify/flash-list';
 import { ErrorBoundary } from '../components/common/ErrorBoundary';
+import { useAppForm } from '../components/common/form/use-app-form';
+import { loadLoggerModules } from '../components/workout/logger/logger-modules';
+import { useModulePreload } from '../hooks/use-module-preload';
 import { ProfileScreen } from '../screens/account/ProfileScreen';
 import { CommunityScreen } from '../screens/community/CommunityScreen';
 import { NutritionScreen } from '../screens/nutrition/NutritionScreen';
@@ -7,12 +12,14 @@ import { TodayScreen } from '../screens/today/TodayScreen';
 import { TrainScreen } from '../screens/train/TrainScreen';
 import type { TabParamList } from './param-lists';
 import { TabBar } from './TabBar';
-import { useModulePreload } from './use-module-preload';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
+/** The logger, which Today's main action opens, and the slowest libraries that Today does not use. */
+const MODULE_LOADERS = [loadLoggerModules, () => FlashList, () => BottomSheet, () => useAppForm];
+
 export function TabNavigator() {
-  useModulePreload();
+  useModulePreload(MODULE_LOADERS);
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}

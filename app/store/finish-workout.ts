@@ -1,13 +1,14 @@
 import type { AchievementDefinition } from '@ironweek/core/achievements/achievements';
 import { getRecordsBefore } from '@ironweek/core/records/record-history';
-import type { Session } from '@ironweek/core/sessions/schemas';
+import { sessionSchema, type Session } from '@ironweek/core/sessions/schemas';
 import { summarizeSession, type SessionSummary } from '@ironweek/core/sessions/session-summary';
 import type { Streak } from '@ironweek/core/streak/schemas';
 import type { WorkoutDraft } from '@ironweek/core/workout/draft';
-import { convertToSession } from '@ironweek/core/workout/finish';
+import { convertToSession, reviewDraft } from '@ironweek/core/workout/finish';
 import { rankRecords, type RankedRecord } from '@ironweek/core/workout/record-significance';
 import { findRoutineUpdate, type RoutineUpdate } from '@ironweek/core/workout/routine-update';
 import type { WorkoutTiming } from '@ironweek/core/workout/session-timing';
+import { updateSets } from '@ironweek/core/workout/set-edits';
 import { getExerciseLookup } from '../hooks/use-exercise-lookup';
 import { getPersonalRecords } from '../hooks/use-personal-records';
 import { getStreak } from '../hooks/use-streak';
@@ -52,6 +53,14 @@ function buildResult(draft: WorkoutDraft, session: Session, previousStreak: Stre
 function isDraftSaved(): boolean {
   const sessionId = workoutDraftStore.getState().draft?.sessionId;
   return sessionId !== undefined && getSessionSummaries().some(({ id }) => id === sessionId);
+}
+
+/** Validates a completed copy of the draft and discards the result, because zod builds a schema's parser at first use. */
+export function warmUpSessionSchema(): void {
+  const { draft } = workoutDraftStore.getState();
+  if (!draft) return;
+  const completedDraft = updateSets(draft, reviewDraft(draft).completableSetKeys, { done: true });
+  sessionSchema.safeParse({ ...convertToSession(completedDraft, Date.now()), updatedAt: draft.startedAt });
 }
 
 let isSaving = false;

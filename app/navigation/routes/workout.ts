@@ -1,4 +1,5 @@
 import type { LocalDate } from '@ironweek/core/dates/local-date';
+import type { EditorState } from '../../components/workout/editor/editor-state';
 import { WorkoutEffects } from '../../components/workout/WorkoutEffects';
 import { ActiveWorkoutScreen } from '../../screens/workout/ActiveWorkoutScreen';
 import { SessionEditorScreen } from '../../screens/workout/SessionEditorScreen';
@@ -11,8 +12,8 @@ export type WorkoutParamList = {
   /** Needs a draft: open it through `useStartWorkout` unless one exists. */
   ActiveWorkout: undefined;
   WorkoutCelebration: { result: WorkoutResult };
-  /** Without `sessionId`, it adds a session on `date`, or today. */
-  SessionEditor: { sessionId?: string; date?: LocalDate } | undefined;
+  /** Without `sessionId`, it adds a session on `date`, or today. `loadedState` skips the loading screen. */
+  SessionEditor: { sessionId?: string; date?: LocalDate; loadedState?: EditorState | null } | undefined;
   WorkoutSettings: undefined;
 };
 

@@ -8,6 +8,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '../../components/common/ActionSheet';
 import { IconButton } from '../../components/common/IconButton';
+import { loadEditorState } from '../../components/workout/editor/editor-state';
 import { deleteSessionWithUndo } from '../../components/workout/session-actions';
 
 interface SessionMenuProps {
@@ -20,13 +21,16 @@ export function SessionMenu({ sessionId, title }: SessionMenuProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isOpen, setIsOpen] = useState(false);
+
+  async function openEditor() {
+    // After a failure, the editor loads the session itself and shows the error.
+    const loadedState = await loadEditorState(sessionId).catch(() => null);
+    navigation.navigate('SessionEditor', { sessionId, loadedState });
+  }
+
   return (
     <>
-      <IconButton
-        icon={Pencil}
-        label={t('workout.editor.editTitle')}
-        onPress={() => navigation.navigate('SessionEditor', { sessionId })}
-      />
+      <IconButton icon={Pencil} label={t('workout.editor.editTitle')} onPress={() => void openEditor()} />
       <IconButton icon={Ellipsis} label={t('common.moreOptions')} onPress={() => setIsOpen(true)} />
       <ActionSheet
         isOpen={isOpen}

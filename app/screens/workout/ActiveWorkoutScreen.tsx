@@ -4,6 +4,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useState } from 'react';
 import { showFailureToast } from '../../components/common/failure-toast';
 import { dismissToast } from '../../components/common/toast';
+import { loadCelebrationModules } from '../../components/workout/celebration/celebration-modules';
 import { UnsavedDraftBanner } from '../../components/workout/live/UnsavedDraftBanner';
 import { resolveWorkoutTiming } from '../../components/workout/live/workout-timing';
 import { WorkoutActions } from '../../components/workout/live/WorkoutActions';
@@ -12,11 +13,14 @@ import { WorkoutHeader } from '../../components/workout/live/WorkoutHeader';
 import { createLogger } from '../../components/workout/logger/logger';
 import { LoggerBody } from '../../components/workout/logger/LoggerBody';
 import { resolveUntickedSets } from '../../components/workout/logger/set-actions';
+import { useModulePreload } from '../../hooks/use-module-preload';
 import type { ScreenProps } from '../../navigation/param-lists';
-import { finishWorkout } from '../../store/finish-workout';
+import { finishWorkout, warmUpSessionSchema } from '../../store/finish-workout';
 import { clearWorkoutDraft, workoutDraftStore } from '../../store/workout-draft';
+import { WorkoutCelebrationScreen } from './WorkoutCelebrationScreen';
 
 const KEEP_AWAKE_TAG = 'active-workout';
+const MODULE_LOADERS = [loadCelebrationModules, () => WorkoutCelebrationScreen, warmUpSessionSchema];
 
 /** The system can refuse the wake lock, for example in low-power mode. Returns `release`. */
 function keepScreenAwake(): () => void {
@@ -27,6 +31,7 @@ function keepScreenAwake(): () => void {
 export function ActiveWorkoutScreen({ navigation }: ScreenProps<'ActiveWorkout'>) {
   const [logger] = useState(() => createLogger(workoutDraftStore, { isLive: true }));
   useFocusEffect(keepScreenAwake);
+  useModulePreload(MODULE_LOADERS);
 
   function discardWorkout() {
     dismissToast();

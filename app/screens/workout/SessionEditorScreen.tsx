@@ -9,12 +9,11 @@ import type { ScreenProps } from '../../navigation/param-lists';
 import { useStorageLoad } from '../../store/use-storage-load';
 
 export function SessionEditorScreen({ route }: ScreenProps<'SessionEditor'>) {
-  const { sessionId, date } = route.params ?? {};
+  const { sessionId, date, loadedState = null } = route.params ?? {};
   const { t } = useTranslation();
-  const [editorState, setEditorState] = useState<EditorState | null>(null);
-  const load = useStorageLoad(
-    useCallback(() => loadEditorState(sessionId, date).then(setEditorState), [sessionId, date]),
-  );
+  const [editorState, setEditorState] = useState<EditorState | null>(loadedState);
+  const loadState = useCallback(() => loadEditorState(sessionId, date).then(setEditorState), [sessionId, date]);
+  const load = useStorageLoad(loadedState ? null : loadState);
   const title = t(sessionId ? 'workout.editor.editTitle' : 'workout.editor.addTitle');
   if (editorState) return <SessionEditor key={editorState.draft.sessionId} initialState={editorState} title={title} />;
 

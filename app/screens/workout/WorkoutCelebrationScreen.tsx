@@ -4,7 +4,7 @@ import Share from 'lucide-react-native/icons/share';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useDeferredValue, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { FadeInView } from '../../components/common/FadeInView';
 import { playHaptic } from '../../components/common/haptics';
@@ -36,7 +36,7 @@ export function WorkoutCelebrationScreen({ navigation, route }: ScreenProps<'Wor
   const matchesRoutine = !routineUpdate && getEntity('routine', summary.routineId) !== undefined;
   const [enteredAtMs] = useState(() => Date.now() + ENTRANCE_DURATION_MS);
   const isEntering = useIsBefore(enteredAtMs);
-  // The lists mount after the hero is painted.
+  // The lists and the footer mount after the hero is painted.
   const showsDetails = useDeferredValue(true, false);
   useEffect(() => playHaptic('success'), []);
   useEffect(() => {
@@ -72,25 +72,27 @@ export function WorkoutCelebrationScreen({ navigation, route }: ScreenProps<'Wor
     </Row>
   );
   return (
-    <Screen footer={footer}>
-      <CelebrationHero result={result} isAnimated />
-      {showsDetails && (
-        <FadeInView style={styles.details}>
-          <DaySwapOffer session={summary} />
-          <OtherRecords records={result.records.slice(1)} />
-          <MilestoneTiles result={result} />
-          <ExerciseSummaryList exercises={summary.exercises} />
-          {!matchesRoutine && (
-            <Button
-              variant="secondary"
-              size="medium"
-              icon={ClipboardList}
-              label={t('workout.celebration.saveAsRoutine')}
-              onPress={() => navigation.navigate('RoutineEditor', { sourceSessionId: summary.id })}
-            />
-          )}
-        </FadeInView>
-      )}
+    <Screen layout="fixed" footer={showsDetails && <FadeInView>{footer}</FadeInView>}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <CelebrationHero result={result} isAnimated />
+        {showsDetails && (
+          <FadeInView style={styles.details}>
+            <DaySwapOffer session={summary} />
+            <OtherRecords records={result.records.slice(1)} />
+            <MilestoneTiles result={result} />
+            <ExerciseSummaryList exercises={summary.exercises} />
+            {!matchesRoutine && (
+              <Button
+                variant="secondary"
+                size="medium"
+                icon={ClipboardList}
+                label={t('workout.celebration.saveAsRoutine')}
+                onPress={() => navigation.navigate('RoutineEditor', { sourceSessionId: summary.id })}
+              />
+            )}
+          </FadeInView>
+        )}
+      </ScrollView>
       {sheet === 'routineUpdate' && routineUpdate && (
         <RoutineUpdateSheet update={routineUpdate} onClose={() => setSheet(null)} onAnswered={closeCelebration} />
       )}
@@ -105,6 +107,7 @@ export function WorkoutCelebrationScreen({ navigation, route }: ScreenProps<'Wor
 
 const styles = StyleSheet.create({
   action: { flexGrow: 1 },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   details: { gap: spacing.md },
   inert: { pointerEvents: 'none' },
 });

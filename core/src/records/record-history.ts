@@ -23,24 +23,35 @@ function compareRecordToSession(record: PersonalRecord, session: SessionOrderKey
   return compareSessions({ id: record.sessionId, startedAt: record.achievedAt }, session);
 }
 
+function groupBySessionId(records: readonly PersonalRecord[]): [string, PersonalRecord[]][] {
+  return Object.entries(groupBy(records, (record) => record.sessionId));
+}
+
+/** Returns the history of the first `sessionCount` sessions. */
+function truncateHistory(history: RecordHistory, sessionCount: number): RecordHistory {
+  if (sessionCount === history.summaries.length) return history;
+  const lastSummary = history.summaries[sessionCount - 1];
+  if (!lastSummary) return EMPTY_RECORD_HISTORY;
+  const records = history.records.filter((record) => compareRecordToSession(record, lastSummary) <= 0);
+  return {
+    summaries: history.summaries.slice(0, sessionCount),
+    records,
+    currentRecords: indexCurrentRecords(records),
+    recordsBySessionId: new Map(groupBySessionId(records)),
+  };
+}
+
 /** Replays `summaries`, which must be ordered oldest first, from the first one that differs from `history`. */
 export function updateRecordHistory(history: RecordHistory, summaries: readonly SessionSummary[]): RecordHistory {
   if (summaries === history.summaries) return history;
   const changedIndex = summaries.findIndex((summary, index) => summary !== history.summaries[index]);
-  const unchangedCount = changedIndex < 0 ? summaries.length : changedIndex;
-  const lastUnchanged = summaries[unchangedCount - 1];
-  const keptRecords = lastUnchanged
-    ? history.records.filter((record) => compareRecordToSession(record, lastUnchanged) <= 0)
-    : [];
-  const records = keptRecords.concat(
-    derivePersonalRecords(summaries.slice(unchangedCount), indexCurrentRecords(keptRecords)),
-  );
-  return {
-    summaries,
-    records,
-    currentRecords: indexCurrentRecords(records),
-    recordsBySessionId: new Map(Object.entries(groupBy(records, (record) => record.sessionId))),
-  };
+  const kept = truncateHistory(history, changedIndex < 0 ? summaries.length : changedIndex);
+  const newRecords = derivePersonalRecords(summaries.slice(kept.summaries.length), kept.currentRecords);
+  const records = kept.records.concat(newRecords);
+  const recordsBySessionId = new Map(kept.recordsBySessionId);
+  for (const [sessionId, sessionRecords] of groupBySessionId(newRecords))
+    recordsBySessionId.set(sessionId, sessionRecords);
+  return { summaries, records, currentRecords: indexCurrentRecords(records), recordsBySessionId };
 }
 
 /** Returns the records that were current when `session` started. */

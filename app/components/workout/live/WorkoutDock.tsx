@@ -52,9 +52,9 @@ const DockContent = memo(function DockContent({ logger, draft, onFinish }: Worko
   );
 });
 
-/** Floats over the exercises, so that nothing in it moves a row. It renders after the ticked row is painted. */
+/** Floats over the exercises, so that nothing in it moves a row. It renders after the screen or the ticked row is painted. */
 export function WorkoutDock(props: WorkoutDockProps) {
-  const draft = useDeferredValue(useDraftSelector(props.logger, (current) => current));
+  const draft = useDeferredValue(useDraftSelector(props.logger, (current) => current) ?? null, null);
   return draft && <DockContent {...props} draft={draft} />;
 }
 

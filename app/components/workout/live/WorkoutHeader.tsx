@@ -2,6 +2,7 @@ import { countSets } from '@ironweek/core/workout/draft';
 import { useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Timer from 'lucide-react-native/icons/timer';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -31,11 +32,13 @@ function StatusLine({ logger }: { logger: Logger }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isPadOpen = useStore(logger.viewStore, ({ edit }) => edit !== null);
-  const status = useDraftSelector(logger, (draft) => ({
+  const currentStatus = useDraftSelector(logger, (draft) => ({
     name: draft.name,
     rest: draft.rest,
     ...countSets(draft.exercises),
   }));
+  // The ticked row is painted first.
+  const status = useDeferredValue(currentStatus);
   const restSec = useRemainingSec(isPadOpen ? status?.rest?.endsAtMs : null);
   if (!status) return null;
 
@@ -66,12 +69,13 @@ function StatusLine({ logger }: { logger: Logger }) {
 /** One segment for each exercise. The status line gives the same progress as text. */
 function ExerciseProgress({ logger }: { logger: Logger }) {
   const styles = useStyles();
-  const fractions = useDraftSelector(logger, (draft) =>
+  const currentFractions = useDraftSelector(logger, (draft) =>
     draft.exercises.map((exercise) => {
       const { doneCount, totalCount } = countSets([exercise]);
       return doneCount / Math.max(1, totalCount);
     }),
   );
+  const fractions = useDeferredValue(currentFractions);
   return (
     <View aria-hidden style={styles.progress}>
       {fractions?.map((fraction, exerciseIndex) => (

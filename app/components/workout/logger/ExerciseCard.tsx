@@ -16,11 +16,11 @@ import { Row } from '../../common/Stack';
 import { Text } from '../../common/Text';
 import { ExerciseHeader } from './ExerciseHeader';
 import { openSheet } from './field-actions';
-import { editDraft, useExerciseSelector, type ExerciseProps } from './logger';
+import { editDraft, useExerciseSelector } from './logger';
 import { ProgressionButton } from './ProgressionButton';
-import { SetTable } from './SetTable';
+import { SetTable, type SetTableProps } from './SetTable';
 
-export const ExerciseCard = memo(function ExerciseCard(props: ExerciseProps) {
+export const ExerciseCard = memo(function ExerciseCard({ rowLimit, ...props }: SetTableProps) {
   const { logger, exerciseKey } = props;
   const { t } = useTranslation();
   const styles = useStyles();
@@ -52,18 +52,20 @@ export const ExerciseCard = memo(function ExerciseCard(props: ExerciseProps) {
               </Text>
             </FlatPressable>
           )}
-          <SetTable {...props} />
-          <Row style={styles.footer}>
-            <Button
-              variant="ghost"
-              size="medium"
-              icon={Plus}
-              label={t('workout.logger.addSet')}
-              onPress={() => editDraft(logger, (draft) => appendSet(draft, exerciseKey))}
-              style={styles.fill}
-            />
-            {logger.isLive && <ProgressionButton {...props} />}
-          </Row>
+          <SetTable {...props} rowLimit={rowLimit} />
+          {rowLimit === Infinity && (
+            <Row style={styles.footer}>
+              <Button
+                variant="ghost"
+                size="medium"
+                icon={Plus}
+                label={t('workout.logger.addSet')}
+                onPress={() => editDraft(logger, (draft) => appendSet(draft, exerciseKey))}
+                style={styles.fill}
+              />
+              {logger.isLive && <ProgressionButton {...props} />}
+            </Row>
+          )}
         </>
       )}
     </Card>

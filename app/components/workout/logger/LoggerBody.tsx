@@ -4,20 +4,19 @@ import { type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
-import { BelowFold } from '../../common/BelowFold';
 import { Button } from '../../common/Button';
 import { EmptyState } from '../../common/EmptyState';
 import { Screen } from '../../common/Screen';
 import { ExerciseCard } from './ExerciseCard';
 import { openSheet } from './field-actions';
 import { getDraft, useDraftSelector, type Logger } from './logger';
-import { countVisibleCards } from './logger-layout';
+import { countVisibleRows } from './logger-layout';
 import { LoggerScrollView } from './LoggerScrollView';
 import { LoggerSheets } from './LoggerSheets';
 import { NumberPad } from './NumberPad';
 
 const MIN_HEADER_HEIGHT = 56;
-const MIN_INTRO_HEIGHT = 250;
+const MIN_INTRO_HEIGHT = 260;
 
 interface LoggerBodyProps {
   logger: Logger;
@@ -41,7 +40,8 @@ export function LoggerBody({ logger, header, intro, actions, dock }: LoggerBodyP
   const exerciseKeys = useDraftSelector(logger, (draft) => draft.exercises.map(({ key }) => key));
   const viewportHeight = useWindowDimensions().height - MIN_HEADER_HEIGHT - (intro ? MIN_INTRO_HEIGHT : 0);
   // Whatever starts below the viewport mounts after the first paint.
-  const cardLimit = useDeferredValue(Infinity, countVisibleCards(getDraft(logger)?.exercises ?? [], viewportHeight));
+  const isPainted = useDeferredValue(true, false);
+  const rowLimits = isPainted ? null : countVisibleRows(getDraft(logger)?.exercises ?? [], viewportHeight);
   if (!exerciseKeys) return null;
 
   const showsEmptyState = logger.isLive && exerciseKeys.length === 0;
@@ -56,16 +56,23 @@ export function LoggerBody({ logger, header, intro, actions, dock }: LoggerBodyP
             message={t('workout.logger.emptyMessage')}
           />
         )}
-        {exerciseKeys.slice(0, cardLimit).map((exerciseKey) => (
-          <ExerciseCard key={exerciseKey} logger={logger} exerciseKey={exerciseKey} />
+        {exerciseKeys.slice(0, rowLimits?.length).map((exerciseKey, index) => (
+          <ExerciseCard
+            key={exerciseKey}
+            logger={logger}
+            exerciseKey={exerciseKey}
+            rowLimit={rowLimits?.[index] ?? Infinity}
+          />
         ))}
-        <Button
-          variant={showsEmptyState ? 'primary' : 'tinted'}
-          icon={Plus}
-          label={t('workout.logger.addExercises')}
-          onPress={() => void openSheet(logger, { name: 'add' })}
-        />
-        <BelowFold>{actions}</BelowFold>
+        {(!rowLimits || rowLimits.length === exerciseKeys.length) && (
+          <Button
+            variant={showsEmptyState ? 'primary' : 'tinted'}
+            icon={Plus}
+            label={t('workout.logger.addExercises')}
+            onPress={() => void openSheet(logger, { name: 'add' })}
+          />
+        )}
+        {isPainted && actions}
       </LoggerScrollView>
       <BottomPanel logger={logger} dock={dock} />
       <LoggerSheets logger={logger} />

@@ -11,7 +11,7 @@ import { Column, Row } from '../../common/Stack';
 import { Text } from '../../common/Text';
 import { formatColumnTitle } from '../set-labels';
 import { useDraftSelector, useExerciseSelector, type ExerciseProps } from './logger';
-import { columnStyles, SET_TABLE_INSET } from './logger-layout';
+import { columnStyles, SET_ROW_GAP, SET_TABLE_INSET } from './logger-layout';
 import { deleteSet } from './set-actions';
 import { SetRow } from './SetRow';
 import { SwipeToDelete } from './SwipeToDelete';
@@ -39,7 +39,12 @@ function ColumnTitle({
   );
 }
 
-export const SetTable = memo(function SetTable({ logger, exerciseKey }: ExerciseProps) {
+export interface SetTableProps extends ExerciseProps {
+  /** Finite only until the first paint, for the card that the viewport ends in. */
+  rowLimit: number;
+}
+
+export const SetTable = memo(function SetTable({ logger, exerciseKey, rowLimit }: SetTableProps) {
   const { t } = useTranslation();
   const { unit, unitLabel } = useWeightFormat();
   const setKeys = useDraftSelector(logger, (draft) => findExercise(draft, exerciseKey)?.sets.map(({ key }) => key));
@@ -62,7 +67,7 @@ export const SetTable = memo(function SetTable({ logger, exerciseKey }: Exercise
           <Icon icon={Check} color="textMuted" size={14} />
         </Column>
       </Row>
-      {setKeys.map((setKey) => (
+      {setKeys.slice(0, rowLimit).map((setKey) => (
         <SwipeToDelete key={setKey} onDelete={() => deleteSet(logger, setKey)}>
           <SetRow logger={logger} setKey={setKey} unit={unit} />
         </SwipeToDelete>
@@ -72,7 +77,7 @@ export const SetTable = memo(function SetTable({ logger, exerciseKey }: Exercise
 });
 
 const styles = StyleSheet.create({
-  table: { gap: spacing.xxs, paddingHorizontal: SET_TABLE_INSET, paddingBottom: spacing.sm },
+  table: { gap: SET_ROW_GAP, paddingHorizontal: SET_TABLE_INSET, paddingBottom: spacing.sm },
   header: { paddingLeft: 1, paddingRight: spacing.xs, paddingBottom: spacing.xs },
   title: { fontSize: 11.5, letterSpacing: 0.3 },
 });
