@@ -1,7 +1,7 @@
 import { isExerciseNameTaken } from '@ironweek/core/exercises/custom-exercise';
 import type { FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactElement, useCallback, useDeferredValue, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -46,8 +46,6 @@ export function ExerciseBrowser({ columnCount = 1, renderExercise, onCreate, ...
   );
   // On a small phone, the filters and the keyboard together would leave a sheet no room for results.
   const areFiltersHidden = useKeyboardState(({ isVisible }) => isVisible && options.scope !== 'library');
-  // The results paint first.
-  const footerQuery = useDeferredValue(query);
   const hasExactMatch = isExerciseNameTaken({ id: '', name: query }, exercises.slice(0, 1));
   const noMatchKey = hiddenCount > 0 ? 'filtered' : 'all';
   const emptyKey = isCollectionEmpty ? filter.collection : noMatchKey;
@@ -98,7 +96,7 @@ export function ExerciseBrowser({ columnCount = 1, renderExercise, onCreate, ...
         }
         ListFooterComponent={
           <ResultsFooter
-            query={footerQuery}
+            query={query}
             hiddenCount={hiddenCount}
             onChangeFilter={updateFilter}
             onCreate={hasExactMatch ? undefined : onCreate}

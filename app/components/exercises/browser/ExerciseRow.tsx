@@ -1,4 +1,3 @@
-import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import Star from 'lucide-react-native/icons/star';
@@ -9,7 +8,7 @@ import { View } from 'react-native';
 import type { Exercise } from '../../../hooks/use-exercise-lookup';
 import { useInjuryWarning } from '../../../hooks/use-injury-warning';
 import { createStyles } from '../../../theme/create-styles';
-import { sizes } from '../../../theme/tokens';
+import { radii, sizes } from '../../../theme/tokens';
 import { Icon } from '../../common/Icon';
 import { IconButton } from '../../common/IconButton';
 import { ListRow } from '../../common/ListRow';
@@ -48,9 +47,8 @@ export const ExerciseRow = memo(function ExerciseRow({
         trailing={
           <>
             {isFavorite && <Icon icon={Star} color="accent" size={sizes.iconSmall} isFilled />}
-            {isCheckbox && (
-              <Icon icon={isSelected ? CircleCheck : Circle} color={isSelected ? 'accent' : 'textMuted'} size={24} />
-            )}
+            {isCheckbox &&
+              (isSelected ? <Icon icon={CircleCheck} color="accent" size={24} /> : <View style={styles.circle} />)}
           </>
         }
         action={
@@ -69,7 +67,9 @@ export const ExerciseRow = memo(function ExerciseRow({
   );
 });
 
-const useStyles = createStyles(({ tints }) => ({
+const useStyles = createStyles(({ colors, tints }) => ({
   row: { paddingVertical: 6 },
+  // The outline of `CircleCheck`. A view mounts faster than an SVG.
+  circle: { width: 22, height: 22, margin: 1, borderRadius: radii.pill, borderWidth: 2, borderColor: colors.textMuted },
   selected: { backgroundColor: tints.accent },
 }));

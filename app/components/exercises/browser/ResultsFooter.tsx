@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -15,7 +15,7 @@ interface ResultsFooterProps {
   onCreate?: (name: string) => void;
 }
 
-export const ResultsFooter = memo(function ResultsFooter({
+const FooterActions = memo(function FooterActions({
   query,
   hiddenCount,
   onChangeFilter,
@@ -47,6 +47,11 @@ export const ResultsFooter = memo(function ResultsFooter({
     </Column>
   );
 });
+
+/** Defers `query`, so that the results paint first. Deferring it in the list's parent would render the list twice. */
+export function ResultsFooter({ query, ...props }: ResultsFooterProps) {
+  return <FooterActions query={useDeferredValue(query)} {...props} />;
+}
 
 const styles = StyleSheet.create({
   footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.xl },

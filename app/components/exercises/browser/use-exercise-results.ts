@@ -4,7 +4,7 @@ import { memoizeLast } from '@ironweek/core/common/memoize-last';
 import { filterExercises } from '@ironweek/core/exercises/exercise-filter';
 import { listRecentExerciseIds } from '@ironweek/core/exercises/exercise-usage';
 import type { CustomExercise } from '@ironweek/core/exercises/schemas';
-import { sortBy } from 'es-toolkit/array';
+import { partition, sortBy } from 'es-toolkit/array';
 import { useMemo } from 'react';
 
 import { type Exercise, isArchivedExercise, isCustomExercise } from '../../../hooks/use-exercise-lookup';
@@ -32,7 +32,8 @@ const getExerciseSearch = memoizeLast((customExercises: readonly CustomExercise[
 
 function moveToFront(exercises: readonly Exercise[], exerciseIds: readonly string[]): Exercise[] {
   const indexById = new Map([...new Set(exerciseIds)].map((exerciseId, index) => [exerciseId, index]));
-  return sortBy(exercises, [({ id }) => indexById.get(id) ?? indexById.size]);
+  const [leadingExercises, otherExercises] = partition(exercises, ({ id }) => indexById.has(id));
+  return [...sortBy(leadingExercises, [({ id }) => indexById.get(id)]), ...otherExercises];
 }
 
 export function useExerciseResults(
