@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { FlashList } from '@shopify/flash-list';
 import { ErrorBoundary } from '../components/common/ErrorBoundary';
 import { useAppForm } from '../components/common/form/use-app-form';
+import { loadPickerModules } from '../components/exercises/picker-modules';
 import { loadLoggerModules } from '../components/workout/logger/logger-modules';
 import { useModulePreload } from '../hooks/use-module-preload';
 import { ProfileScreen } from '../screens/account/ProfileScreen';
@@ -15,8 +16,8 @@ import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
-/** The logger, which Today's main action opens, and the slowest libraries that Today does not use. */
-const MODULE_LOADERS = [loadLoggerModules, () => FlashList, () => BottomSheet, () => useAppForm];
+/** The logger, which Today's main action opens, the slowest libraries that Today does not use, and the picker. */
+const MODULE_LOADERS = [loadLoggerModules, () => FlashList, () => BottomSheet, () => useAppForm, loadPickerModules];
 
 export function TabNavigator() {
   useModulePreload(MODULE_LOADERS);

@@ -1,0 +1,22 @@
+import { createExerciseSearch } from '@ironweek/catalog/exercises/exercise-search';
+
+import { useExerciseAlternatives } from '../../hooks/use-exercise-alternatives';
+import { SheetLayer } from '../common/overlays/SheetLayer';
+import { SheetPanel } from '../common/overlays/SheetPanel';
+import { SearchField } from '../common/SearchField';
+import { TextField } from '../common/TextField';
+import { ExerciseBrowser } from './browser/ExerciseBrowser';
+import { ExerciseRow } from './browser/ExerciseRow';
+import { FilterBar } from './browser/FilterBar';
+import { ResultsFooter } from './browser/ResultsFooter';
+import { useExerciseResults } from './browser/use-exercise-results';
+import { useLibraryFilter } from './browser/use-library-filter';
+
+/** A `ModuleLoader` for what the exercise picker's first paint needs. */
+export function loadPickerModules(): unknown[] {
+  return [
+    [SheetLayer, SheetPanel, SearchField, TextField],
+    [ExerciseBrowser, ExerciseRow, FilterBar, ResultsFooter],
+    [createExerciseSearch, useExerciseAlternatives, useExerciseResults, useLibraryFilter],
+  ];
+}
