@@ -59,8 +59,9 @@ defineScreens('workout', [
       await workout.getCell('Set 3 weight').click();
       await workout.typeOnPad('85');
       await capture('number-pad');
+      await workout.pressButtons('Hide number pad', /^Skip/, 'Add set');
       await page.clock.fastForward('42:00');
-      await workout.pressButtons('Hide number pad', 'Add set', 'Finish');
+      await workout.pressButtons('Finish');
       await capture('unticked-sets');
       await workout.pressButtons(/^I did them/);
       await page.getByText('Summary').waitFor();
