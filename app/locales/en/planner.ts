@@ -74,6 +74,14 @@ export const planner = {
     substitute: 'Adapt routine',
     adaptedSuffix: '(adapted)',
   },
+  restore: {
+    title: 'Ready for {{names}} again?',
+    message: 'Left out for your injury: {{exercises}}.',
+    accept: 'Switch back',
+    accepted_one: '{{names}} is back on your plan',
+    accepted_other: '{{names}} are back on your plan',
+    declined: 'Your plan stays as it is',
+  },
   sets: {
     title: 'Sets per muscle',
     showMuscles: 'Show each muscle',

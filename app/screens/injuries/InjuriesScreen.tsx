@@ -18,6 +18,7 @@ import { InjuryCard } from '../../components/injuries/InjuryCard';
 import { InjuryMap } from '../../components/injuries/InjuryMap';
 import { MedicalDisclaimerNote } from '../../components/onboarding/MedicalDisclaimer';
 import { PlanWarnings } from '../../components/planner/PlanWarnings';
+import { RestoreRoutinesBanner } from '../../components/planner/RestoreRoutinesBanner';
 import { SyncBadge } from '../../components/sync/SyncBadge';
 import { usePlannerContext } from '../../hooks/use-planner-context';
 import type { ScreenProps } from '../../navigation/param-lists';
@@ -37,6 +38,7 @@ export function InjuriesScreen({ navigation }: ScreenProps<'Injuries'>) {
       header={<BackHeader title={t('injuries.title')} />}
       footer={<Button icon={Plus} label={t('injuries.add')} onPress={() => navigation.navigate('InjuryEditor')} />}
     >
+      <RestoreRoutinesBanner context={context} />
       {injuries.length === 0 && (
         <EmptyState icon={Bandage} title={t('injuries.empty.title')} message={t('injuries.empty.message')} />
       )}

@@ -17,6 +17,7 @@ import { MissedWorkoutBanner } from '../../components/planner/MissedWorkoutBanne
 import { MuscleSetsCard } from '../../components/planner/MuscleSetsCard';
 import { PlanTools } from '../../components/planner/PlanTools';
 import { PlanWarnings } from '../../components/planner/PlanWarnings';
+import { RestoreRoutinesBanner } from '../../components/planner/RestoreRoutinesBanner';
 import { TrainingTimeCard } from '../../components/planner/TrainingTimeCard';
 import { WeekGrid } from '../../components/planner/WeekGrid';
 import { WeekPager } from '../../components/planner/WeekPager';
@@ -59,6 +60,7 @@ export function PlanSection() {
       )}
       <BelowFold>
         <PlanWarnings context={context} warnings={warnings} />
+        <RestoreRoutinesBanner context={context} />
         <AdjustedWeekCard context={context} weekStart={weekStart} />
         {weekOffset === 0 && <MissedWorkoutBanner context={context} />}
         <MuscleSetsCard days={countedDays} />

@@ -7,6 +7,8 @@ import { sumSetsByRegion } from './muscle-sets';
 import { applyPlanChanges } from './plan-changes';
 import { assignDays } from './plan-edits';
 import { findPlanWarnings } from './plan-warnings';
+import { findRestoreOffer } from './restore-offer';
+import { reassignRoutineDays } from './routine-schedule';
 import { listTrainingReminders } from './training-reminders';
 import { findWarningFix, type FixContext } from './warning-fixes';
 import { buildWeekView, countWorkouts, findNextWorkout } from './week-view';
@@ -152,5 +154,42 @@ describe('warnings', () => {
       }),
       { seed: 1, numRuns: 100 },
     );
+  });
+});
+
+describe('the offer to restore adapted routines', () => {
+  const knee: InjuryState = { bodyArea: 'knee', status: 'active' };
+  const adapted = fixFirstWarning(buildContext('pull - - legs - - legs'), NEXT_WEEK, [knee]);
+
+  function formatRestoredWeek(source: FixContext, injuries: InjuryState[]): string {
+    return formatWeek(applyPlanChanges(source, findRestoreOffer(source, injuries)!.acceptChanges), NEXT_WEEK);
+  }
+
+  test.each(['active', 'recovering'] as const)('is absent while the injury is %s', (status) => {
+    expect(findRestoreOffer(adapted, [{ ...knee, status }])).toBeUndefined();
+  });
+
+  test('names the exercises that were left out, and ends with either answer', () => {
+    const injuries: InjuryState[] = [{ ...knee, status: 'resolved' }];
+    const offer = findRestoreOffer(adapted, injuries)!;
+    expect(offer.exerciseIds).toContain('barbell-back-squat');
+    expect(offer.exerciseIds).not.toContain('barbell-romanian-deadlift');
+    expect(formatRestoredWeek(adapted, injuries)).toBe('pull - - legs - - legs');
+    for (const changes of [offer.acceptChanges, offer.declineChanges])
+      expect(findRestoreOffer(applyPlanChanges(adapted, changes), injuries)).toBeUndefined();
+  });
+
+  test('restores several routines at once, also one that was adapted twice', () => {
+    const copies = [
+      { ...adapted.routinesById.get('pull')!, id: 'pull-copy', adaptedFromId: 'pull' },
+      { id: 'legs-second-copy', name: 'Legs 3', items: [], adaptedFromId: 'legs-copy' },
+    ];
+    let source = adapted;
+    for (const copy of copies) {
+      const dayChanges = reassignRoutineDays(source, copy.adaptedFromId, copy.id);
+      source = applyPlanChanges(source, [{ type: 'routine', key: copy.id, value: copy }, ...dayChanges]);
+    }
+    expect(formatRestoredWeek(source, [knee])).toBe('pull - - legs-copy - - legs-copy');
+    expect(formatRestoredWeek(source, [])).toBe('pull - - legs - - legs');
   });
 });

@@ -81,7 +81,7 @@ function findSubstitutionFix(
 ): WarningFix | undefined {
   const items = substituteAffectedExercises(routine.items, bodyAreas, context);
   if (items.length === 0) return undefined;
-  const copy = { ...context.createCopyIdentity(routine), items };
+  const copy = { ...context.createCopyIdentity(routine), items, adaptedFromId: routine.id };
   const changes: PlanChange[] = [
     { type: 'routine', key: copy.id, value: copy },
     ...reassignRoutineDays(context, routine.id, copy.id),

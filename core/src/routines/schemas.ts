@@ -43,6 +43,8 @@ export const routineSchema = z.object({
   items: z.array(routineItemSchema).max(MAX_ROUTINE_ITEMS),
   /** Set by the server only. */
   assignedByCoachId: uuidSchema.nullish(),
+  /** The routine that this copy replaced in the plan because of an injury. */
+  adaptedFromId: uuidSchema.nullish(),
   updatedAt: timestampSchema,
 });
 export type Routine = z.infer<typeof routineSchema>;
