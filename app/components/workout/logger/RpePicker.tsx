@@ -1,49 +1,42 @@
 import type { DraftSet } from '@ironweek/core/workout/draft';
 import { updateSets } from '@ironweek/core/workout/set-edits';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { formatNumber } from '../../../locales/number-formats';
-import { sizes, spacing } from '../../../theme/tokens';
+import { spacing } from '../../../theme/tokens';
 import { Pill } from '../../common/Pill';
 import { Row } from '../../common/Stack';
 import { Text } from '../../common/Text';
 import { editDraft, type Logger } from './logger';
 
-const RPE_VALUES = [10, 9.5, 9, 8.5, 8, 7.5, 7, 6.5, 6];
+const RPE_VALUES = [6, 6.5, 7, 7.5, 8, 8.5, 9, 9.5, 10];
 
-/** Pressing the selected value clears it. */
+/** The label and the nine values fill two rows of five. Pressing the selected value clears it. */
 export function RpePicker({ logger, set }: { logger: Logger; set: DraftSet }) {
   const { t } = useTranslation();
   return (
-    <Row role="radiogroup" aria-label={t('workout.pad.rpe')} gap="sm" style={styles.picker}>
-      <Text variant="label" color="textSecondary" isFixedLayout>
+    <Row role="radiogroup" aria-label={t('workout.pad.rpe')} wrap style={styles.picker}>
+      <Text variant="label" color="textSecondary" align="center" isFixedLayout style={styles.cell}>
         {t('workout.pad.rpe')}
       </Text>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="always"
-        contentContainerStyle={styles.values}
-      >
-        {RPE_VALUES.map((rpe) => (
-          <Pill
-            key={rpe}
-            role="radio"
-            label={formatNumber(rpe)}
-            isSelected={rpe === set.rpe}
-            onPress={() =>
-              editDraft(logger, (draft) => updateSets(draft, [set.key], { rpe: rpe === set.rpe ? null : rpe }))
-            }
-            style={styles.value}
-          />
-        ))}
-      </ScrollView>
+
+      {RPE_VALUES.map((rpe) => (
+        <Pill
+          key={rpe}
+          role="radio"
+          label={formatNumber(rpe)}
+          isSelected={rpe === set.rpe}
+          onPress={() =>
+            editDraft(logger, (draft) => updateSets(draft, [set.key], { rpe: rpe === set.rpe ? null : rpe }))
+          }
+          style={styles.cell}
+        />
+      ))}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  picker: { flexShrink: 1 },
-  values: { gap: spacing.xs },
-  value: { minWidth: sizes.touchTarget },
+  picker: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
+  cell: { width: '20%', paddingHorizontal: spacing.xxs },
 });
