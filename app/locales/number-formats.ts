@@ -1,3 +1,4 @@
+import { convertFromMeters, type DistanceUnit } from '@ironweek/core/units/distance';
 import { convertFromKg, type WeightUnit } from '@ironweek/core/units/weight';
 import { memoize } from 'es-toolkit/function';
 import { getDeviceLocale } from './device-locale';
@@ -37,4 +38,9 @@ export function formatWeight(weightKg: number, unit: WeightUnit, maxDecimalCount
 /** `+2.5 kg`, converted to `unit`. */
 export function formatWeightChange(changeKg: number, unit: WeightUnit, maxDecimalCount = 2): string {
   return `${formatSignedNumber(convertFromKg(changeKg, unit), maxDecimalCount)} ${i18n.t(`taxonomy.weightUnit.${unit}`)}`;
+}
+
+/** `3.1 mi`, converted to `unit`. */
+export function formatDistance(distanceM: number, unit: DistanceUnit): string {
+  return `${formatNumber(convertFromMeters(distanceM, unit))} ${i18n.t(`workout.distanceUnit.${unit}`)}`;
 }

@@ -1,5 +1,6 @@
 import type { LoadType } from '@ironweek/core/exercises/taxonomy';
 import { getSessionDurationSec, type BestSet, type SessionSummary } from '@ironweek/core/sessions/session-summary';
+import { selectDisplayUnit } from '@ironweek/core/units/distance';
 import type { WeightUnit } from '@ironweek/core/units/weight';
 import type { SetField } from '@ironweek/core/workout/draft';
 import { convertBestSet } from '@ironweek/core/workout/prefill';
@@ -7,8 +8,13 @@ import { compact } from 'es-toolkit/array';
 import { once } from 'es-toolkit/function';
 import { formatDuration, formatTimer } from './duration-formats';
 import { i18n } from './i18n';
-import { formatNumber, formatNumberInput, formatWeight, formatWeightValue } from './number-formats';
+import { formatDistance, formatNumber, formatNumberInput, formatWeight, formatWeightValue } from './number-formats';
 import { formatRecordValue } from './record-formats';
+
+export interface SetExercise {
+  exerciseId: string;
+  loadType: LoadType;
+}
 
 export const LOAD_SIGNS: Record<LoadType, string> = {
   external: '',
@@ -20,8 +26,8 @@ export const LOAD_SIGNS: Record<LoadType, string> = {
 
 export const getDecimalSeparator = once(() => formatNumberInput(0.5).charAt(1));
 
-/** `82.5 kg`, `6 reps`, `1:30` or `40 m` */
-export function formatSetField(field: SetField, value: number, unit: WeightUnit): string {
+/** `82.5 kg`, `6 reps` or `1:30` */
+export function formatSetField(field: Exclude<SetField, 'distanceM'>, value: number, unit: WeightUnit): string {
   switch (field) {
     case 'weightKg':
       return formatWeight(value, unit);
@@ -29,21 +35,19 @@ export function formatSetField(field: SetField, value: number, unit: WeightUnit)
       return formatRecordValue('max_reps', value, unit);
     case 'durationSec':
       return formatTimer(value);
-    case 'distanceM':
-      return i18n.t('workout.metres', { value: formatNumber(value) });
   }
 }
 
 /** `82.5 kg × 6`, `+10 kg × 8`, `12 reps`, `1:30` or `24 kg × 40 m`. The `compact` style omits the weight unit. */
 export function formatSet(
   set: Partial<Record<SetField, number | null>>,
-  loadType: LoadType,
+  { exerciseId, loadType }: SetExercise,
   unit: WeightUnit,
   style: 'full' | 'compact' = 'full',
 ): string {
   const reps = set.reps ?? 0;
   const measures = compact([
-    set.distanceM && formatSetField('distanceM', set.distanceM, unit),
+    set.distanceM && formatDistance(set.distanceM, selectDisplayUnit(exerciseId, set.distanceM, unit)),
     set.durationSec && formatTimer(set.durationSec),
   ]).join(' · ');
   const isMeasured = measures !== '' && (reps === 0 || loadType === 'duration' || loadType === 'distance');
@@ -52,8 +56,8 @@ export function formatSet(
   return `${LOAD_SIGNS[loadType]}${weight} × ${isMeasured ? measures : formatNumber(reps)}`;
 }
 
-export function formatBestSet(bestSet: BestSet, loadType: LoadType, unit: WeightUnit): string {
-  return formatSet(convertBestSet(bestSet, loadType), loadType, unit);
+export function formatBestSet(bestSet: BestSet, exercise: SetExercise, unit: WeightUnit): string {
+  return formatSet(convertBestSet(bestSet, exercise.loadType), exercise, unit);
 }
 
 /** `52 min · 14 sets · 4,705 kg` */

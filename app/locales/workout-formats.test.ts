@@ -21,9 +21,21 @@ it.each([
   ['assisted', { weightKg: 20, reps: 8 }, '−20 kg × 8'],
   ['duration', { reps: 0, durationSec: 90 }, '1:30'],
   ['distance', { weightKg: 24, distanceM: 40 }, '24 kg × 40 m'],
-  ['distance', { distanceM: 2000, durationSec: 480 }, '2,000 m · 8:00'],
+  ['distance', { distanceM: 2000, durationSec: 480 }, '2 km · 8:00'],
 ] as const)('formats a set of load type %s with %j as %s', (loadType, set, expectedText) => {
-  expect(formatSet(set, loadType, 'kg')).toBe(expectedText);
+  expect(formatSet(set, { exerciseId: 'custom', loadType }, 'kg')).toBe(expectedText);
+});
+
+it.each([
+  ['treadmill-run', 800, 'kg', '800 m'],
+  ['treadmill-run', 5250, 'kg', '5.25 km'],
+  ['treadmill-run', 5000, 'lb', '3.11 mi'],
+  ['treadmill-run', 321.869, 'lb', '0.2 mi'],
+  ['farmers-carry', 182.88, 'lb', '200 yd'],
+  ['farmers-carry', 36.576, 'kg', '36.6 m'],
+  ['rowing-machine', 2137, 'lb', '2,137 m'],
+] as const)('formats %s over %d m for a user in %s as %s', (exerciseId, distanceM, unit, expectedText) => {
+  expect(formatSet({ distanceM }, { exerciseId, loadType: 'distance' }, unit)).toBe(expectedText);
 });
 
 it.each([

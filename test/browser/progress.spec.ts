@@ -57,7 +57,7 @@ test('charts each load type by its own measure, in lb, and shares an image', asy
     [
       buildSet(0, 15, { exerciseId: 'push-up' }),
       buildSet(0, 0, { exerciseId: 'plank', durationSec: 75 }),
-      buildSet(22.68, 0, { exerciseId: 'farmers-carry', distanceM: 40 }),
+      buildSet(22.68, 0, { exerciseId: 'farmers-carry', distanceM: 36.576 }),
       buildSet(20.412, 8, { exerciseId: 'assisted-pull-up' }),
     ].flatMap((set) => [set, set]),
   );
@@ -67,7 +67,7 @@ test('charts each load type by its own measure, in lb, and shares an image', asy
   for (const [name, expectedBest, expectedTotal] of [
     ['Push-up', 'Most reps: 15 reps', 'Reps per workout: 30 reps'],
     ['Plank', 'Longest hold: 1:15', 'Time per workout: 2:30'],
-    ['Farmer’s carry', 'Longest distance: 40 m', 'Distance per workout: 80 m'],
+    ['Farmer’s carry', 'Longest distance: 40 yd', 'Distance per workout: 80 yd'],
   ] as const) {
     await selectLoggedExercise(page, name);
     await expect(page.getByRole('img', { name: expectedBest })).toBeVisible();

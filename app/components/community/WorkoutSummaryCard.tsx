@@ -36,7 +36,7 @@ function ExerciseLine({ exercise, hasRecord }: { exercise: SharedExercise; hasRe
         </View>
       )}
       <Text color="textSecondary" isFixedLayout>
-        {formatBestSet(exercise.bestSet, exercise.loadType, unit)}
+        {formatBestSet(exercise.bestSet, exercise, unit)}
       </Text>
     </Row>
   );

@@ -1,3 +1,4 @@
+import type { DistanceUnit } from '@ironweek/core/units/distance';
 import type { WeightUnit } from '@ironweek/core/units/weight';
 import { useMemo } from 'react';
 import { formatTimer } from '../../locales/duration-formats';
@@ -16,11 +17,15 @@ const AXIS_FORMATTERS: Partial<Record<TotalField, (value: number) => string>> = 
 interface TotalsChartProps extends Pick<ChartProps, 'label' | 'points' | 'height'> {
   field: TotalField;
   unit: WeightUnit;
+  distanceUnit?: DistanceUnit;
 }
 
 /** A bar chart of one total. The values of `points` are in the unit that `field` names. */
-export function TotalsChart({ field, unit, points, ...props }: TotalsChartProps) {
-  const { convertToAxis, convertFromAxis } = useMemo(() => getAxisUnit(field, unit), [field, unit]);
+export function TotalsChart({ field, unit, distanceUnit, points, ...props }: TotalsChartProps) {
+  const { convertToAxis, convertFromAxis } = useMemo(
+    () => getAxisUnit(field, unit, distanceUnit),
+    [field, unit, distanceUnit],
+  );
   const axisPoints = useMemo(
     () => points.map(({ date, value }) => ({ date, value: convertToAxis(value) })),
     [points, convertToAxis],
@@ -29,7 +34,7 @@ export function TotalsChart({ field, unit, points, ...props }: TotalsChartProps)
     <BarChart
       {...props}
       points={axisPoints}
-      formatValue={(value) => joinValueParts(formatTotalParts(field, convertFromAxis(value), unit))}
+      formatValue={(value) => joinValueParts(formatTotalParts(field, convertFromAxis(value), unit, distanceUnit))}
       formatAxisValue={AXIS_FORMATTERS[field]}
     />
   );

@@ -3,13 +3,14 @@ import type { Measure } from '@ironweek/core/progress/exercise-measures';
 import type { SessionTotals } from '@ironweek/core/progress/session-totals';
 import { getRecordAmount } from '@ironweek/core/records/record-set';
 import type { PersonalRecord } from '@ironweek/core/records/schemas';
+import { convertFromMeters, convertToMeters, type DistanceUnit } from '@ironweek/core/units/distance';
 import { convertFromKg, convertToKg, type WeightUnit } from '@ironweek/core/units/weight';
 import { identity } from 'es-toolkit/function';
 import { formatDuration } from '../../locales/duration-formats';
 import { i18n } from '../../locales/i18n';
 import { formatNumber, formatWeightValue } from '../../locales/number-formats';
 import { formatRecordParts, type ValueParts } from '../../locales/record-formats';
-import { formatBestSet, formatSetField } from '../../locales/set-formats';
+import { formatBestSet } from '../../locales/set-formats';
 
 /** `1,204 workouts` or `1 record` */
 export function formatCount(noun: 'workout' | 'record', count: number): string {
@@ -19,7 +20,12 @@ export function formatCount(noun: 'workout' | 'record', count: number): string {
 /** A total of sessions, or of one exercise's sets. */
 export type TotalField = keyof SessionTotals | 'reps' | 'holdSec' | 'distanceM';
 
-export function formatTotalParts(field: TotalField, value: number, unit: WeightUnit): ValueParts {
+export function formatTotalParts(
+  field: TotalField,
+  value: number,
+  unit: WeightUnit,
+  distanceUnit?: DistanceUnit,
+): ValueParts {
   switch (field) {
     case 'volumeKg':
       return { value: formatWeightValue(value, unit, 0), unit: i18n.t(`taxonomy.weightUnit.${unit}`) };
@@ -30,7 +36,7 @@ export function formatTotalParts(field: TotalField, value: number, unit: WeightU
     case 'holdSec':
       return formatMeasureParts('max_duration', value, unit);
     case 'distanceM':
-      return formatMeasureParts('max_distance', value, unit);
+      return formatMeasureParts('max_distance', value, unit, distanceUnit);
     case 'sessionCount':
     case 'setCount':
       return { value: formatNumber(value, 1) };
@@ -39,16 +45,24 @@ export function formatTotalParts(field: TotalField, value: number, unit: WeightU
 
 /** The set that achieved `record`: `82.5 kg × 6`. */
 export function formatRecordSet(record: PersonalRecord, loadType: LoadType, unit: WeightUnit): string {
-  return formatBestSet([record.weightKg, getRecordAmount(record)], loadType, unit);
+  return formatBestSet([record.weightKg, getRecordAmount(record)], { exerciseId: record.exerciseId, loadType }, unit);
 }
 
 export function formatMeasureName(measure: Measure): string {
   return i18n.t(measure === 'max_distance' ? 'progress.exercise.maxDistance' : `workout.records.kind.${measure}`);
 }
 
-export function formatMeasureParts(measure: Measure, value: number, unit: WeightUnit): ValueParts {
+export function formatMeasureParts(
+  measure: Measure,
+  value: number,
+  unit: WeightUnit,
+  distanceUnit: DistanceUnit = 'm',
+): ValueParts {
   return measure === 'max_distance'
-    ? { value: formatSetField('distanceM', value, unit) }
+    ? {
+        value: formatNumber(convertFromMeters(value, distanceUnit)),
+        unit: i18n.t(`workout.distanceUnit.${distanceUnit}`),
+      }
     : formatRecordParts(measure, value, unit);
 }
 
@@ -60,8 +74,18 @@ interface AxisUnit {
 
 const SECONDS_PER_HOUR = 3600;
 
-export function getAxisUnit(quantity: Measure | TotalField, unit: WeightUnit): AxisUnit {
+export function getAxisUnit(
+  quantity: Measure | TotalField,
+  unit: WeightUnit,
+  distanceUnit: DistanceUnit = 'm',
+): AxisUnit {
   switch (quantity) {
+    case 'distanceM':
+    case 'max_distance':
+      return {
+        convertToAxis: (distanceM) => convertFromMeters(distanceM, distanceUnit),
+        convertFromAxis: (distance) => convertToMeters(distance, distanceUnit),
+      };
     case 'volumeKg':
     case 'est_1rm':
     case 'max_weight':

@@ -31,7 +31,7 @@ function HistoryRow({ exerciseId, summary, onSelectSession }: ExerciseHistoryCar
 
   const setTexts = session?.sets
     .filter((set) => set.exerciseId === exerciseId && isCountedSet(set, exercise.loadType))
-    .map((set) => preventLineBreaks(formatSet(set, exercise.loadType, unit)));
+    .map((set) => preventLineBreaks(formatSet(set, exercise, unit)));
   return (
     <ListRow
       title={formatRelativeDate(summary.date, today, 'withWeekday')}

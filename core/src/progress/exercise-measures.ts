@@ -3,6 +3,8 @@ import type { LoadType } from '../exercises/taxonomy';
 import { getExerciseBest } from '../records/exercise-bests';
 import type { PersonalRecord, RecordKind } from '../records/schemas';
 import type { ExerciseSummary } from '../sessions/session-summary';
+import { selectDisplayUnit, type DistanceUnit } from '../units/distance';
+import type { WeightUnit } from '../units/weight';
 import type { ExerciseEntry } from './exercise-history';
 
 /** What an exercise's chart plots. Distance exercises have a measure but no record. */
@@ -54,4 +56,12 @@ export function listMeasuredPoints(
     if (value !== null) points.push({ date, value, isRecord: recordSessionIds.has(sessionId) });
   }
   return points;
+}
+
+/** Returns one unit for all charts of the exercise of `entries`: that of its longest distance. */
+export function selectChartDistanceUnit(entries: readonly ExerciseEntry[], weightUnit: WeightUnit): DistanceUnit {
+  const firstExercise = entries[0]?.exercise;
+  if (firstExercise?.loadType !== 'distance') return 'm';
+  const longestM = Math.max(...entries.map(({ exercise }) => measureExercise(exercise, 'max_distance') ?? 0));
+  return selectDisplayUnit(firstExercise.exerciseId, longestM, weightUnit);
 }

@@ -1,7 +1,13 @@
 import { buildLoadingSetup, buildRoutineDraft } from '@ironweek/test/fixtures/workout-drafts';
 import { describe, expect, it } from 'vitest';
 import { convertToKg } from '../units/weight';
-import { formatTypedDuration, normalizeFieldText, offsetFieldValue, parseFieldText } from './field-input';
+import {
+  formatTypedDuration,
+  getFieldUnits,
+  normalizeFieldText,
+  offsetFieldValue,
+  parseFieldText,
+} from './field-input';
 import { findNextSet } from './set-sequence';
 
 describe('number pad input', () => {
@@ -17,8 +23,25 @@ describe('number pad input', () => {
     ['', 'reps', '', null],
   ] as const)('reads the keys "%s" in %s as "%s"', (keys, field, expectedText, expectedValue) => {
     const text = normalizeFieldText(keys, field);
-    expect([text, parseFieldText(text, field, 'kg')]).toEqual([expectedText, expectedValue]);
+    expect([text, parseFieldText(text, field, { unit: 'kg', distanceUnit: 'm' })]).toEqual([
+      expectedText,
+      expectedValue,
+    ]);
   });
+
+  it.each([
+    ['treadmill-run', ['distanceM', 'durationSec'], 'kg', '5.25', 5250],
+    ['treadmill-run', ['distanceM', 'durationSec'], 'lb', '3.1', 4988.966],
+    ['farmers-carry', ['weightKg', 'distanceM'], 'kg', '40', 40],
+    ['farmers-carry', ['weightKg', 'distanceM'], 'lb', '40', 36.576],
+    ['rowing-machine', ['distanceM', 'durationSec'], 'lb', '2000', 2000],
+  ] as const)(
+    'reads a distance of %s with fields %j in %s: "%s" is %d m',
+    (exerciseId, fields, unit, text, expectedM) => {
+      const units = getFieldUnits({ exerciseId, fields: [...fields] }, unit);
+      expect(parseFieldText(text, 'distanceM', units)).toBe(expectedM);
+    },
+  );
 
   it('shows a typed duration with colons', () => {
     expect(['', '5', '130', '1230', '10205'].map(formatTypedDuration)).toEqual([

@@ -1,9 +1,9 @@
 import { clamp } from 'es-toolkit/math';
-import type { Equipment } from '../exercises/taxonomy';
 import { MAX_DISTANCE_M, MAX_DURATION_SEC, MAX_REPS } from '../sessions/schemas';
+import { convertFromMeters, convertToMeters, getDistanceUnit, type DistanceUnit } from '../units/distance';
 import { parseNumberInput } from '../units/parse-number';
 import { convertFromKg, convertToKg, MAX_WEIGHT_KG, type WeightUnit } from '../units/weight';
-import type { SetField, SetLocation } from './draft';
+import type { DraftExercise, SetField, SetLocation } from './draft';
 import { getWeightStep, type LoadingSetup } from './loadable-weight';
 
 export type PadKey = '0' | '1' | '2' | '3' | '4' | '5' | '6' | '7' | '8' | '9' | '.' | 'backspace';
@@ -15,7 +15,30 @@ export const MAX_VALUE_BY_FIELD: Record<SetField, number> = {
   distanceM: MAX_DISTANCE_M,
 };
 
-const FIXED_STEPS = { reps: 1, durationSec: 5, distanceM: 10 };
+const FIXED_STEPS = { reps: 1, durationSec: 5 };
+const DISTANCE_STEPS: Record<DistanceUnit, number> = { m: 10, yd: 10, km: 0.1, mi: 0.1 };
+
+/** The units in which the fields of one exercise are typed. */
+export interface FieldUnits {
+  unit: WeightUnit;
+  distanceUnit: DistanceUnit;
+}
+
+/** Cardio, whose first field is the distance, is typed in km or miles, and a carry in metres or yards. */
+export function getFieldUnits(exercise: Pick<DraftExercise, 'exerciseId' | 'fields'>, unit: WeightUnit): FieldUnits {
+  const scale = exercise.fields[0] === 'distanceM' ? 'long' : 'short';
+  return { unit, distanceUnit: getDistanceUnit(exercise.exerciseId, scale, unit) };
+}
+
+export function convertToDisplayedValue(value: number, field: SetField, { unit, distanceUnit }: FieldUnits): number {
+  if (field === 'weightKg') return convertFromKg(value, unit);
+  return field === 'distanceM' ? convertFromMeters(value, distanceUnit) : value;
+}
+
+function convertToStoredValue(value: number, field: SetField, { unit, distanceUnit }: FieldUnits): number {
+  if (field === 'weightKg') return convertToKg(value, unit);
+  return field === 'distanceM' ? convertToMeters(value, distanceUnit) : value;
+}
 
 export function acceptsDecimals(field: SetField): boolean {
   return field === 'weightKg' || field === 'distanceM';
@@ -36,11 +59,10 @@ export function normalizeFieldText(input: string, field: SetField): string {
 }
 
 /** Converts typed `text` to the stored value, or to null when it is empty. A duration is typed as `hmmss`. */
-export function parseFieldText(text: string, field: SetField, unit: WeightUnit): number | null {
+export function parseFieldText(text: string, field: SetField, units: FieldUnits): number | null {
   const value = parseNumberInput(text, acceptsDecimals(field) ? 'decimal' : 'integer');
   if (value === null) return null;
-  if (field === 'weightKg') return convertToKg(value, unit);
-  if (field !== 'durationSec') return value;
+  if (field !== 'durationSec') return convertToStoredValue(value, field, units);
   return Math.floor(value / 10_000) * 3600 + (Math.floor(value / 100) % 100) * 60 + (value % 100);
 }
 
@@ -53,11 +75,12 @@ export function formatTypedDuration(text: string): string {
 export function getFieldStep(
   field: SetField,
   value: number | null,
-  implement: Equipment | null,
+  exercise: DraftExercise,
   setup: LoadingSetup,
 ): number {
+  if (field === 'distanceM') return DISTANCE_STEPS[getFieldUnits(exercise, setup.unit).distanceUnit];
   return field === 'weightKg'
-    ? getWeightStep(convertFromKg(value ?? 0, setup.unit), implement, setup)
+    ? getWeightStep(convertFromKg(value ?? 0, setup.unit), exercise.implement, setup)
     : FIXED_STEPS[field];
 }
 
@@ -69,7 +92,9 @@ export function offsetFieldValue(
   { unit, barbell }: LoadingSetup,
 ): number {
   const value = set[field];
-  if (field !== 'weightKg') return clamp((value ?? 0) + offset, 0, MAX_VALUE_BY_FIELD[field]);
-  if (value === null && offset > 0 && exercise.implement === 'barbell') return convertToKg(barbell.barWeight, unit);
-  return clamp(convertToKg(convertFromKg(value ?? 0, unit) + offset, unit), 0, MAX_WEIGHT_KG);
+  if (field === 'weightKg' && value === null && offset > 0 && exercise.implement === 'barbell')
+    return convertToKg(barbell.barWeight, unit);
+  const units = getFieldUnits(exercise, unit);
+  const displayedValue = convertToDisplayedValue(value ?? 0, field, units) + offset;
+  return clamp(convertToStoredValue(displayedValue, field, units), 0, MAX_VALUE_BY_FIELD[field]);
 }

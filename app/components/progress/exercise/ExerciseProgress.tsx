@@ -4,7 +4,12 @@ import {
   selectInitialPeriod,
   type ExerciseEntry,
 } from '@ironweek/core/progress/exercise-history';
-import { listMeasuredPoints, listMeasures, type Measure } from '@ironweek/core/progress/exercise-measures';
+import {
+  listMeasuredPoints,
+  listMeasures,
+  selectChartDistanceUnit,
+  type Measure,
+} from '@ironweek/core/progress/exercise-measures';
 import type { PersonalRecord } from '@ironweek/core/records/schemas';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -39,7 +44,8 @@ export function ExerciseProgress({ entries, records, display, onSelectSession, r
   const measure = measures.find((candidate) => candidate === selectedMeasure) ?? measures[0] ?? 'max_reps';
   const periodEntries = useMemo(() => filterByPeriod(entries, period, today), [entries, period, today]);
   const points = useMemo(() => listMeasuredPoints(periodEntries, measure, records), [periodEntries, measure, records]);
-  const chart = { measure, points, display };
+  const distanceUnit = useMemo(() => selectChartDistanceUnit(entries, unit), [entries, unit]);
+  const chart = { measure, points, display, distanceUnit };
 
   const measureMenu = (
     <CardMenu
@@ -58,7 +64,7 @@ export function ExerciseProgress({ entries, records, display, onSelectSession, r
           <MeasureChart {...chart} caption={measureMenu} />
         </Card>
       </Column>
-      <WorkloadCard entries={periodEntries} unit={unit} />
+      <WorkloadCard entries={periodEntries} unit={unit} distanceUnit={distanceUnit} />
       {entries[0] && (
         <BelowFold>
           <RepMaxTable entries={entries} display={display} onSelectSession={onSelectSession} />

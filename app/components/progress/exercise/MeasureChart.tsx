@@ -1,6 +1,7 @@
 import { countDaysBetween } from '@ironweek/core/dates/local-date';
 import type { Measure, MeasuredPoint } from '@ironweek/core/progress/exercise-measures';
 import { WEIGHT_TOLERANCE_KG } from '@ironweek/core/records/exercise-bests';
+import type { DistanceUnit } from '@ironweek/core/units/distance';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -23,9 +24,10 @@ export interface MeasureChartProps {
   measure: Measure;
   points: readonly MeasuredPoint[];
   display: DisplayOptions;
+  distanceUnit: DistanceUnit;
 }
 
-function PeriodChange({ measure, points, display: { today, unit } }: MeasureChartProps) {
+function PeriodChange({ measure, points, distanceUnit, display: { today, unit } }: MeasureChartProps) {
   const { t } = useTranslation();
   const [firstPoint] = points;
   const lastPoint = points.at(-1);
@@ -34,7 +36,7 @@ function PeriodChange({ measure, points, display: { today, unit } }: MeasureChar
   const change = lastPoint.value - firstPoint.value;
   const isChanged = Math.abs(change) > WEIGHT_TOLERANCE_KG;
   const isImproved = isChanged && (measure === 'min_assistance' ? change < 0 : change > 0);
-  const magnitude = joinValueParts(formatMeasureParts(measure, Math.abs(change), unit));
+  const magnitude = joinValueParts(formatMeasureParts(measure, Math.abs(change), unit, distanceUnit));
   const dateStyle = countDaysBetween(firstPoint.date, today) > YEARLESS_DAY_COUNT ? 'withYear' : 'short';
   return (
     <Text color="textSecondary" style={styles.change}>
@@ -48,10 +50,13 @@ function PeriodChange({ measure, points, display: { today, unit } }: MeasureChar
 
 /** The latest value of `measure`, its change over `points`, and its line with a marker on each record. */
 export function MeasureChart({ caption, ...props }: MeasureChartProps & { caption: ReactNode }) {
-  const { measure, points } = props;
+  const { measure, points, distanceUnit } = props;
   const { unit } = props.display;
   const { t } = useTranslation();
-  const { convertToAxis, convertFromAxis } = useMemo(() => getAxisUnit(measure, unit), [measure, unit]);
+  const { convertToAxis, convertFromAxis } = useMemo(
+    () => getAxisUnit(measure, unit, distanceUnit),
+    [measure, unit, distanceUnit],
+  );
   const axisPoints = useMemo(
     () => points.map(({ date, value, isRecord }) => ({ date, value: convertToAxis(value), isHighlighted: isRecord })),
     [points, convertToAxis],
@@ -67,7 +72,7 @@ export function MeasureChart({ caption, ...props }: MeasureChartProps & { captio
       </Row>
       {lastPoint && (
         <Row wrap align="baseline" style={styles.headline}>
-          <Stat variant="displayLarge" {...formatMeasureParts(measure, lastPoint.value, unit)} />
+          <Stat variant="displayLarge" {...formatMeasureParts(measure, lastPoint.value, unit, distanceUnit)} />
           <PeriodChange {...props} />
         </Row>
       )}
@@ -75,7 +80,7 @@ export function MeasureChart({ caption, ...props }: MeasureChartProps & { captio
         label={formatMeasureName(measure)}
         points={axisPoints}
         height={156}
-        formatValue={(value) => joinValueParts(formatMeasureParts(measure, convertFromAxis(value), unit))}
+        formatValue={(value) => joinValueParts(formatMeasureParts(measure, convertFromAxis(value), unit, distanceUnit))}
         formatAxisValue={measure === 'max_duration' ? formatTimer : undefined}
       />
     </Column>

@@ -1,4 +1,5 @@
 import type { ExerciseEntry } from '@ironweek/core/progress/exercise-history';
+import type { DistanceUnit } from '@ironweek/core/units/distance';
 import type { WeightUnit } from '@ironweek/core/units/weight';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,8 +18,14 @@ const AMOUNT_FIELDS = {
   distance: 'distanceM',
 } as const;
 
+interface WorkloadCardProps {
+  entries: readonly ExerciseEntry[];
+  unit: WeightUnit;
+  distanceUnit: DistanceUnit;
+}
+
 /** The volume of each entry, or its total amount when the last entry moved no load. Renders nothing without entries. */
-export function WorkloadCard({ entries, unit }: { entries: readonly ExerciseEntry[]; unit: WeightUnit }) {
+export function WorkloadCard({ entries, unit, distanceUnit }: WorkloadCardProps) {
   const { t } = useTranslation();
   const lastExercise = entries.at(-1)?.exercise;
   const field = lastExercise?.volumeKg === 0 ? AMOUNT_FIELDS[lastExercise.loadType] : 'volumeKg';
@@ -34,9 +41,9 @@ export function WorkloadCard({ entries, unit }: { entries: readonly ExerciseEntr
     <Card>
       <Row wrap justify="space-between">
         <Text color="textSecondary">{label}</Text>
-        <Stat {...formatTotalParts(field, lastExercise[valueKey], unit)} />
+        <Stat {...formatTotalParts(field, lastExercise[valueKey], unit, distanceUnit)} />
       </Row>
-      <TotalsChart label={label} field={field} unit={unit} points={points} height={104} />
+      <TotalsChart label={label} field={field} unit={unit} distanceUnit={distanceUnit} points={points} height={104} />
     </Card>
   );
 }

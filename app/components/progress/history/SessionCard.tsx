@@ -55,7 +55,7 @@ export function SessionCard({ summary, records = [], exerciseId, status, display
               {`${exercise.setCount} × ${getExerciseName(exercise, lookupExercise)}`}
             </Text>
             {exercise.bestSets[0] && (
-              <Text color="textSecondary">{formatBestSet(exercise.bestSets[0], exercise.loadType, unit)}</Text>
+              <Text color="textSecondary">{formatBestSet(exercise.bestSets[0], exercise, unit)}</Text>
             )}
           </View>
         ))}

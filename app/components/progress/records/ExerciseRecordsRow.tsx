@@ -37,7 +37,7 @@ export const ExerciseRecordsRow = memo(function ExerciseRecordsRow({
   const caption =
     otherRecords.map(describeRecord).join('\n') ||
     compact([
-      !mainRecord && bestSet && formatBestSet(bestSet, exercise.loadType, unit),
+      !mainRecord && bestSet && formatBestSet(bestSet, exercise, unit),
       formatRelativeDate(mainRecord?.date ?? date, today),
     ]).join(' · ');
   return (

@@ -1,4 +1,3 @@
-import type { LoadType } from '@ironweek/core/exercises/taxonomy';
 import type { AnnotatedExercise, AnnotatedSet } from '@ironweek/core/progress/session-detail';
 import type { WeightUnit } from '@ironweek/core/units/weight';
 import { compact } from 'es-toolkit/array';
@@ -24,12 +23,20 @@ interface PerformedExerciseCardProps {
   onSelectExercise?: (exerciseId: string) => void;
 }
 
-function PerformedSetRow({ set, loadType, unit }: { set: AnnotatedSet; loadType: LoadType; unit: WeightUnit }) {
+function PerformedSetRow({
+  set,
+  exercise,
+  unit,
+}: {
+  set: AnnotatedSet;
+  exercise: AnnotatedExercise;
+  unit: WeightUnit;
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { type, ordinal, records } = set;
   const isRecord = records.length > 0;
-  const valuesText = formatSet(set, loadType, unit);
+  const valuesText = formatSet(set, exercise, unit);
   const rpeText = set.rpe ? t('progress.session.rpe', { value: formatNumber(set.rpe) }) : null;
   const recordsText = records
     .map((record) =>
@@ -74,7 +81,7 @@ function PerformedSetRow({ set, loadType, unit }: { set: AnnotatedSet; loadType:
 export function PerformedExerciseCard({ exercise, display, onSelectExercise }: PerformedExerciseCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { exerciseId, loadType, sets, notes } = exercise;
+  const { exerciseId, sets, notes } = exercise;
   const isPerHand = display.lookupExercise(exerciseId)?.equipment[0] === 'dumbbell';
   const captions = compact([
     sets[0]?.supersetId && t('progress.session.superset'),
@@ -95,7 +102,7 @@ export function PerformedExerciseCard({ exercise, display, onSelectExercise }: P
       ) : null}
       <View role="list" style={styles.sets}>
         {sets.map((set, index) => (
-          <PerformedSetRow key={index} set={set} loadType={loadType} unit={display.unit} />
+          <PerformedSetRow key={index} set={set} exercise={exercise} unit={display.unit} />
         ))}
       </View>
     </Card>

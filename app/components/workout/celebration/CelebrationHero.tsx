@@ -72,7 +72,7 @@ function RecordHighlight({
       />
       <Text color="textSecondary" align="center">
         {exercise && record.weightKg > 0 && record.reps > 0
-          ? t('workout.celebration.fromSet', { kind: kindName, set: formatSet(record, exercise.loadType, unit) })
+          ? t('workout.celebration.fromSet', { kind: kindName, set: formatSet(record, exercise, unit) })
           : kindName}
       </Text>
       {gain && previousValue !== null && previousDate ? (

@@ -12,9 +12,9 @@ export function ExerciseSummaryList({ exercises }: { exercises: readonly Exercis
   const { unit } = useWeightFormat();
   if (exercises.length === 0) return null;
 
-  function describeExercise({ setCount, bestSets: [bestSet], loadType }: ExerciseSummary): string {
+  function describeExercise({ setCount, bestSets: [bestSet], ...exercise }: ExerciseSummary): string {
     const sets = t('workout.setCount', { count: setCount });
-    return bestSet ? t('workout.celebration.bestSet', { sets, set: formatBestSet(bestSet, loadType, unit) }) : sets;
+    return bestSet ? t('workout.celebration.bestSet', { sets, set: formatBestSet(bestSet, exercise, unit) }) : sets;
   }
 
   return (

@@ -51,7 +51,7 @@ export function ExerciseMenuSheet({
     exercise.loadType === 'external' && {
       label: t('workout.exercise.warmUp'),
       description:
-        warmUpSets.map((set) => formatSet(set, exercise.loadType, setup.unit, 'compact')).join(', ') ||
+        warmUpSets.map((set) => formatSet(set, exercise, setup.unit, 'compact')).join(', ') ||
         t('workout.exercise.warmUpNeedsWeight'),
       icon: ChartNoAxesColumnIncreasing,
       disabled: warmUpSets.length === 0,

@@ -91,7 +91,7 @@ export function NumberPad({ logger, edit }: { logger: Logger; edit: FieldEdit })
   if (!location) return null;
 
   // The step follows the value that the edit began with, so that the keys keep their labels between presses.
-  const step = getFieldStep(edit.field, edit.initialValue, location.exercise.implement, setup);
+  const step = getFieldStep(edit.field, edit.initialValue, location.exercise, setup);
   const isFirstField = edit.field === location.exercise.fields[0];
   return (
     <FadeInView
@@ -149,7 +149,7 @@ const useStyles = createStyles(({ scheme, colors, tints, tintBorders, shadow }) 
     backgroundColor: colors.raised,
     boxShadow: `0 0 0 1px ${colors.border}, ${shadow}`,
   },
-  accessory: { height: PAD_ACCESSORY_HEIGHT },
+  accessory: { minHeight: PAD_ACCESSORY_HEIGHT },
   keyRow: { flexDirection: 'row', gap: PAD_GAP },
   digits: { flexGrow: 3, flexBasis: 2 * PAD_GAP, gap: PAD_GAP },
   actions: { flex: 1, gap: PAD_GAP },

@@ -1,11 +1,12 @@
 import { getPreviousSet, type SetLocation } from '@ironweek/core/workout/draft';
-import { MAX_VALUE_BY_FIELD } from '@ironweek/core/workout/field-input';
+import { getFieldUnits, MAX_VALUE_BY_FIELD } from '@ironweek/core/workout/field-input';
 import type { LoadingSetup } from '@ironweek/core/workout/loadable-weight';
 import Square from 'lucide-react-native/icons/square';
 import Timer from 'lucide-react-native/icons/timer';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useElapsedSec } from '../../../hooks/use-clock';
+import { formatDistance } from '../../../locales/number-formats';
 import { formatSet, formatSetField } from '../../../locales/set-formats';
 import { useWorkoutPreferences } from '../../../store/workout-preferences';
 import { Button } from '../../common/Button';
@@ -52,7 +53,10 @@ export function PadAccessory({ logger, edit: { field, problem }, location, setup
   const { exercise, set } = location;
 
   if (problem === 'range') {
-    const maximum = formatSetField(field, MAX_VALUE_BY_FIELD[field], setup.unit);
+    const maximum =
+      field === 'distanceM'
+        ? formatDistance(MAX_VALUE_BY_FIELD[field], getFieldUnits(exercise, setup.unit).distanceUnit)
+        : formatSetField(field, MAX_VALUE_BY_FIELD[field], setup.unit);
     return (
       <Text role="alert" variant="label" color="error" isFixedLayout style={{ flex: 1 }}>
         {t('workout.pad.range', { maximum })}
@@ -66,7 +70,7 @@ export function PadAccessory({ logger, edit: { field, problem }, location, setup
   const previousSet = getPreviousSet(location);
   const fieldLabel = t('workout.field.label', {
     set: formatSetName(location),
-    field: formatFieldName(field, exercise),
+    field: formatFieldName(field, exercise, setup.unit),
   });
   return (
     <>
@@ -82,7 +86,7 @@ export function PadAccessory({ logger, edit: { field, problem }, location, setup
         </Text>
         <Text variant="caption" color="textSecondary" numberOfLines={1} isFixedLayout>
           {previousSet
-            ? t('workout.pad.lastTime', { values: formatSet(previousSet, exercise.loadType, setup.unit) })
+            ? t('workout.pad.lastTime', { values: formatSet(previousSet, exercise, setup.unit) })
             : exercise.name}
         </Text>
       </Column>

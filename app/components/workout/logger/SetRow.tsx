@@ -1,6 +1,6 @@
-import type { LoadType } from '@ironweek/core/exercises/taxonomy';
 import type { WeightUnit } from '@ironweek/core/units/weight';
 import { findSet, getPreviousSet, getSetOrdinal, type DraftSet, type PlannedSet } from '@ironweek/core/workout/draft';
+import { getFieldUnits } from '@ironweek/core/workout/field-input';
 import { isWeightRequired } from '@ironweek/core/workout/set-edits';
 import Check from 'lucide-react-native/icons/check';
 import Trophy from 'lucide-react-native/icons/trophy';
@@ -8,7 +8,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { i18n } from '../../../locales/i18n';
 import { formatNumber } from '../../../locales/number-formats';
-import { formatSet } from '../../../locales/set-formats';
+import { formatSet, type SetExercise } from '../../../locales/set-formats';
 import { createStyles } from '../../../theme/create-styles';
 import { lightTheme } from '../../../theme/themes';
 import { radii, sizes, spacing } from '../../../theme/tokens';
@@ -50,10 +50,9 @@ const SetNumber = memo(function SetNumber({
   );
 });
 
-interface PreviousValuesProps extends SetProps {
+interface PreviousValuesProps extends SetProps, SetExercise {
   setName: string;
   previousSet: PlannedSet | undefined;
-  loadType: LoadType;
   unit: WeightUnit;
 }
 
@@ -62,6 +61,7 @@ const PreviousValues = memo(function PreviousValues({
   setKey,
   setName,
   previousSet,
+  exerciseId,
   loadType,
   unit,
 }: PreviousValuesProps) {
@@ -72,7 +72,7 @@ const PreviousValues = memo(function PreviousValues({
         –
       </Text>
     );
-  const values = formatSet(previousSet, loadType, unit, 'compact');
+  const values = formatSet(previousSet, { exerciseId, loadType }, unit, 'compact');
   return (
     <FlatPressable
       aria-label={i18n.t('workout.set.usePrevious', { set: setName, values })}
@@ -93,9 +93,10 @@ export const SetRow = memo(function SetRow({ logger, setKey, unit }: SetProps & 
     const location = findSet(draft, setKey);
     if (!location) return undefined;
     const { nextSet, recordsBySetKey } = logger.analyzeDraft(draft);
-    const { fields, loadType, implement } = location.exercise;
+    const { exerciseId, fields, loadType, implement } = location.exercise;
     return {
       set: location.set,
+      exerciseId,
       fields,
       loadType,
       implement,
@@ -108,6 +109,7 @@ export const SetRow = memo(function SetRow({ logger, setKey, unit }: SetProps & 
   if (!row) return null;
 
   const { set, ordinal, isNext, isRecord } = row;
+  const units = getFieldUnits(row, unit);
   const setName = i18n.t(`workout.set.name.${set.type}`, { ordinal });
   const valueColor = isRecord ? 'record' : set.done || isNext ? 'textPrimary' : 'textMuted';
   return (
@@ -118,6 +120,7 @@ export const SetRow = memo(function SetRow({ logger, setKey, unit }: SetProps & 
         setKey={setKey}
         setName={setName}
         previousSet={row.previousSet}
+        exerciseId={row.exerciseId}
         loadType={row.loadType}
         unit={unit}
       />
@@ -133,8 +136,8 @@ export const SetRow = memo(function SetRow({ logger, setKey, unit }: SetProps & 
           setKey={setKey}
           field={field}
           value={field === 'weightKg' && !isWeightRequired(row) ? set.weightKg || null : set[field]}
-          unit={unit}
-          label={i18n.t('workout.field.label', { set: setName, field: formatFieldName(field, row) })}
+          {...units}
+          label={i18n.t('workout.field.label', { set: setName, field: formatFieldName(field, row, unit) })}
           color={valueColor}
           isDone={set.done}
           style={fieldIndex === 0 ? columnStyles.firstField : columnStyles.secondField}

@@ -46,10 +46,10 @@ export interface SetTableProps extends ExerciseProps {
 
 export const SetTable = memo(function SetTable({ logger, exerciseKey, rowLimit }: SetTableProps) {
   const { t } = useTranslation();
-  const { unit, unitLabel } = useWeightFormat();
+  const { unit } = useWeightFormat();
   const setKeys = useDraftSelector(logger, (draft) => findExercise(draft, exerciseKey)?.sets.map(({ key }) => key));
   const columns = useExerciseSelector({ logger, exerciseKey }, (exercise) =>
-    pick(exercise, ['fields', 'loadType', 'implement']),
+    pick(exercise, ['exerciseId', 'fields', 'loadType', 'implement']),
   );
   if (!columns || !setKeys?.length) return null;
 
@@ -58,11 +58,8 @@ export const SetTable = memo(function SetTable({ logger, exerciseKey, rowLimit }
       <Row aria-hidden gap="xs" style={styles.header}>
         <ColumnTitle title={t('workout.column.set')} style={columnStyles.setNumber} />
         <ColumnTitle title={t('workout.column.previous')} style={columnStyles.previous} align="left" />
-        <ColumnTitle title={formatColumnTitle(columns.fields[0], columns, unitLabel)} style={columnStyles.firstField} />
-        <ColumnTitle
-          title={formatColumnTitle(columns.fields[1], columns, unitLabel)}
-          style={columnStyles.secondField}
-        />
+        <ColumnTitle title={formatColumnTitle(columns.fields[0], columns, unit)} style={columnStyles.firstField} />
+        <ColumnTitle title={formatColumnTitle(columns.fields[1], columns, unit)} style={columnStyles.secondField} />
         <Column align="center" style={columnStyles.tick}>
           <Icon icon={Check} color="textMuted" size={14} />
         </Column>

@@ -1,6 +1,10 @@
-import { convertFromKg, type WeightUnit } from '@ironweek/core/units/weight';
 import type { SetField } from '@ironweek/core/workout/draft';
-import { formatTypedDuration, normalizeFieldText } from '@ironweek/core/workout/field-input';
+import {
+  convertToDisplayedValue,
+  formatTypedDuration,
+  normalizeFieldText,
+  type FieldUnits,
+} from '@ironweek/core/workout/field-input';
 import { memo, useContext, useEffect, useRef } from 'react';
 import { TextInput, View, StyleSheet, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
@@ -18,12 +22,11 @@ import type { FieldEdit, Logger } from './logger';
 import { RevealCellContext } from './LoggerScrollView';
 import { advanceField } from './set-actions';
 
-interface ValueCellProps {
+interface ValueCellProps extends FieldUnits {
   logger: Logger;
   setKey: number;
   field: SetField;
   value: number | null;
-  unit: WeightUnit;
   label: string;
   color: ColorName;
   isDone: boolean;
@@ -34,10 +37,10 @@ const MAX_FULL_SIZE_LENGTH = 5;
 // Android reads a text colour of 0, which `transparent` is, as unset and draws black.
 const INVISIBLE_TEXT_COLOR = '#FFFFFF00';
 
-function formatCellText({ field, value, unit }: ValueCellProps, typedText: string | null = null): string {
+function formatCellText({ field, value, unit, distanceUnit }: ValueCellProps, typedText: string | null = null): string {
   if (field === 'durationSec')
     return typedText === null && value !== null ? formatTimer(value) : formatTypedDuration(typedText ?? '');
-  const displayedValue = field === 'weightKg' && value !== null ? convertFromKg(value, unit) : value;
+  const displayedValue = value && convertToDisplayedValue(value, field, { unit, distanceUnit });
   return (typedText ?? String(displayedValue ?? '')).replace('.', getDecimalSeparator());
 }
 

@@ -1,6 +1,6 @@
 import type { SetField } from '@ironweek/core/workout/draft';
 import { updateExercises } from '@ironweek/core/workout/exercise-edits';
-import { MAX_VALUE_BY_FIELD, parseFieldText } from '@ironweek/core/workout/field-input';
+import { getFieldUnits, MAX_VALUE_BY_FIELD, parseFieldText } from '@ironweek/core/workout/field-input';
 import { findImplausibleDraftValue, type ImplausibleValue } from '@ironweek/core/workout/implausible-value';
 import { findMissingField, listLinkedSetKeys, updateSets } from '@ironweek/core/workout/set-edits';
 import { i18n } from '../../../locales/i18n';
@@ -100,7 +100,8 @@ export function setFieldValue(logger: Logger, value: number | null, text: string
 /** `updateText` receives the text typed so far. */
 export function typeIntoField(logger: Logger, updateText: (text: string, field: SetField) => string): void {
   const { edit } = logger.viewStore.getState();
-  if (!edit) return;
+  const location = edit && locateSet(logger, edit.setKey);
+  if (!location) return;
   const text = updateText(edit.text ?? '', edit.field);
-  setFieldValue(logger, parseFieldText(text, edit.field, getUser().units), text);
+  setFieldValue(logger, parseFieldText(text, edit.field, getFieldUnits(location.exercise, getUser().units)), text);
 }
