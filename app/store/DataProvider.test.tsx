@@ -2,6 +2,7 @@ import { DEFAULT_HYDRATION_SETTINGS } from '@ironweek/core/hydration/schemas';
 import { storeLogin } from '@ironweek/test/app/store-login';
 import { createFakeAdapters, type FakeAdapters } from '@ironweek/test/fakes/fake-adapters';
 import { buildEntity } from '@ironweek/test/fixtures/entities';
+import { buildRoutineDraft } from '@ironweek/test/fixtures/workout-drafts';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
@@ -11,13 +12,16 @@ import { signOutWithWarning } from '../components/sync/sign-out-with-warning';
 import { PlatformProvider } from '../platform/PlatformProvider';
 import { ApiError } from '../services/api/api-error';
 import { getErrorMessage } from '../services/api/error-message';
-import { queryClient } from '../services/api/query-client';
+import { PERSISTED_QUERY_OPTIONS, queryClient } from '../services/api/query-client';
 import { getAccountKeyPrefix } from '../services/storage/storage-keys';
 import { useAccountStatus } from './account';
 import { DataProvider } from './DataProvider';
 import { deleteEntity, saveEntity, updateSingleton, useEntities, useEntitiesInRange, useSingleton } from './entities';
 import { createPersistedStore } from './persisted-store';
+import { usePostDraft } from './post-draft';
 import { useSessionSummaries } from './sessions';
+import { useCorruptValues } from './sync-status';
+import { workoutDraftStore } from './workout-draft';
 
 jest.mock('../services/api/http-client', () => ({
   createHttpClient: () => () => new Promise(() => undefined),
@@ -104,26 +108,62 @@ describe('a persisted store', () => {
     expect(useDraft.getState()).toEqual({ reps: expectedReps });
     expect(result.current.value).toHaveLength(1);
   });
+
+  it('keeps its valid fields', async () => {
+    await adapters.storage.setItem(`${keyPrefix}stores/postDraft`, '{"text":"New best","photo":5}');
+    await launchWithHook(useDraft);
+    expect(usePostDraft.getState()).toEqual({ ...usePostDraft.getInitialState(), text: 'New best' });
+  });
+});
+
+describe('a corrupt workout draft', () => {
+  const draft = buildRoutineDraft([{}]);
+  const { sets } = draft.exercises[0]!;
+  const text = JSON.stringify({ draft });
+
+  it.each([
+    ['truncated in its last set', text.slice(0, text.lastIndexOf('"type"')), 'partial', sets.slice(0, -1)],
+    ['with an invalid rest period', JSON.stringify({ draft: { ...draft, rest: 5 } }), 'partial', sets],
+    ['of another shape', '{"draft":[]}', 'none', undefined],
+  ])('%s keeps its readable sets, and is reported once', async (_description, corruptText, recovery, expectedSets) => {
+    await adapters.storage.setItem(`${keyPrefix}stores/workout-draft`, corruptText);
+    const { unmount } = await launchWithHook(useCorruptValues);
+    await act(() => workoutDraftStore.flush());
+    unmount();
+
+    const { result } = await launchWithHook(useCorruptValues);
+    const recoveredDraft = workoutDraftStore.getState().draft;
+    expect(recoveredDraft?.exercises[0]?.sets).toEqual(expectedSets);
+    for (const { key } of expectedSets ?? []) expect(recoveredDraft?.nextKey).toBeGreaterThan(key);
+    expect(result.current.value).toMatchObject([{ type: 'workoutDraft', recovery, text: corruptText }]);
+  });
 });
 
 describe('the query cache', () => {
-  it('restores only the queries on the allow-list', async () => {
+  const settingsKey = ['settings', '/me/notification-settings'];
+
+  it('restores only the queries that are on the allow-list and have their shape', async () => {
     const { unmount } = await launchWithHook(useDraft);
     await queryClient.fetchQuery({ queryKey: ['client'], queryFn: () => 'injuries', gcTime: Infinity });
+    await queryClient.fetchQuery({ ...PERSISTED_QUERY_OPTIONS, queryKey: ['coach-link'], queryFn: () => ({ id: 5 }) });
     await queryClient.fetchQuery({
-      queryKey: ['feed'],
-      queryFn: () => 'posts',
-      gcTime: Infinity,
-      meta: { persist: true },
+      ...PERSISTED_QUERY_OPTIONS,
+      queryKey: settingsKey,
+      queryFn: () => ({ like: true }),
     });
-    await waitFor(
-      async () => expect(await adapters.storage.getItem(`${keyPrefix}stores/queryCache`)).toContain('posts'),
-      WAIT_OPTIONS,
-    );
+    const readCache = () => adapters.storage.getItem(`${keyPrefix}stores/queryCache`);
+    await waitFor(async () => expect(await readCache()).toContain('like'), WAIT_OPTIONS);
+    expect(await readCache()).not.toContain('injuries');
     unmount();
 
     await launchWithHook(useDraft);
-    expect(queryClient.getQueriesData({})).toEqual([[['feed'], 'posts']]);
+    expect(queryClient.getQueriesData({})).toEqual([[settingsKey, { like: true }]]);
+  });
+
+  it.each(['5', '{"timestamp":1,"buster":"","clientState":{"queries":[null,{}]}}'])('ignores %s', async (text) => {
+    await adapters.storage.setItem(`${keyPrefix}stores/queryCache`, text);
+    await launchWithHook(useDraft);
+    expect(queryClient.getQueriesData({})).toEqual([]);
   });
 });
 

@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 
 import { accountManagerStore } from '../services/account/current-account';
+import { parseJsonPrefix, salvageValue } from '../services/storage/salvage';
 import { parseStoredJson } from '../services/storage/scoped-storage';
 import type { SynchronousStorage } from '../services/storage/synchronous-storage';
 
@@ -10,9 +11,10 @@ interface PersistedStoreOptions<State> {
   name: string;
   /** An `account` store holds `initialState` while nobody is signed in, and is removed at sign-out. */
   scope: 'account' | 'device';
-  /** A stored value that fails it is replaced by `initialState`. */
   schema: z.ZodType<State>;
   initialState: NoInfer<State>;
+  /** Returns the state for a stored `text` that fails `schema`; by default, its valid fields over `initialState`. */
+  recoverState?: (text: string) => NoInfer<State>;
 }
 
 export type PersistedStore<State> = UseBoundStore<StoreApi<State>> & {
@@ -25,6 +27,8 @@ export function createPersistedStore<State extends object>(
   options: PersistedStoreOptions<State>,
 ): PersistedStore<State> {
   const { name, scope, schema, initialState } = options;
+  const { recoverState = (text) => salvageValue(schema, parseJsonPrefix(text), initialState) ?? initialState } =
+    options;
   const store = create<State>(() => initialState);
   let storage: SynchronousStorage | null = null;
   let hydratedState: State | null = null;
@@ -34,8 +38,11 @@ export function createPersistedStore<State extends object>(
     const scopeStorage = (scope === 'device' ? accountState?.deviceStores : accountState?.account?.stores) ?? null;
     if (scopeStorage === storage) return;
     storage = scopeStorage;
-    const storedValue = parseStoredJson(storage?.getItem(name));
-    hydratedState = storedValue === undefined ? initialState : (schema.safeParse(storedValue).data ?? initialState);
+    const text = storage?.getItem(name) ?? null;
+    const storedState = text === null ? initialState : schema.safeParse(parseStoredJson(text)).data;
+    // A recovered state is written back, as a change is.
+    if (!storedState) return store.setState({ ...recoverState(text ?? '') }, true);
+    hydratedState = storedState;
     store.setState(hydratedState, true);
     hydratedState = null;
   }

@@ -6,12 +6,13 @@ import { useShallow } from 'zustand/react/shallow';
 import { findAccount, requireAccount } from '../services/account/current-account';
 import { StorageWriteError } from '../services/storage/storage-error';
 import type { QueueEntry } from '../services/sync/mutation-queue';
+import type { CorruptValue } from '../services/sync/quarantine';
 import type { SyncStatus } from '../services/sync/sync-engine';
 import { useAccountSelector, useEngineSelector } from './account-selector';
 
 export type SyncState = 'synced' | 'pending' | 'failed';
 
-const NO_ENTRIES: readonly QueueEntry[] = [];
+const NO_ENTRIES: readonly never[] = [];
 const SIGNED_OUT_STATUS: SyncStatus = { isSyncing: false, error: null, lastSyncedAtMs: null, firstSync: null };
 
 export function useIsOnline(): boolean {
@@ -54,6 +55,14 @@ export function getQueueCounts(): { pendingCount: number; failedCount: number } 
 
 export function useQueueCounts(): ReturnType<typeof getQueueCounts> {
   return useEngineSelector(useShallow(getQueueCounts));
+}
+
+export function useCorruptValues(): readonly CorruptValue[] {
+  return useEngineSelector((engine) => engine?.quarantine.listValues() ?? NO_ENTRIES);
+}
+
+export async function dismissCorruptValue(value: CorruptValue): Promise<void> {
+  await requireAccount().engine.quarantine.dismissValue(value);
 }
 
 /** Whether a write that no screen awaits, of a draft or of pulled data, has failed. */

@@ -2,6 +2,7 @@ import { workoutDraftSchema, type WorkoutDraft } from '@ironweek/core/workout/dr
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 import { createPersistedStore } from './persisted-store';
+import { recoverDraft } from './recover-draft';
 import { useScreenStore } from './use-screen-store';
 
 export type DraftStore = StoreApi<{ draft: WorkoutDraft | null }>;
@@ -17,6 +18,7 @@ export const workoutDraftStore = createPersistedStore({
   scope: 'account',
   schema: z.object({ draft: workoutDraftSchema.nullable() }),
   initialState: { draft: null },
+  recoverState: (text) => ({ draft: recoverDraft(text) }),
 });
 
 /** `select` receives null while no workout is in progress. */

@@ -31,6 +31,28 @@ defineScreens('sync', [
     },
   },
   {
+    name: 'corrupt',
+    login: 'none',
+    async steps({ page, phone, createUser, capture }) {
+      const user = await createUser();
+      await phone.open(user);
+      const changes = [
+        createChange('session', buildEntity('session', { name: 'Upper body' })),
+        createChange('meal', buildEntity('meal')),
+      ];
+      for (const mutation of changes) {
+        const key = `ironweek/v1/accounts/${user.id}/queue/${mutation.type}/${mutation.key}`;
+        const text = JSON.stringify({ sequence: 0, mutation }).slice(0, -90);
+        await page.evaluate((item) => window.previewDevice.storage.setItem(item.key, item.text), { key, text });
+      }
+      await phone.relaunch();
+      const strip = page.getByRole('button', { name: /was damaged/ });
+      await strip.waitFor();
+      await capture('corrupt-strip');
+      await strip.click();
+    },
+  },
+  {
     name: 'first-sync-paused',
     login: 'none',
     async steps({ page, phone, createUser, capture }) {

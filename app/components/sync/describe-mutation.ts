@@ -12,12 +12,20 @@ import Utensils from 'lucide-react-native/icons/utensils';
 import { formatDate } from '../../locales/date-formats';
 import { i18n } from '../../locales/i18n';
 import { formatNumber } from '../../locales/number-formats';
-import type { Mutation, MutationType } from '../../services/sync/mutation-queue';
+import type { Mutation } from '../../services/sync/mutation-queue';
+import type { CorruptValue } from '../../services/sync/quarantine';
 
-const ICONS: Partial<Record<MutationType, LucideIcon>> = {
+export interface EntityDescription {
+  icon: LucideIcon;
+  title: string;
+  subtitle: string | undefined;
+}
+
+const ICONS: Partial<Record<CorruptValue['type'], LucideIcon>> = {
   customExercise: Dumbbell,
   favoriteExercise: Dumbbell,
   session: Dumbbell,
+  workoutDraft: Dumbbell,
   routine: ClipboardList,
   planVersion: CalendarDays,
   planOverride: CalendarDays,
@@ -35,13 +43,13 @@ function getEntityName(entity: Entity): string | null | undefined {
   return 'ml' in entity ? i18n.t('sync.waterAmount', { amount: formatNumber(entity.ml) }) : undefined;
 }
 
-export function describeMutation(mutation: Mutation): {
-  icon: LucideIcon;
-  title: string;
-  subtitle: string | undefined;
-} {
-  const entity = mutation.type === 'profile' ? undefined : mutation.entity;
-  const typeLabel = i18n.t(`sync.types.${mutation.type}`);
+export function describeMutation(mutation: Mutation): EntityDescription {
+  return describeEntity(mutation.type, mutation.type === 'profile' ? undefined : mutation.entity);
+}
+
+/** A null `entity` is a deletion. */
+export function describeEntity(type: CorruptValue['type'], entity: Entity | null | undefined): EntityDescription {
+  const typeLabel = i18n.t(`sync.types.${type}`);
   const name = entity && getEntityName(entity);
   const details = compact([
     name && typeLabel,
@@ -49,7 +57,7 @@ export function describeMutation(mutation: Mutation): {
     entity === null && i18n.t('sync.deleted'),
   ]);
   return {
-    icon: ICONS[mutation.type] ?? SlidersHorizontal,
+    icon: ICONS[type] ?? SlidersHorizontal,
     title: name ?? typeLabel,
     subtitle: details.join(' · ') || undefined,
   };

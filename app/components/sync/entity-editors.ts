@@ -26,7 +26,7 @@ const ENTITY_EDITORS: { [Type in EntityType]?: OpenEditor<Type> } = {
   plannerPreferences: (navigation) => navigation.navigate('PlannerSettings'),
 };
 
-function findEntityEditor<Type extends EntityType>(
+export function findEntityEditor<Type extends EntityType>(
   type: Type,
   entity: Entity<Type> | null,
 ): ((navigation: RootNavigation) => void) | undefined {

@@ -5,13 +5,21 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
-import { useHasStorageError, useIsOnline, useQueueCounts, useSyncStatus } from '../../store/sync-status';
+import {
+  useCorruptValues,
+  useHasStorageError,
+  useIsOnline,
+  useQueueCounts,
+  useSyncStatus,
+} from '../../store/sync-status';
 import type { Tone } from '../../theme/themes';
 
-export type SyncCondition = 'storageFull' | 'failed' | 'offline' | 'delayed' | 'downloading' | 'syncing' | 'synced';
+export type SyncCondition =
+  'storageFull' | 'corrupt' | 'failed' | 'offline' | 'delayed' | 'downloading' | 'syncing' | 'synced';
 
 export const CONDITION_APPEARANCES: Record<SyncCondition, { icon: LucideIcon; tone: Tone }> = {
   storageFull: { icon: HardDrive, tone: 'error' },
+  corrupt: { icon: HardDrive, tone: 'error' },
   failed: { icon: CloudAlert, tone: 'error' },
   offline: { icon: CloudOff, tone: 'warning' },
   delayed: { icon: CloudOff, tone: 'warning' },
@@ -23,10 +31,12 @@ export const CONDITION_APPEARANCES: Record<SyncCondition, { icon: LucideIcon; to
 /** Returns the most urgent condition that applies. */
 export function useSyncCondition(): SyncCondition {
   const hasStorageError = useHasStorageError();
+  const corruptCount = useCorruptValues().length;
   const isOnline = useIsOnline();
   const { pendingCount, failedCount } = useQueueCounts();
   return useSyncStatus(({ error, firstSync }) => {
     if (hasStorageError) return 'storageFull';
+    if (corruptCount > 0) return 'corrupt';
     if (failedCount > 0) return 'failed';
     if (!isOnline) return 'offline';
     if (error !== null) return 'delayed';

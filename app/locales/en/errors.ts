@@ -6,6 +6,7 @@ export const errors = {
   server_error: "Ironweek isn't responding right now. Please try again in a moment.",
   unknown: 'Something went wrong. Please try again.',
   invalid_request: "Some of these details aren't valid. Check them and try again.",
+  wrong_clock: "Your phone's date is wrong. Correct it in your phone's settings, then try again.",
   unauthorized: 'Please sign in again.',
   invalid_refresh_token: 'Please sign in again.',
   forbidden: "You don't have access to this.",

@@ -4,6 +4,7 @@ export const sync = {
   strip: {
     hint: 'Opens the sync details',
     storageFull: "Phone storage is full. Can't save.",
+    corrupt: 'Something you logged was damaged',
     failed_one: "{{count}} change didn't sync",
     failed_other: "{{count}} changes didn't sync",
     offline_zero: 'Offline · you can keep logging',
@@ -15,6 +16,10 @@ export const sync = {
   },
   summary: {
     storageFull: { title: 'Phone storage is full', message: 'Free up some space so that new entries can be saved.' },
+    corrupt: {
+      title: 'Check what you logged',
+      message: "Your phone's storage damaged something before it could sync.",
+    },
     failed: {
       title: 'Needs your attention',
       message: 'These changes are saved only on this phone.',
@@ -50,7 +55,15 @@ export const sync = {
     title: 'Discard this change?',
     message: "{{title}} goes back to how it is in your account. If it never synced, it's removed for good.",
   },
+  corrupt: {
+    section: 'Damaged on this phone',
+    partlyRecovered: 'We kept everything we could read. Check it for anything missing.',
+    unrecovered: "We couldn't read this change. If it's missing, enter it again.",
+    saveCopy: 'Save a copy',
+    dismiss: 'Got it',
+  },
   types: {
+    workoutDraft: 'Workout in progress',
     profile: 'Profile',
     customExercise: 'Custom exercise',
     favoriteExercise: 'Favourite exercise',

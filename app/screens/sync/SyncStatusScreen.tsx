@@ -11,12 +11,20 @@ import { Screen } from '../../components/common/Screen';
 import { SectionHeader } from '../../components/common/SectionHeader';
 import { Column, Row } from '../../components/common/Stack';
 import { Text } from '../../components/common/Text';
+import { CorruptValueCard } from '../../components/sync/CorruptValueCard';
 import { describeMutation } from '../../components/sync/describe-mutation';
 import { FailedEntryCard } from '../../components/sync/FailedEntryCard';
 import { CONDITION_APPEARANCES, useSyncCondition } from '../../components/sync/sync-condition';
 import { formatRelativeDate, formatTime } from '../../locales/date-formats';
 import { getEntryName } from '../../services/sync/mutation-queue';
-import { isPendingUserChange, syncNow, useQueueEntries, useSyncStatus } from '../../store/sync-status';
+import { getCorruptValueName } from '../../services/sync/quarantine';
+import {
+  isPendingUserChange,
+  syncNow,
+  useCorruptValues,
+  useQueueEntries,
+  useSyncStatus,
+} from '../../store/sync-status';
 import { useToday } from '../../store/today';
 
 /** Per section. After a server restore, the queue holds the whole history. */
@@ -52,6 +60,7 @@ function SyncSummaryCard() {
 export function SyncStatusScreen() {
   const { t } = useTranslation();
   const isSyncing = useSyncStatus((status) => status.isSyncing);
+  const corruptValues = useCorruptValues();
   const entries = useQueueEntries();
   const failedEntries = entries.filter((entry) => entry.failure);
   const pendingEntries = entries.filter(isPendingUserChange);
@@ -65,6 +74,10 @@ export function SyncStatusScreen() {
       }
     >
       <SyncSummaryCard />
+      {corruptValues.length > 0 && <SectionHeader title={t('sync.corrupt.section')} />}
+      {corruptValues.slice(0, MAX_LISTED_ENTRIES).map((value) => (
+        <CorruptValueCard key={getCorruptValueName(value)} value={value} />
+      ))}
       {failedEntries.length > 0 && <SectionHeader title={t('sync.failedSection')} />}
       {failedEntries.slice(0, MAX_LISTED_ENTRIES).map((entry) => (
         <FailedEntryCard key={getEntryName(entry.mutation)} entry={entry} />

@@ -3,7 +3,7 @@ import type { PasswordReset } from '@ironweek/core/accounts/password-reset';
 import { noop } from 'es-toolkit/function';
 
 import { createChunkedStorage } from '../storage/chunked-storage';
-import { parseStoredJson, ScopedStorage } from '../storage/scoped-storage';
+import { ScopedStorage } from '../storage/scoped-storage';
 import { createSerialExecutor } from '../storage/serial-executor';
 import { DEVICE_KEY_PREFIX, SECURE_TOKENS_KEY } from '../storage/storage-keys';
 import { openSynchronousStorage, type SynchronousStorage } from '../storage/synchronous-storage';
@@ -12,25 +12,12 @@ import {
   type AccountDependencies,
   initializeAccountData,
   openAccount,
-  readTokens,
   removeAccountData,
-  saveTokens,
 } from './open-account';
+import { type CloseReason, type Login, parseLogin, readTokens, saveTokens } from './stored-state';
 
 /** `failed` means that the phone's storage could not be read. */
 export type AccountStatus = 'starting' | 'locked' | 'signedOut' | 'signedIn' | 'failed';
-
-/** `expired` keeps the account's data on the phone, `signed_out` only its queue, and `deleted` nothing. */
-export type CloseReason = 'expired' | 'signed_out' | 'deleted';
-
-/** The phone's current or last login. It holds no secret, and is read before the biometric lock. */
-export interface Login {
-  userId: string;
-  email: string;
-  isLockEnabled: boolean;
-  /** Saved before any data is removed, so that the next launch completes an interrupted removal. */
-  closeReason: CloseReason | null;
-}
 
 export interface AccountState {
   status: AccountStatus;
@@ -66,7 +53,7 @@ export class AccountManager {
     return this.runStartupStep(async () => {
       const { storage } = this.options;
       const deviceStorage = new ScopedStorage(storage, DEVICE_KEY_PREFIX, await storage.listKeys());
-      const login = (parseStoredJson((await deviceStorage.read('state')).get('login')) as Login | undefined) ?? null;
+      const login = parseLogin((await deviceStorage.read('state')).get('login'));
       this.setState({ login, deviceStores: await openSynchronousStorage(deviceStorage, this.onWriteSettled) });
 
       if (!login) this.setState({ status: 'signedOut' });
@@ -147,7 +134,7 @@ export class AccountManager {
   }
 
   private async openLogin(login: Login): Promise<void> {
-    const account: Account | null = await openAccount(login.userId, this.options, {
+    const account: Account | null = await openAccount(login, this.options, {
       onWriteSettled: this.onWriteSettled,
       onLoginRejected: (errorCode) => {
         this.runSerially(async () => {
@@ -173,7 +160,7 @@ export class AccountManager {
 
     await this.options.secureStorage.removeItem(SECURE_TOKENS_KEY);
     if (closeReason === 'expired') return;
-    await removeAccountData(this.options.storage, login.userId, { keepQueue: closeReason === 'signed_out' });
+    await removeAccountData(this.options.storage, login.userId, { keepUnsynced: closeReason === 'signed_out' });
     await this.saveLogin(null);
   }
 

@@ -4,12 +4,13 @@ import type { LoadTypeLookup } from '@ironweek/core/sessions/session-summary';
 import type { KeyValueStorage } from '../../platform/key-value-storage';
 import type { SecureStorage } from '../../platform/secure-storage';
 import { ApiError } from '../api/api-error';
-import { type AuthenticatedClient, createAuthenticatedClient, type StoredTokens } from '../api/authenticated-client';
+import { type AuthenticatedClient, createAuthenticatedClient } from '../api/authenticated-client';
 import type { ApiRequest, SendRequest } from '../api/http-client';
-import { parseStoredJson, ScopedStorage } from '../storage/scoped-storage';
-import { getAccountKeyPrefix, SECURE_TOKENS_KEY } from '../storage/storage-keys';
+import { parseStoredValue, ScopedStorage } from '../storage/scoped-storage';
+import { getAccountKeyPrefix } from '../storage/storage-keys';
 import { openSynchronousStorage, type SynchronousStorage } from '../storage/synchronous-storage';
-import { INITIAL_CHECKPOINT, type SyncCheckpoint, SyncEngine } from '../sync/sync-engine';
+import { checkpointSchema, INITIAL_CHECKPOINT, SyncEngine } from '../sync/sync-engine';
+import { type Login, parseUser, readTokens, saveTokens } from './stored-state';
 
 export interface AccountDependencies {
   storage: KeyValueStorage;
@@ -34,16 +35,6 @@ export interface Account {
   close(): void;
 }
 
-export function saveTokens(secureStorage: SecureStorage, userId: string, tokens: StoredTokens): Promise<void> {
-  return secureStorage.setItem(SECURE_TOKENS_KEY, JSON.stringify({ userId, tokens }));
-}
-
-export async function readTokens(secureStorage: SecureStorage, userId: string): Promise<StoredTokens | undefined> {
-  const text = await secureStorage.getItem(SECURE_TOKENS_KEY);
-  const stored = parseStoredJson(text) as { userId: string; tokens: StoredTokens } | undefined;
-  return stored?.userId === userId ? stored.tokens : undefined;
-}
-
 /** Stores what `openAccount` needs. A new account has no history to download. */
 export async function initializeAccountData(
   storage: KeyValueStorage,
@@ -59,25 +50,27 @@ export async function initializeAccountData(
 export async function removeAccountData(
   storage: KeyValueStorage,
   userId: string,
-  { keepQueue }: { keepQueue: boolean },
+  { keepUnsynced }: { keepUnsynced: boolean },
 ): Promise<void> {
   const prefix = getAccountKeyPrefix(userId);
   const keys = (await storage.listKeys()).filter((key) => key.startsWith(prefix));
-  await storage.removeItems(keepQueue ? keys.filter((key) => !key.startsWith(`${prefix}queue/`)) : keys);
+  const keptPrefixes = keepUnsynced ? [`${prefix}queue/`, `${prefix}quarantine/`] : [];
+  await storage.removeItems(keys.filter((key) => !keptPrefixes.some((keptPrefix) => key.startsWith(keptPrefix))));
 }
 
-/** Loads the account from the phone, without a request. Returns null when its tokens or its user are missing. */
+/** Loads the account from the phone, without a request. Returns null when its tokens are missing. */
 export async function openAccount(
-  userId: string,
+  login: Login,
   dependencies: AccountDependencies,
   listeners: AccountListeners,
 ): Promise<Account | null> {
+  const { userId } = login;
   const { secureStorage } = dependencies;
   const [initialTokens, keys] = await Promise.all([readTokens(secureStorage, userId), dependencies.storage.listKeys()]);
+  if (!initialTokens) return null;
   const storage = new ScopedStorage(dependencies.storage, getAccountKeyPrefix(userId), keys);
   const state = await storage.read('state');
-  const user = parseStoredJson(state.get('user')) as User | undefined;
-  if (!initialTokens || !user) return null;
+  const user = parseUser(state.get('user'), login, dependencies.getNowMs());
 
   let isClosed = false;
   function requireOpenLogin(): void {
@@ -98,7 +91,7 @@ export async function openAccount(
       if (!isClosed) listeners.onLoginRejected(errorCode);
     },
   });
-  const checkpoint = (parseStoredJson(state.get('checkpoint')) as SyncCheckpoint | undefined) ?? INITIAL_CHECKPOINT;
+  const checkpoint = parseStoredValue(checkpointSchema, state.get('checkpoint')) ?? INITIAL_CHECKPOINT;
   const engine = new SyncEngine({ ...dependencies, storage, request: client.request, user, checkpoint });
   const [stores] = await Promise.all([
     openSynchronousStorage(storage, listeners.onWriteSettled),

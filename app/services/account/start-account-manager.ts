@@ -4,8 +4,9 @@ import { Image } from 'expo-image';
 import type { PlatformAdapters } from '../../platform/platform-adapters';
 import { createHttpClient } from '../api/http-client';
 import { clearQueryCache, restoreQueryCache } from '../api/query-client';
-import { AccountManager, type CloseReason } from './account-manager';
+import { AccountManager } from './account-manager';
 import { accountManagerStore } from './current-account';
+import type { CloseReason } from './stored-state';
 
 type CloseListener = (reason: CloseReason) => unknown;
 

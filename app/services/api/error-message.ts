@@ -1,9 +1,10 @@
+import { isPlausibleTime } from '@ironweek/core/dates/plausible-time';
 import { ZodError } from 'zod';
 
 import { errors } from '../../locales/en/errors';
 import { i18n } from '../../locales/i18n';
 import { StorageWriteError } from '../storage/storage-error';
-import { ApiError } from './api-error';
+import { ApiError, hasErrorCode } from './api-error';
 
 type MessageCode = keyof typeof errors;
 
@@ -13,7 +14,9 @@ function isMessageCode(code: string): code is MessageCode {
 
 function getMessageCode(error: unknown): MessageCode {
   if (error instanceof StorageWriteError) return 'storage_full';
-  if (error instanceof ZodError) return 'invalid_request';
+  if (error instanceof ZodError || hasErrorCode(error, 'invalid_request')) {
+    return isPlausibleTime(Date.now()) ? 'invalid_request' : 'wrong_clock';
+  }
   if (!(error instanceof ApiError)) return 'unknown';
   if (isMessageCode(error.code)) return error.code;
   return (error.status ?? 0) >= 500 ? 'server_error' : 'unknown';

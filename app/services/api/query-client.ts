@@ -5,6 +5,7 @@ import { noop } from 'es-toolkit/function';
 
 import type { SynchronousStorage } from '../storage/synchronous-storage';
 import { isPermanentError } from './api-error';
+import { parseQueryCache } from './stored-queries';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -21,7 +22,10 @@ export const queryClient = new QueryClient({
   },
 });
 
-/** Options of a query that is stored on the phone. Garbage collection would also remove it from storage. */
+/**
+ * Options of a query that is stored on the phone, which also needs a schema in `stored-queries.ts`. Garbage collection
+ * would remove it from storage too.
+ */
 export const PERSISTED_QUERY_OPTIONS = { meta: { persist: true }, gcTime: Infinity };
 
 let stopPersisting: () => void = noop;
@@ -30,7 +34,7 @@ let stopPersisting: () => void = noop;
 export async function restoreQueryCache(storage: SynchronousStorage): Promise<void> {
   const [unsubscribe, restoration] = persistQueryClient({
     queryClient,
-    persister: createSyncStoragePersister({ storage, key: 'queryCache' }),
+    persister: createSyncStoragePersister({ storage, key: 'queryCache', deserialize: parseQueryCache }),
     maxAge: Infinity,
     hydrateOptions: { defaultOptions: { queries: PERSISTED_QUERY_OPTIONS } },
     dehydrateOptions: {

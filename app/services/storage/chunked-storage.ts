@@ -6,7 +6,7 @@ import { StorageWriteError } from './storage-error';
 
 /** In UTF-16 code units: at most 750 KB of UTF-8, well under the 2 MB that Android can read back. */
 export const MAX_CHUNK_LENGTH = 250_000;
-const MANIFEST_PATTERN = /^#chunks:([ab]):(\d+)$/;
+const MANIFEST_PATTERN = /^#chunks:([ab]):(\d{1,3})$/;
 
 function listChunkKeys(key: string, storedValue: string | null | undefined): string[] {
   const [, slot, chunkCount = 0] = MANIFEST_PATTERN.exec(storedValue ?? '') ?? [];

@@ -1,5 +1,6 @@
 import { isEqual } from 'es-toolkit/predicate';
 
+import { parseJsonPrefix } from './salvage';
 import { parseStoredJson, type ScopedStorage } from './scoped-storage';
 import { createSerialExecutor } from './serial-executor';
 import type { StorageNamespace } from './storage-keys';
@@ -9,13 +10,14 @@ type Partition<Value> = ReadonlyMap<string, Value>;
 /** Converts between a map entry and its element in the stored JSON array. */
 export interface RowCodec<Value, Row> {
   encode(key: string, value: Value): Row;
+  isValid(row: unknown[]): boolean;
   decode(row: Row): [key: string, value: Value];
 }
 
 export interface PartitionListeners {
   /** The partitions in memory changed. */
   onChange(): void;
-  /** A stored partition could not be parsed, and counts as empty. */
+  /** A stored partition is corrupt, and only its valid rows were read. Called once per partition. */
   onCorruption(name: string): void;
 }
 
@@ -24,6 +26,7 @@ export class PartitionedMap<Value, Row> {
   private readonly storedNames: Set<string>;
   private readonly loadedPartitions = new Map<string, Partition<Value>>();
   private readonly loadedRanges = new Map<string, [firstName: string, lastName: string]>();
+  private readonly corruptNames = new Set<string>();
   private readonly runSerially = createSerialExecutor();
 
   constructor(
@@ -72,7 +75,7 @@ export class PartitionedMap<Value, Row> {
     return this.runSerially(async () => {
       const partition = new Map(await this.readPartition(name));
       const effectiveChanges = changes.filter(([key, value]) => !isEqual(partition.get(key), value));
-      if (effectiveChanges.length === 0) return;
+      if (effectiveChanges.length === 0 && !this.corruptNames.has(name)) return;
       for (const [key, value] of effectiveChanges) {
         if (value === undefined) partition.delete(key);
         else partition.set(key, value);
@@ -97,8 +100,16 @@ export class PartitionedMap<Value, Row> {
   }
 
   private parsePartition(name: string, text: string | null | undefined): Partition<Value> {
-    const rows = parseStoredJson(text) as Row[] | undefined;
-    if (!rows) this.listeners.onCorruption(name);
-    return new Map(rows?.map(this.codec.decode));
+    const storedValue = parseStoredJson(text);
+    const readableValue = storedValue ?? parseJsonPrefix(text);
+    const rows: unknown[] = Array.isArray(readableValue) ? readableValue : [];
+    // The row at a syntax error can be valid and yet incomplete.
+    if (storedValue === undefined) rows.pop();
+    const validRows = rows.filter((row) => Array.isArray(row) && this.codec.isValid(row)) as Row[];
+    if ((rows !== storedValue || validRows.length < rows.length) && !this.corruptNames.has(name)) {
+      this.corruptNames.add(name);
+      this.listeners.onCorruption(name);
+    }
+    return new Map(validRows.map(this.codec.decode));
   }
 }

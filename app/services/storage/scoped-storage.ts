@@ -1,12 +1,20 @@
 import { attempt } from 'es-toolkit/util';
+import type { z } from 'zod';
 
 import type { KeyValueStorage } from '../../platform/key-value-storage';
 import { isChunkKey } from './chunked-storage';
+import { hasShape } from './shape-check';
 import type { StorageNamespace } from './storage-keys';
 
-/** Returns undefined for a missing or truncated `text`. The app wrote the value, so its type is not validated. */
+/** Returns undefined for a missing or truncated `text`. */
 export function parseStoredJson(text: string | null | undefined): unknown {
   return text ? (attempt((): unknown => JSON.parse(text))[1] ?? undefined) : undefined;
+}
+
+/** Returns undefined unless `text` is JSON in the shape of `schema`. */
+export function parseStoredValue<Value>(schema: z.ZodType<Value>, text: string | null | undefined): Value | undefined {
+  const value = parseStoredJson(text);
+  return hasShape(schema, value) ? value : undefined;
 }
 
 /** The keys under one prefix: one account's, or the device's own. */

@@ -12,4 +12,11 @@ export function getAccountKeyPrefix(userId: string): string {
 
 /** A key is `<scope prefix><namespace>/<name>`. docs/sync.md describes the values. */
 export type StorageNamespace =
-  'state' | 'stores' | 'queue' | 'summaries' | `entities/${EntityType}` | `month-index/${EntityType}`;
+  | 'state'
+  | 'stores'
+  | 'queue'
+  | 'quarantine'
+  | 'quarantine-archive'
+  | 'summaries'
+  | `entities/${EntityType}`
+  | `month-index/${EntityType}`;

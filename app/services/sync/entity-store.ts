@@ -1,3 +1,4 @@
+import { isPlausibleTime } from '@ironweek/core/dates/plausible-time';
 import { getMonth, type LocalDate } from '@ironweek/core/dates/local-date';
 import type { Session } from '@ironweek/core/sessions/schemas';
 import {
@@ -24,11 +25,14 @@ import type { ScopedStorage } from '../storage/scoped-storage';
 import { createSerialExecutor } from '../storage/serial-executor';
 import { CachedView } from './cached-view';
 import { MutationQueue, type MutationType } from './mutation-queue';
+import type { Quarantine } from './quarantine';
+import { recoverEntry } from './queue-recovery';
 import { Replica, type VersionUpdate } from './replica';
 import { summaryCodec, type SummaryRow } from './summary-codec';
 
 interface EntityStoreOptions {
   storage: ScopedStorage;
+  quarantine: Quarantine;
   lookupCatalogExercise: LoadTypeLookup;
   getNowMs(): number;
   onChange(): void;
@@ -71,7 +75,7 @@ export class EntityStore {
   }, compareSessions);
 
   constructor(private readonly options: EntityStoreOptions) {
-    this.queue = new MutationQueue(options.storage, (type) => {
+    this.queue = new MutationQueue(options.storage, options.quarantine, (type) => {
       if (type === 'session') this.summaryView.invalidate();
       this.invalidateView(type);
     });
@@ -84,10 +88,15 @@ export class EntityStore {
     });
   }
 
-  /** Loads the queue, the session summaries and the types that are not monthly. */
+  /** Loads the quarantine, the queue, the session summaries and the types that are not monthly. */
   async preload(): Promise<void> {
     const preloadedTypes = ENTITY_TYPES.filter((type) => !getEntityDefinition(type).isMonthly);
-    await this.queue.load();
+    await this.options.quarantine.load();
+    await this.queue.load(async (stored) => {
+      const { type, key } = stored;
+      const confirmedVersion = type === 'profile' ? undefined : await this.getReplica(type).loadVersion(key);
+      return recoverEntry(stored, confirmedVersion, this.options.getNowMs());
+    });
     await Promise.all([
       this.summaries.load(),
       ...preloadedTypes.map((type) => this.getReplica(type).partitions.load()),
@@ -176,6 +185,22 @@ export class EntityStore {
           });
         }
       }
+    }
+  }
+
+  /** Once the clock is plausible, gives a current `updatedAt` to the writes that were queued while it was not. */
+  async correctQueuedTimestamps(): Promise<void> {
+    for (const { mutation } of this.queue.listEntries()) {
+      if (mutation.type === 'profile' || isPlausibleTime(Date.parse(mutation.updatedAt))) continue;
+      const { type, key, entity } = mutation;
+      await this.runSerially(async () => {
+        const confirmedUpdatedAt = (await this.getReplica(type).loadVersion(key))?.updatedAt;
+        // A confirmed version that is queued after a restore must not supersede later edits.
+        if (mutation.updatedAt === confirmedUpdatedAt || this.queue.getEntry(type, key)?.mutation !== mutation) return;
+        const updatedAt = computeUpdatedAt(this.options.getNowMs(), confirmedUpdatedAt);
+        if (!isPlausibleTime(Date.parse(updatedAt))) return;
+        await this.queue.enqueue({ ...mutation, updatedAt, entity: entity && { ...entity, updatedAt } });
+      });
     }
   }
 

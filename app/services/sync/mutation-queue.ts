@@ -1,10 +1,13 @@
 import type { ProfileUpdate } from '@ironweek/core/accounts/user';
 import type { EntityChange } from '@ironweek/core/sync/changes';
-import { getEntityDefinition } from '@ironweek/core/sync/registry';
+import { getEntityDefinition, isEntityType } from '@ironweek/core/sync/registry';
 import { compact, sortBy } from 'es-toolkit/array';
+import { noop } from 'es-toolkit/function';
 
 import { parseStoredJson, type ScopedStorage } from '../storage/scoped-storage';
 import { createSerialExecutor } from '../storage/serial-executor';
+import type { Quarantine } from './quarantine';
+import { isQueueEntry, type RecoveredEntry, type StoredEntry } from './queue-recovery';
 
 export type Mutation = EntityChange | { type: 'profile'; key: string; patch: ProfileUpdate };
 export type MutationType = Mutation['type'];
@@ -39,15 +42,34 @@ export class MutationQueue {
 
   constructor(
     private readonly storage: ScopedStorage,
+    private readonly quarantine: Quarantine,
     private readonly onChange: (type: MutationType) => void,
   ) {}
 
-  async load(): Promise<void> {
-    const texts = await this.storage.read('queue');
-    const entries = compact(Array.from(texts.values(), (text) => parseStoredJson(text) as QueueEntry | undefined));
-    for (const entry of sortBy(entries, ['sequence'])) {
+  /** A corrupt entry moves to the quarantine, and the result of `recoverEntry` is queued last. */
+  async load(recoverEntry: (stored: StoredEntry) => Promise<RecoveredEntry>): Promise<void> {
+    const validEntries: QueueEntry[] = [];
+    const corruptEntries: StoredEntry[] = [];
+    for (const [name, text] of await this.storage.read('queue')) {
+      const [type = '', key = ''] = name.split('/');
+      // The entry of a later release stays in storage for that release.
+      if (type !== 'profile' && !isEntityType(type)) continue;
+      const stored: StoredEntry = { type, key, text: text ?? '' };
+      const value = parseStoredJson(text);
+      if (isQueueEntry(stored, value)) validEntries.push(value);
+      else corruptEntries.push(stored);
+    }
+    for (const entry of sortBy(validEntries, ['sequence'])) {
       this.entries.set(getEntryName(entry.mutation), entry);
       this.nextSequence = entry.sequence + 1;
+    }
+    for (const stored of corruptEntries) {
+      const { mutation, recovery } = await recoverEntry(stored);
+      const entry = mutation ? { sequence: this.nextSequence++, mutation, failure: null } : null;
+      if (entry) this.entries.set(getEntryName(stored), entry);
+      this.quarantine.addValue({ ...stored, recovery });
+      // A full storage must not stop the launch. The corrupt value then stays, and the next launch recovers it again.
+      await this.writeEntry(stored, entry).catch(noop);
     }
     this.entryList = null;
   }
@@ -103,8 +125,9 @@ export class MutationQueue {
     });
   }
 
-  private async writeEntry(mutation: Mutation, entry: QueueEntry | null): Promise<void> {
+  private async writeEntry(mutation: Pick<Mutation, 'type' | 'key'>, entry: QueueEntry | null): Promise<void> {
     const name = getEntryName(mutation);
+    await this.quarantine.flush();
     await this.storage.write('queue', name, entry && JSON.stringify(entry));
     if (entry) this.entries.set(name, entry);
     else this.entries.delete(name);

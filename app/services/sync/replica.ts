@@ -7,6 +7,7 @@ import { memoize, noop } from 'es-toolkit/function';
 import { PartitionedMap, type PartitionListeners, type RowCodec } from '../storage/partitioned-map';
 import type { ScopedStorage } from '../storage/scoped-storage';
 import { createSerialExecutor } from '../storage/serial-executor';
+import { hasShape, isDateText } from '../storage/shape-check';
 
 const SINGLE_PARTITION_NAME = 'all';
 
@@ -15,16 +16,25 @@ type VersionRow = [key: string, version: Entity | string];
 type MonthRow = [key: string, month: string];
 export type VersionUpdate = readonly [key: string, version: EntityVersion | undefined];
 
-const versionCodec: RowCodec<EntityVersion, VersionRow> = {
-  encode: (key, { entity, updatedAt }) => [key, entity ?? updatedAt],
-  decode: ({ 0: key, 1: version }) => [
-    key,
-    typeof version === 'string'
-      ? { updatedAt: version, entity: null }
-      : { updatedAt: version.updatedAt, entity: version },
-  ],
+function createVersionCodec(type: EntityType): RowCodec<EntityVersion, VersionRow> {
+  const { schema } = getEntityDefinition(type);
+  return {
+    encode: (key, { entity, updatedAt }) => [key, entity ?? updatedAt],
+    isValid: (row) => typeof row[0] === 'string' && (isDateText(row[1]) || hasShape(schema, row[1])),
+    decode: ({ 0: key, 1: version }) => [
+      key,
+      typeof version === 'string'
+        ? { updatedAt: version, entity: null }
+        : { updatedAt: version.updatedAt, entity: version },
+    ],
+  };
+}
+
+const monthCodec: RowCodec<string, MonthRow> = {
+  encode: (key, month) => [key, month],
+  isValid: (row) => typeof row[0] === 'string' && typeof row[1] === 'string',
+  decode: (row) => row,
 };
-const monthCodec: RowCodec<string, MonthRow> = { encode: (key, month) => [key, month], decode: (row) => row };
 
 interface ReplicaListeners extends PartitionListeners {
   /** Updates data that is derived from one partition. It is called again when an interrupted `apply` is repeated. */
@@ -46,7 +56,7 @@ export class Replica {
     private readonly listeners: ReplicaListeners,
   ) {
     const { isMonthly, keyField } = getEntityDefinition(type);
-    this.partitions = new PartitionedMap(storage, `entities/${type}`, versionCodec, listeners);
+    this.partitions = new PartitionedMap(storage, `entities/${type}`, createVersionCodec(type), listeners);
     this.monthIndex =
       isMonthly && keyField !== 'date'
         ? new PartitionedMap(storage, `month-index/${type}`, monthCodec, {

@@ -2,6 +2,7 @@ import type { LoadType } from '@ironweek/core/exercises/taxonomy';
 import type { BestSet, ExerciseSummary, SessionSummary } from '@ironweek/core/sessions/session-summary';
 
 import type { RowCodec } from '../storage/partitioned-map';
+import { isDateText } from '../storage/shape-check';
 
 type ExerciseRow = [
   exerciseId: string,
@@ -31,6 +32,28 @@ function encodeExercise(exercise: ExerciseSummary): ExerciseRow {
   return [exerciseId, loadType, setCount, volumeKg, bestSets, name ?? null, totalAmount];
 }
 
+function isNullableText(value: unknown): boolean {
+  return value === null || typeof value === 'string';
+}
+
+function isBestSet(value: unknown): boolean {
+  return Array.isArray(value) && typeof value[0] === 'number' && typeof value[1] === 'number';
+}
+
+function isExerciseRow(row: unknown): boolean {
+  return (
+    Array.isArray(row) &&
+    typeof row[0] === 'string' &&
+    typeof row[1] === 'string' &&
+    typeof row[2] === 'number' &&
+    typeof row[3] === 'number' &&
+    Array.isArray(row[4]) &&
+    row[4].every(isBestSet) &&
+    isNullableText(row[5]) &&
+    typeof row[6] === 'number'
+  );
+}
+
 // The decoders index their rows: Babel compiles array destructuring to a helper that is slow over a long history.
 function decodeExercise(row: ExerciseRow): ExerciseSummary {
   const summary = {
@@ -58,6 +81,18 @@ export const summaryCodec: RowCodec<SessionSummary, SummaryRow> = {
     summary.volumeKg,
     summary.exercises.map(encodeExercise),
   ],
+  isValid: (row) =>
+    typeof row[0] === 'string' &&
+    isDateText(row[1]) &&
+    isDateText(row[2]) &&
+    isNullableText(row[3]) &&
+    typeof row[4] === 'string' &&
+    isNullableText(row[5]) &&
+    isNullableText(row[6]) &&
+    typeof row[7] === 'number' &&
+    typeof row[8] === 'number' &&
+    Array.isArray(row[9]) &&
+    row[9].every(isExerciseRow),
   decode: (row) => [
     row[0],
     {

@@ -3,24 +3,27 @@ import type { LoadTypeLookup } from '@ironweek/core/sessions/session-summary';
 import { ENTITY_TYPES } from '@ironweek/core/sync/registry';
 import { noop } from 'es-toolkit/function';
 import { isEqual } from 'es-toolkit/predicate';
+import { z } from 'zod';
 
-import { isConnectionError, isPermanentError } from '../api/api-error';
+import { hasErrorCode, isConnectionError, isPermanentError } from '../api/api-error';
 import type { SendRequest } from '../api/http-client';
 import type { ScopedStorage } from '../storage/scoped-storage';
 import { EntityStore } from './entity-store';
 import type { QueueEntry } from './mutation-queue';
 import { ProfileStore } from './profile-store';
+import { Quarantine } from './quarantine';
 import { fetchChanges, sendChange, sendProfileUpdate } from './sync-requests';
 import { SyncScheduler } from './sync-scheduler';
 
 /** How far the phone has read the change feed. */
-export interface SyncCheckpoint {
-  cursor: string | null;
-  syncEpoch: string | null;
+export const checkpointSchema = z.object({
+  cursor: z.string().nullable(),
+  syncEpoch: z.string().nullable(),
   /** The types known when `cursor` was saved. A release with more types pulls from zero. */
-  entityTypes: readonly string[];
-  isFirstSyncComplete: boolean;
-}
+  entityTypes: z.array(z.string()),
+  isFirstSyncComplete: z.boolean(),
+});
+type SyncCheckpoint = z.infer<typeof checkpointSchema>;
 
 export const INITIAL_CHECKPOINT: SyncCheckpoint = {
   cursor: null,
@@ -55,6 +58,7 @@ interface SyncEngineOptions {
 export class SyncEngine {
   readonly entities: EntityStore;
   readonly profile: ProfileStore;
+  readonly quarantine: Quarantine;
   status: SyncStatus;
   private readonly scheduler = new SyncScheduler(() => this.runPass());
   private checkpoint: SyncCheckpoint;
@@ -66,7 +70,8 @@ export class SyncEngine {
     const { checkpoint } = options;
     const onEnqueue = () => this.scheduler.requestPass();
     const onCorruption = () => this.requestFullPull();
-    this.entities = new EntityStore({ ...options, onEnqueue, onCorruption });
+    this.quarantine = new Quarantine(options.storage, () => options.onChange());
+    this.entities = new EntityStore({ ...options, quarantine: this.quarantine, onEnqueue, onCorruption });
     this.profile = new ProfileStore(options.user, { ...options, queue: this.entities.queue, onEnqueue });
     this.checkpoint = checkpoint;
     this.isFullPullRequested = ENTITY_TYPES.some((type) => !checkpoint.entityTypes.includes(type));
@@ -114,6 +119,7 @@ export class SyncEngine {
   }
 
   private async exchangeChanges(): Promise<void> {
+    await this.entities.correctQueuedTimestamps();
     let pushError: unknown = null;
     while (!this.isClosed) {
       if (this.isFullPullRequested) await this.resetCursor();
@@ -152,6 +158,7 @@ export class SyncEngine {
     this.isFullPullRequested = true;
     // The next pass repeats a failed write, and reports its error.
     this.saveCheckpoint({ cursor: null }).catch(noop);
+    this.scheduler.requestPass();
   }
 
   private async resetCursor(): Promise<void> {
@@ -166,6 +173,9 @@ export class SyncEngine {
     let isComplete = false;
     try {
       isComplete = await this.fetchAndApplyPage();
+    } catch (error) {
+      if (this.checkpoint.cursor === null || !hasErrorCode(error, 'invalid_cursor')) throw error;
+      this.isFullPullRequested = true;
     } finally {
       this.isPullRequested ||= !isComplete;
     }

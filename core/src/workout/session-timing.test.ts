@@ -47,3 +47,13 @@ it('offers both days for a workout during which the clock was set back before it
     { date: '2027-01-04', startedAt: draft.startedAt, endedAtMs: getDeviceInstant('2027-01-04', '18:15').getTime() },
   ]);
 });
+
+it.each(['1969-12-31', '2200-01-01'])('ends a workout now that was logged while the clock read %s', (date) => {
+  const nowMs = getDeviceInstant('2027-01-06', '12:00').getTime();
+  const start = getDeviceInstant(date, '19:00');
+  const draft = { ...buildDraftTickedAt(start.getTime()), date, startedAt: start.toISOString() };
+
+  expect(listStaleDraftTimings(draft, nowMs)).toEqual([
+    { date: '2027-01-06', startedAt: getDeviceInstant('2027-01-06', '11:45').toISOString(), endedAtMs: nowMs },
+  ]);
+});

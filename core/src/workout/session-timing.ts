@@ -1,4 +1,5 @@
 import { getDeviceDate, getDeviceInstant, type LocalDate } from '../dates/local-date';
+import { isPlausibleTime } from '../dates/plausible-time';
 import { estimateDurationMin } from '../routines/routine-duration';
 import { createItemFromSets } from '../routines/routine-from-session';
 import type { WorkoutDraft } from './draft';
@@ -24,11 +25,12 @@ export interface WorkoutTiming extends Pick<WorkoutDraft, 'date' | 'startedAt'> 
 /**
  * When sets were logged more than five hours after the draft was opened, or the clock was set back before its opening,
  * returns the two times at which the workout can have taken place: up to the last set, and from the opening. Both last
- * as long as the ticked sets are estimated to.
+ * as long as the ticked sets are estimated to. A time that an implausible clock gave is not offered beside a plausible one.
  */
 export function listStaleDraftTimings(draft: WorkoutDraft, nowMs: number): WorkoutTiming[] {
   const { date, startedAt } = draft;
-  const loggedAtMs = Math.min(draft.lastTick?.atMs ?? nowMs, nowMs);
+  const tickedAtMs = draft.lastTick?.atMs ?? nowMs;
+  const loggedAtMs = isPlausibleTime(tickedAtMs) ? Math.min(tickedAtMs, nowMs) : nowMs;
   const maxDurationMs = Date.parse(startedAt) > nowMs ? Infinity : loggedAtMs - Date.parse(startedAt);
   if (maxDurationMs <= MAX_PLAUSIBLE_DURATION_MS) return [];
 
@@ -38,8 +40,10 @@ export function listStaleDraftTimings(draft: WorkoutDraft, nowMs: number): Worko
   );
   const durationMs = Math.min(estimateDurationMin(items) * MS_PER_MINUTE, maxDurationMs);
   const lateStart = new Date(loggedAtMs - durationMs);
-  return [
+  const timings = [
     { date: getDeviceDate(lateStart), startedAt: lateStart.toISOString(), endedAtMs: loggedAtMs },
     { date, startedAt, endedAtMs: Date.parse(startedAt) + durationMs },
   ];
+  const plausibleTimings = timings.filter(({ endedAtMs }) => isPlausibleTime(endedAtMs));
+  return plausibleTimings.length > 0 ? plausibleTimings : timings;
 }

@@ -14,8 +14,9 @@ import { dumpDatabase, restoreDatabase } from './database-fixture';
 import { launchPhone, readPhoneState } from './phone-fixture';
 import { listReleaseVersions, readReleaseFile } from './release-files';
 
-// The stores' hooks import this package, which Node cannot load. No hook runs here.
+// The stores import these packages, which Node cannot load. Nothing here calls them.
 vi.mock('@react-navigation/native', () => ({}));
+vi.mock('expo-crypto', () => ({}));
 
 describe.each(await listReleaseVersions())('the data of release %s', async (version) => {
   const databaseFixture = await readReleaseFile(version, 'database');

@@ -11,8 +11,9 @@ import { dumpDatabase } from './database-fixture';
 import { dumpPhone, launchPhone, readPhoneState, runWithStores } from './phone-fixture';
 import { writeReleaseFiles } from './release-files';
 
-// The stores' hooks import this package, which Node cannot load. No hook runs here.
+// The stores import these packages, which Node cannot load. Nothing here calls them.
 vi.mock('@react-navigation/native', () => ({}));
+vi.mock('expo-crypto', () => ({}));
 
 const server = await createTestServer({ adapters: fakeServerAdapters });
 

@@ -45,10 +45,10 @@ export class TestPhone {
   }
 
   /** Kills the current process and starts another on the same storage. */
-  async launch(): Promise<void> {
+  async launch(initialFaults: Partial<StorageFaults> = {}): Promise<void> {
     this.storageFaults.isKilled = true;
     await this.manager.stop();
-    this.storageFaults = new StorageFaults();
+    this.storageFaults = Object.assign(new StorageFaults(), initialFaults);
     this.manager = this.createManager();
     await this.manager.start();
   }

@@ -16,7 +16,8 @@ function formatTiming({ date, startedAt, endedAtMs }: WorkoutTiming): string {
 export async function resolveWorkoutTiming(draft: WorkoutDraft): Promise<WorkoutTiming | null> {
   const nowMs = Date.now();
   const staleTimings = listStaleDraftTimings(draft, nowMs);
-  if (staleTimings.length > 0) {
+  if (staleTimings.length === 1) return staleTimings[0] ?? null;
+  if (staleTimings.length > 1) {
     return requestChoice({
       title: i18n.t('workout.finish.staleTitle'),
       message: i18n.t('workout.finish.staleMessage'),

@@ -1,11 +1,11 @@
+import { PLAUSIBLE_TIME_END_MS } from '@ironweek/core/dates/plausible-time';
 import type { EntityType } from '@ironweek/core/sync/registry';
 import { ApiError } from '../../common/api-error';
 import type { Executor } from '../../database/database';
 import { matchEntities } from './queries';
 import { syncedEntities } from './tables';
 
-/** A year below the limit of `timestampSchema`, so that a server write can always supersede a client's. */
-const UPDATED_AT_LIMIT = '2199-01-01T00:00:00.000Z';
+const UPDATED_AT_LIMIT = new Date(PLAUSIBLE_TIME_END_MS).toISOString();
 
 /** Per user, for the types that are read whole. Those with a date as their key are bounded by it. */
 export const MAX_ENTITY_COUNTS: Partial<Record<EntityType, number>> = {
