@@ -1,5 +1,3 @@
-import { getExerciseAssets } from '@ironweek/catalog/assets';
-import { Image } from 'expo-image';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import { memo } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
@@ -8,6 +6,7 @@ import { useDemonstratedExercise } from '../../hooks/use-exercise-lookup';
 import { createStyles } from '../../theme/create-styles';
 import { radii, spacing } from '../../theme/tokens';
 import { Icon } from '../common/Icon';
+import { ExerciseStill } from './ExerciseStill';
 
 interface ExerciseThumbnailProps {
   exerciseId: string;
@@ -24,18 +23,11 @@ export const ExerciseThumbnail = memo(function ExerciseThumbnail({
 }: ExerciseThumbnailProps) {
   const styles = useStyles();
   const demonstratedExercise = useDemonstratedExercise(exerciseId);
-  const source = demonstratedExercise && getExerciseAssets(demonstratedExercise.id)?.thumbnail;
 
   return (
     <View aria-hidden style={[styles.tile, { width: size, height: size }, style]}>
-      {source ? (
-        <Image
-          source={source}
-          recyclingKey={exerciseId}
-          accessibilityLabel=""
-          contentFit="contain"
-          style={styles.image}
-        />
+      {demonstratedExercise ? (
+        <ExerciseStill exerciseId={demonstratedExercise.id} />
       ) : (
         <Icon icon={Dumbbell} color="textMuted" size={size * 0.4} strokeWidth={1.5} />
       )}
@@ -51,5 +43,4 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.md,
     backgroundColor: colors.raised,
   },
-  image: { width: '100%', height: '100%' },
 }));
