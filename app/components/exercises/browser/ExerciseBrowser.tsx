@@ -51,7 +51,8 @@ export function ExerciseBrowser({ columnCount = 1, renderExercise, onCreate, ...
   const emptyKey = isCollectionEmpty ? filter.collection : noMatchKey;
 
   useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    const list = listRef.current;
+    if (list?.getAbsoluteLastScrollOffset()) list.scrollToOffset({ offset: 0, animated: false });
   }, [query, filter]);
 
   const renderItem = useCallback(
@@ -88,11 +89,13 @@ export function ExerciseBrowser({ columnCount = 1, renderExercise, onCreate, ...
         onScrollBeginDrag={Keyboard.dismiss}
         contentContainerStyle={columnCount > 1 ? styles.grid : undefined}
         ListEmptyComponent={
-          <EmptyState
-            icon={SearchX}
-            title={t(`exercises.empty.${emptyKey}.title`)}
-            message={t(`exercises.empty.${emptyKey}.message`)}
-          />
+          exercises.length > 0 ? null : (
+            <EmptyState
+              icon={SearchX}
+              title={t(`exercises.empty.${emptyKey}.title`)}
+              message={t(`exercises.empty.${emptyKey}.message`)}
+            />
+          )
         }
         ListFooterComponent={
           <ResultsFooter

@@ -6,8 +6,8 @@ import { useWindowDimensions, View } from 'react-native';
 import type { Exercise } from '../../../hooks/use-exercise-lookup';
 import { useInjuryWarning } from '../../../hooks/use-injury-warning';
 import { createStyles } from '../../../theme/create-styles';
-import { sizes, spacing } from '../../../theme/tokens';
-import { Card } from '../../common/Card';
+import { radii, sizes, spacing } from '../../../theme/tokens';
+import { FlatPressable } from '../../common/FlatPressable';
 import { Icon } from '../../common/Icon';
 import { Text } from '../../common/Text';
 import { ExerciseThumbnail } from '../ExerciseThumbnail';
@@ -28,8 +28,7 @@ export const ExerciseCard = memo(function ExerciseCard({ exercise, isFavorite = 
   const height = CARD_HEIGHT * clamp(useWindowDimensions().fontScale, 1, 1.5);
 
   return (
-    <Card
-      padding="md"
+    <FlatPressable
       onPress={() => onPress(exercise.id)}
       style={[styles.card, { height }, warning?.status === 'active' && styles.warning]}
     >
@@ -43,12 +42,21 @@ export const ExerciseCard = memo(function ExerciseCard({ exercise, isFavorite = 
           <Icon icon={Star} color="accent" size={sizes.iconSmall} isFilled />
         </View>
       )}
-    </Card>
+    </FlatPressable>
   );
 });
 
-const useStyles = createStyles(({ tintBorders }) => ({
-  card: { marginHorizontal: spacing.md / 2, marginBottom: spacing.md, paddingTop: spacing.sm },
+const useStyles = createStyles(({ colors, tintBorders }) => ({
+  card: {
+    marginHorizontal: spacing.md / 2,
+    marginBottom: spacing.md,
+    padding: spacing.md,
+    paddingTop: spacing.sm,
+    borderRadius: radii.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
   warning: { borderColor: tintBorders.warning },
   thumbnail: { flex: 1, width: '100%', marginBottom: spacing.xs, backgroundColor: 'transparent' },
   name: { fontSize: 15, lineHeight: 20 },

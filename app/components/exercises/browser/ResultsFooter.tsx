@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../../theme/tokens';
+import { BelowFold } from '../../common/BelowFold';
 import { Button } from '../../common/Button';
 import { Column } from '../../common/Stack';
 import { EMPTY_LIBRARY_FILTER, type LibraryFilter } from './use-library-filter';
@@ -48,9 +49,15 @@ const FooterActions = memo(function FooterActions({
   );
 });
 
-/** Defers `query`, so that the results paint first. Deferring it in the list's parent would render the list twice. */
-export function ResultsFooter({ query, ...props }: ResultsFooterProps) {
-  return <FooterActions query={useDeferredValue(query)} {...props} />;
+/** Renders after the results are painted. Deferring `query` in the list's parent would render the list twice. */
+export function ResultsFooter({ query, hiddenCount, ...props }: ResultsFooterProps) {
+  const deferredQuery = useDeferredValue(query);
+  const deferredHiddenCount = useDeferredValue(hiddenCount);
+  return (
+    <BelowFold>
+      <FooterActions query={deferredQuery} hiddenCount={deferredHiddenCount} {...props} />
+    </BelowFold>
+  );
 }
 
 const styles = StyleSheet.create({
