@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, useState } from 'react';
+import { createContext, type ReactNode, startTransition, useState } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { durationsMs } from '../../theme/tokens';
@@ -45,7 +45,8 @@ export function PressableScale({
         onPressIn?.(event);
       }}
       onPressOut={(event) => {
-        setIsPressed(false);
+        // The result of the press renders before the release.
+        startTransition(() => setIsPressed(false));
         onPressOut?.(event);
       }}
       style={
