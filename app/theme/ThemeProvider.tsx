@@ -2,6 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactNode, useEffect } from 'react';
 import { Appearance, useColorScheme } from 'react-native';
+import { setEagerTheme } from './create-styles';
 import { useThemePreference } from './theme-preference';
 import { darkTheme, lightTheme } from './themes';
 import { ThemeContext } from './use-theme';
@@ -12,6 +13,7 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
   const theme = (preference === 'system' ? systemScheme : preference) === 'light' ? lightTheme : darkTheme;
 
   useEffect(() => {
+    setEagerTheme(theme);
     void setBackgroundColorAsync(theme.colors.page);
   }, [theme]);
 
