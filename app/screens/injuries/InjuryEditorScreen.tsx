@@ -6,6 +6,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '../../components/common/BackHeader';
+import { BelowFold } from '../../components/common/BelowFold';
 import { showFailureToast } from '../../components/common/failure-toast';
 import { FieldFrame } from '../../components/common/FieldFrame';
 import { createSchemaValidation } from '../../components/common/form/schema-validation';
@@ -117,13 +118,15 @@ export function InjuryEditorScreen({ route, navigation }: ScreenProps<'InjuryEdi
           />
         )}
       </form.AppField>
-      <form.AppField name="startDate">
-        {(field) => <field.DateField label={t('injuries.form.startDate')} maxDate={getToday()} />}
-      </form.AppField>
-      <form.Field name="treatments">
-        {(field) => <TreatmentsEditor treatments={field.state.value} onChange={field.handleChange} />}
-      </form.Field>
-      <MedicalDisclaimerNote />
+      <BelowFold>
+        <form.AppField name="startDate">
+          {(field) => <field.DateField label={t('injuries.form.startDate')} maxDate={getToday()} />}
+        </form.AppField>
+        <form.Field name="treatments">
+          {(field) => <TreatmentsEditor treatments={field.state.value} onChange={field.handleChange} />}
+        </form.Field>
+        <MedicalDisclaimerNote />
+      </BelowFold>
     </Screen>
   );
 }

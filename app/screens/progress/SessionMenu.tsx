@@ -1,15 +1,17 @@
+import { noop } from 'es-toolkit/function';
 import { useNavigation } from '@react-navigation/native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '../../components/common/ActionSheet';
 import { IconButton } from '../../components/common/IconButton';
 import { loadEditorState } from '../../components/workout/editor/editor-state';
 import { deleteSessionWithUndo } from '../../components/workout/session-actions';
+import { durationsMs } from '../../theme/tokens';
 
 interface SessionMenuProps {
   sessionId: string;
@@ -21,6 +23,12 @@ export function SessionMenu({ sessionId, title }: SessionMenuProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isOpen, setIsOpen] = useState(false);
+
+  // Reads the earlier months that the editor needs, so that it opens without waiting for storage.
+  useEffect(() => {
+    const timer = setTimeout(() => void loadEditorState(sessionId).catch(noop), durationsMs.slow);
+    return () => clearTimeout(timer);
+  }, [sessionId]);
 
   async function openEditor() {
     // After a failure, the editor loads the session itself and shows the error.

@@ -1,5 +1,5 @@
 import type { DateTimePickerProps } from '@ironweek/app/platform/date-time-picker';
-import type { ChangeEvent } from 'react';
+import { type ChangeEvent, useDeferredValue } from 'react';
 
 /** Returns the local date (`YYYY-MM-DD`) and time (`HH:mm`) of `value`, as an `<input>` expects them. */
 function formatInputValues(value: Date) {
@@ -11,6 +11,8 @@ function formatInputValues(value: Date) {
 export function BrowserDateTimePicker(props: DateTimePickerProps) {
   const { mode, value, minimumDate, maximumDate, onChange } = props;
   const inputValues = formatInputValues(value);
+  // The first date input makes Chromium load its calendar. A phone does that work when the picker opens.
+  const isPainted = useDeferredValue(true, false);
 
   function handleChange({ target }: ChangeEvent<HTMLInputElement>) {
     const editedValues = { ...inputValues, [mode]: target.value };
@@ -21,16 +23,18 @@ export function BrowserDateTimePicker(props: DateTimePickerProps) {
   return (
     <div className="date-time-picker">
       <div aria-hidden>{props.children}</div>
-      <input
-        type={mode}
-        aria-label={props.accessibilityLabel}
-        value={inputValues[mode]}
-        min={mode === 'date' && minimumDate ? formatInputValues(minimumDate).date : undefined}
-        max={mode === 'date' && maximumDate ? formatInputValues(maximumDate).date : undefined}
-        onChange={handleChange}
-        onClick={({ currentTarget }) => currentTarget.showPicker()}
-        style={{ colorScheme: props.colorScheme }}
-      />
+      {isPainted && (
+        <input
+          type={mode}
+          aria-label={props.accessibilityLabel}
+          value={inputValues[mode]}
+          min={mode === 'date' && minimumDate ? formatInputValues(minimumDate).date : undefined}
+          max={mode === 'date' && maximumDate ? formatInputValues(maximumDate).date : undefined}
+          onChange={handleChange}
+          onClick={({ currentTarget }) => currentTarget.showPicker()}
+          style={{ colorScheme: props.colorScheme }}
+        />
+      )}
     </div>
   );
 }
