@@ -53,6 +53,8 @@ export async function removeAccountData(
   { keepUnsynced }: { keepUnsynced: boolean },
 ): Promise<void> {
   const prefix = getAccountKeyPrefix(userId);
+  // A cursor that outlived its rows would keep the next sign-in from downloading them.
+  await storage.removeItem(`${prefix}state/checkpoint`);
   const keys = (await storage.listKeys()).filter((key) => key.startsWith(prefix));
   const keptPrefixes = keepUnsynced ? [`${prefix}queue/`, `${prefix}quarantine/`] : [];
   await storage.removeItems(keys.filter((key) => !keptPrefixes.some((keptPrefix) => key.startsWith(keptPrefix))));

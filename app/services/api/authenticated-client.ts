@@ -38,8 +38,10 @@ export function createAuthenticatedClient(options: AuthenticatedClientOptions): 
       const tokenPair = tokenPairSchema.parse(await sendRequest({ method: 'POST', url: '/auth/refresh', data }));
       const nextTokens = { ...tokenPair, receivedAtMs: getNowMs() };
       // Presenting the successor invalidates the stored token, so it is used only once it is durable.
-      await options.saveTokens(nextTokens);
-      tokens = nextTokens;
+      tokens = await options.saveTokens(nextTokens).then(
+        () => nextTokens,
+        () => ({ ...nextTokens, ...data }),
+      );
       return tokens.accessToken;
     } catch (error) {
       if (error instanceof ApiError && error.status === 401) options.onLoginRejected(error.code);

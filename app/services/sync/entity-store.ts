@@ -1,5 +1,7 @@
 import { isPlausibleTime } from '@ironweek/core/dates/plausible-time';
 import { getMonth, type LocalDate } from '@ironweek/core/dates/local-date';
+import { trackMetricEdit } from '@ironweek/core/metrics/merge-metrics';
+import type { DailyMetric } from '@ironweek/core/metrics/schemas';
 import type { Session } from '@ironweek/core/sessions/schemas';
 import {
   compareSessions,
@@ -24,7 +26,7 @@ import { PartitionedMap } from '../storage/partitioned-map';
 import type { ScopedStorage } from '../storage/scoped-storage';
 import { createSerialExecutor } from '../storage/serial-executor';
 import { CachedView } from './cached-view';
-import { MutationQueue, type MutationType } from './mutation-queue';
+import { type EntityMutation, MutationQueue, type MutationType } from './mutation-queue';
 import type { Quarantine } from './quarantine';
 import { recoverEntry } from './queue-recovery';
 import { Replica, type VersionUpdate } from './replica';
@@ -147,7 +149,7 @@ export class EntityStore {
     return this.runSerially(async () => {
       const updatedAt = await this.computeNextUpdatedAt(type, key);
       const entity = parseEntity(type, { ...buildInput(this.get(type, key)), updatedAt });
-      await this.queue.enqueue(createChange(type, entity));
+      await this.queue.enqueue(this.buildMutation(createChange(type, entity)));
       this.options.onEnqueue();
       return entity;
     });
@@ -202,6 +204,14 @@ export class EntityStore {
         await this.queue.enqueue({ ...mutation, updatedAt, entity: entity && { ...entity, updatedAt } });
       });
     }
+  }
+
+  private buildMutation(change: EntityChange): EntityMutation {
+    if (change.type !== 'metric') return change;
+    const queued = this.queue.getEntry('metric', change.key)?.mutation as EntityMutation | undefined;
+    if (queued && !queued.metricEdit) return change;
+    const current = this.get('metric', change.key);
+    return { ...change, metricEdit: trackMetricEdit(current, change.entity as DailyMetric, queued?.metricEdit) };
   }
 
   /** Returns the empty string, which precedes every timestamp, when nothing is queued. */

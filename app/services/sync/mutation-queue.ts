@@ -1,4 +1,5 @@
 import type { ProfileUpdate } from '@ironweek/core/accounts/user';
+import type { MetricEdit } from '@ironweek/core/metrics/merge-metrics';
 import type { EntityChange } from '@ironweek/core/sync/changes';
 import { getEntityDefinition, isEntityType } from '@ironweek/core/sync/registry';
 import { compact, sortBy } from 'es-toolkit/array';
@@ -9,7 +10,9 @@ import { createSerialExecutor } from '../storage/serial-executor';
 import type { Quarantine } from './quarantine';
 import { isQueueEntry, type RecoveredEntry, type StoredEntry } from './queue-recovery';
 
-export type Mutation = EntityChange | { type: 'profile'; key: string; patch: ProfileUpdate };
+/** A metric without `metricEdit` replaces the stored one whole. */
+export type EntityMutation = EntityChange & { metricEdit?: MetricEdit };
+export type Mutation = EntityMutation | { type: 'profile'; key: string; patch: ProfileUpdate };
 export type MutationType = Mutation['type'];
 
 /** The server's reason for refusing a mutation. */
@@ -82,10 +85,14 @@ export class MutationQueue {
     return this.entries.get(getEntryName({ type, key }));
   }
 
-  /** Returns the earliest entry that has not failed and refers to no entity whose own save is queued. */
-  findSendableEntry(): QueueEntry | undefined {
+  /**
+   * Returns the earliest entry that has not failed and refers to no entity whose own save is queued. The entries of
+   * `sentMutations` count as dequeued.
+   */
+  findSendableEntry(sentMutations?: WeakSet<Mutation>): QueueEntry | undefined {
     for (const entry of this.entries.values()) {
-      if (!entry.failure && !this.hasQueuedDependency(entry.mutation)) return entry;
+      if (entry.failure || sentMutations?.has(entry.mutation)) continue;
+      if (!this.hasQueuedDependency(entry.mutation, sentMutations)) return entry;
     }
     return undefined;
   }
@@ -108,13 +115,13 @@ export class MutationQueue {
     return this.replaceEntry(entry, { ...entry, failure });
   }
 
-  private hasQueuedDependency(mutation: Mutation): boolean {
+  private hasQueuedDependency(mutation: Mutation, sentMutations?: WeakSet<Mutation>): boolean {
     if (mutation.type === 'profile' || !mutation.entity) return false;
     const references = getEntityDefinition(mutation.type).getReferences?.(mutation.entity) ?? {};
     return Object.entries(references).some(([type, keys]) =>
       compact(keys).some((key) => {
         const dependency = this.getEntry(type, key)?.mutation;
-        return dependency && 'entity' in dependency && dependency.entity !== null;
+        return dependency && 'entity' in dependency && dependency.entity !== null && !sentMutations?.has(dependency);
       }),
     );
   }

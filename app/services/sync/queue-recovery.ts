@@ -1,5 +1,6 @@
 import { profileUpdateSchema } from '@ironweek/core/accounts/user';
 import { timestampSchema } from '@ironweek/core/common/field-schemas';
+import { metricEditSchema } from '@ironweek/core/metrics/merge-metrics';
 import { computeUpdatedAt, createChange, type EntityVersion } from '@ironweek/core/sync/changes';
 import { type Entity, getEntityDefinition } from '@ironweek/core/sync/registry';
 import type { z } from 'zod';
@@ -27,7 +28,8 @@ export function isQueueEntry({ type, key }: StoredEntry, value: unknown): value 
   if (!Number.isInteger(sequence) || (failure !== null && !isRecord(failure))) return false;
   if (!isRecord(mutation) || mutation.type !== type || mutation.key !== key) return false;
   if (type === 'profile') return hasShape(profileUpdateSchema, mutation.patch);
-  const { updatedAt, entity } = mutation;
+  const { updatedAt, entity, metricEdit } = mutation;
+  if (metricEdit !== undefined && !hasShape(metricEditSchema, metricEdit)) return false;
   return isDateText(updatedAt) && (entity === null || hasShape(getEntityDefinition(type).schema, entity));
 }
 

@@ -8,8 +8,9 @@ import { z } from 'zod';
 import { hasErrorCode, isConnectionError, isPermanentError } from '../api/api-error';
 import type { SendRequest } from '../api/http-client';
 import type { ScopedStorage } from '../storage/scoped-storage';
+import { StorageWriteError } from '../storage/storage-error';
 import { EntityStore } from './entity-store';
-import type { QueueEntry } from './mutation-queue';
+import type { Mutation, QueueEntry } from './mutation-queue';
 import { ProfileStore } from './profile-store';
 import { Quarantine } from './quarantine';
 import { fetchChanges, sendChange, sendProfileUpdate } from './sync-requests';
@@ -61,6 +62,7 @@ export class SyncEngine {
   readonly quarantine: Quarantine;
   status: SyncStatus;
   private readonly scheduler = new SyncScheduler(() => this.runPass());
+  private readonly unconfirmedMutations = new WeakSet<Mutation>();
   private checkpoint: SyncCheckpoint;
   private isPullRequested = false;
   private isFullPullRequested: boolean;
@@ -113,6 +115,7 @@ export class SyncEngine {
       this.updateStatus({ isSyncing: false, error: null, lastSyncedAtMs: this.options.getNowMs() });
       return true;
     } catch (error) {
+      if (error instanceof StorageWriteError) await this.pushWithoutConfirmation().catch(noop);
       this.updateStatus({ isSyncing: false, error });
       return false;
     }
@@ -150,6 +153,19 @@ export class SyncEngine {
     } catch (error) {
       if (!isPermanentError(error)) throw error;
       await this.entities.queue.setFailure(entry, { code: error.code, status: error.status, message: error.message });
+    }
+  }
+
+  /** A full storage cannot dequeue. The server still gets every write, because the user may delete the app to make room. */
+  private async pushWithoutConfirmation(): Promise<void> {
+    const findMutation = () => this.entities.queue.findSendableEntry(this.unconfirmedMutations)?.mutation;
+    for (let mutation = findMutation(); mutation; mutation = findMutation()) {
+      try {
+        if (mutation.type !== 'profile') await sendChange(this.options.request, mutation);
+      } catch (error) {
+        if (!isPermanentError(error)) throw error;
+      }
+      this.unconfirmedMutations.add(mutation);
     }
   }
 

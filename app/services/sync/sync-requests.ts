@@ -1,10 +1,14 @@
 import { type ProfileUpdate, type User, userSchema } from '@ironweek/core/accounts/user';
 import { timestampSchema } from '@ironweek/core/common/field-schemas';
+import type { Page } from '@ironweek/core/common/pagination';
+import { mergeMetrics } from '@ironweek/core/metrics/merge-metrics';
+import type { DailyMetric } from '@ironweek/core/metrics/schemas';
 import { type ChangePage, changePageSchema, createChange, type EntityChange } from '@ironweek/core/sync/changes';
 import { type Entity, getEntityPath, isEntityType, parseEntity } from '@ironweek/core/sync/registry';
 import { isEqual } from 'es-toolkit/predicate';
 
 import type { SendRequest } from '../api/http-client';
+import type { EntityMutation } from './mutation-queue';
 
 interface WriteResponse {
   deleted?: boolean;
@@ -13,8 +17,24 @@ interface WriteResponse {
   session?: WriteResponse;
 }
 
-/** Returns the version that the server holds afterwards: `change` itself, unless it was outdated or adjusted. */
-export async function sendChange(request: SendRequest, change: EntityChange): Promise<EntityChange> {
+/** All phones log a day's metrics in one entity, so replacing it whole would lose the fields that another one set. */
+async function mergeWithStoredVersion(
+  request: SendRequest,
+  { metricEdit, ...change }: EntityMutation,
+): Promise<EntityChange> {
+  if (!metricEdit) return change;
+  // Unlike the entity's own path, the list has no error status for a day without metrics.
+  const { items } = await request<Page<unknown>>({ url: '/metrics', params: { date: change.key } });
+  if (items.length === 0) return change;
+  return createChange(
+    'metric',
+    mergeMetrics(change.entity as DailyMetric, metricEdit, parseEntity('metric', items[0])),
+  );
+}
+
+/** Returns the version that the server holds afterwards: that of `mutation`, unless it was outdated or adjusted. */
+export async function sendChange(request: SendRequest, mutation: EntityMutation): Promise<EntityChange> {
+  const change = await mergeWithStoredVersion(request, mutation);
   const { type, key, entity, updatedAt } = change;
   const url = getEntityPath(type, key);
   const response = await request<WriteResponse | ''>(

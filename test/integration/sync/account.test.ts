@@ -143,6 +143,26 @@ describe('signing out', () => {
     expect(phone.network.requestLog).not.toContain('GET /me');
   });
 
+  it('with a full storage and a kill at any write leaves the next sign-in its whole history', async () => {
+    const { phone, credentials } = await createAccountWithPhone(server);
+    await phone.entities.save('injury', buildEntity('injury'));
+    await phone.sync();
+    for (let killPoint = 0, isKilled = true; isKilled; killPoint += 2) {
+      // A device lists its keys in any order.
+      const storedValues = [...phone.storedValues].sort();
+      phone.storedValues.clear();
+      for (const [key, text] of storedValues) phone.storedValues.set(key, text);
+      Object.assign(phone.storageFaults, { isFull: true, killPointsUntilKill: killPoint });
+      await Promise.allSettled([phone.manager.signOut()]);
+      ({ isKilled } = phone.storageFaults);
+
+      await phone.launch();
+      if (!phone.manager.state.account) await phone.manager.signIn(credentials);
+      await phone.sync();
+      expect(phone.entities.list('injury')).toHaveLength(1);
+    }
+  });
+
   it('is completed by the next launch after a kill', async () => {
     const { phone } = await createAccountWithPhone(server);
     phone.storageFaults.killPointsUntilKill = 5;

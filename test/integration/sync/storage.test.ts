@@ -42,6 +42,21 @@ describe('a write that cannot be stored', () => {
     expect(await phone.listAll('session')).toHaveLength(1);
   });
 
+  it.each([null, 'expired_token'] as const)('keeps no queued write from the server (fault %s)', async (fault) => {
+    const { phone, user } = await createAccountWithPhone(server);
+    const routine = await phone.entities.save('routine', buildEntity('routine'));
+    const session = await phone.entities.save('session', buildEntity('session', { routineId: routine.id }));
+    phone.storageFaults.isFull = true;
+    phone.network.faults = [fault];
+    await phone.sync();
+    expect((await user.get(`/sessions/${session.id}`)).body).toMatchObject(session);
+
+    await phone.launch();
+    phone.network.faults = [fault];
+    await phone.sync();
+    expect(phone.queueEntries).toEqual([]);
+  });
+
   it('of a draft is reported, and repeated by the next flush', async () => {
     const { phone } = await createAccountWithPhone(server);
     phone.storageFaults.isFull = true;
