@@ -13,7 +13,7 @@ export interface ServerModule {
   registerRoutes?(app: ApiServer, context: ServerContext): void | Promise<void>;
   jobs?: Job[];
   /** Runs at every start, after the migrations and under their lock. Must be idempotent. */
-  loadCatalog?(database: Database): Promise<void>;
+  prepareData?(database: Database): Promise<void>;
   /** Runs in the transaction of `DELETE /me`, for effects that cannot wait for the purge job. */
   handleAccountDeletion?(transaction: Executor, userId: string): Promise<void>;
   /** Runs in the transaction that creates a block, which holds `lockUserPair`. */

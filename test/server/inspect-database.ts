@@ -8,6 +8,11 @@ export async function listTableNames(database: Database): Promise<string[]> {
   return rows.map((row) => row.tablename);
 }
 
+/** Omits the food catalog, which the server loads at start, and `post_engagement`, which triggers fill. */
+export async function listRestorableTableNames(database: Database): Promise<string[]> {
+  return (await listTableNames(database)).filter((name) => !name.startsWith('food') && name !== 'post_engagement');
+}
+
 /** Lists the tables that hold `text` in any column of any row. */
 export async function findTablesContaining(database: Database, text: string): Promise<string[]> {
   const matchingNames: string[] = [];

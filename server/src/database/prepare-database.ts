@@ -14,7 +14,7 @@ export async function prepareDatabase(databaseUrl: string): Promise<void> {
     await lockClient.query(`select pg_advisory_lock(hashtext('ironweek.prepare_database'))`);
     await migrate(drizzle({ client: lockClient }), { migrationsFolder: resourceDirectories.migrations });
     await installJobQueues(database, serverModules);
-    for (const serverModule of serverModules) await serverModule.loadCatalog?.(database);
+    for (const serverModule of serverModules) await serverModule.prepareData?.(database);
   } finally {
     // Closing the connection releases the advisory lock.
     lockClient.release(true);

@@ -1,6 +1,6 @@
 import type { Database } from '@ironweek/server/database/database';
 import { sql } from 'drizzle-orm';
-import { listTableNames } from '../../server/inspect-database';
+import { listRestorableTableNames } from '../../server/inspect-database';
 
 /** The rows of a user that another user's request must leave unchanged, as the owner column of each table. */
 const OWNER_COLUMNS = {
@@ -17,9 +17,9 @@ const OWNER_COLUMNS = {
   invite_codes: 'coach_id',
 };
 
-/** Copies all tables but the food catalog. Restoring the copy is much faster than creating the scenarios again. */
+/** Copies the tables. Restoring the copy is much faster than creating the scenarios again. */
 export async function takeSnapshot(database: Database) {
-  const tables = (await listTableNames(database)).filter((table) => !table.startsWith('food'));
+  const tables = await listRestorableTableNames(database);
   const copies = tables.map((table) => `create table snapshot.${table} as table ${table}`);
   await database.execute(sql.raw(['create schema snapshot', ...copies].join(';')));
 

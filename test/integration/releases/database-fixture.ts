@@ -6,7 +6,7 @@ import { resourceDirectories } from '@ironweek/server/resource-directories';
 import { sql } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
-import { listTableNames } from '../../server/inspect-database';
+import { listRestorableTableNames } from '../../server/inspect-database';
 
 const JOURNAL_PATH = 'meta/_journal.json';
 
@@ -23,10 +23,9 @@ async function readJournal() {
   return JSON.parse(text) as { entries: { tag: string }[] };
 }
 
-/** Omits the food catalog, which the server loads at start. */
 export async function dumpDatabase(database: Database): Promise<DatabaseFixture> {
   const rowsByTable: RowsByTable = {};
-  for (const table of (await listTableNames(database)).filter((name) => !name.startsWith('food'))) {
+  for (const table of await listRestorableTableNames(database)) {
     const query = sql`select to_json(table_row) as fields from ${sql.identifier(table)} as table_row`;
     const { rows } = await database.execute<{ fields: Record<string, unknown> }>(query);
     rowsByTable[table] = rows.map(({ fields }) => fields);

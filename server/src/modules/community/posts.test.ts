@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Page } from '@ironweek/core/common/pagination';
 import type { Post } from '@ironweek/core/community/posts';
 import { BENCH_PRESS_ID } from '@ironweek/test/fixtures/training-history';
 import { listIds, publishComment, publishPost, saveBenchSession } from '@ironweek/test/server/community';
@@ -11,8 +12,11 @@ import { describe, expect, it } from 'vitest';
 const server = await createTestServer();
 const reader = await createTestUser(server);
 
-async function readPost({ id }: Post): Promise<Post> {
-  return (await reader.get<Post>(`/posts/${id}`)).body;
+/** A list reads the stored preview of a workout, so this also checks that it equals the derived one. */
+async function readPost({ id, authorId }: Post): Promise<Post> {
+  const { body: post } = await reader.get<Post>(`/posts/${id}`);
+  expect((await reader.get<Page<Post>>(`/users/${authorId}/posts`)).body.items).toContainEqual(post);
+  return post;
 }
 
 describe('POST /posts', async () => {
@@ -96,6 +100,25 @@ describe('an attached workout', () => {
 
     await author.delete(`/sessions/${sessionId}`);
     expect(await readPost(post)).toMatchObject({ text: post.text, workout: null, records: [] });
+  });
+
+  it('follows an edit, an earlier session that takes its records, and an undone deletion', async () => {
+    const author = await createTestUser(server);
+    await author.put('/me/privacy', { showWorkouts: true, showPRs: true });
+    const id = await saveBenchSession(author, 60);
+    const post = await publishPost(author, { sessionId: id });
+
+    await saveBenchSession(author, 70, { id, updatedAt: '2100-01-01T00:00:00.000Z' });
+    expect(await readPost(post)).toMatchObject({ workout: { volumeKg: 700 }, records: [{ value: 70 }] });
+
+    const earlierId = await saveBenchSession(author, 80, { date: '2020-01-01', startedAt: '2020-01-01T10:00:00.000Z' });
+    expect((await readPost(post)).records).toEqual([]);
+    await author.delete(`/sessions/${earlierId}`);
+    expect((await readPost(post)).records).toMatchObject([{ value: 70 }]);
+
+    await author.delete(`/sessions/${id}`);
+    await saveBenchSession(author, 70, { id, updatedAt: '2100-01-02T00:00:00.000Z' });
+    expect((await readPost(post)).workout).toMatchObject({ volumeKg: 700 });
   });
 });
 

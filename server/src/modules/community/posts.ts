@@ -1,18 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import type { Page, PageQuery } from '@ironweek/core/common/pagination';
 import type { Post, PostRequest, ReactionKind } from '@ironweek/core/community/posts';
-import { WORKOUT_PREVIEW_LENGTH } from '@ironweek/core/community/shared-training';
 import { and, eq } from 'drizzle-orm';
 import { ApiError } from '../../common/api-error';
 import type { Database, Executor } from '../../database/database';
 import { buildPage } from '../../database/pagination';
 import type { ServerContext } from '../../server-context';
 import { createDenial, requireAccess, type Viewer } from '../access/service';
+import { lockUser } from '../accounts/users';
 import { attachMedia, detachMedia } from '../media/service';
 import { sendNotification } from '../notifications/service';
 import { findEntity } from '../sync/queries';
-import { postKeyset, selectPosts } from './post-query';
+import { postKeyset, presentPosts, selectPosts } from './post-query';
 import { posts, reactions } from './tables';
+import { refreshWorkoutPreviews } from './workout-previews';
 
 /** Returns the id of the post's author. Throws `not_found` unless `viewer` may see the post. */
 export async function requireVisiblePost(executor: Executor, viewer: Viewer, postId: string): Promise<string> {
@@ -27,7 +28,8 @@ function matchOwnPost(authorId: string, postId: string) {
 }
 
 export async function getPost(executor: Executor, viewerId: string, postId: string): Promise<Post> {
-  const [post] = await selectPosts(executor, viewerId, eq(posts.id, postId), 'all');
+  const rows = await selectPosts(executor, viewerId, eq(posts.id, postId), 'complete');
+  const [post] = await presentPosts(executor, viewerId, rows);
   if (!post) throw createDenial('post');
   return post;
 }
@@ -40,8 +42,16 @@ export async function listUserPosts(
 ): Promise<Page<Post>> {
   await requireAccess(executor, viewer, { kind: 'profile', ownerId: authorId }, 'not_found');
   const condition = and(eq(posts.authorId, authorId), postKeyset.buildCondition(cursor));
-  const rows = await selectPosts(executor, viewer.id, condition, WORKOUT_PREVIEW_LENGTH).limit(limit + 1);
-  return buildPage(rows, limit, (row) => [row.createdAt, row.id]);
+  const rows = await selectPosts(executor, viewer.id, condition).limit(limit + 1);
+  return buildPage(await presentPosts(executor, viewer.id, rows), limit, (post) => [post.createdAt, post.id]);
+}
+
+async function attachSession(transaction: Executor, authorId: string, sessionId: string): Promise<void> {
+  await lockUser(transaction, authorId);
+  if ((await findEntity(transaction, authorId, 'session', sessionId))?.state !== 'completed') {
+    throw new ApiError('invalid_session_id', 'sessionId must be a completed session of the caller');
+  }
+  await refreshWorkoutPreviews(transaction, authorId, [sessionId]);
 }
 
 export function createPost(database: Database, authorId: string, request: PostRequest): Promise<Post> {
@@ -52,12 +62,11 @@ export function createPost(database: Database, authorId: string, request: PostRe
       .values({ ...request, id, authorId })
       .onConflictDoNothing();
     if (rowCount === 1) {
-      if (sessionId && (await findEntity(transaction, authorId, 'session', sessionId))?.state !== 'completed') {
-        throw new ApiError('invalid_session_id', 'sessionId must be a completed session of the caller');
-      }
+      if (sessionId) await attachSession(transaction, authorId, sessionId);
       if (photoUrl) await attachMedia(transaction, authorId, photoUrl, { purpose: 'post', postId: id });
     }
-    const [post] = await selectPosts(transaction, authorId, matchOwnPost(authorId, id), WORKOUT_PREVIEW_LENGTH);
+    const rows = await selectPosts(transaction, authorId, matchOwnPost(authorId, id));
+    const [post] = await presentPosts(transaction, authorId, rows);
     if (!post) throw new ApiError('conflict', `id ${id} belongs to another user`);
     return post;
   });

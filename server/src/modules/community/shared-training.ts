@@ -1,13 +1,13 @@
 import type { SharedExercise, SharedRecord, SharedWorkout } from '@ironweek/core/community/shared-training';
 import { MEASURED_KIND_ORDER } from '@ironweek/core/workout/record-significance';
-import { sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { buildJsonObject, selectJsonArray } from '../../database/json';
 import { personalRecords } from '../progress/tables';
 import { exerciseSummaries, sessionSummaries } from '../sessions/tables';
 import { posts, privacySettings } from './tables';
 
 /** The number of exercises or records to select. */
-export type ItemLimit = number | 'all';
+type ItemLimit = number | 'all';
 
 function buildLimitClause(limit: ItemLimit): SQL {
   return sql.raw(`limit ${limit}`);
@@ -55,18 +55,21 @@ export function selectSharedRecords(condition: SQL, limit: ItemLimit): SQL<Share
   );
 }
 
-/** The `workout` and `records` of a post, for a query that joins `posts` to the author's `privacySettings`. */
-export function buildAttachmentFields(limit: ItemLimit) {
-  const isShared = sql`${posts.sessionId} is not null and ${privacySettings.showWorkouts}`;
-  const fromSession = sql`from ${sessionSummaries}
-    where ${sessionSummaries.id} = ${posts.sessionId} and ${sessionSummaries.userId} = ${posts.authorId}`;
-  // "is true" keeps the planner from reading all of the author's records through an index on `userId`.
-  const isAuthorsRecord = sql`${personalRecords.sessionId} = ${posts.sessionId}
-    and (${personalRecords.userId} = ${posts.authorId}) is true`;
-  const records = selectSharedRecords(isAuthorsRecord, limit);
-  return {
-    workout: sql<SharedWorkout | null>`case when ${isShared} then (select ${buildSharedWorkout(limit)} ${fromSession}) end`,
-    records: sql<SharedRecord[]>`coalesce(
-      case when ${isShared} and ${privacySettings.showPRs} then ${records} end, '[]')`,
-  };
+export function selectSessionRecords(sessionId: SQLWrapper, ownerId: SQLWrapper, limit: ItemLimit) {
+  // "is true" keeps the planner from reading all of the owner's records through an index on `userId`.
+  return selectSharedRecords(
+    sql`${personalRecords.sessionId} = ${sessionId} and (${personalRecords.userId} = ${ownerId}) is true`,
+    limit,
+  );
 }
+
+const isShared = sql`${posts.sessionId} is not null and ${privacySettings.showWorkouts}`;
+
+/** The whole `workout` and `records` of a post, for a query that joins `posts` to the author's `privacySettings`. */
+export const completeAttachmentFields = {
+  workout: sql<SharedWorkout | null>`case when ${isShared} then (
+    select ${buildSharedWorkout('all')} from ${sessionSummaries}
+    where ${sessionSummaries.id} = ${posts.sessionId} and ${sessionSummaries.userId} = ${posts.authorId}) end`,
+  records: sql<SharedRecord[] | null>`case when ${isShared} and ${privacySettings.showPRs}
+    then ${selectSessionRecords(posts.sessionId, posts.authorId, 'all')} end`,
+};

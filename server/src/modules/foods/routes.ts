@@ -7,7 +7,7 @@ import { loadFoodCatalog } from './load-catalog';
 import { getFood, searchFoods } from './service';
 
 export const foodsModule: ServerModule = {
-  loadCatalog: loadFoodCatalog,
+  prepareData: loadFoodCatalog,
 
   registerRoutes(app, { database }) {
     app.get(

@@ -9,7 +9,7 @@ import { buildJsonObject, selectJsonArray } from '../../database/json';
 import { buildPage, defineKeyset } from '../../database/pagination';
 import { users } from '../accounts/tables';
 import { personFields, selectPerson } from '../community/person-fields';
-import { buildAttachmentFields } from '../community/shared-training';
+import { completeAttachmentFields } from '../community/shared-training';
 import { comments, posts, privacySettings } from '../community/tables';
 import { isOpenReport, reports } from './tables';
 
@@ -25,7 +25,7 @@ const keyset = defineKeyset(
 
 /** Staff see a post's workout on the same terms as every other user. */
 function selectContent() {
-  const { workout } = buildAttachmentFields('all');
+  const { workout } = completeAttachmentFields;
   const post = buildJsonObject({ text: posts.text, hidden: posts.hidden, photoUrl: posts.photoUrl, workout });
   const comment = buildJsonObject({ text: comments.text, hidden: comments.hidden });
   return sql<ModerationCase['content']>`case ${targetType}

@@ -3,6 +3,7 @@ import { MAX_EXERCISES_PER_SESSION, type Session } from '@ironweek/core/sessions
 import { listPerformedExercises } from '@ironweek/core/sessions/session-exercises';
 import { compareSessions } from '@ironweek/core/sessions/session-summary';
 import { uniq } from 'es-toolkit/array';
+import { refreshWorkoutPreviews } from '../community/workout-previews';
 import { getUnlockTime, unlockAchievements } from '../progress/achievements';
 import { replayRecords } from '../progress/records';
 import { findVersions } from '../sync/queries';
@@ -57,6 +58,8 @@ export const sessionHooks: EntityHooks<'session'> = {
       addedSummaries,
       hasRemovedRecords,
     });
+    const addedIds = addedSessions.map((session) => session.id);
+    await refreshWorkoutPreviews(transaction, user.id, addedIds, earliestSession.startedAt);
     // `PUT /sessions/:id` unlocks achievements itself, because its response needs the result.
     if (context.origin === 'server') await unlockAchievements(context, getUnlockTime(latestSession));
   },
