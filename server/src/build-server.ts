@@ -11,6 +11,7 @@ import { registerOpenApi } from './middleware/openapi';
 import { compileRequestValidator } from './middleware/request-validation';
 import { compileResponseSerializer } from './middleware/response-serialization';
 import { registerSecurityHeaders } from './middleware/security-headers';
+import { registerWriteRateLimit } from './middleware/write-rate-limit';
 import { serverModules } from './modules/registry';
 import type { ServerAdapters, ServerContext } from './server-context';
 import type { ApiServer } from './server-module';
@@ -68,6 +69,7 @@ export async function buildServer({ config, adapters, logStream }: ServerOptions
   registerRequestLogging(app);
   await registerSecurityHeaders(app, config);
   registerAuthentication(app, context);
+  registerWriteRateLimit(app, context);
   await registerBodyParsers(app);
   await registerOpenApi(app);
 

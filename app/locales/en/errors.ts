@@ -13,6 +13,7 @@ export const errors = {
   not_found: "This isn't available any more.",
   conflict: 'This clashes with something already saved in your account.',
   entity_limit_reached: "You've reached the limit for these. Delete some you no longer need, then try again.",
+  storage_limit_reached: 'Your account is full. Delete old workouts or undo an import, then try again.',
   payload_too_large: 'This is too large to send.',
   rate_limited: 'Too many attempts. Wait a few minutes and try again.',
   invalid_credentials: "That email and password don't match.",

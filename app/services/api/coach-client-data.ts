@@ -14,8 +14,6 @@ import { ApiError } from './api-error';
 import { getScopeKey, requestClientApi } from './coach-clients';
 import { queryClient } from './query-client';
 
-const HISTORY_TIMEOUT_MS = 120_000;
-
 type DateFilter = { from?: LocalDate; to?: LocalDate };
 
 /** Follows `nextCursor` to the end, and returns the first page with the items of all pages. */
@@ -42,13 +40,9 @@ export function useClientTrainingQuery(clientId: string) {
     async queryFn({ signal }) {
       const [training, summaries] = await Promise.all([
         requestClientApi<ClientTraining>(clientId, { url: '/training', signal }),
-        requestClientApi<SessionSummary[]>(clientId, {
-          url: '/session-summaries',
-          timeout: HISTORY_TIMEOUT_MS,
-          signal,
-        }),
+        fetchAllPages<Page<SessionSummary>>(clientId, '/session-summaries', signal),
       ]);
-      return { ...training, summaries: summaries.sort(compareSessions) };
+      return { ...training, summaries: summaries.items.sort(compareSessions) };
     },
   });
 }

@@ -51,6 +51,7 @@ export const errorStatuses = {
 
   // Sync
   entity_limit_reached: 409,
+  storage_limit_reached: 409,
 
   // Import
   import_not_utf8: 422,

@@ -5,10 +5,16 @@ import { ApiError } from '../../common/api-error';
 import type { Config } from '../../config/config';
 import type { Executor } from '../../database/database';
 import type { ServerContext } from '../../server-context';
+import { consumeRateLimit, type RateLimit } from '../rate-limits/service';
 import { signAccessToken } from './access-tokens';
 import { logins, refreshTokens, users } from './tables';
 
+export const REFRESH_LIMIT: RateLimit = { name: 'refresh', maxAttempts: 120, windowSec: 3600 };
+export const UNKNOWN_TOKEN_LIMIT: RateLimit = { name: 'unknown-refresh-token', maxAttempts: 300, windowSec: 900 };
+
 const isTokenExpired = sql<boolean>`${refreshTokens.createdAt} < now() - interval '180 days'`;
+const isTokenSuperseded = sql<boolean>`${logins.currentTokenHash} <> ${refreshTokens.tokenHash}
+  and ${logins.currentTokenHash} is distinct from ${refreshTokens.predecessorHash}`;
 
 function generateRefreshToken(): string {
   return randomBytes(32).toString('base64url');
@@ -27,37 +33,43 @@ export async function createLogin(transaction: Executor, config: Config, userId:
   return { accessToken: await signAccessToken(config, loginId), refreshToken };
 }
 
-async function lockLoginByToken(transaction: Executor, tokenHash: string) {
-  const [login] = await transaction
+function selectLoginByToken(executor: Executor, tokenHash: string) {
+  return executor
     .select({
       id: logins.id,
-      currentTokenHash: logins.currentTokenHash,
-      predecessorHash: refreshTokens.predecessorHash,
+      isTokenSuperseded,
       isTokenExpired,
       userStatus: users.status,
     })
     .from(refreshTokens)
     .innerJoin(logins, eq(logins.id, refreshTokens.loginId))
     .leftJoin(users, eq(users.id, logins.userId))
-    .where(eq(refreshTokens.tokenHash, tokenHash))
-    .for('update', { of: logins });
-  return login;
+    .where(eq(refreshTokens.tokenHash, tokenHash));
+}
+
+/** A superseded token is not counted, so that an exhausted limit cannot prevent the revocation of its login. */
+async function consumeRefreshLimit(context: ServerContext, tokenHash: string, address: string): Promise<void> {
+  const [login] = await selectLoginByToken(context.database, tokenHash);
+  if (!login) await consumeRateLimit(context, UNKNOWN_TOKEN_LIMIT, address);
+  else if (!login.isTokenSuperseded) await consumeRateLimit(context, REFRESH_LIMIT, login.id);
 }
 
 /**
  * Issues a successor of `refreshToken`. A token and its successors stay valid until one successor is presented, so a
  * lost response signs nobody out. Presenting any of the others after that revokes the login.
  */
-export async function refreshLogin({ config, database }: ServerContext, refreshToken: string): Promise<TokenPair> {
+export async function refreshLogin(context: ServerContext, refreshToken: string, address: string): Promise<TokenPair> {
+  const { config, database } = context;
   const tokenHash = hashRefreshToken(refreshToken);
+  await consumeRefreshLimit(context, tokenHash, address);
   const tokenPair = await database.transaction(async (transaction) => {
-    const login = await lockLoginByToken(transaction, tokenHash);
+    const [login] = await selectLoginByToken(transaction, tokenHash).for('update', { of: logins });
     if (!login) return undefined;
     if (login.userStatus === null || login.userStatus === 'deleting') {
       throw new ApiError('account_deleted', 'the account of refreshToken was deleted');
     }
     if (login.isTokenExpired) return undefined;
-    if (login.currentTokenHash !== tokenHash && login.currentTokenHash !== login.predecessorHash) {
+    if (login.isTokenSuperseded) {
       await transaction.delete(logins).where(eq(logins.id, login.id));
       return undefined;
     }

@@ -37,7 +37,7 @@ export const accountsModule: ServerModule = {
     app.post(
       '/auth/refresh',
       { schema: { summary: 'Rotate the tokens', body: refreshRequestSchema, response: { 200: tokenPairSchema } } },
-      (request) => refreshLogin(context, request.body.refreshToken),
+      (request) => refreshLogin(context, request.body.refreshToken, getClientAddress(request)),
     );
 
     app.post(

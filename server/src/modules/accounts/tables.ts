@@ -25,6 +25,8 @@ export const users = pgTable(
     premium: boolean().notNull().default(false),
     /** Incremented by every synced write of this user. */
     revision: bigint({ mode: 'number' }).notNull().default(0),
+    /** The size of the user's rows in `synced_entities`, as `write-limits.ts` counts it. */
+    storedByteCount: bigint({ mode: 'number' }).notNull().default(0),
     /** Part of every sync cursor. Replaced after a restore from backup, which invalidates those cursors. */
     syncEpoch: uuid().notNull().defaultRandom(),
     disclaimerAcceptedAt: defineCreatedAtColumn(),

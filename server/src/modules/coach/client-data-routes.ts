@@ -1,5 +1,4 @@
-import { Readable } from 'node:stream';
-import { clientNutritionSchema, clientTrainingSchema } from '@ironweek/core/coach/clients';
+import { clientNutritionSchema, clientTrainingSchema, sessionSummarySchema } from '@ironweek/core/coach/clients';
 import { uuidSchema } from '@ironweek/core/common/field-schemas';
 import { createPageSchema, type Page } from '@ironweek/core/common/pagination';
 import { waterLogSchema } from '@ironweek/core/hydration/schemas';
@@ -7,7 +6,6 @@ import { injurySchema } from '@ironweek/core/injuries/schemas';
 import { dailyMetricSchema } from '@ironweek/core/metrics/schemas';
 import { sessionSchema } from '@ironweek/core/sessions/schemas';
 import { z } from 'zod';
-import { generateJsonArray } from '../../common/generate-json-array';
 import { idParamsSchema } from '../../common/route-schemas';
 import type { Executor } from '../../database/database';
 import type { ServerContext } from '../../server-context';
@@ -22,7 +20,7 @@ import {
   getClientTraining,
   getCompletedSession,
   listCompletedSessions,
-  readSummaryPages,
+  listSessionSummaries,
   type RangeQuery,
 } from './client-data';
 
@@ -37,6 +35,11 @@ const ownerFields = { userId: uuidSchema };
 /** By the last segment of the path. */
 const CLIENT_LISTS: Record<string, ClientList> = {
   sessions: { kind: 'workouts', response: createPageSchema(sessionSchema), readPage: listCompletedSessions },
+  'session-summaries': {
+    kind: 'workouts',
+    response: createPageSchema(sessionSummarySchema),
+    readPage: listSessionSummaries,
+  },
   metrics: {
     kind: 'metrics',
     response: createPageSchema(dailyMetricSchema),
@@ -84,21 +87,6 @@ export function registerClientDataRoutes(app: ApiServer, { database }: ServerCon
     async ({ user, params }) => {
       await authorizeView(database, user, params.id, 'workouts');
       return { ...(await getCompletedSession(database, params.id, params.sessionId)), userId: params.id };
-    },
-  );
-
-  app.get(
-    '/coach/clients/:id/session-summaries',
-    {
-      schema: {
-        summary: "Stream the summaries of all of a client's completed sessions as one JSON array, latest first",
-        params: idParamsSchema,
-      },
-    },
-    async ({ user, params }, reply) => {
-      await authorizeView(database, user, params.id, 'workouts');
-      const content = generateJsonArray(readSummaryPages(database, params.id));
-      return reply.type('application/json; charset=utf-8').send(Readable.from(content, { objectMode: false }));
     },
   );
 

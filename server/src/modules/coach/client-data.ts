@@ -1,18 +1,16 @@
 import { getCatalogExercise } from '@ironweek/catalog/exercises/exercise-catalog';
-import { sessionSummarySchema, type ClientNutrition, type ClientTraining } from '@ironweek/core/coach/clients';
+import type { ClientNutrition, ClientTraining } from '@ironweek/core/coach/clients';
 import type { Page, PageQuery } from '@ironweek/core/common/pagination';
 import { DEFAULT_HYDRATION_SETTINGS } from '@ironweek/core/hydration/schemas';
 import type { Session } from '@ironweek/core/sessions/schemas';
 import { summarizeSession, type SessionSummary } from '@ironweek/core/sessions/session-summary';
 import { SINGLETON_KEY, type Entity } from '@ironweek/core/sync/registry';
 import { and, eq, exists } from 'drizzle-orm';
-import { z } from 'zod';
 import type { Executor } from '../../database/database';
 import { canAccess, createDenial, type Viewer } from '../access/service';
 import { getUser } from '../accounts/users';
 import { getTrainingTotals } from '../progress/training-totals';
 import { exerciseSummaries } from '../sessions/tables';
-import { readEntityPages } from '../sync/entity-pages';
 import { findEntity, listEntityPage, matchEntities, type DateRange } from '../sync/queries';
 import { syncedEntities } from '../sync/tables';
 import { loadRecentTraining } from './recent-training';
@@ -21,12 +19,6 @@ import { loadRecentTraining } from './recent-training';
 
 export type RangeQuery = PageQuery & DateRange;
 
-const compiledSummarySchema = z.compile(sessionSummarySchema);
-
-function isCompleted(session: Session): boolean {
-  return session.state === 'completed';
-}
-
 /** Drafts and discarded sessions are removed after paging, so a page can be shorter than `query.limit`. */
 export async function listCompletedSessions(
   executor: Executor,
@@ -34,16 +26,16 @@ export async function listCompletedSessions(
   query: RangeQuery,
 ): Promise<Page<Session>> {
   const { items, nextCursor } = await listEntityPage(executor, clientId, 'session', query);
-  return { items: items.filter(isCompleted), nextCursor };
+  return { items: items.filter((session) => session.state === 'completed'), nextCursor };
 }
 
-/** Yields the summaries of all completed sessions, latest first. A stream bypasses the response schema, so it applies here. */
-export async function* readSummaryPages(executor: Executor, clientId: string): AsyncGenerator<SessionSummary[]> {
-  for await (const sessions of readEntityPages(executor, clientId, 'session')) {
-    yield sessions
-      .filter(isCompleted)
-      .map((session) => compiledSummarySchema.parse(summarizeSession(session, getCatalogExercise)));
-  }
+export async function listSessionSummaries(
+  executor: Executor,
+  clientId: string,
+  query: RangeQuery,
+): Promise<Page<SessionSummary>> {
+  const { items, nextCursor } = await listCompletedSessions(executor, clientId, query);
+  return { items: items.map((session) => summarizeSession(session, getCatalogExercise)), nextCursor };
 }
 
 export async function getCompletedSession(executor: Executor, clientId: string, sessionId: string): Promise<Session> {

@@ -101,7 +101,7 @@ describe("a client's data", () => {
     const discardedSession = await putTestEntity(client, 'session', { state: 'discarded' });
 
     expect(await listIds(coach, `${clientPath}/sessions`, 1)).toEqual([session.id]);
-    expect((await coach.get(`${clientPath}/session-summaries`)).body).toMatchObject([
+    expect(await listAllItems(coach, `${clientPath}/session-summaries`, 1)).toMatchObject([
       { volumeKg: 200, exercises: [{ name: exercise.name }] },
     ]);
     expect((await coach.get(`${clientPath}/training`)).body).toMatchObject({ customExercises: [{ id: exercise.id }] });

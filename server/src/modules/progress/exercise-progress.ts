@@ -1,8 +1,11 @@
-import { and, between, eq, sql } from 'drizzle-orm';
+import { and, between, desc, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { definePreparedQuery, type Executor, getSingleRow } from '../../database/database';
 import { exerciseSummaries } from '../sessions/tables';
 import type { DateRange } from '../sync/queries';
+
+/** More than a session on every day for 25 years. */
+const MAX_POINT_COUNT = 10_000;
 
 export const progressPointSchema = z.object({
   date: z.string(),
@@ -23,7 +26,8 @@ const getPointsQuery = definePreparedQuery((executor) => {
         between(date, sql.placeholder('from'), sql.placeholder('to')),
       ),
     )
-    .orderBy(startedAt)
+    .orderBy(desc(startedAt))
+    .limit(MAX_POINT_COUNT)
     .as('point');
   // The driver and Drizzle take several times longer to map a row than `JSON.parse` takes to read its values.
   return executor
@@ -36,7 +40,7 @@ const getPointsQuery = definePreparedQuery((executor) => {
     .prepare('select_progress_points');
 });
 
-/** Lists one point per session that trained the exercise, oldest first. */
+/** Lists one point for each of the latest `MAX_POINT_COUNT` sessions that trained the exercise, oldest first. */
 export async function listProgressPoints(
   executor: Executor,
   userId: string,
@@ -46,9 +50,11 @@ export async function listProgressPoints(
   const { dates, estimates, volumes } = getSingleRow(
     await getPointsQuery(executor).execute({ userId, exerciseId, from, to }),
   );
-  return (dates ?? []).map((date, index) => ({
-    date,
-    estimatedOneRepMaxKg: estimates[index] ?? null,
-    volumeKg: volumes[index] ?? 0,
-  }));
+  return (dates ?? [])
+    .map((date, index) => ({
+      date,
+      estimatedOneRepMaxKg: estimates[index] ?? null,
+      volumeKg: volumes[index] ?? 0,
+    }))
+    .reverse();
 }

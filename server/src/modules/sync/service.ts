@@ -7,6 +7,7 @@ import {
   parseEntity,
 } from '@ironweek/core/sync/registry';
 import { and, eq, sql } from 'drizzle-orm';
+import { sumBy } from 'es-toolkit/math';
 import { ApiError } from '../../common/api-error';
 import { defineBulkInsert } from '../../database/bulk-insert';
 import { definePreparedQuery, type Executor } from '../../database/database';
@@ -17,7 +18,12 @@ import { entityHooks } from './entity-hooks';
 import { findVersions } from './queries';
 import { syncedEntities } from './tables';
 import type { AppliedChange, EntityOwner, WriteContext, WriteOrigin } from './write-context';
-import { checkEntityCount, checkUpdatedAt } from './write-limits';
+import { addStoredBytes, checkEntityCount, checkStoredBytes, checkUpdatedAt, ROW_OVERHEAD_BYTES } from './write-limits';
+
+interface WriteOptions {
+  /** For a write that follows from another, such as an achievement, and must not make that one fail. */
+  ignoresQuotas?: boolean;
+}
 
 // The update locks the user's row, so one user's writes commit in revision order.
 const getReserveRevisionsQuery = definePreparedQuery((executor) =>
@@ -47,6 +53,10 @@ const upsertRows = defineBulkInsert(syncedEntities, (executor, selectRows) =>
     .prepare('upsert_entities'),
 );
 
+function countEntityBytes(entity: Entity | null): number {
+  return Buffer.byteLength(JSON.stringify(entity));
+}
+
 function buildRow(userId: string, change: EntityChange, revision: number): typeof syncedEntities.$inferSelect {
   const { type, key, updatedAt, entity } = change;
   const { keyField, sortField = 'updatedAt' } = getEntityDefinition(type);
@@ -61,7 +71,7 @@ function buildRow(userId: string, change: EntityChange, revision: number): typeo
     revision,
     updatedAt,
     entity,
-    byteCount: Buffer.byteLength(JSON.stringify(entity)),
+    byteCount: countEntityBytes(entity),
     sortKey: String(fields[sortField] ?? updatedAt),
     date,
   };
@@ -72,14 +82,14 @@ export function createWriteContext(transaction: Executor, user: EntityOwner, ori
     transaction,
     user,
     origin,
-    saveEntities: (type, inputs) => saveEntities(transaction, user.id, type, inputs),
+    saveEntities: (type, inputs) => saveEntities(transaction, user.id, type, inputs, { ignoresQuotas: true }),
   };
 }
 
 /** The one synced write. Returns the version that each key of `changes` has afterwards. */
 async function applyChanges<Type extends EntityType>(
   transaction: Executor,
-  { userId, type, origin }: { userId: string; type: Type; origin: WriteOrigin },
+  { userId, type, origin, ignoresQuotas }: WriteOptions & { userId: string; type: Type; origin: WriteOrigin },
   changes: readonly EntityChange<Type>[],
 ): Promise<Map<string, EntityVersion<Type>>> {
   const changesByKey = new Map(changes.map((change) => [change.key, change]));
@@ -90,6 +100,7 @@ async function applyChanges<Type extends EntityType>(
   const hooks = entityHooks[type];
   const context = createWriteContext(transaction, user, origin);
   const versions = await findVersions(transaction, userId, type, [...changesByKey.keys()]);
+  let replacedByteCount = 0;
   const appliedChanges: AppliedChange<Type>[] = [];
   for (const [key, change] of changesByKey) {
     const stored = versions.get(key);
@@ -103,7 +114,9 @@ async function applyChanges<Type extends EntityType>(
     if (entity && hooks?.prepareEntity) entity = await hooks.prepareEntity(context, entity, previousEntity);
     appliedChanges.push({ type, key, updatedAt, entity, previousEntity });
     versions.set(key, { updatedAt, entity });
+    if (stored) replacedByteCount += ROW_OVERHEAD_BYTES + countEntityBytes(previousEntity);
   }
+  if (appliedChanges.length === 0) return versions;
 
   const firstRevision = user.revision - changesByKey.size + 1;
   const rows = appliedChanges.map((change, index) => buildRow(userId, change, firstRevision + index));
@@ -112,8 +125,11 @@ async function applyChanges<Type extends EntityType>(
     throw new ApiError('conflict', `the id of the ${type} belongs to another user`);
   });
   const hasInsertion = appliedChanges.some((change) => change.entity && !change.previousEntity);
-  if (origin === 'client' && hasInsertion) await checkEntityCount(transaction, userId, type);
-  if (appliedChanges.length > 0) await hooks?.handleChanges?.(context, appliedChanges);
+  if (hasInsertion && !ignoresQuotas) await checkEntityCount(transaction, user, type);
+  const addedByteCount = sumBy(rows, (row) => ROW_OVERHEAD_BYTES + row.byteCount) - replacedByteCount;
+  const storedByteCount = await addStoredBytes(transaction, userId, addedByteCount);
+  if (addedByteCount > 0 && !ignoresQuotas) checkStoredBytes(storedByteCount);
+  await hooks?.handleChanges?.(context, appliedChanges);
   return versions;
 }
 
@@ -134,10 +150,11 @@ export async function saveEntities<Type extends EntityType>(
   userId: string,
   type: Type,
   inputs: readonly EntityInput<Type>[],
+  options?: WriteOptions,
 ): Promise<Entity<Type>[]> {
   const updatedAt = new Date().toISOString();
   const changes = inputs.map((input) => createChange(type, parseEntity(type, { ...input, updatedAt })));
-  const versions = await applyChanges(transaction, { userId, type, origin: 'server' }, changes);
+  const versions = await applyChanges(transaction, { ...options, userId, type, origin: 'server' }, changes);
   return [...versions.values()].flatMap(({ entity }) => (entity ? [entity] : []));
 }
 
