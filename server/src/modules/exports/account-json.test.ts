@@ -16,7 +16,13 @@ const server = await createTestServer();
 
 const OTHER_TABLES_BY_REASON = {
   exportedSeparately: ['users', 'synced_entities'],
-  derivedFromExportedData: ['session_summaries', 'exercise_summaries', 'routine_assignments'],
+  derivedFromExportedData: [
+    'session_summaries',
+    'exercise_summaries',
+    'routine_assignments',
+    'workout_previews',
+    'post_engagement',
+  ],
   credentials: ['logins', 'refresh_tokens', 'password_reset_codes', 'device_tokens'],
   operationalState: ['rate_limits', 'free_scans', 'imported_entities'],
   catalog: ['foods', 'food_terms', 'food_catalog_versions'],
