@@ -4,6 +4,7 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { getDeviceLocale } from './device-locale';
 import { englishMessages } from './english-messages';
+import { shortenName } from './name-format';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -24,3 +25,4 @@ void i18n.use(initReactI18next).init({
 
 // The built-in `{{count, number}}` follows `lng`, not the device.
 i18n.services.formatter?.add('number', (value: number) => value.toLocaleString(getDeviceLocale()));
+i18n.services.formatter?.add('short', (name: string) => shortenName(name));

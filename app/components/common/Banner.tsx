@@ -15,6 +15,9 @@ import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
+/** A longer title moves the action to a line of its own on a narrow phone. */
+const MAX_NARROW_TITLE_LENGTH = 56;
+
 interface BannerProps {
   title: string;
   message?: string;
@@ -28,6 +31,7 @@ export function Banner({ title, message, tone = 'accent', icon, action, onDismis
   const { t } = useTranslation();
   const { tintBorders } = useTheme();
   useVoiceOverAnnouncement(tone === 'error' ? title : undefined);
+  const isTextLong = Boolean(message) || title.length > MAX_NARROW_TITLE_LENGTH;
   const defaultIcon = tone === 'warning' || tone === 'error' ? TriangleAlert : Info;
   return (
     <Card
@@ -38,7 +42,7 @@ export function Banner({ title, message, tone = 'accent', icon, action, onDismis
       style={styles.banner}
     >
       <Row flex={1} wrap gap="sm" justify="flex-end">
-        <Row gap="md" style={[styles.content, Boolean(message) && styles.wideContent]}>
+        <Row gap="md" style={[styles.content, isTextLong && styles.wideContent]}>
           <Icon icon={icon ?? defaultIcon} color={tone} />
           <Column flex={1} gap="xxs">
             <Text variant="label">{title}</Text>

@@ -15,4 +15,4 @@ export function SectionHeader({ title, action }: { title: string; action?: React
   );
 }
 
-const styles = StyleSheet.create({ header: { marginTop: spacing.sm }, title: { flex: 1 } });
+const styles = StyleSheet.create({ header: { marginTop: spacing.sm }, title: { flex: 1, minWidth: 0 } });

@@ -6,6 +6,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatRelativeTime } from '../../locales/date-formats';
+import { shortenName } from '../../locales/name-format';
 import { sizes, spacing } from '../../theme/tokens';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
@@ -67,7 +68,10 @@ export const PostCard = memo(function PostCard({ post, isPreview = false, onRemo
         <PressableScale onPress={openPost} style={[styles.link, styles.latestComment]}>
           <PersonAvatar person={latestComment.author} size={30} />
           <Text color="textSecondary" numberOfLines={2} style={styles.smallText}>
-            <Text weight="semibold" style={styles.smallText}>{`${latestComment.author.displayName} `}</Text>
+            <Text
+              weight="semibold"
+              style={styles.smallText}
+            >{`${shortenName(latestComment.author.displayName)} `}</Text>
             {latestComment.text}
           </Text>
         </PressableScale>

@@ -3,6 +3,7 @@ import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import { useTranslation } from 'react-i18next';
 import { useMediaSource } from '../../hooks/use-media-source';
 import { useWeightFormat } from '../../hooks/use-weight-format';
+import { shortenName } from '../../locales/name-format';
 import { formatWorkoutTotals } from '../../locales/set-formats';
 import { Icon } from '../common/Icon';
 import { Column, Row } from '../common/Stack';
@@ -43,7 +44,7 @@ export function PostContent({ post, isPreview }: { post: Post; isPreview: boolea
         <Row gap="sm">
           <Icon icon={Dumbbell} size={14} />
           <Text variant="caption" color="textSecondary" style={{ flex: 1 }}>
-            {`${getWorkoutName(workout)} · ${formatWorkoutTotals(workout, unit)}`}
+            {`${shortenName(getWorkoutName(workout))} · ${formatWorkoutTotals(workout, unit)}`}
           </Text>
         </Row>
       )}

@@ -3,6 +3,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useWeightFormat } from '../../hooks/use-weight-format';
+import { shortenName } from '../../locales/name-format';
 import { formatRecordGain, formatRecordParts, joinValueParts } from '../../locales/record-formats';
 import { radii, spacing } from '../../theme/tokens';
 import { Card } from '../common/Card';
@@ -12,6 +13,9 @@ import { Stat } from '../common/Stat';
 import { Text } from '../common/Text';
 import { ExerciseThumbnail } from '../exercises/ExerciseThumbnail';
 import { getSharedExerciseName } from './workout-text';
+
+/** Leaves room for the word "record" in the title's two lines. */
+const MAX_TITLE_NAME_LENGTH = 24;
 
 export function RecordHighlight({ record }: { record: SharedRecord }) {
   const { t } = useTranslation();
@@ -23,7 +27,9 @@ export function RecordHighlight({ record }: { record: SharedRecord }) {
         <Row gap="sm">
           <Icon icon={Trophy} color="record" size={14} />
           <Text variant="overline" color="record" weight="semibold" numberOfLines={2} style={styles.title}>
-            {t('community.post.recordTitle', { exercise: getSharedExerciseName(record) })}
+            {t('community.post.recordTitle', {
+              exercise: shortenName(getSharedExerciseName(record), MAX_TITLE_NAME_LENGTH),
+            })}
           </Text>
         </Row>
         <Stat variant="displayLarge" {...formatRecordParts(record.kind, record.value, unit)} />
@@ -32,7 +38,7 @@ export function RecordHighlight({ record }: { record: SharedRecord }) {
           {gain && ' · '}
           {gain && (
             <Text variant="label" color="record">
-              {joinValueParts(gain)}
+              {joinValueParts(gain).replace(' ', '\u00a0')}
             </Text>
           )}
         </Text>

@@ -2,6 +2,7 @@ import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import { useTranslation } from 'react-i18next';
 import { useWeightFormat } from '../../hooks/use-weight-format';
 import { formatRelativeDate } from '../../locales/date-formats';
+import { shortenName } from '../../locales/name-format';
 import { formatSessionTotals } from '../../locales/set-formats';
 import { useSessionSummaries } from '../../store/sessions';
 import { useToday } from '../../store/today';
@@ -41,7 +42,7 @@ export function WorkoutChoiceSheet({ onClose, onSelect }: WorkoutChoiceSheetProp
       {...sheetProps}
       actions={sessions.map((session) => ({
         icon: Dumbbell,
-        label: `${getWorkoutName(session)} · ${formatRelativeDate(session.date, today)}`,
+        label: `${shortenName(getWorkoutName(session))} · ${formatRelativeDate(session.date, today)}`,
         description: formatSessionTotals(session, unit),
         onPress: () => onSelect(session.id),
       }))}

@@ -26,18 +26,20 @@ function ExerciseLine({ exercise, hasRecord }: { exercise: SharedExercise; hasRe
         <Text weight="medium" numberOfLines={2}>
           {getSharedExerciseName(exercise)}
         </Text>
-        <Text variant="caption" color="textSecondary">
-          {t('workout.setCount', { count: exercise.setCount })}
-        </Text>
+        <Row gap="sm">
+          <Text variant="caption" color="textSecondary" style={styles.fill}>
+            {t('workout.setCount', { count: exercise.setCount })}
+          </Text>
+          {hasRecord && (
+            <View accessible role="img" aria-label={t('community.post.recordBadge')}>
+              <Icon icon={Trophy} color="record" size={14} />
+            </View>
+          )}
+          <Text color="textSecondary" isFixedLayout>
+            {formatBestSet(exercise.bestSet, exercise, unit)}
+          </Text>
+        </Row>
       </Column>
-      {hasRecord && (
-        <View accessible role="img" aria-label={t('community.post.recordBadge')}>
-          <Icon icon={Trophy} color="record" size={14} />
-        </View>
-      )}
-      <Text color="textSecondary" isFixedLayout>
-        {formatBestSet(exercise.bestSet, exercise, unit)}
-      </Text>
     </Row>
   );
 }
@@ -59,7 +61,7 @@ export function WorkoutSummaryCard({
       <Column gap="xs">
         <Row gap="sm">
           <Icon icon={Dumbbell} size={14} />
-          <Text variant="overline" color="textSecondary" weight="semibold" numberOfLines={1} style={styles.title}>
+          <Text variant="overline" color="textSecondary" weight="semibold" numberOfLines={1} style={styles.fill}>
             {getWorkoutName(workout)}
           </Text>
         </Row>
@@ -90,7 +92,7 @@ export function WorkoutSummaryCard({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  title: { flex: 1 },
+  fill: { flex: 1 },
   totals: { columnGap: spacing.md },
   thumbnail: { padding: 0, marginRight: spacing.xs },
 });

@@ -19,7 +19,11 @@ export function TotalsRow({ totals, fields, unit, children }: TotalsRowProps) {
   return (
     <Row wrap gap="sm" justify="space-between" align="flex-start">
       {fields.map((field) => (
-        <Stat key={field} {...formatTotalParts(field, totals[field], unit)} label={t(`progress.totals.${field}`)} />
+        <Stat
+          key={field}
+          {...formatTotalParts(field, totals[field], unit)}
+          label={t(`progress.totals.${field}`, { count: totals[field] })}
+        />
       ))}
       {children}
     </Row>

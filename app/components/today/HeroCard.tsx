@@ -10,6 +10,8 @@ import { PressableScale } from '../common/PressableScale';
 import { Column } from '../common/Stack';
 import { Text } from '../common/Text';
 
+const MAX_DISPLAY_TITLE_LENGTH = 26;
+
 interface HeroCardProps {
   overline: string;
   overlineColor?: ColorName;
@@ -37,7 +39,7 @@ export function HeroCard({
       <Text variant="overline" color={overlineColor} style={styles.overline}>
         {overline}
       </Text>
-      <Text role="heading" variant="display" numberOfLines={2}>
+      <Text role="heading" variant={title.length > MAX_DISPLAY_TITLE_LENGTH ? 'value' : 'display'} numberOfLines={3}>
         {title}
       </Text>
       <Text color="textSecondary">{subtitle}</Text>

@@ -74,6 +74,7 @@ export const community = {
   photo: {
     take: 'Take a photo',
     choose: 'Choose from gallery',
+    loadFailed: "The photo didn't load",
     cameraDenied: 'Camera access is off. Allow it in Settings, or choose from the gallery.',
   },
   avatar: { change: 'Change profile photo', title: 'Profile photo', remove: 'Remove photo', removed: 'Photo removed' },
@@ -83,7 +84,7 @@ export const community = {
     suggested: 'Recently active',
     promptTitle: 'Find your training partners',
     promptMessage: 'Search for them by the name they use in Ironweek.',
-    noMatchTitle: 'No one named “{{query}}”',
+    noMatchTitle: 'No one named “{{query, short}}”',
     noMatchMessage: 'Check the spelling. People can be found by name, never by email.',
     follow: 'Follow',
     followBack: 'Follow back',
@@ -129,9 +130,9 @@ export const community = {
   blocked: {
     title: 'Blocked people',
     unblock: 'Unblock',
-    confirmTitle: 'Unblock {{name}}?',
+    confirmTitle: 'Unblock {{name, short}}?',
     confirmMessage: "You will be able to see each other's profile and posts again. Follows are not restored.",
-    unblocked: '{{name}} is unblocked',
+    unblocked: '{{name, short}} is unblocked',
     emptyTitle: "You haven't blocked anyone",
     emptyMessage: 'To block someone, open the menu on their profile, post or comment.',
   },

@@ -8,7 +8,7 @@ export const moderation = {
   reasonRequired: 'Choose a reason',
   report: {
     title: { post: 'Report post', comment: 'Report comment', user: 'Report profile' },
-    subtitle: "{{name}} won't know who reported this.",
+    subtitle: "{{name, short}} won't know who reported this.",
     note: 'Details (optional)',
     alsoBlock: 'Also block {{name}}',
     submit: 'Send report',
@@ -16,11 +16,11 @@ export const moderation = {
   },
   block: {
     action: 'Block {{name}}',
-    confirmTitle: 'Block {{name}}?',
+    confirmTitle: 'Block {{name, short}}?',
     effects:
       "You won't see each other anywhere in Ironweek. Follows and any coach connection between you end. They aren't notified.",
     confirm: 'Block',
-    done: '{{name}} is blocked',
+    done: '{{name, short}} is blocked',
   },
   deletion: {
     post: { action: 'Delete post', title: 'Delete this post?', done: 'Post deleted' },
@@ -56,7 +56,7 @@ export const moderation = {
       },
       hide: { title: 'Hide this?', message: 'Other people will no longer see it. You can restore it from History.' },
       restore: { title: 'Restore this?', message: 'Other people will see it again.' },
-      reinstate: { title: 'Reinstate {{name}}?', message: 'They will be able to post and comment again.' },
+      reinstate: { title: 'Reinstate {{name, short}}?', message: 'They will be able to post and comment again.' },
     },
     done: {
       dismiss: 'Reports dismissed',
@@ -68,7 +68,7 @@ export const moderation = {
     restorePost: 'Restore post',
     restoreComment: 'Restore comment',
     decidedBy: '{{name}} · {{date}}, {{time}}',
-    suspendTitle: 'Suspend {{name}}',
+    suspendTitle: 'Suspend {{name, short}}',
     suspendSubtitle: "They can't post or comment until reinstated, and the reported content is hidden.",
     suspendNote: 'Message to them (optional)',
   },

@@ -38,7 +38,7 @@ export const planner = {
     scopeLabel: 'Apply to',
   },
   move: {
-    title: 'Move {{name}} to…',
+    title: 'Move {{name, short}} to…',
     subtitle: 'Your usual week stays the same.',
     noTarget: 'No day nearby can take this workout.',
     freeDay: 'Free day',
@@ -46,7 +46,7 @@ export const planner = {
   },
   adjusted: { title: 'This week differs from your usual plan', reset: 'Reset week', repeat: 'Repeat every week' },
   missed: {
-    title: 'You missed {{name}} on {{day}}',
+    title: 'You missed {{name, short}} on {{day}}',
     streakNote: "Moving it won't bring your streak back.",
     explanation:
       "Moving a missed workout won't bring your streak back. If you did train that day, log it and it will count.",
@@ -55,15 +55,18 @@ export const planner = {
     moveToToday: 'Move to today',
   },
   swapOffer: {
-    title: '{{name}} is also planned for {{day}}',
-    withRoutine: 'Do {{name}} on {{day}} instead?',
+    title: '{{name, short}} is also planned for {{day}}',
+    withRoutine: 'Do {{name, short}} on {{day}} instead?',
     withRest: 'Rest on {{day}} instead?',
     accept: 'Swap days',
   },
   warnings: {
     recovery: '{{muscles}} two days in a row ({{first}}, {{second}})',
     noRest: 'No rest day this week',
-    injury: { active: '{{name}} loads your injured {{areas}}', recovering: '{{name}} works your recovering {{areas}}' },
+    injury: {
+      active: '{{name, short}} loads your injured {{areas}}',
+      recovering: '{{name, short}} works your recovering {{areas}}',
+    },
     showMore_one: 'Show {{count}} more warning',
     showMore_other: 'Show {{count}} more warnings',
   },
@@ -149,12 +152,12 @@ export const planner = {
     noDays: 'Choose at least one day',
   },
   toast: {
-    moved: '{{name}} moved to {{day}}',
-    swapped: '{{name}} and {{other}} swapped',
-    rescheduled: "{{name}} moved to {{day}}. This doesn't restore your streak.",
+    moved: '{{name, short}} moved to {{day}}',
+    swapped: '{{name, short}} and {{other, short}} swapped',
+    rescheduled: "{{name, short}} moved to {{day}}. This doesn't restore your streak.",
     everyWeek: '{{change}}, every week',
-    assigned: { this_week: '{{name}} on {{day}}', every_week: '{{name}} every {{day}}' },
-    substituted: '{{name}} is on your plan. The original stays in Routines.',
+    assigned: { this_week: '{{name, short}} on {{day}}', every_week: '{{name, short}} every {{day}}' },
+    substituted: '{{name, short}} is on your plan. The original stays in Routines.',
     weekReset: 'Back to your usual plan',
     weekRepeated: 'This is now your usual week',
     timeOffAdded: 'Time off: {{range}}',

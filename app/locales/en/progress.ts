@@ -6,7 +6,14 @@ export const progress = {
   fraction: '{{value}} of {{total}}',
   seeAll: 'See all',
   startWorkout: 'Start a workout',
-  totals: { sessionCount: 'Workouts', setCount: 'Sets', volumeKg: 'Volume', durationSec: 'Time' },
+  totals: {
+    sessionCount: 'Workouts',
+    sessionCount_one: 'Workout',
+    setCount: 'Sets',
+    setCount_one: 'Set',
+    volumeKg: 'Volume',
+    durationSec: 'Time',
+  },
   overview: {
     emptyTitle: 'Your progress starts with one workout',
     emptyMessage: 'Finish a workout to see your records, charts and the muscles you trained.',

@@ -53,7 +53,7 @@ export const sync = {
   stillFailing: "That still didn't sync.",
   discard: {
     title: 'Discard this change?',
-    message: "{{title}} goes back to how it is in your account. If it never synced, it's removed for good.",
+    message: "{{title, short}} goes back to how it is in your account. If it never synced, it's removed for good.",
   },
   corrupt: {
     section: 'Damaged on this phone',

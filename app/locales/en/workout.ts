@@ -13,7 +13,7 @@ export const workout = {
   storageFull: "Storage is full, so this workout isn't saved yet. Free up some space before closing the app.",
   resumeNamed: 'Return to {{name}}',
   start: {
-    openTitle: '{{name}} is still in progress',
+    openTitle: '{{name, short}} is still in progress',
     openMessage: 'You can log one workout at a time.',
     resume: 'Go back to it',
     replace: 'Discard it and start a new one',
@@ -84,7 +84,7 @@ export const workout = {
     replace: 'Replace exercise',
     reorder: 'Reorder exercises',
     remove: 'Remove exercise',
-    removed: '{{name}} removed',
+    removed: '{{name, short}} removed',
   },
   pad: {
     label: 'Number pad',
@@ -113,8 +113,8 @@ export const workout = {
   },
   typo: {
     title: '{{value}}: is that right?',
-    message: 'Your best on {{name}} so far is {{best}}.',
-    messageWithoutBest: "That's unusually high for {{name}}.",
+    message: 'Your best on {{name, short}} so far is {{best}}.',
+    messageWithoutBest: "That's unusually high for {{name, short}}.",
     fix: 'Change it',
     confirm: "Yes, it's right",
   },
@@ -131,7 +131,7 @@ export const workout = {
     skipRest: 'Skip rest',
     over: 'Rest is over',
     notificationBody: 'Time for your next set.',
-    notificationNext: '{{name}}, {{set}}',
+    notificationNext: '{{name, short}}, {{set}}',
     channel: 'Rest timer',
   },
   finish: {
@@ -171,9 +171,9 @@ export const workout = {
   changes: {
     saved: 'Workout saved.',
     deleted: 'Workout deleted.',
-    best: '{{name}} best is now {{value}}.',
-    estimate: '{{name}} estimated 1RM is now {{value}}.',
-    none: '{{name}} no longer has that record.',
+    best: '{{name, short}} best is now {{value}}.',
+    estimate: '{{name, short}} estimated 1RM is now {{value}}.',
+    none: '{{name, short}} no longer has that record.',
     more_one: 'Records changed for {{count}} more exercise.',
     more_other: 'Records changed for {{count}} more exercises.',
     streak_one: 'Your streak is now {{count}} day.',
@@ -236,7 +236,7 @@ export const workout = {
     supersets: 'Different supersets',
     accept: 'Update routine',
     decline: 'Keep it as it was',
-    done: '{{name}} updated',
+    done: '{{name, short}} updated',
   },
   celebration: {
     recordTitle_one: 'New record',

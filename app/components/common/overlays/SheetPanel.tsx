@@ -6,7 +6,8 @@ import { Pressable, StyleSheet, useWindowDimensions, View, type ViewProps } from
 import Animated, { Easing, interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../../../theme/create-styles';
-import { radii, spacing } from '../../../theme/tokens';
+import { radii, sizes, spacing } from '../../../theme/tokens';
+import { typography } from '../../../theme/typography';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
@@ -74,8 +75,8 @@ export function SheetPanel({
       onAccessibilityEscape={onClose}
       style={[isFull && fullStyle, isClosing && styles.closing, { paddingBottom: insets.bottom }]}
     >
-      <Row gap="xs" style={styles.header}>
-        <Column flex={1}>
+      <Row gap="xs" align="flex-start" style={styles.header}>
+        <Column flex={1} style={styles.heading}>
           <Text role="heading" variant="value" numberOfLines={3}>
             {title}
           </Text>
@@ -150,6 +151,8 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.borderStrong,
   },
   header: { paddingLeft: spacing.lg, paddingRight: 10, paddingBottom: spacing.sm },
+  // Centres the first line on the close button.
+  heading: { paddingTop: (sizes.touchTarget - typography.value.lineHeight) / 2, paddingBottom: spacing.xs },
   body: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   fullFooter: { paddingTop: spacing.md },

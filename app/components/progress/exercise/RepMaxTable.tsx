@@ -125,8 +125,8 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  reps: { width: 54 },
+  reps: { width: 48 },
   best: { flex: 1 },
-  estimate: { width: 64, textAlign: 'right' },
-  date: { width: '34%', textAlign: 'right' },
+  estimate: { width: 62, textAlign: 'right' },
+  date: { width: '31%', textAlign: 'right' },
 }));
