@@ -20,7 +20,7 @@ test('settings changed offline survive a relaunch and reach the server', async (
 
   await pressButtons(page, 'Edit name');
   await getField(page, 'Name').fill(' Sam Carter ');
-  await pressButtons(page, 'Save', /^Level/);
+  await pressButtons(page, 'Close', 'Keep editing', 'Save', /^Level/);
   for (const name of [/^Advanced/, /^Pounds/, /^Light/]) await page.getByRole('radio', { name }).click();
   await pressButtons(page, 'Notifications');
   await expect(getButton(page, 'Open settings')).toBeVisible();

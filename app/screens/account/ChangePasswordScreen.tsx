@@ -7,6 +7,7 @@ import { SubmitFooter } from '../../components/account/SubmitFooter';
 import { useRequestError } from '../../components/account/use-request-error';
 import { BackHeader } from '../../components/common/BackHeader';
 import { createSchemaValidation } from '../../components/common/form/schema-validation';
+import { submitForm } from '../../components/common/form/submit-form';
 import { useAppForm } from '../../components/common/form/use-app-form';
 import { Screen } from '../../components/common/Screen';
 import { Text } from '../../components/common/Text';
@@ -61,7 +62,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
           <NewPasswordField
             ref={newPasswordRef}
             error={fieldErrors.password_too_common}
-            onSubmitEditing={() => void form.handleSubmit()}
+            onSubmitEditing={() => submitForm(form)}
           />
         )}
       </form.AppField>

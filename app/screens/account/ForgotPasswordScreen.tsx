@@ -5,6 +5,7 @@ import { useRequestError } from '../../components/account/use-request-error';
 import { BackHeader } from '../../components/common/BackHeader';
 import { Button } from '../../components/common/Button';
 import { createSchemaValidation } from '../../components/common/form/schema-validation';
+import { submitForm } from '../../components/common/form/submit-form';
 import { useAppForm } from '../../components/common/form/use-app-form';
 import { Screen } from '../../components/common/Screen';
 import { StepHeading } from '../../components/common/StepHeading';
@@ -43,7 +44,7 @@ export function ForgotPasswordScreen({ navigation, route }: ScreenProps<'ForgotP
             autoFocus
             {...EMAIL_INPUT_PROPS}
             enterKeyHint="send"
-            onSubmitEditing={() => void form.handleSubmit()}
+            onSubmitEditing={() => submitForm(form)}
           />
         )}
       </form.AppField>

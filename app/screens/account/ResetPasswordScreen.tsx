@@ -14,6 +14,7 @@ import { BackHeader } from '../../components/common/BackHeader';
 import { Button } from '../../components/common/Button';
 import { showFailureToast } from '../../components/common/failure-toast';
 import { createSchemaValidation } from '../../components/common/form/schema-validation';
+import { submitForm } from '../../components/common/form/submit-form';
 import { useAppForm } from '../../components/common/form/use-app-form';
 import { Screen } from '../../components/common/Screen';
 import { StepHeading } from '../../components/common/StepHeading';
@@ -105,7 +106,7 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>) {
           <NewPasswordField
             ref={passwordRef}
             error={fieldErrors.password_too_common}
-            onSubmitEditing={() => void form.handleSubmit()}
+            onSubmitEditing={() => submitForm(form)}
           />
         )}
       </form.AppField>

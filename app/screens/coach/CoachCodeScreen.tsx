@@ -10,6 +10,7 @@ import { LinkHeading } from '../../components/coach/link/LinkHeading';
 import { BackHeader } from '../../components/common/BackHeader';
 import { SubmitButton } from '../../components/common/form/BoundFields';
 import { createSchemaValidation } from '../../components/common/form/schema-validation';
+import { submitForm } from '../../components/common/form/submit-form';
 import { useAppForm } from '../../components/common/form/use-app-form';
 import { OfflineBanner } from '../../components/common/OfflineBanner';
 import { Screen } from '../../components/common/Screen';
@@ -56,7 +57,7 @@ export function CoachCodeScreen({ navigation }: ScreenProps<'CoachCode'>) {
             autoCorrect={false}
             maxLength={MAX_INVITE_CODE_INPUT_LENGTH}
             returnKeyType="go"
-            onSubmitEditing={() => void form.handleSubmit()}
+            onSubmitEditing={() => submitForm(form)}
             inputStyle={styles.input}
           />
         )}

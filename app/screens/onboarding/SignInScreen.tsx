@@ -7,6 +7,7 @@ import { SubmitFooter } from '../../components/account/SubmitFooter';
 import { useRequestError } from '../../components/account/use-request-error';
 import { BackHeader } from '../../components/common/BackHeader';
 import { createSchemaValidation } from '../../components/common/form/schema-validation';
+import { submitForm } from '../../components/common/form/submit-form';
 import { useAppForm } from '../../components/common/form/use-app-form';
 import { Screen } from '../../components/common/Screen';
 import { StepHeading } from '../../components/common/StepHeading';
@@ -64,7 +65,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
             secureTextEntry
             autoComplete="current-password"
             enterKeyHint="go"
-            onSubmitEditing={() => void form.handleSubmit()}
+            onSubmitEditing={() => submitForm(form)}
           />
         )}
       </form.AppField>

@@ -8,6 +8,7 @@ import { useRequestError } from '../../components/account/use-request-error';
 import { BackHeader } from '../../components/common/BackHeader';
 import { Button } from '../../components/common/Button';
 import { createSchemaValidation } from '../../components/common/form/schema-validation';
+import { submitForm } from '../../components/common/form/submit-form';
 import { useAppForm } from '../../components/common/form/use-app-form';
 import { Screen } from '../../components/common/Screen';
 import { StepHeading } from '../../components/common/StepHeading';
@@ -74,7 +75,7 @@ export function SignUpScreen({ navigation, route }: ScreenProps<'SignUp'>) {
             ref={passwordRef}
             label={t('onboarding.credentials.password')}
             error={fieldErrors.password_too_common}
-            onSubmitEditing={() => void form.handleSubmit()}
+            onSubmitEditing={() => submitForm(form)}
           />
         )}
       </form.AppField>

@@ -33,7 +33,7 @@ export function IdentitySection() {
           onPress={() => setIsEditing(true)}
         />
       </Row>
-      <NameSheet isOpen={isEditing} onClose={() => setIsEditing(false)} />
+      {isEditing && <NameSheet onClose={() => setIsEditing(false)} />}
     </Card>
   );
 }

@@ -1,26 +1,37 @@
 import { userSchema } from '@ironweek/core/accounts/user';
 import { useTranslation } from 'react-i18next';
+import { confirmDiscardChanges } from '../../../hooks/use-unsaved-changes-guard';
 import { invalidateCommunity } from '../../../services/api/community-cache';
 import { updateProfile, useUser } from '../../../store/account';
 import { syncNow } from '../../../store/sync-status';
-import { showFailureToast } from '../../common/failure-toast';
 import { createSchemaValidation } from '../../common/form/schema-validation';
+import { submitForm } from '../../common/form/submit-form';
 import { useAppForm } from '../../common/form/use-app-form';
-import { Sheet, type SheetProps } from '../../common/Sheet';
-import { Column } from '../../common/Stack';
+import { Sheet } from '../../common/Sheet';
 
 const formSchema = userSchema.pick({ displayName: true });
 
-function NameForm({ onSaved }: { onSaved: () => void }) {
+/** It is open while mounted. */
+export function NameSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const { displayName } = useUser();
   const form = useAppForm({
     defaultValues: { displayName },
     ...createSchemaValidation(formSchema),
-    onSubmit: ({ value }) => updateProfile(formSchema.parse(value)).then(onSaved, showFailureToast),
+    async onSubmit({ value }) {
+      await updateProfile(formSchema.parse(value));
+      onClose();
+      // Cached posts and profiles carry the previous name.
+      void syncNow().then(() => invalidateCommunity());
+    },
   });
+
+  async function requestClose() {
+    if (form.state.isDefaultValue || (await confirmDiscardChanges())) onClose();
+  }
+
   return (
-    <Column gap="lg">
+    <Sheet isOpen onClose={requestClose} title={t('account.settings.editName')}>
       <form.AppField name="displayName">
         {(field) => (
           <field.TextField
@@ -29,29 +40,13 @@ function NameForm({ onSaved }: { onSaved: () => void }) {
             autoComplete="name"
             autoCapitalize="words"
             enterKeyHint="done"
-            onSubmitEditing={() => void form.handleSubmit()}
+            onSubmitEditing={() => submitForm(form)}
           />
         )}
       </form.AppField>
       <form.AppForm>
         <form.SubmitButton label={t('common.save')} />
       </form.AppForm>
-    </Column>
-  );
-}
-
-export function NameSheet({ isOpen, onClose }: Pick<SheetProps, 'isOpen' | 'onClose'>) {
-  const { t } = useTranslation();
-
-  function handleSaved() {
-    onClose();
-    // Cached posts and profiles carry the previous name.
-    void syncNow().then(() => invalidateCommunity());
-  }
-
-  return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={t('account.settings.editName')}>
-      <NameForm onSaved={handleSaved} />
     </Sheet>
   );
 }

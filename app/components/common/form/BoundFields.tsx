@@ -2,13 +2,13 @@ import type { LocalDate } from '@ironweek/core/dates/local-date';
 import { useStore } from '@tanstack/react-form';
 import { Button, type ButtonProps } from '../Button';
 import { DateField, type DateFieldProps } from '../DateField';
-import { showFailureToast } from '../failure-toast';
 import { NumberField, type NumberFieldProps } from '../NumberField';
 import { TextField, type TextFieldProps } from '../TextField';
 import { TimeField, type TimeFieldProps } from '../TimeField';
 import { ToggleRow, type ToggleRowProps } from '../ToggleRow';
 import { WeightField, type WeightFieldProps } from '../WeightField';
 import { useFieldContext, useFormContext } from './form-context';
+import { submitForm } from './submit-form';
 
 type UnboundProps<Props> = Omit<Props, 'value' | 'valueKg' | 'onChange' | 'onChangeText' | 'onInvalid'>;
 
@@ -55,6 +55,5 @@ export function BoundToggleRow(props: UnboundProps<ToggleRowProps>) {
 export function SubmitButton(props: Omit<ButtonProps, 'onPress' | 'isLoading'>) {
   const form = useFormContext();
   const isSubmitting = useStore(form.store, (state) => state.isSubmitting);
-  const submitForm = () => form.handleSubmit().catch(showFailureToast);
-  return <Button {...props} isLoading={isSubmitting} onPress={submitForm} />;
+  return <Button {...props} isLoading={isSubmitting} onPress={() => submitForm(form)} />;
 }

@@ -1,8 +1,10 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { noop } from 'es-toolkit/function';
 import { z } from 'zod';
 import '../../../locales/i18n';
 import { useToastStore } from '../toast';
 import { createSchemaValidation } from './schema-validation';
+import { submitForm } from './submit-form';
 import { useAppForm } from './use-app-form';
 
 const schema = z.object({ name: z.string().min(1), grams: z.number().min(1).max(5000) });
@@ -15,7 +17,9 @@ function FoodForm({ onSave }: { onSave: (value: unknown) => unknown }) {
   });
   return (
     <form.AppForm>
-      <form.AppField name="name">{(field) => <field.TextField label="Name" />}</form.AppField>
+      <form.AppField name="name">
+        {(field) => <field.TextField label="Name" onSubmitEditing={() => submitForm(form)} />}
+      </form.AppField>
       <form.AppField name="grams">
         {(field) => <field.NumberField label="Amount" unit="g" min={1} max={5000} />}
       </form.AppField>
@@ -26,14 +30,14 @@ function FoodForm({ onSave }: { onSave: (value: unknown) => unknown }) {
 
 const typeText = (label: string, text: string) =>
   act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
-const submitForm = () => act(async () => fireEvent.press(screen.getByRole('button', { name: 'Save' })));
+const pressSave = () => act(async () => fireEvent.press(screen.getByRole('button', { name: 'Save' })));
 
 it('shows each error at its field and submits once they are corrected', async () => {
   const onSave = jest.fn();
   render(<FoodForm onSave={onSave} />);
   await typeText('Name', '');
   await typeText('Amount', '9000');
-  await submitForm();
+  await pressSave();
   expect(screen.getAllByRole('alert').map((alert) => alert.props.children)).toEqual([
     'Fill this in',
     'Enter a number between 1 and 5,000 g',
@@ -42,14 +46,24 @@ it('shows each error at its field and submits once they are corrected', async ()
 
   await typeText('Name', 'Oats');
   await typeText('Amount', '65,5');
-  await submitForm();
+  await pressSave();
   expect(onSave.mock.calls).toEqual([[{ name: 'Oats', grams: 65.5 }]]);
+});
+
+it('ignores the button and the return key while a save is pending', async () => {
+  const onSave = jest.fn(() => new Promise(noop));
+  render(<FoodForm onSave={onSave} />);
+  const pressReturnKey = () => act(async () => fireEvent(screen.getByLabelText('Name'), 'submitEditing'));
+  await pressReturnKey();
+  await pressReturnKey();
+  await pressSave();
+  expect(onSave).toHaveBeenCalledTimes(1);
 });
 
 it('shows a rejected save and keeps the input', async () => {
   render(<FoodForm onSave={() => Promise.reject(new Error('write failed'))} />);
   await typeText('Name', 'Oats');
-  await submitForm();
+  await pressSave();
   expect(useToastStore.getState().toast).toMatchObject({ tone: 'error' });
   expect(screen.getByLabelText('Name').props.value).toBe('Oats');
 });
