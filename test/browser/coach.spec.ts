@@ -77,7 +77,11 @@ test('a disconnect ends the open client view, and the assigned routine remains',
   await openClient(phone, 'Tara Trainee');
   await page.getByRole('tab', { name: 'Injuries' }).click();
   await expect(page.getByText('Torn meniscus')).toBeVisible();
+  await page.getByRole('tab', { name: 'Training' }).click();
+  await page.route('**/injuries?*', (route) => route.fulfill({ status: 400 }), { times: 1 });
   await getButton(page, 'Assign a routine').click();
+  await expect(page.getByText("Couldn't check for injuries")).toBeVisible();
+  await getButton(page, 'Try again').click();
   await getButton(page, /^Bench block/).click();
   await getButton(page, 'Assign to Tara').click();
   await expect(getButton(page, /^Bench block/)).toContainText('Assigned');
@@ -145,8 +149,9 @@ test('a code and a scope change need a connection', async ({ page, phone, user, 
   await expect(getButton(page, 'Disconnect')).toBeVisible();
 
   await phone.goOffline();
+  await expect(page.getByText('Changing what you share needs a connection.')).toBeVisible();
   await page.getByRole('switch', { name: 'Injuries' }).click();
-  await expect(page.getByText(/You're offline/).filter({ visible: true })).toBeVisible();
+  await expect(page.getByRole('status')).toHaveText("You're offline");
   await expect(page.getByRole('switch', { name: 'Injuries' })).toBeChecked();
 
   await phone.goOnline();

@@ -9,7 +9,7 @@ import { spacing } from '../../theme/tokens';
 import { Banner } from './Banner';
 import { QueryState } from './QueryState';
 import { RecyclingList } from './RecyclingList';
-import { SkeletonList } from './Skeleton';
+import { SkeletonList, type SkeletonShape } from './Skeleton';
 import { Column } from './Stack';
 import { useRefreshControl } from './use-refresh-control';
 
@@ -23,6 +23,7 @@ interface PagedListProps<Item> {
   header?: ReactNode;
   /** `cards` are separated by the card gap; `rows` are not. */
   variant?: 'cards' | 'rows';
+  skeletonShape?: SkeletonShape;
   /** Reloads whatever else the screen shows, on a pull to refresh. */
   onRefresh?: () => unknown;
 }
@@ -36,12 +37,12 @@ export function PagedList<Item>({
   emptyState,
   header,
   variant = 'rows',
+  skeletonShape = variant === 'cards' ? 'post' : 'person',
   onRefresh,
 }: PagedListProps<Item>) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const refreshControl = useRefreshControl(() => Promise.allSettled([query.reloadFirstPage(), onRefresh?.()]));
-  const skeletonHeight = variant === 'cards' ? 220 : 56;
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
@@ -69,13 +70,13 @@ export function PagedList<Item>({
         ) : null
       }
       ListEmptyComponent={
-        <QueryState query={query} skeleton={<SkeletonList rowCount={3} rowHeight={skeletonHeight} />}>
+        <QueryState query={query} skeleton={<SkeletonList shape={skeletonShape} />}>
           {() => emptyState}
         </QueryState>
       }
       ListFooterComponent={
         <>
-          {query.isFetchingNextPage && <SkeletonList rowCount={1} rowHeight={skeletonHeight} />}
+          {query.isFetchingNextPage && <SkeletonList shape={skeletonShape} itemCount={1} />}
           {query.isFetchNextPageError &&
             !query.isFetching &&
             renderFailure(t('common.pagedList.loadMoreFailed'), loadNextPage)}

@@ -16,7 +16,8 @@ export function QueryState<Data>({ query, skeleton, children }: QueryStateProps<
   const isOnline = useIsOnline();
   const retryQuery = () => void query.refetch();
   if (query.data !== undefined) return children(query.data);
-  if (!isOnline || query.fetchStatus === 'paused') return <OfflineState onRetry={retryQuery} />;
+  // A paused query ignores a retry, and resumes when the connection returns.
+  if (!isOnline || query.fetchStatus === 'paused') return <OfflineState />;
   if (query.error && query.fetchStatus === 'idle')
     return <RequestErrorState error={query.error} onRetry={retryQuery} />;
   return skeleton ?? <SkeletonList />;

@@ -1,10 +1,16 @@
 import type { ReactNode } from 'react';
 import type { StorageLoad } from '../../store/use-storage-load';
 import { ErrorState } from './ErrorState';
-import { SkeletonList } from './Skeleton';
+import { SkeletonList, type SkeletonShape } from './Skeleton';
+
+interface StorageLoadStateProps {
+  load: StorageLoad;
+  skeletonShape?: SkeletonShape;
+  children: ReactNode;
+}
 
 /** Renders `children` once the entities of `load` have been read from the phone's storage. */
-export function StorageLoadState({ load, children }: { load: StorageLoad; children: ReactNode }) {
+export function StorageLoadState({ load, skeletonShape, children }: StorageLoadStateProps) {
   if (load.error) return <ErrorState onRetry={load.retry} />;
-  return load.isLoading ? <SkeletonList rowCount={3} rowHeight={140} /> : children;
+  return load.isLoading ? <SkeletonList shape={skeletonShape} /> : children;
 }

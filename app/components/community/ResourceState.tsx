@@ -7,17 +7,18 @@ import { hasErrorCode } from '../../services/api/api-error';
 import { spacing } from '../../theme/tokens';
 import { EmptyState } from '../common/EmptyState';
 import { QueryState } from '../common/QueryState';
-import { SkeletonList } from '../common/Skeleton';
+import { SkeletonList, type SkeletonShape } from '../common/Skeleton';
 import { Column } from '../common/Stack';
 
 interface ResourceStateProps<Data> {
   query: UseQueryResult<Data>;
+  skeletonShape: SkeletonShape;
   unavailableTitle: string;
   children: (data: Data) => ReactNode;
 }
 
 /** Like `QueryState`, but cached data is withdrawn once the server answers `not_found`, as it does after a block. */
-export function ResourceState<Data>({ query, unavailableTitle, children }: ResourceStateProps<Data>) {
+export function ResourceState<Data>({ query, skeletonShape, unavailableTitle, children }: ResourceStateProps<Data>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   if (hasErrorCode(query.error, 'not_found')) {
@@ -31,7 +32,7 @@ export function ResourceState<Data>({ query, unavailableTitle, children }: Resou
   }
   const skeleton = (
     <Column style={{ paddingHorizontal: spacing.lg }}>
-      <SkeletonList rowCount={2} rowHeight={200} />
+      <SkeletonList shape={skeletonShape} itemCount={skeletonShape === 'post' ? 1 : 4} />
     </Column>
   );
   return (

@@ -4,15 +4,16 @@ import {
   type Justification,
   type ReportReason,
 } from '@ironweek/core/moderation/schemas';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirmDiscardChanges } from '../../hooks/use-unsaved-changes-guard';
+import { Banner } from '../common/Banner';
 import { FieldFrame } from '../common/FieldFrame';
 import { createSchemaValidation } from '../common/form/schema-validation';
 import { useAppForm } from '../common/form/use-app-form';
 import { OptionGroup } from '../common/OptionGroup';
 import { Sheet } from '../common/Sheet';
-import { showCommunityFailure } from '../community/community-errors';
+import { getCommunityErrorMessage } from '../community/community-errors';
 
 interface JustificationSheetProps {
   title: string;
@@ -37,10 +38,14 @@ export function JustificationSheet({
   ...props
 }: JustificationSheetProps) {
   const { t } = useTranslation();
+  const [requestError, setRequestError] = useState<unknown>(null);
   const form = useAppForm({
     defaultValues: { reason: null as ReportReason | null, note: '' },
     ...createSchemaValidation(justificationSchema),
-    onSubmit: ({ value }) => onSubmit(justificationSchema.parse(value)).then(onClose, showCommunityFailure),
+    onSubmit({ value }) {
+      setRequestError(null);
+      return onSubmit(justificationSchema.parse(value)).then(onClose, setRequestError);
+    },
   });
   const options = reportReasonSchema.options.map((value) => ({
     value,
@@ -53,6 +58,7 @@ export function JustificationSheet({
 
   const footer = (
     <form.AppForm>
+      {requestError !== null && <Banner tone="error" title={getCommunityErrorMessage(requestError)} />}
       <form.SubmitButton label={submitLabel} tone={isDestructive ? 'error' : 'accent'} />
     </form.AppForm>
   );

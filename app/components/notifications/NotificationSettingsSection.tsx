@@ -12,7 +12,7 @@ export function NotificationSettingsSection() {
   const { t } = useTranslation();
   const { query, saveSettings } = useNotificationSettings();
   return (
-    <QueryState query={query} skeleton={<SkeletonList rowCount={1} rowHeight={298} />}>
+    <QueryState query={query} skeleton={<SkeletonList shape="group" />}>
       {(settings) => (
         <ListGroup title={t('notifications.settings.group')}>
           {notificationTypeSchema.options.map((type) => (

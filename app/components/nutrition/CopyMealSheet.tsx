@@ -43,7 +43,7 @@ export function CopyMealSheet({ slot, onClose }: { slot: MealSlot; onClose: () =
     >
       <ScrollView contentContainerStyle={styles.content}>
         <MealTypePicker value={sourceMeal} onChange={setSourceMeal} />
-        <StorageLoadState load={recentMeals}>
+        <StorageLoadState load={recentMeals} skeletonShape="group">
           {days.length === 0 ? (
             <EmptyState
               icon={Copy}

@@ -10,7 +10,7 @@ import { SkeletonList } from '../common/Skeleton';
 export function SessionLoadState({ isLoading, error, retry }: StorageLoad) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  if (isLoading) return <SkeletonList rowCount={2} rowHeight={240} />;
+  if (isLoading) return <SkeletonList itemCount={2} cardHeight={240} />;
   if (error) return <ErrorState onRetry={retry} />;
   return (
     <EmptyState

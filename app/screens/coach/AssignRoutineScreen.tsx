@@ -8,6 +8,7 @@ import { BackHeader } from '../../components/common/BackHeader';
 import { Button } from '../../components/common/Button';
 import { QueryState } from '../../components/common/QueryState';
 import { Screen } from '../../components/common/Screen';
+import { SkeletonList } from '../../components/common/Skeleton';
 import type { ScreenProps } from '../../navigation/param-lists';
 import { useAssignedRoutinesQuery } from '../../services/api/coach-client-data';
 
@@ -32,7 +33,7 @@ function RoutineChoice({ client }: { client: Client }) {
         />
       }
     >
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={<SkeletonList shape="group" />}>
         {(assignments) => <AssignableRoutines client={client} assignments={assignments} />}
       </QueryState>
     </Screen>

@@ -4,6 +4,7 @@ import { BackHeader } from '../../components/common/BackHeader';
 import { EmptyState } from '../../components/common/EmptyState';
 import { QueryState } from '../../components/common/QueryState';
 import { Screen } from '../../components/common/Screen';
+import { SkeletonList } from '../../components/common/Skeleton';
 import type { ScreenProps } from '../../navigation/param-lists';
 import { useCoachLinkQuery } from '../../services/api/coach-link';
 import { ConnectionSettings } from './ConnectionSettings';
@@ -19,7 +20,7 @@ export function CoachLinkScreen({ navigation }: ScreenProps<'CoachLink'>) {
 
   return (
     <Screen header={<BackHeader title={t('coach.connection.title')} />}>
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={<SkeletonList shape="group" />}>
         {() => (
           <EmptyState
             icon={UserX}

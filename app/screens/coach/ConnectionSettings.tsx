@@ -9,14 +9,17 @@ import { BackHeader } from '../../components/common/BackHeader';
 import { Button } from '../../components/common/Button';
 import { requestConfirmation } from '../../components/common/confirmation';
 import { showFailureToast } from '../../components/common/failure-toast';
+import { OfflineBanner } from '../../components/common/OfflineBanner';
 import { Screen } from '../../components/common/Screen';
 import { showToast } from '../../components/common/toast';
 import { formatInstantDate } from '../../locales/date-formats';
 import { disconnectCoach, useConsentMutation } from '../../services/api/coach-link';
+import { useIsOnline } from '../../store/sync-status';
 
 export function ConnectionSettings({ link }: { link: CoachLink }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const { coach, coachId, consentedAt } = link;
   const name = coach.displayName;
   const consent = useConsentMutation(showFailureToast);
@@ -50,6 +53,7 @@ export function ConnectionSettings({ link }: { link: CoachLink }) {
   );
   return (
     <Screen header={<BackHeader title={t('coach.connection.title')} />} footer={footer}>
+      {!isOnline && <OfflineBanner message={t('coach.connection.offline')} />}
       <CoachIdentity
         coach={coach}
         caption={consentedAt && t('coach.connection.since', { date: formatInstantDate(consentedAt) })}

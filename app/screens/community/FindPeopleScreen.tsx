@@ -42,7 +42,7 @@ export function FindPeopleScreen() {
           }
           emptyState={
             query.isPlaceholderData ? (
-              <SkeletonList rowCount={3} rowHeight={56} />
+              <SkeletonList shape="person" />
             ) : (
               <EmptyState
                 icon={UserRoundSearch}

@@ -59,7 +59,7 @@ export function PostDetailScreen({ navigation, route }: ScreenProps<'PostDetail'
 
   return (
     <Screen layout="fixed" header={<BackHeader title={t('community.post.title')} />} footer={isAvailable && footer}>
-      <ResourceState query={postQuery} unavailableTitle={t('community.post.unavailableTitle')}>
+      <ResourceState query={postQuery} skeletonShape="post" unavailableTitle={t('community.post.unavailableTitle')}>
         {(post) => (
           <PagedList
             ref={listRef}

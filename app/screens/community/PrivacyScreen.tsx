@@ -34,7 +34,7 @@ function ProfilePreview({ isAnythingShared }: { isAnythingShared: boolean }) {
   const query = useProfileQuery(useUser().id);
   return (
     <Column role="region" aria-label={t('community.privacy.preview')} gap="md" style={styles.preview}>
-      <QueryState query={query} skeleton={<SkeletonList rowCount={1} />}>
+      <QueryState query={query} skeleton={<SkeletonList shape="profile" itemCount={1} />}>
         {(profile) => (
           <>
             <ProfileIdentity profile={profile} />
@@ -52,7 +52,7 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>) {
   const { query, saveSettings } = usePrivacySettings();
   return (
     <Screen header={<BackHeader title={t('community.privacy.title')} />}>
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={<SkeletonList shape="group" />}>
         {(settings) => (
           <>
             <ListGroup title={t('community.privacy.group')} footnote={t('community.privacy.healthNote')}>

@@ -40,7 +40,11 @@ export function UserProfileScreen({ navigation, route }: ScreenProps<'UserProfil
 
   return (
     <Screen layout="fixed" header={<BackHeader title={t('community.profile.title')} actions={menuButton} />}>
-      <ResourceState query={profileQuery} unavailableTitle={t('community.profile.unavailableTitle')}>
+      <ResourceState
+        query={profileQuery}
+        skeletonShape="profile"
+        unavailableTitle={t('community.profile.unavailableTitle')}
+      >
         {(profile) => (
           <PagedList
             query={postsQuery}

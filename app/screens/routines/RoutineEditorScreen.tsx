@@ -18,7 +18,7 @@ import { useWorkoutPreferences } from '../../store/workout-preferences';
 import { RoutineForm } from './RoutineForm';
 
 /** Edits a routine, or creates one: empty, from a finished session, or with a first exercise. */
-export function RoutineEditorScreen({ route }: ScreenProps<'RoutineEditor'>) {
+export function RoutineEditorScreen({ navigation, route }: ScreenProps<'RoutineEditor'>) {
   const { t } = useTranslation();
   const { routineId, sourceSessionId, exerciseId } = route.params ?? {};
   const user = useUser();
@@ -33,13 +33,14 @@ export function RoutineEditorScreen({ route }: ScreenProps<'RoutineEditor'>) {
     return (
       <Screen header={<BackHeader />}>
         {isLoading ? (
-          <SkeletonList />
+          <SkeletonList shape="group" />
         ) : error ? (
           <ErrorState onRetry={retry} />
         ) : (
           <EmptyState
             icon={ClipboardList}
             title={t(routineId ? 'routines.editor.routineGone' : 'routines.editor.sessionGone')}
+            action={{ label: t('common.back'), onPress: navigation.goBack }}
           />
         )}
       </Screen>

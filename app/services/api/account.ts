@@ -13,12 +13,14 @@ export function signOutOtherDevices(): Promise<void> {
   return requestApi({ method: 'DELETE', url: '/me/other-logins' });
 }
 
-/** Whether the server can mail a reset code; undefined until it has answered. */
+/** Whether the server can mail a reset code: undefined during the request, and assumed when it cannot be asked. */
 export function useIsResetMailAvailable(): boolean | undefined {
-  return useQuery({
+  const { data, isFetching, failureCount } = useQuery({
     queryKey: ['password-reset-availability'],
     queryFn: ({ signal }) => requestApi<PasswordResetAvailability>({ url: '/auth/password-reset', signal }),
-  }).data?.available;
+  });
+  if (data) return data.available;
+  return isFetching && failureCount === 0 ? undefined : true;
 }
 
 export function requestResetCode(email: string): Promise<void> {

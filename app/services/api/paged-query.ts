@@ -46,6 +46,11 @@ export function usePagedQuery<Item>({ url, params, keepsPreviousItems, ...option
 
 export type PagedQuery<Item> = ReturnType<typeof usePagedQuery<Item>>;
 
+/** Returns the items of every cached page of the lists under `queryKey`. */
+export function listCachedItems<Item>(queryKey: QueryKey): Item[] {
+  return queryClient.getQueriesData<Pages<Item>>({ queryKey }).flatMap(([, data]) => (data ? flattenPages(data) : []));
+}
+
 /** Applies `updateItems` to each cached page of the lists under `queryKey`. */
 export function updateCachedItems<Item>(queryKey: QueryKey, updateItems: (items: Item[], pageIndex: number) => Item[]) {
   queryClient.setQueriesData<Pages<Item>>(

@@ -10,7 +10,7 @@ import {
 import { useQuery } from '@tanstack/react-query';
 import { isEqual } from 'es-toolkit/predicate';
 import { communityKeys, invalidateCommunity } from './community-cache';
-import { updateCachedItems, usePagedQuery } from './paged-query';
+import { listCachedItems, updateCachedItems, usePagedQuery } from './paged-query';
 import { queryClient } from './query-client';
 import { requestApi } from './request';
 import { useToggleMutation } from './toggle-mutation';
@@ -41,10 +41,12 @@ export function useUserPostsQuery(userId: string) {
   return usePagedQuery<Post>({ queryKey: communityKeys.postLists, url: `/users/${userId}/posts`, staleTime: 0 });
 }
 
+/** Starts from a list's copy of the post, so that it opens without a skeleton, and offline. */
 export function usePostQuery(postId: string) {
   return useQuery({
     queryKey: [...communityKeys.posts, postId],
     queryFn: ({ signal }) => requestApi<Post>({ url: `/posts/${postId}`, signal }),
+    initialData: () => listCachedItems<Post>(communityKeys.postLists).find(({ id }) => id === postId),
     staleTime: 0,
   });
 }

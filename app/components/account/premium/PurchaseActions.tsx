@@ -6,7 +6,6 @@ import type { Billing } from '../../../platform/billing';
 import { getErrorMessage } from '../../../services/api/error-message';
 import { purchasePremium, redeemPendingReceipts, restorePremium, useHasPendingReceipt } from '../../../store/premium';
 import { useIsOnline } from '../../../store/sync-status';
-import { sizes } from '../../../theme/tokens';
 import { Banner } from '../../common/Banner';
 import { Button } from '../../common/Button';
 import { OfflineBanner } from '../../common/OfflineBanner';
@@ -58,7 +57,7 @@ export function PurchaseActions({ billing }: { billing: Billing }) {
     );
   }
   if (!isOnline) return <OfflineBanner />;
-  if (offerQuery.isPending) return <SkeletonList rowCount={2} rowHeight={sizes.button} />;
+  if (offerQuery.isPending) return <SkeletonList shape="button" itemCount={2} />;
   if (!offerQuery.data) {
     const retryAction = { label: t('common.retry'), onPress: () => void offerQuery.refetch() };
     return <Banner tone="error" title={t('account.premium.storeError')} action={retryAction} />;

@@ -14,6 +14,7 @@ export function InviteCodeList() {
   return (
     <PagedList
       variant="cards"
+      skeletonShape="card"
       query={query}
       header={Boolean(query.data?.length) && <Text color="textSecondary">{explanation}</Text>}
       getKey={({ code }) => code}

@@ -10,6 +10,7 @@ import { useExerciseLookup } from '../../../hooks/use-exercise-lookup';
 import { formatRelativeTime } from '../../../locales/date-formats';
 import { useClientInjuriesQuery } from '../../../services/api/coach-client-data';
 import { useEntities } from '../../../store/entities';
+import { Banner } from '../../common/Banner';
 import { EmptyState } from '../../common/EmptyState';
 import { ListGroup } from '../../common/ListGroup';
 import { ListRow } from '../../common/ListRow';
@@ -43,7 +44,8 @@ export function AssignableRoutines({ client, assignments }: AssignableRoutinesPr
   const { t } = useTranslation();
   const routines = sortRoutines(useEntities('routine'));
   const lookupExercise = useExerciseLookup();
-  const injuries = useClientInjuriesQuery(client).data ?? [];
+  const injuriesQuery = useClientInjuriesQuery(client);
+  const injuries = injuriesQuery.data ?? [];
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selectedRoutine = routines.find(({ id }) => id === selectedId);
   const findAssignment = ({ id }: Routine) => assignments.find(({ routineId }) => routineId === id);
@@ -78,6 +80,13 @@ export function AssignableRoutines({ client, assignments }: AssignableRoutinesPr
   );
   return (
     <>
+      {injuriesQuery.isLoadingError && (
+        <Banner
+          tone="warning"
+          title={t('coach.assignment.injuriesFailed')}
+          action={{ label: t('common.retry'), onPress: () => void injuriesQuery.refetch() }}
+        />
+      )}
       {assignedRoutines.length > 0 && (
         <ListGroup title={t('coach.assignment.assignedGroup', { name: getFirstName(client) })}>
           {assignedRoutines.map(renderRow)}

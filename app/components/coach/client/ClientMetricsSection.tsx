@@ -25,7 +25,7 @@ export function ClientMetricsSection({ client }: { client: Client }) {
   return (
     <>
       <PeriodPills periods={PERIODS} value={period} onChange={setPeriod} />
-      <QueryState query={query} skeleton={<SkeletonList rowCount={2} rowHeight={240} />}>
+      <QueryState query={query} skeleton={<SkeletonList itemCount={2} cardHeight={240} />}>
         {(metrics) =>
           metrics.some((metric) => metric.date >= startDate && hasMetricValues(metric)) ? (
             <MetricTrends metrics={metrics} startDate={startDate} weightUnit={unit} />

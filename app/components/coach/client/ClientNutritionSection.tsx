@@ -56,7 +56,7 @@ export function ClientNutritionSection({ client: { id, today } }: { client: Clie
   return (
     <>
       <DatePager date={date} today={today} maxDate={today} onChange={setDate} />
-      <QueryState query={query} skeleton={<SkeletonList rowCount={3} rowHeight={160} />}>
+      <QueryState query={query} skeleton={<SkeletonList cardHeight={160} />}>
         {({ mealEntries, waterLogs, targets, waterTargetMl }) => {
           const entries = mealEntries.filter((entry) => entry.date === date);
           const water = { totalMl: sumWaterMl(waterLogs.filter((log) => log.date === date)), targetMl: waterTargetMl };

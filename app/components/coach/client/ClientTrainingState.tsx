@@ -45,7 +45,7 @@ export function ClientTrainingState({ client, isFullWidth = false, children }: C
 
   const skeleton = (
     <View style={isFullWidth && styles.inset}>
-      <SkeletonList rowCount={3} rowHeight={140} />
+      <SkeletonList />
     </View>
   );
   return (

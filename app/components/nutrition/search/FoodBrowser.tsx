@@ -45,7 +45,7 @@ export function FoodBrowser({ meal, query, onChangeQuery, onCreateFood, ...handl
     />
   );
   const emptyState = (
-    <StorageLoadState load={ownFoods.load}>
+    <StorageLoadState load={ownFoods.load} skeletonShape="row">
       <EmptyState
         icon={EMPTY_ICONS[listName]}
         title={t(`nutrition.search.${listName}.empty`)}

@@ -21,8 +21,8 @@ const DEBOUNCE_MS = 150;
 function CatalogStatus({ search }: { search: ReturnType<typeof useFoodSearchQuery> }) {
   const { t } = useTranslation();
   if (!search.isEnabled) return null;
+  if (search.isPending || search.isFetching) return <SkeletonList shape="row" />;
   if (search.isError) return <RequestErrorState error={search.error} onRetry={() => void search.refetch()} />;
-  if (search.isPending || search.isFetching) return <SkeletonList rowCount={3} rowHeight={64} />;
   if (search.data.length === 0)
     return (
       <EmptyState
