@@ -3,8 +3,10 @@ import { expect, type Page } from '@playwright/test';
 
 /** Returns one line for each element with a serious or critical axe violation. */
 export async function findSeriousViolations(page: Page): Promise<string[]> {
+  // AxeBuilder evaluates `axeSource` twice for each analysis, so a page that has axe receives an empty statement.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
   // Legacy mode analyses in the page itself instead of opening a second one. The app has no frames.
-  const { violations } = await new AxeBuilder({ page })
+  const { violations } = await new AxeBuilder({ page, axeSource })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
     .analyze();

@@ -6,19 +6,15 @@ import { DEMO_PASSWORD, demoAccounts } from '@ironweek/dev/demo-data/demo-accoun
 import type { Page } from '@playwright/test';
 
 import { findSeriousViolations } from '../../browser/support/accessibility';
-import { type AppFixtures, expect, test } from '../../browser/support/fixtures';
+import { expect, test } from '../../browser/support/fixtures';
 import { REPOSITORY_ROOT } from '../../support/expo-cli';
 import { findHorizontalOverflow } from './horizontal-overflow';
+import { runSteps, type Step } from './run-steps';
 import { isAuditEnabled, themes, viewports } from './screenshot-options';
+import { findSmallTouchTargets } from './touch-targets';
 
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, 'output/screenshots');
 const MAXIMUM_CAPTURE_COUNT = 6;
-
-interface StepContext extends Pick<AppFixtures, 'phone' | 'createUser'> {
-  page: Page;
-  /** Saves an intermediate screen under `name`, which is quicker than another launch. */
-  capture: (name: string) => Promise<void>;
-}
 
 export interface ScreenDefinition {
   name: string;
@@ -28,7 +24,7 @@ export interface ScreenDefinition {
   /** Turns off reduced motion. */
   hasMotion?: boolean;
   /** Navigates from Today, and waits for the screen's content. */
-  steps?: (context: StepContext) => Promise<unknown>;
+  steps?: Step;
 }
 
 /** Captures until two consecutive images are equal, or returns the last one of a screen that keeps moving. */
@@ -44,15 +40,20 @@ async function captureStableImage(page: Page): Promise<Buffer> {
 
 async function captureScreen(page: Page, name: string): Promise<void> {
   await page.mouse.move(0, 0);
-  for (const viewport of viewports) {
+  for (const [viewportIndex, viewport] of viewports.entries()) {
     const directory = path.join(OUTPUT_DIRECTORY, viewport.name);
     await mkdir(directory, { recursive: true });
     await page.setViewportSize(viewport);
-    for (const theme of themes) {
+    // The alternating order halves the theme changes, each of which renders the whole app.
+    for (const theme of viewportIndex % 2 === 0 ? themes : [...themes].reverse()) {
       await page.emulateMedia({ colorScheme: theme });
       await writeFile(path.join(directory, `${name}-${theme}.png`), await captureStableImage(page));
       if (!isAuditEnabled) continue;
-      const findings = [...(await findSeriousViolations(page)), ...(await findHorizontalOverflow(page))];
+      const findings = [
+        ...(await findSeriousViolations(page)),
+        ...(await findHorizontalOverflow(page)),
+        ...(await findSmallTouchTargets(page)),
+      ];
       expect.soft(findings, `${name}, ${theme}, ${viewport.name}`).toEqual([]);
     }
   }
@@ -60,14 +61,14 @@ async function captureScreen(page: Page, name: string): Promise<void> {
 
 /** Registers `screens`, which are saved as `output/screenshots/<viewport>/<feature>-<name>-<theme>.png`. */
 export function defineScreens(feature: string, screens: ScreenDefinition[]): void {
-  for (const { name, login = 'trainee', settings, hasMotion, steps } of screens) {
+  for (const { name, login = 'trainee', settings, hasMotion, steps = [] } of screens) {
     test(`${feature}-${name}`, async ({ page, phone, createUser }) => {
       const capture = (screenName: string) => captureScreen(page, `${feature}-${screenName}`);
       if (hasMotion) await page.emulateMedia({ reducedMotion: 'no-preference' });
       if (login === 'none') await phone.launch(settings);
       else if (login === 'new') await phone.open(await createUser(), settings);
       else await phone.open({ email: demoAccounts[login].email, password: DEMO_PASSWORD }, settings);
-      await steps?.({ page, phone, createUser, capture });
+      await runSteps({ page, phone, createUser, capture }, [steps]);
       await capture(name);
     });
   }
