@@ -181,5 +181,5 @@ test('the celebration posts a record once the user agrees to show it', async ({ 
   await expect(getButton(page, 'Post')).toBeDisabled();
   await workout.pressButtons('Show workouts', 'Show records', 'Post', 'Done');
   await phone.getTab('Community').click();
-  await expect(page.getByRole('article')).toHaveText([/Bench press record65 kgHeaviest weight · \+5 kg/]);
+  await expect(page.getByRole('article')).toHaveText([/Bench press record65 kgHeaviest weight · \+5\skg/]);
 });
