@@ -1,5 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from './IconButton';
 import { TextField, type TextFieldProps } from './TextField';
@@ -9,12 +10,15 @@ interface SearchFieldProps extends TextFieldProps {
   onChangeText: (text: string) => void;
 }
 
+const ClearButton = memo(function ClearButton({ onChangeText }: Pick<SearchFieldProps, 'onChangeText'>) {
+  const { t } = useTranslation();
+  return <IconButton icon={X} iconSize={18} label={t('common.field.clearSearch')} onPress={() => onChangeText('')} />;
+});
+
 /** `label` is also the placeholder. */
 export function SearchField(props: SearchFieldProps) {
-  const { t } = useTranslation();
-  const clearButton = (
-    <IconButton icon={X} iconSize={18} label={t('common.field.clearSearch')} onPress={() => props.onChangeText('')} />
-  );
+  // The first keystroke's results are painted before the button mounts.
+  const hasText = useDeferredValue(props.value !== '');
   return (
     <TextField
       role="searchbox"
@@ -25,7 +29,7 @@ export function SearchField(props: SearchFieldProps) {
       autoCapitalize="none"
       autoCorrect={false}
       maxLength={100}
-      action={props.value !== '' && clearButton}
+      action={hasText && <ClearButton onChangeText={props.onChangeText} />}
       {...props}
     />
   );

@@ -8,6 +8,7 @@ import { TextField } from '../common/TextField';
 import { ExerciseBrowser } from './browser/ExerciseBrowser';
 import { ExerciseRow } from './browser/ExerciseRow';
 import { FilterBar } from './browser/FilterBar';
+import { ResultList } from './browser/ResultList';
 import { ResultsFooter } from './browser/ResultsFooter';
 import { useExerciseResults } from './browser/use-exercise-results';
 import { useLibraryFilter } from './browser/use-library-filter';
@@ -16,7 +17,7 @@ import { useLibraryFilter } from './browser/use-library-filter';
 export function loadPickerModules(): unknown[] {
   return [
     [SheetLayer, SheetPanel, SearchField, TextField],
-    [ExerciseBrowser, ExerciseRow, FilterBar, ResultsFooter],
+    [ExerciseBrowser, ExerciseRow, FilterBar, ResultList, ResultsFooter],
     [createExerciseSearch, useExerciseAlternatives, useExerciseResults, useLibraryFilter],
   ];
 }

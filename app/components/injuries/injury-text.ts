@@ -1,5 +1,6 @@
 import type { BodyArea } from '@ironweek/core/exercises/taxonomy';
 import type { InjuryWarningDetails } from '@ironweek/core/injuries/injury-warning';
+import { memoize } from 'es-toolkit/function';
 import { i18n } from '../../locales/i18n';
 import { formatList } from '../../locales/list-format';
 
@@ -9,6 +10,8 @@ export function formatBodyAreas(bodyAreas: readonly BodyArea[]): string {
 }
 
 /** `Loads injured knee` */
-export function formatInjuryWarning({ status, bodyAreas }: InjuryWarningDetails): string {
-  return i18n.t(`injuries.warning.${status}`, { areas: formatBodyAreas(bodyAreas) });
-}
+export const formatInjuryWarning = memoize(
+  ({ status, bodyAreas }: InjuryWarningDetails): string =>
+    i18n.t(`injuries.warning.${status}`, { areas: formatBodyAreas(bodyAreas) }),
+  { getCacheKey: ({ status, bodyAreas }) => [status, ...bodyAreas].join() },
+);
