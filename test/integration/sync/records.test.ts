@@ -36,6 +36,8 @@ const versionArbitrary = fc.record({
   dayOffset: fc.nat(3),
   state: fc.constantFrom('completed', 'completed', 'completed', 'discarded'),
   sets: fc.array(setArbitrary, { maxLength: 6 }),
+  // Such an edit leaves the records of most exercises as they are.
+  onlyAddsOneSet: fc.boolean(),
 });
 const writeArbitrary = fc.record({
   sessionIndex: fc.nat(SESSION_COUNT - 1),
@@ -59,9 +61,16 @@ it("stores the records of a full recomputation, and the phone's, after any order
     for (const [writeIndex, { sessionIndex, updatedAtOffsetMs, version }] of writes.entries()) {
       const id = ids[sessionIndex]!;
       const updatedAt = buildTimestamp(writeIndex + updatedAtOffsetMs);
+      const stored = expectedVersions.get(id)?.session;
       const session =
-        version &&
-        buildSessionOn(addDays('2025-01-30', version.dayOffset), version.sets, { id, updatedAt, state: version.state });
+        version?.onlyAddsOneSet && stored
+          ? { ...stored, sets: [...stored.sets, ...version.sets.slice(0, 1)], updatedAt }
+          : version &&
+            buildSessionOn(addDays('2025-01-30', version.dayOffset), version.sets, {
+              id,
+              updatedAt,
+              state: version.state,
+            });
       await (session ? user.put(`/sessions/${id}`, session) : user.delete(`/sessions/${id}?updatedAt=${updatedAt}`));
       if (updatedAt > (expectedVersions.get(id)?.updatedAt ?? '')) expectedVersions.set(id, { updatedAt, session });
       if (writeIndex % 8 === 0) await phone.sync();

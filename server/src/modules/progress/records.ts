@@ -1,14 +1,10 @@
 import { timestampSchema, uuidSchema } from '@ironweek/core/common/field-schemas';
 import type { Page, PageQuery } from '@ironweek/core/common/pagination';
 import { exerciseIdSchema } from '@ironweek/core/exercises/schemas';
-import {
-  derivePersonalRecords,
-  deriveSessionRecords,
-  indexCurrentRecords,
-  type RecordSource,
-} from '@ironweek/core/records/personal-records';
-import { recordKindSchema } from '@ironweek/core/records/schemas';
+import { derivePersonalRecords, indexCurrentRecords, type RecordSource } from '@ironweek/core/records/personal-records';
+import { type PersonalRecord, recordKindSchema } from '@ironweek/core/records/schemas';
 import { and, desc, eq, gte, lt, sql } from 'drizzle-orm';
+import { uniq, xorBy } from 'es-toolkit/array';
 import { z } from 'zod';
 import { defineBulkInsert } from '../../database/bulk-insert';
 import { definePreparedQuery, definePreparedVariants, type Executor } from '../../database/database';
@@ -23,7 +19,8 @@ interface HistoryChange {
   /** Of the earliest session that was added or removed. */
   startedAt: string;
   addedSummaries: readonly RecordSource[];
-  hasRemovedRecords: boolean;
+  /** Those of the removed sessions, which are already deleted. */
+  removedRecords: readonly PersonalRecord[];
 }
 
 const userIdParameter = sql.placeholder('userId');
@@ -90,6 +87,14 @@ const getDeleteLaterRecordsQuery = definePreparedQuery((executor) =>
     .prepare('delete_later_records'),
 );
 
+const getDeleteSessionRecordsQuery = definePreparedQuery((executor) =>
+  executor
+    .delete(personalRecords)
+    .where(sql`${personalRecords.sessionId} = any(${sql.placeholder('sessionIds')})`)
+    .returning()
+    .prepare('delete_session_records'),
+);
+
 const insertRecords = defineBulkInsert(personalRecords, (executor, selectRows) =>
   executor.insert(personalRecords).select(selectRows).prepare('insert_records'),
 );
@@ -118,6 +123,15 @@ const selectRecordPage = definePreparedVariants('select_record_page', (executor,
     .limit(sql.placeholder('rowCount')),
 );
 
+export async function deleteSessionRecords(transaction: Executor, sessionIds: readonly string[]): Promise<RecordRow[]> {
+  return sessionIds.length > 0 ? getDeleteSessionRecordsQuery(transaction).execute({ sessionIds }) : [];
+}
+
+/** Covers the fields of a record on which later records depend. */
+function getReplayKey({ exerciseId, kind, value, previousValue, achievedAt, sessionId }: PersonalRecord): string {
+  return [exerciseId, kind, value, previousValue, achievedAt, sessionId].join();
+}
+
 /**
  * Derives again the records of `exerciseIds` in the sessions from `startedAt` on. For the user's newest session, the
  * rows read and written do not depend on the length of the history.
@@ -125,18 +139,22 @@ const selectRecordPage = definePreparedVariants('select_record_page', (executor,
 export async function replayRecords(
   transaction: Executor,
   userId: string,
-  { exerciseIds, startedAt, addedSummaries, hasRemovedRecords }: HistoryChange,
+  { exerciseIds, startedAt, addedSummaries, removedRecords }: HistoryChange,
 ): Promise<void> {
-  const parameters = { userId, exerciseIds, startedAt };
-  const priorRecords = indexCurrentRecords(await getPriorRecordsQuery(transaction).execute(parameters));
-  // Records only improve, so a session that beats none of `priorRecords` changes no later record either.
-  const canSetRecords = addedSummaries.some((summary) => deriveSessionRecords(summary, priorRecords).length > 0);
-  if (!canSetRecords && !hasRemovedRecords) return;
+  const priorRows = await getPriorRecordsQuery(transaction).execute({ userId, exerciseIds, startedAt });
+  const priorRecords = indexCurrentRecords(priorRows);
+  const addedRecords = derivePersonalRecords(addedSummaries, priorRecords);
+  // Where the added sessions set exactly the records that the removed ones held, no later record changes.
+  const changedIds = uniq(xorBy(addedRecords, removedRecords, getReplayKey).map(({ exerciseId }) => exerciseId));
+  let records = addedRecords.filter(({ exerciseId }) => !changedIds.includes(exerciseId));
 
-  const summaries = await getLaterSummariesQuery(transaction).execute(parameters);
-  const sources = summaries.map(({ exercise, ...session }) => ({ ...session, exercises: [exercise] }));
-  const records = derivePersonalRecords(sources, priorRecords);
-  await getDeleteLaterRecordsQuery(transaction).execute(parameters);
+  if (changedIds.length > 0) {
+    const parameters = { userId, exerciseIds: changedIds, startedAt };
+    const summaries = await getLaterSummariesQuery(transaction).execute(parameters);
+    const sources = summaries.map(({ exercise, ...session }) => ({ ...session, exercises: [exercise] }));
+    records = records.concat(derivePersonalRecords(sources, priorRecords));
+    await getDeleteLaterRecordsQuery(transaction).execute(parameters);
+  }
   await insertRecords(
     transaction,
     records.map((record) => ({ ...record, userId })),

@@ -5,7 +5,7 @@ import { compareSessions } from '@ironweek/core/sessions/session-summary';
 import { uniq } from 'es-toolkit/array';
 import { refreshWorkoutPreviews } from '../community/workout-previews';
 import { getUnlockTime, unlockAchievements } from '../progress/achievements';
-import { replayRecords } from '../progress/records';
+import { deleteSessionRecords, replayRecords } from '../progress/records';
 import { findVersions } from '../sync/queries';
 import type { EntityHooks, WriteContext } from '../sync/write-context';
 import { deleteSummaries, findLoggedLoadType, insertSummaries } from './service';
@@ -47,16 +47,15 @@ export const sessionHooks: EntityHooks<'session'> = {
     const latestSession = affectedSessions.at(-1);
     if (!earliestSession || !latestSession) return;
 
-    const hasRemovedRecords = await deleteSummaries(
-      transaction,
-      removedSessions.map((session) => session.id),
-    );
+    const removedIds = removedSessions.map((session) => session.id);
+    const removedRecords = await deleteSessionRecords(transaction, removedIds);
+    await deleteSummaries(transaction, removedIds);
     const addedSummaries = await insertSummaries(transaction, user.id, addedSessions);
     await replayRecords(transaction, user.id, {
       exerciseIds: listExerciseIds(affectedSessions),
       startedAt: earliestSession.startedAt,
       addedSummaries,
-      hasRemovedRecords,
+      removedRecords,
     });
     const addedIds = addedSessions.map((session) => session.id);
     await refreshWorkoutPreviews(transaction, user.id, addedIds, earliestSession.startedAt);

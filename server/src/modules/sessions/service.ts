@@ -6,7 +6,6 @@ import { type SessionSummary, summarizeSession } from '@ironweek/core/sessions/s
 import { and, eq, sql } from 'drizzle-orm';
 import { defineBulkInsert } from '../../database/bulk-insert';
 import { definePreparedQuery, type Executor } from '../../database/database';
-import { personalRecords } from '../progress/tables';
 import { exerciseSummaries, sessionSummaries } from './tables';
 
 const insertSessionRows = defineBulkInsert(sessionSummaries, (executor, selectRows) =>
@@ -21,9 +20,6 @@ const getDeleteQuery = definePreparedQuery((executor) =>
   executor
     .delete(sessionSummaries)
     .where(sql`${sessionSummaries.id} = any(${sql.placeholder('sessionIds')})`)
-    .returning({
-      hadRecords: sql<boolean>`exists (select from ${personalRecords} where session_id = ${sessionSummaries.id})`,
-    })
     .prepare('delete_session_summaries'),
 );
 
@@ -50,10 +46,9 @@ export async function insertSummaries(
   return summaries;
 }
 
-/** Cascades to the sessions' exercise summaries and personal records. Returns whether they had any records. */
-export async function deleteSummaries(transaction: Executor, sessionIds: readonly string[]): Promise<boolean> {
-  const rows = sessionIds.length > 0 ? await getDeleteQuery(transaction).execute({ sessionIds }) : [];
-  return rows.some((row) => row.hadRecords);
+/** Cascades to the sessions' exercise summaries. */
+export async function deleteSummaries(transaction: Executor, sessionIds: readonly string[]): Promise<void> {
+  if (sessionIds.length > 0) await getDeleteQuery(transaction).execute({ sessionIds });
 }
 
 /** Returns the load type with which the exercise was first logged, or undefined when it never was. */
