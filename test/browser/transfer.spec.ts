@@ -57,6 +57,22 @@ test('explains an unusable file, and asks for the order of day and month', async
   expect(await listSessions(user)).toEqual([]);
 });
 
+test('counts the saved workouts before the server has answered', async ({ page, phone, user }) => {
+  await phone.open(user);
+  await openImport(phone);
+  await chooseImportFile(page, AMBIGUOUS_DATE_EXPORT);
+  await chooseOption(page, '3 April');
+  await pressButtons(page, 'Continue');
+  // Unlike `page.route`, this holds the response and lets the upload report its progress.
+  const session = await page.context().newCDPSession(page);
+  session.on('Fetch.requestPaused', ({ requestId, request }) => {
+    if (request.method !== 'POST') void session.send('Fetch.continueRequest', { requestId });
+  });
+  await session.send('Fetch.enable', { patterns: [{ urlPattern: '*/imports*', requestStage: 'Response' }] });
+  await pressButtons(page, 'Import 1 workout');
+  await expect(page.getByText('1 of 1 workout')).toBeVisible();
+});
+
 test('exports workouts as CSV and everything as JSON', async ({ page, phone, user }) => {
   async function exportFile(buttonName: string): Promise<string> {
     const download = page.waitForEvent('download');

@@ -1,5 +1,7 @@
+import { clamp } from 'es-toolkit/math';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
+import { formatNumber } from '../../locales/number-formats';
 import { useSessionSummaries } from '../../store/sessions';
 import { useTheme } from '../../theme/use-theme';
 import { ProgressRing } from '../common/ProgressRing';
@@ -7,30 +9,23 @@ import { Column } from '../common/Stack';
 import { Text } from '../common/Text';
 import type { ImportPhase } from './use-import';
 
-const PHASE_NAMES: ImportPhase['name'][] = ['uploading', 'saving', 'downloading'];
+/** The part of the ring that the upload fills. */
+const UPLOAD_SHARE = 0.1;
 
-/** The server reports no progress while it saves. */
-function getPhaseFraction(phase: ImportPhase, sessionCount: number): number {
-  if (phase.name === 'downloading')
-    return (sessionCount - phase.priorSessionCount) / Math.max(1, phase.importedSessionCount);
-  return phase.name === 'uploading' ? phase.fraction : 0;
-}
-
-export function ImportProgress({ phase }: { phase: ImportPhase }) {
+export function ImportProgress({ phase, sessionCount }: { phase: ImportPhase; sessionCount: number }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const fraction = getPhaseFraction(phase, useSessionSummaries().length);
-  const phaseIndex = PHASE_NAMES.indexOf(phase.name);
+  const currentCount = useSessionSummaries().length;
+  const savedCount = phase.name === 'saving' ? clamp(currentCount - phase.priorSessionCount, 0, sessionCount) : 0;
+  const uploadedFraction = phase.name === 'uploading' ? phase.fraction : 1;
+  const progress = UPLOAD_SHARE * uploadedFraction + ((1 - UPLOAD_SHARE) * savedCount) / sessionCount;
   const title = t(`transfer.progress.${phase.name}`);
   return (
     <Column flex={1} align="center" justify="center" gap="xl">
-      <ProgressRing label={title} progress={(phaseIndex + fraction) / PHASE_NAMES.length} size={120}>
+      <ProgressRing label={title} progress={progress} size={120}>
         <ActivityIndicator aria-hidden color={colors.accent} />
       </ProgressRing>
       <Column gap="xs" aria-live="polite">
-        <Text variant="caption" color="textSecondary" align="center">
-          {t('transfer.progress.step', { step: phaseIndex + 1, total: PHASE_NAMES.length })}
-        </Text>
         <Text variant="value" align="center">
           {title}
         </Text>
@@ -38,6 +33,12 @@ export function ImportProgress({ phase }: { phase: ImportPhase }) {
           {t('transfer.progress.message')}
         </Text>
       </Column>
+      <Text variant="caption" color="textMuted">
+        {t('transfer.progress.count', {
+          saved: formatNumber(savedCount),
+          workouts: t('transfer.workoutCount', { count: sessionCount }),
+        })}
+      </Text>
     </Column>
   );
 }

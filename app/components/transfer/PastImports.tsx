@@ -8,7 +8,7 @@ import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { useUndoImport } from './import-actions';
 
-function PastImportRow({ id, format, sessionCount, setCount, createdAt }: PastImport) {
+function PastImportRow({ id, format, sessionCount, setCount, createdAt, isComplete }: PastImport) {
   const { t } = useTranslation();
   const { requestUndo, isUndoing } = useUndoImport();
   const description = t('transfer.past.row', {
@@ -19,7 +19,7 @@ function PastImportRow({ id, format, sessionCount, setCount, createdAt }: PastIm
   return (
     <ListRow
       title={description}
-      subtitle={`${date} · ${t('transfer.setCount', { count: setCount })}`}
+      subtitle={`${date} · ${isComplete ? t('transfer.setCount', { count: setCount }) : t('transfer.past.incomplete')}`}
       action={
         <Button
           variant="ghost"

@@ -34,6 +34,7 @@ export const transfer = {
     title: 'Earlier imports',
     row: '{{workouts}} from {{source}}',
     undoLabel: 'Undo import of {{description}}',
+    incomplete: 'Still importing',
     showMore: 'Show more',
     loadFailed: "Couldn't load your earlier imports",
   },
@@ -126,8 +127,9 @@ export const transfer = {
   progress: {
     uploading: 'Sending your file',
     saving: 'Saving your workouts',
-    downloading: 'Updating this phone',
-    step: 'Step {{step}} of {{total}}',
+    count: '{{saved}} of {{workouts}}',
+    interrupted:
+      'The connection dropped. An import that has started finishes by itself, and trying again adds nothing twice.',
     message: 'A long history can take a minute or two.',
   },
   result: {

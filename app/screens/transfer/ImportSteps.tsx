@@ -51,7 +51,7 @@ export function ImportSteps({
   if (phase) {
     return (
       <Screen header={<BackHeader title={t('transfer.importTitle')} />} layout="fixed">
-        <ImportProgress phase={phase} />
+        <ImportProgress phase={phase} sessionCount={report.sessionCount} />
       </Screen>
     );
   }

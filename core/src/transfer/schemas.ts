@@ -103,5 +103,5 @@ export type ImportReport = z.infer<typeof importReportSchema>;
 
 export const pastImportSchema = importReportSchema
   .pick({ format: true, sessionCount: true, setCount: true })
-  .extend({ id: z.string(), createdAt: z.string() });
+  .extend({ id: z.string(), createdAt: z.string(), isComplete: z.boolean() });
 export type PastImport = z.infer<typeof pastImportSchema>;

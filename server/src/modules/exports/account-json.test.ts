@@ -24,7 +24,7 @@ const OTHER_TABLES_BY_REASON = {
     'post_engagement',
   ],
   credentials: ['logins', 'refresh_tokens', 'password_reset_codes', 'device_tokens'],
-  operationalState: ['rate_limits', 'free_scans', 'imported_entities'],
+  operationalState: ['rate_limits', 'free_scans', 'imported_entities', 'pending_import_batches'],
   catalog: ['foods', 'food_terms', 'food_catalog_versions'],
 };
 

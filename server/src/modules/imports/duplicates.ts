@@ -11,7 +11,7 @@ function getStartKey({ startedAt, name }: { startedAt: string; name: string | nu
 }
 
 /** Removes the sessions that the user has under their derived or original id. */
-export async function excludeStoredIds(
+async function excludeStoredIds(
   executor: Executor,
   userId: string,
   sessions: readonly SourceSession[],

@@ -10,6 +10,7 @@ import { maxBy, orderBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import { ApiError } from '../../common/api-error';
 import { deriveImportedId } from './derive-id';
+import { inferAttributes } from './infer-attributes';
 import { iterateCooperatively } from '../../common/iterate-cooperatively';
 import type { SourceExercise, SourceSession, SourceSet } from './parsing/source-history';
 
@@ -83,7 +84,11 @@ export async function matchExercises(
   function addExercise(source: SourceExercise, sets: readonly SourceSet[]): CustomExerciseInput {
     const id = deriveId(source);
     const loadType = source.loadType ?? inferLoadType(source.name, sets);
-    const exercise = newExercises.get(id) ?? { ...createCustomExerciseInput(id, source.name), loadType };
+    const exercise = newExercises.get(id) ?? {
+      ...createCustomExerciseInput(id, source.name),
+      ...inferAttributes(source.name, source.category),
+      loadType,
+    };
     newExercises.set(id, exercise);
     return exercise;
   }

@@ -1,6 +1,6 @@
 import type { Page, PageQuery } from '@ironweek/core/common/pagination';
 import type { PastImport } from '@ironweek/core/transfer/schemas';
-import { and, desc, eq, or, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, notExists, or, sql } from 'drizzle-orm';
 import { difference } from 'es-toolkit/array';
 import { ApiError } from '../../common/api-error';
 import type { Database, Executor } from '../../database/database';
@@ -9,7 +9,7 @@ import { lockUser } from '../accounts/users';
 import { matchEntities } from '../sync/queries';
 import { deleteEntities } from '../sync/service';
 import { syncedEntities } from '../sync/tables';
-import { importedEntities, imports } from './tables';
+import { importedEntities, imports, pendingImportBatches } from './tables';
 
 const keyset = defineKeyset('desc', [imports.createdAt, imports.id], timestampKeySchema);
 
@@ -18,8 +18,12 @@ export async function listImports(
   userId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<PastImport>> {
-  const rows = await executor
+  const pendingBatches = executor
     .select()
+    .from(pendingImportBatches)
+    .where(eq(pendingImportBatches.importId, imports.id));
+  const rows = await executor
+    .select({ ...getTableColumns(imports), isComplete: notExists(pendingBatches).mapWith(Boolean) })
     .from(imports)
     .where(and(eq(imports.userId, userId), keyset.buildCondition(cursor)))
     .orderBy(...keyset.orderBy)
@@ -58,6 +62,10 @@ export async function undoImport(database: Database, userId: string, importId: s
   const isOwnImport = and(eq(imports.id, importId), eq(imports.userId, userId));
   if ((await database.$count(imports, isOwnImport)) === 0)
     throw new ApiError('not_found', `import ${importId} does not exist`);
+  await database.transaction(async (transaction) => {
+    await lockUser(transaction, userId);
+    await transaction.delete(pendingImportBatches).where(eq(pendingImportBatches.importId, importId));
+  });
   for (const sessionIds of await listIdBatches(database, importId, 'session')) {
     await database.transaction((transaction) => deleteEntities(transaction, userId, 'session', sessionIds));
   }

@@ -8,6 +8,7 @@ import { listSessions, postImport } from '@ironweek/test/server/imports';
 import { listAllItems } from '@ironweek/test/server/list-all-items';
 import { createTestServer } from '@ironweek/test/server/test-server';
 import { createTestUser, type TestUser } from '@ironweek/test/server/test-user';
+import { sortBy } from 'es-toolkit/array';
 import fc from 'fast-check';
 import { beforeEach, describe, expect, it } from 'vitest';
 
@@ -77,6 +78,15 @@ describe('POST /imports', () => {
     );
     expect((await listSessions(user))[2]?.sets[2]).toMatchObject({ exerciseId: 'barbell-deadlift', weightKg: 90 });
     expect(await listBenchRecordsKg()).toEqual([82.5, 80]);
+  });
+
+  it('gives a new custom exercise the muscles and equipment of its name and category', async () => {
+    const rows = ['Garage Cable Lateral Raise,Shoulders', 'The Widowmaker,Legs'].map((row) => `2024-03-18,${row},20,8`);
+    await postImport(user, ['Date,Exercise,Category,Weight (kgs),Reps', ...rows].join('\n'));
+    expect(sortBy(await listCustomExercises(), ['name'])).toMatchObject([
+      { primaryMuscles: ['side_deltoids'], equipment: ['cable'] },
+      { primaryMuscles: ['quadriceps', 'hamstrings', 'glutes'], equipment: [] },
+    ]);
   });
 
   it('adds nothing twice: concurrently, in another time zone, or without seconds', async () => {

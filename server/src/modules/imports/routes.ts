@@ -15,6 +15,7 @@ import type { ServerModule } from '../../server-module';
 import { consumeRateLimit, type RateLimit } from '../rate-limits/service';
 import { LargeFileQueue } from './large-file-queue';
 import { listImports, undoImport } from './past-imports';
+import { resumeImports } from './resume-imports';
 import { importHistory } from './service';
 
 const IMPORT_LIMIT: RateLimit = { name: 'import', maxAttempts: 120, windowSec: 3600 };
@@ -31,6 +32,8 @@ function parseChoices(field: unknown = {}): ImportChoices {
 }
 
 export const importsModule: ServerModule = {
+  jobs: [{ name: 'resume-imports', schedule: '* * * * *', run: resumeImports }],
+
   registerRoutes(app, context) {
     const largeFileQueue = new LargeFileQueue();
 

@@ -2,16 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { getCatalogExercise } from '@ironweek/catalog/exercises/exercise-catalog';
 import type { EntityInput } from '@ironweek/core/sync/registry';
 import type { ImportFormat } from '@ironweek/core/transfer/schemas';
-import { sql } from 'drizzle-orm';
-import { defineBulkInsert } from '../../database/bulk-insert';
+import { eq } from 'drizzle-orm';
 import type { Database } from '../../database/database';
-import { lockUser } from '../accounts/users';
-import { saveEntities } from '../sync/service';
 import { deriveImportedId } from './derive-id';
-import { excludeStoredIds } from './duplicates';
 import type { ExerciseMatching } from './match-exercises';
 import { countSets, type SourceSession } from './parsing/source-history';
-import { importedEntities, imports } from './tables';
+import { completeImport } from './resume-imports';
+import { imports, pendingImportBatches } from './tables';
 
 /** Sets plus sessions. It bounds the time for which a batch holds the event loop and the user's row lock. */
 const BATCH_SIZE = 1500;
@@ -24,17 +21,6 @@ interface ImportPlan {
   matching: ExerciseMatching;
   uncountedLines: ReadonlySet<number>;
 }
-
-const upsertImportedEntities = defineBulkInsert(importedEntities, (executor, selectRows) =>
-  executor
-    .insert(importedEntities)
-    .select(selectRows)
-    .onConflictDoUpdate({
-      target: importedEntities.entityId,
-      set: { importId: sql`excluded.import_id`, batchIndex: sql`excluded.batch_index` },
-    })
-    .prepare('upsert_imported_entities'),
-);
 
 export function splitIntoBatches(sessions: readonly SourceSession[]): SourceSession[][] {
   const batches: SourceSession[][] = [];
@@ -75,47 +61,36 @@ function buildSession(source: SourceSession, { userId, matching, uncountedLines 
       };
     }),
     sets: blocks.flatMap(({ exercise, firstLine, sets }, exerciseIndex) =>
-      sets.map((set, index) => ({
+      sets.map(({ lineOffset, ...set }, index) => ({
         exerciseId: matching.getTarget(exercise).id,
         exerciseIndex,
         index,
         ...set,
-        done: set.done && !uncountedLines.has(firstLine + set.lineOffset),
+        done: set.done && !uncountedLines.has(firstLine + lineOffset),
       })),
     ),
   };
 }
 
 /**
- * Saves `plan` in one transaction per batch, so that the user's other writes proceed in between. An interrupted import
- * can be undone, or completed by importing the file again.
+ * Stores every batch of `plan` in one transaction, which does not block the user's writes, and then saves them. An
+ * interruption before that commit saves nothing; after it, `resumeImports` saves the rest.
  */
 export async function saveImport(database: Database, plan: ImportPlan) {
   const { userId, format, matching } = plan;
   const importId = randomUUID();
-  const counts = { sessionCount: 0, setCount: 0 };
-  for (const [batchIndex, batch] of splitIntoBatches(plan.sessions).entries()) {
-    await database.transaction(async (transaction) => {
-      await lockUser(transaction, userId);
-      // A concurrent import of the same file may have saved these since the plan was made.
-      const sources = await excludeStoredIds(transaction, userId, batch);
-      if (sources.length === 0) return;
-      const exercises = counts.sessionCount === 0 ? matching.newExercises : [];
+  await database.transaction(async (transaction) => {
+    await transaction.insert(imports).values({ id: importId, userId, format, sessionCount: 0, setCount: 0 });
+    for (const [batchIndex, sources] of splitIntoBatches(plan.sessions).entries()) {
+      const exercises = batchIndex === 0 ? matching.newExercises : [];
       const sessions = sources.map((source) => buildSession(source, plan));
-      await saveEntities(transaction, userId, 'customExercise', exercises);
-      await saveEntities(transaction, userId, 'session', sessions);
-
-      counts.sessionCount += sources.length;
-      counts.setCount += countSets(sources);
-      await transaction
-        .insert(imports)
-        .values({ id: importId, userId, format, ...counts })
-        .onConflictDoUpdate({ target: imports.id, set: counts });
-      await upsertImportedEntities(transaction, [
-        ...exercises.map(({ id }) => ({ entityId: id, type: 'customExercise' as const, importId, batchIndex })),
-        ...sessions.map(({ id }) => ({ entityId: id, type: 'session' as const, importId, batchIndex })),
-      ]);
-    });
-  }
-  return { importId: counts.sessionCount > 0 ? importId : null, ...counts };
+      await transaction.insert(pendingImportBatches).values({ importId, batchIndex, exercises, sessions });
+    }
+  });
+  await completeImport(database, { id: importId, userId });
+  const [result] = await database
+    .select({ importId: imports.id, sessionCount: imports.sessionCount, setCount: imports.setCount })
+    .from(imports)
+    .where(eq(imports.id, importId));
+  return result ?? { importId: null, sessionCount: 0, setCount: 0 };
 }

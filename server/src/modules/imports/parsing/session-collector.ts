@@ -19,6 +19,7 @@ import {
 } from './source-history';
 
 const MAX_SESSIONS = 100_000;
+const MAX_CATEGORY_LENGTH = 50;
 const MAX_INTERNED_SETS = 20_000;
 
 interface CollectedBlock extends ExerciseBlock {
@@ -143,7 +144,12 @@ export class SessionCollector {
     const id = readOwnField(row, 'exerciseId', exerciseIdSchema);
     const loadType = readOwnField(row, 'loadType', loadTypeSchema);
     const key = id ? `${id}\n${loadType}\n${name}` : name;
-    const exercise = this.exercisesByKey.get(key) ?? { name, id, loadType };
+    const exercise = this.exercisesByKey.get(key) ?? {
+      name,
+      id,
+      loadType,
+      category: row.getCell('category').slice(0, MAX_CATEGORY_LENGTH),
+    };
     checkLimit('exercise names', this.exercisesByKey.set(key, exercise).size, MAX_IMPORT_EXERCISES);
     return exercise;
   }

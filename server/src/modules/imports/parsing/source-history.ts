@@ -12,6 +12,8 @@ export type SourceSet = Readonly<SetFields & { lineOffset: number }>;
 /** An exercise as the file names it. All of its occurrences share one object. */
 export interface SourceExercise {
   name: string;
+  /** Only FitNotes states it. */
+  category?: string;
   /** Only Ironweek's own format states these. */
   id?: string;
   loadType?: LoadType;
