@@ -1,7 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import Star from 'lucide-react-native/icons/star';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import type { Exercise } from '../../../hooks/use-exercise-lookup';
@@ -23,6 +23,31 @@ interface ExerciseRowProps {
   onPress: (exerciseId: string) => void;
   onPreview?: (exercise: Exercise) => void;
 }
+
+type PreviewButtonProps = Required<Pick<ExerciseRowProps, 'exercise' | 'onPreview'>>;
+
+const PreviewButton = memo(function PreviewButton({ exercise, onPreview }: PreviewButtonProps) {
+  const styles = useStyles();
+  return (
+    <FlatPressable
+      aria-label={i18n.t('exercises.picker.preview', { name: exercise.name })}
+      onPress={() => onPreview(exercise)}
+      style={styles.preview}
+    >
+      <Icon icon={Info} />
+    </FlatPressable>
+  );
+});
+
+/** The button looks the same for every exercise, so it updates after the row is painted. */
+function DeferredPreviewButton({ exercise, onPreview }: PreviewButtonProps) {
+  return <PreviewButton exercise={useDeferredValue(exercise)} onPreview={onPreview} />;
+}
+
+const SelectionMark = memo(function SelectionMark({ isSelected }: { isSelected: boolean }) {
+  const styles = useStyles();
+  return isSelected ? <Icon icon={CircleCheck} color="accent" size={24} /> : <View style={styles.circle} />;
+});
 
 export const ExerciseRow = memo(function ExerciseRow({
   exercise,
@@ -51,18 +76,9 @@ export const ExerciseRow = memo(function ExerciseRow({
           <ExerciseCaption exercise={exercise} warning={warning} />
         </View>
         {isFavorite && <Icon icon={Star} color="accent" size={sizes.iconSmall} isFilled />}
-        {isCheckbox &&
-          (isSelected ? <Icon icon={CircleCheck} color="accent" size={24} /> : <View style={styles.circle} />)}
+        {isCheckbox && <SelectionMark isSelected={isSelected} />}
       </FlatPressable>
-      {onPreview && (
-        <FlatPressable
-          aria-label={i18n.t('exercises.picker.preview', { name: exercise.name })}
-          onPress={() => onPreview(exercise)}
-          style={styles.preview}
-        >
-          <Icon icon={Info} />
-        </FlatPressable>
-      )}
+      {onPreview && <DeferredPreviewButton exercise={exercise} onPreview={onPreview} />}
     </View>
   );
 });
