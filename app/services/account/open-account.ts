@@ -93,7 +93,11 @@ export async function openAccount(
       if (!isClosed) listeners.onLoginRejected(errorCode);
     },
   });
-  const checkpoint = parseStoredValue(checkpointSchema, state.get('checkpoint')) ?? INITIAL_CHECKPOINT;
+  // After a corrupt checkpoint, the history is shown while it is pulled again.
+  const checkpoint = parseStoredValue(checkpointSchema, state.get('checkpoint')) ?? {
+    ...INITIAL_CHECKPOINT,
+    isFirstSyncComplete: state.has('checkpoint'),
+  };
   const engine = new SyncEngine({ ...dependencies, storage, request: client.request, user, checkpoint });
   const [stores] = await Promise.all([
     openSynchronousStorage(storage, listeners.onWriteSettled),

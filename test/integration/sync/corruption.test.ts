@@ -144,6 +144,7 @@ describe('a stored value of the wrong shape', async () => {
 
   async function expectRepairBySync(): Promise<void> {
     await readState();
+    expect(phone.engine.status.firstSync).toBeNull();
     await phone.sync();
     expect(phone.engine.status.error).toBeNull();
     await phone.launch();
