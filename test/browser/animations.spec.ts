@@ -1,11 +1,11 @@
 import { readFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
 import path from 'node:path';
 
 import { loadPoses } from '@ironweek/catalog/animation/build/load-poses';
 import { GENERATED_DIRECTORY, getAnimationPath } from '@ironweek/catalog/animation/build/output-paths';
+import { CANVAS_SIZE } from '@ironweek/catalog/animation/encoding/lottie-layer';
 import { formatSvg } from '@ironweek/catalog/animation/encoding/svg';
-import { sampleRange } from '@ironweek/catalog/animation/geometry/scalar';
+import { lerp } from '@ironweek/catalog/animation/geometry/scalar';
 import {
   findSampleIndex,
   listProgressSamples,
@@ -18,17 +18,8 @@ import { solveStages } from '@ironweek/catalog/animation/scene/stage';
 import { measurePlaybackErrors, type LayerTransforms } from '@ironweek/catalog/animation/validation/playback-errors';
 import { expect, test } from '@playwright/test';
 import { chunk, uniqBy } from 'es-toolkit/array';
-import type { AnimationItem, LottiePlayer } from 'lottie-web';
 
-interface PlayerHarness {
-  createContext(size: number): CanvasRenderingContext2D;
-  loadAnimation(
-    json: string,
-    size: number,
-  ): Promise<{ animation: AnimationItem; renderFrame(frame: number): ImageData }>;
-  /** Returns the fraction of pixels that visibly differ. */
-  compareImages(a: ImageData, b: ImageData): number;
-}
+import { installLottiePlayers, type PlayerHarness } from './support/lottie-players';
 
 /** A layer of lottie-web's renderer, which its typings leave untyped. `props` is a 4 × 4 matrix. */
 interface PlayerLayer {
@@ -37,67 +28,29 @@ interface PlayerLayer {
   finalTransform: { mat: { props: Float32Array } };
 }
 
-declare const window: { lottie: LottiePlayer; harness: PlayerHarness };
+interface PlayerComposition {
+  elements: PlayerLayer[];
+  /** The frame of the stored motion, after time remapping. */
+  renderedFrame: number;
+}
+
+declare const window: { harness: PlayerHarness };
 
 const BATCH_SIZE = 25;
 const clips = (await loadPoses()).flatMap(listClips);
+
+const formatName = ({ exercise, variant }: Clip): string => `${exercise.id} ${variant}`;
 
 function readAnimation({ exercise, variant }: Clip): string {
   return readFileSync(path.join(GENERATED_DIRECTORY, getAnimationPath(exercise.id, variant, 'json')), 'utf8');
 }
 
-/** Runs in the page. */
-function installHarness(): void {
-  window.harness = {
-    createContext(size) {
-      const canvas = Object.assign(document.createElement('canvas'), { width: size, height: size });
-      return canvas.getContext('2d', { willReadFrequently: true })!;
-    },
-    async loadAnimation(json, size) {
-      const context = this.createContext(size);
-      const rendererSettings = { context, clearCanvas: true };
-      // Without a container the player draws into `context`; its typings require one all the same.
-      const container = undefined as unknown as Element;
-      const animation = window.lottie.loadAnimation<'canvas'>({
-        container,
-        renderer: 'canvas',
-        rendererSettings,
-        animationData: JSON.parse(json),
-        loop: true,
-        autoplay: false,
-      });
-      const errors: unknown[] = [];
-      animation.addEventListener('error', (error) => errors.push(error));
-      await new Promise((resolve) => animation.addEventListener('DOMLoaded', resolve));
-      const renderFrame = (frame: number) => {
-        animation.goToAndStop(frame, true);
-        if (errors.length > 0) throw new Error(`lottie-web failed to render frame ${frame}`);
-        return context.getImageData(0, 0, size, size);
-      };
-      return { animation, renderFrame };
-    },
-    compareImages(a, b) {
-      const getChannel = ({ data }: ImageData, offset: number, channel: number) =>
-        (data[offset + channel]! * data[offset + 3]!) / 255;
-      let differenceCount = 0;
-      for (let offset = 0; offset < a.data.length; offset += 4) {
-        if ([0, 1, 2].some((channel) => Math.abs(getChannel(a, offset, channel) - getChannel(b, offset, channel)) > 48))
-          differenceCount++;
-      }
-      return differenceCount / (a.width * a.height);
-    },
-  };
-}
-
-test.beforeEach(async ({ page }) => {
-  await page.addScriptTag({ path: createRequire(import.meta.url).resolve('lottie-web') });
-  await page.evaluate(installHarness);
-});
+test.beforeEach(({ page }) => installLottiePlayers(page));
 
 test('every animation loads, moves and loops without a jump', async ({ page }) => {
   expect(clips.length).toBeGreaterThan(0);
   for (const batch of chunk(clips, BATCH_SIZE)) {
-    const files = batch.map((clip) => ({ name: `${clip.exercise.id} ${clip.variant}`, json: readAnimation(clip) }));
+    const files = batch.map((clip) => ({ name: formatName(clip), json: readAnimation(clip) }));
     const results = await page.evaluate((batchFiles) => {
       const { harness } = window;
       const size = 100;
@@ -106,7 +59,7 @@ test('every animation loads, moves and loops without a jump', async ({ page }) =
           const { animation, renderFrame } = await harness.loadAnimation(json, size);
           const first = renderFrame(0);
           const others = [0.25, 0.5, 0.75].map((fraction) => renderFrame(fraction * animation.totalFrames));
-          const last = renderFrame(animation.totalFrames - 0.001);
+          const last = renderFrame(animation.totalFrames - 1e-9);
           await new Promise((resolve) => {
             animation.addEventListener('loopComplete', resolve);
             animation.play();
@@ -118,7 +71,7 @@ test('every animation loads, moves and loops without a jump', async ({ page }) =
               ...[first, ...others].map((image) => harness.compareImages(image, new ImageData(size, size))),
             ),
             movement: Math.max(...others.map((image) => harness.compareImages(image, first))),
-            loopJump: harness.compareImages(last, first),
+            loopJump: harness.compareImages(last, first, 0),
           };
         }),
       );
@@ -126,7 +79,7 @@ test('every animation loads, moves and loops without a jump', async ({ page }) =
     for (const { name, coverage, movement, loopJump } of results) {
       expect.soft(coverage, `${name} coverage`).toBeGreaterThan(0.03);
       expect.soft(movement, `${name} movement`).toBeGreaterThan(0.001);
-      expect.soft(loopJump, `${name} loop jump`).toBeLessThan(0.001);
+      expect.soft(loopJump, `${name} loop jump`).toBe(0);
     }
   }
 });
@@ -159,47 +112,80 @@ test('the player draws the solved geometry at each tempo', async ({ page }) => {
   }
 });
 
-/** Runs in the page. Steps through the `frames` of the stored motion, without drawing its shapes. */
-async function readLayerTransforms({ json, frames }: { json: string; frames: number[] }): Promise<string> {
-  const { assets, ...header } = JSON.parse(json) as { assets: [{ layers: object[] }] };
-  const layers = assets[0].layers.map((layer) => ({ ...layer, shapes: [] }));
-  const { animation } = await window.harness.loadAnimation(JSON.stringify({ ...header, layers }), 1);
-  const { elements } = animation.renderer as { elements: PlayerLayer[] };
-  const transformsByFrame = frames.map((frame) => {
+/** Runs in the page. Returns the largest fraction of pixels in which the two players differ, over ten frames. */
+async function comparePlayers({ json, size }: { json: string; size: number }): Promise<number> {
+  const { harness } = window;
+  const { animation, renderFrame } = await harness.loadAnimation(json, size);
+  const dotLottie = await harness.loadDotLottie(json, size);
+  const differences = Array.from({ length: 10 }, (_, index) => {
+    const frame = Math.round(((index + 0.5) / 10) * animation.totalFrames);
+    return harness.compareImages(renderFrame(frame), dotLottie.renderFrame(frame));
+  });
+  animation.destroy();
+  dotLottie.player.destroy();
+  return Math.max(...differences);
+}
+
+test('lottie-web and dotlottie-web draw the same frames', async ({ page }) => {
+  const maxDifference = 0.001;
+  for (const clip of clips) {
+    const json = readAnimation(clip);
+    // A small image is quicker to compare, but overstates the share of anti-aliased edge pixels.
+    const estimate = await page.evaluate(comparePlayers, { json, size: 250 });
+    const difference =
+      estimate <= maxDifference ? estimate : await page.evaluate(comparePlayers, { json, size: CANVAS_SIZE });
+    expect.soft(difference, formatName(clip)).toBeLessThanOrEqual(maxDifference);
+  }
+});
+
+interface StoredLayer {
+  ty: number;
+  nm: string;
+}
+
+/**
+ * Runs in the page. Steps through every half frame without drawing, and returns the limb transforms at each distinct
+ * time of the stored motion.
+ */
+async function readLimbTransforms(json: string): Promise<string> {
+  const file = JSON.parse(json) as { assets: [{ layers: StoredLayer[] }] };
+  const [motion] = file.assets;
+  motion.layers = motion.layers
+    .filter(({ ty, nm }) => ty === 3 || /^(upperArm|forearm|hand|thigh|shank)-/.test(nm))
+    .map((layer) => ({ ...layer, shapes: [] }));
+  const { animation } = await window.harness.loadAnimation(JSON.stringify(file), 1);
+  const [timeline] = (animation.renderer as { elements: [PlayerComposition] }).elements;
+  const transformsByTime = new Map<number, LayerTransforms>();
+  for (let frame = 0; frame < animation.totalFrames; frame += 0.5) {
     animation.goToAndStop(frame, true);
     const transforms: LayerTransforms = {};
-    for (const { data, finalTransform } of elements.filter(({ isInRange }) => isInRange)) {
+    for (const { data, finalTransform } of timeline.elements.filter(({ isInRange }) => isInRange)) {
       const matrix = finalTransform.mat.props;
       transforms[data.nm] = { origin: [matrix[12]!, matrix[13]!], axis: [matrix[0]!, matrix[1]!] };
     }
-    return transforms;
-  });
+    transformsByTime.set(Number(timeline.renderedFrame.toFixed(4)), transforms);
+  }
+  animation.destroy();
   // Playwright transfers a string much faster than nested objects.
-  return JSON.stringify(transformsByFrame);
+  return JSON.stringify([...transformsByTime]);
 }
 
-test('the player keeps joints closed and wrists and ankles on their targets', async ({ page }) => {
-  // A wrist curl moves no limb bone, so its limbs are merged into stationary layers.
-  for (const clip of clips.filter(({ exercise }) => exercise.movementPattern !== 'wrist_curl')) {
-    const { id, tempo, movementPattern } = clip.exercise;
-    const samples = listProgressSamples(tempo);
-    const stages = solveStages(
-      { ...clip.shot, equipment: [] },
-      tempo,
-      sampleRange(samples[0]!, 1, 2 * samples.length - 1),
-    );
-    const frames = stages.map((_stage, index) => index / 2);
+test('the player keeps joints closed and grips and ankles on their targets', async ({ page }) => {
+  for (const clip of clips) {
+    const { tempo } = clip.exercise;
     const json = readAnimation(clip);
-    const transforms = JSON.parse(await page.evaluate(readLayerTransforms, { json, frames })) as LayerTransforms[];
+    const frames = JSON.parse(await page.evaluate(readLimbTransforms, json)) as [time: number, LayerTransforms][];
+    const samples = listProgressSamples(tempo);
+    const progressValues = frames.map(([time]) => lerp(samples[0]!, 1, Math.min(1, time / (samples.length - 1))));
     const { viewport } = (JSON.parse(json) as { meta: { viewport: Bounds } }).meta;
-    const errors = stages.flatMap((stage, index) => measurePlaybackErrors(stage, viewport, transforms[index]!));
-    // In a step or an explosive lift, a limb in mid-air deviates further between two stored frames.
-    const isFast = ['lunge', 'power'].includes(movementPattern);
-    const name = `${id} ${clip.variant}`;
-    expect.soft(errors.length, name).toBeGreaterThanOrEqual(stages.length);
+    const errors = solveStages({ ...clip.shot, equipment: [] }, tempo, progressValues).flatMap((stage, index) =>
+      measurePlaybackErrors(stage, viewport, frames[index]![1]),
+    );
+    const name = formatName(clip);
+    expect.soft(errors.length, name).toBeGreaterThanOrEqual(frames.length);
     expect
       .soft(Math.max(...errors.map(({ contactError }) => contactError)), `${name} contact error`)
-      .toBeLessThanOrEqual(isFast ? 3 : 1.5);
+      .toBeLessThanOrEqual(1.5);
     expect.soft(Math.max(...errors.map(({ jointGap }) => jointGap)), `${name} joint gap`).toBeLessThanOrEqual(5);
   }
 });

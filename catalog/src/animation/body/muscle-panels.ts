@@ -60,7 +60,7 @@ const PANELS_BY_MUSCLE: Record<Muscle, ReturnType<typeof definePanels>> = {
   ),
   hamstrings: definePanels('thigh', '8,172* 14,122 27,116 39,132* 25,176', '8,186* 14,234 27,242 39,226* 25,184'),
   adductors: definePanels('thigh', '4,-14* 17,-26 33,-78* 20,-92 7,-92*', '7,-100* 20,-100 32,-92* 20,-150 8,-160*'),
-  abductors: definePanels('thigh', '-6.5,90 -3.5,24 5,24 12,58 20,90* 11,122 4,156 -3.5,156'),
+  abductors: definePanels('thigh', '-6.5,90 -3.5,10 6,10 14,40 21,85* 11,122 4,156 -3.5,156'),
   calves: definePanels('shank', '2.5,166* 9,104 19,104 29,168* 15,176', '2.5,194* 9,256 20,256 30.5,192* 15,184'),
 };
 
@@ -76,10 +76,11 @@ export function drawMuscles(
     const panels = PANELS_BY_MUSCLE[muscle];
     if (panels.segment !== segment || (isSecondary && dimming > 0)) return [];
     const paint = { fill: mixColors(color, PALETTE.farShorts, dimming * 0.28), opacity: isSecondary ? 0.8 : 1 };
-    const minimumArea = isSecondary || dimming > 0 ? MIN_MINOR_PANEL_AREA : MIN_PANEL_AREA;
+    const isOptional = isSecondary || dimming > 0;
+    const minimumArea = isOptional ? MIN_MINOR_PANEL_AREA : MIN_PANEL_AREA;
     const sides = (limb ? [limb.side] : SIDES).filter((side) => side === (workingSide ?? side));
     return sides
       .flatMap((side) => panels[side])
-      .map((patch) => ({ path: projectPatch(view, patch, AZIMUTH_SCALE), paint, minimumArea }));
+      .map((patch) => ({ path: projectPatch(view, patch, AZIMUTH_SCALE), paint, minimumArea, isOptional }));
   });
 }

@@ -1,5 +1,6 @@
 import { clamp } from 'es-toolkit/math';
 
+import { encloseSpheres, isNearBox, type BoundingBox } from '../geometry/bounding-box';
 import { cosDegrees, getItem, lerp, sampleRange, sinDegrees } from '../geometry/scalar';
 import { addScaled, dotVectors, subtractVectors, type Sphere, type Vector } from '../geometry/vector';
 import type { Profile } from './profile';
@@ -69,59 +70,51 @@ export function approximateVolume(volume: Volume): Sphere[] {
 /** A wider gap, in centimetres, may be reported as infinite. */
 const MAX_EXACT_GAP = 2;
 
-/** Returns a predicate that is false only for spheres further than `MAX_EXACT_GAP` from all of `spheres`. */
-function createProximityTest(spheres: Sphere[]): (sphere: Sphere) => boolean {
-  const measureBound = (axis: 0 | 1 | 2, sign: number) =>
-    spheres.reduce((bound, { center, radius }) => Math.max(bound, sign * center[axis] + radius), -Infinity) +
-    MAX_EXACT_GAP;
-  const [minX, minY, minZ] = [-measureBound(0, -1), -measureBound(1, -1), -measureBound(2, -1)];
-  const [maxX, maxY, maxZ] = [measureBound(0, 1), measureBound(1, 1), measureBound(2, 1)];
-  return ({ center, radius }) =>
-    center[0] + radius > minX &&
-    center[0] - radius < maxX &&
-    center[1] + radius > minY &&
-    center[1] - radius < maxY &&
-    center[2] + radius > minZ &&
-    center[2] - radius < maxZ;
+export interface Collider {
+  /** `measureGap` is infinite outside this box. */
+  bounds: BoundingBox;
+  /** Approximates the gap between a sphere and the volume; it is negative for an overlap. */
+  measureGap: (sphere: Sphere) => number;
 }
 
-/** Returns a function that approximates the gap between a sphere and `volume`; it is negative for an overlap. */
-export function createGapFunction(volume: Volume): (sphere: Sphere) => number {
+export function createCollider(volume: Volume): Collider {
   const rings = volume.profile.meshStations.map((station) => {
     const { center, axis, anterior, lateral } = volume.getSection(station);
     const radii = volume.profile.getRadii(station);
     return { center, axis, anterior, lateral, radii, radius: Math.max(radii[0], radii[1], radii[2], radii[3]) };
   });
-  const isNear = createProximityTest(rings);
-  return (sphere) => {
-    if (!isNear(sphere)) return Infinity;
-    const { center, radius } = sphere;
-    // The surface profile in the half-plane through `center`, with `center` as the origin.
-    const outline = rings.map((ring) => {
+  const bounds = encloseSpheres(rings, MAX_EXACT_GAP);
+  const measureGap = ({ center, radius }: Sphere): number => {
+    if (!isNearBox(bounds, center, center, radius)) return Infinity;
+    // Follows the surface profile in the half-plane through `center`, with `center` as the origin.
+    let [previousAxial, previousRadial, squaredDistance, isInside] = [NaN, NaN, Infinity, false];
+    for (const ring of rings) {
       const offset = subtractVectors(center, ring.center);
       const sagittal = dotVectors(offset, ring.anterior) || 1e-6;
       const frontal = dotVectors(offset, ring.lateral);
-      const relative = Math.hypot(
-        sagittal / ring.radii[sagittal > 0 ? 0 : 1],
-        frontal / ring.radii[frontal > 0 ? 2 : 3],
+      const relative = Math.sqrt(
+        (sagittal / ring.radii[sagittal > 0 ? 0 : 1]) ** 2 + (frontal / ring.radii[frontal > 0 ? 2 : 3]) ** 2,
       );
-      return { axial: dotVectors(offset, ring.axis), radial: Math.hypot(sagittal, frontal) * (1 - 1 / relative) };
-    });
-    let distance = Infinity;
-    let isInside = false;
-    for (let index = 1; index < outline.length; index++) {
-      const from = getItem(outline, index - 1);
-      const to = getItem(outline, index);
-      const axialStep = to.axial - from.axial;
-      const radialStep = to.radial - from.radial;
-      const nearest = clamp(
-        -(from.axial * axialStep + from.radial * radialStep) / (axialStep ** 2 + radialStep ** 2 || 1),
-        0,
-        1,
-      );
-      distance = Math.min(distance, Math.hypot(from.axial + axialStep * nearest, from.radial + radialStep * nearest));
-      isInside ||= from.axial >= 0 && to.axial < 0 && lerp(from.radial, to.radial, -from.axial / axialStep) < 0;
+      const axial = dotVectors(offset, ring.axis);
+      const radial = Math.sqrt(sagittal ** 2 + frontal ** 2) * (1 - 1 / relative);
+      if (ring !== rings[0]) {
+        const axialStep = previousAxial - axial;
+        const radialStep = previousRadial - radial;
+        const nearest = clamp(
+          -(axial * axialStep + radial * radialStep) / (axialStep ** 2 + radialStep ** 2 || 1),
+          0,
+          1,
+        );
+        squaredDistance = Math.min(
+          squaredDistance,
+          (axial + axialStep * nearest) ** 2 + (radial + radialStep * nearest) ** 2,
+        );
+        isInside ||= previousAxial >= 0 && axial < 0 && lerp(radial, previousRadial, -axial / axialStep) < 0;
+      }
+      previousAxial = axial;
+      previousRadial = radial;
     }
-    return (isInside ? -distance : distance) - radius;
+    return Math.sqrt(squaredDistance) * (isInside ? -1 : 1) - radius;
   };
+  return { bounds, measureGap };
 }

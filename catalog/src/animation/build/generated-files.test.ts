@@ -27,7 +27,8 @@ function readAnimation({ exercise, variant }: Clip, extension: 'json' | 'lottie'
 // The subset of the format that both lottie-ios and lottie-android parse. Any other key fails the test.
 const number = z.number();
 const pair = z.tuple([number, number]);
-const handle = z.strictObject({ x: number.min(0).max(1), y: number.min(0).max(1) });
+// lottie-android clamps a handle to these ranges.
+const handle = z.strictObject({ x: number.min(0).max(1), y: number.min(-100).max(100) });
 const createConstantSchema = (value: z.ZodType) => z.strictObject({ a: z.literal(0), k: value });
 
 /** Replaces every number by 0, so that values with equal vertex counts compare equal. */
@@ -62,8 +63,14 @@ const position = z.union([
 const shapeLayer = z.strictObject({
   ...layerFields,
   ty: z.literal(4),
+  parent: number.optional(),
   ks: z.strictObject({ o: scalar, p: position, r: scalar, s: createPropertySchema(triple, triple).optional() }),
   shapes: z.array(z.strictObject({ ty: z.literal('gr'), it: z.array(groupItem) })).min(1),
+});
+const nullLayer = z.strictObject({
+  ...layerFields,
+  ty: z.literal(3),
+  ks: z.strictObject({ o: scalar, p: position, r: scalar }),
 });
 const timelineLayer = z.strictObject({
   ...layerFields,
@@ -82,7 +89,9 @@ const lottieSchema = z.strictObject({
   w: number,
   h: number,
   meta: z.strictObject({ viewport: z.record(z.string(), number) }),
-  assets: z.tuple([z.strictObject({ id: z.literal('motion'), layers: z.array(shapeLayer) })]),
+  assets: z.tuple([
+    z.strictObject({ id: z.literal('motion'), layers: z.array(z.discriminatedUnion('ty', [shapeLayer, nullLayer])) }),
+  ]),
   layers: z.tuple([timelineLayer]),
 });
 

@@ -21,6 +21,7 @@ const PROGRESS_VALUES_BY_TEMPO: Partial<Record<Tempo, number[]>> = {
   alternating: [0, 0.5, 1, -1],
   cyclic: [0, 0.15, 0.35, 0.5],
   sequence: [0, 0.25, 0.4, 0.65],
+  long_sequence: [0, 0.2, 0.375, 0.625],
 };
 const LABEL_SUFFIXES: Record<AnimationVariant, string> = {
   animation: '',

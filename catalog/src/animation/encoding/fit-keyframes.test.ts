@@ -18,6 +18,14 @@ describe('fitKeyframes', () => {
     ).toHaveLength(2);
   });
 
+  it('fits a turning point with a negative handle of one decimal, which dotlottie-web caches correctly', () => {
+    const keyframes = fitKeyframes(
+      sampleRange(0, 1, 21).map((t) => [20 * t * t - 9.3 * t]),
+      1,
+    );
+    expect(keyframes.map(({ easing }) => easing?.[0])).toEqual([-0.3, undefined]);
+  });
+
   it('reproduces every sample within tolerance', () => {
     fc.assert(
       fc.property(fc.array(fc.integer({ min: -20, max: 40 }), { minLength: 2, maxLength: 25 }), (steps) => {

@@ -1,4 +1,3 @@
-import { minBy } from 'es-toolkit/array';
 import { round } from 'es-toolkit/math';
 
 import { measurePointLength, subtractPoints, type Point } from '../geometry/point';
@@ -6,18 +5,12 @@ import { cosDegrees, getItem, measureRange, RADIANS_PER_DEGREE, sinDegrees, wrap
 import type { Bounds } from '../scene/bounds';
 import type { SceneLayer } from '../scene/build-scene';
 import type { Drawing, Shape } from '../scene/drawing';
-import { encodeProperty } from './lottie-property';
+import { encodeProperty, selectShortestEncoding } from './lottie-property';
 import { encodeGroups, FULL_OPACITY } from './lottie-shapes';
 
 export const CANVAS_SIZE = 1000;
-/** In pixels: positions along each axis, and rotation at the vertex farthest from the origin. */
-const TOLERANCES = { position: 0.9, trunkPosition: 2, rotation: 2 };
-/** These parts overlap their neighbours widely, which hides a position error. */
-const TRUNK_PART_NAMES = ['head', 'torso', 'pelvis', 'glutes'];
-
-function selectShortestEncoding<Value>(first: Value, ...others: Value[]): Value {
-  return minBy([first, ...others], (value) => JSON.stringify(value).length);
-}
+/** `rotation` is in pixels, at the vertex farthest from the origin. */
+const TOLERANCES = { rotation: 2, stretchPercent: 0.7 };
 
 /** Returns the shapes in the pixels of the drawing's own frame, whose x axis is scaled by `stretch`. */
 function localizeShapes({ shapes, origin, rotation }: Drawing, pixelsPerCm: number, stretch = 1): Shape[] {
@@ -34,32 +27,12 @@ function localizeShapes({ shapes, origin, rotation }: Drawing, pixelsPerCm: numb
   });
 }
 
-/** A curved path needs fewer keyframes with separate x and y channels, and a straight one with a joint channel. */
-function encodePosition(samples: Drawing[], firstFrame: number, viewport: Bounds, pixelsPerCm: number) {
-  const positions = samples.map(({ origin: [x, y] }) => [
-    (x - viewport.left) * pixelsPerCm,
-    (y - viewport.top) * pixelsPerCm,
-  ]);
-  const tolerance = TOLERANCES[TRUNK_PART_NAMES.includes(getItem(samples, 0).name) ? 'trunkPosition' : 'position'];
-  const encodeAxis = (axis: number) =>
-    encodeProperty(
-      positions.map((position) => [getItem(position, axis)]),
-      firstFrame,
-      tolerance,
-      (value) => round(getItem(value, 0), 1),
-    );
-  const joint = encodeProperty(positions, firstFrame, tolerance, (value) =>
-    value.map((coordinate) => round(coordinate, 1)),
-  );
-  return selectShortestEncoding<object>(joint, { s: true, x: encodeAxis(0), y: encodeAxis(1) });
-}
-
 function encodeRotation(samples: Drawing[], firstFrame: number, pixelsPerCm: number) {
   const { shapes, origin, rotation: firstRotation } = getItem(samples, 0);
   const distances = shapes.flatMap(({ path }) =>
     path.vertices.map(({ point }) => measurePointLength(subtractPoints(point, origin))),
   );
-  const tolerance = TOLERANCES.rotation / (Math.max(20, ...distances) * pixelsPerCm * RADIANS_PER_DEGREE);
+  const tolerance = TOLERANCES.rotation / (Math.max(10, ...distances) * pixelsPerCm * RADIANS_PER_DEGREE);
   let unwrapped = firstRotation;
   const angles = samples.map(({ rotation }) => [(unwrapped += wrapDegrees(rotation - unwrapped))]);
   return encodeProperty(angles, firstFrame, tolerance, (value) => round(getItem(value, 0), 1));
@@ -76,6 +49,7 @@ function measureStretches(localSamples: Shape[][]): number[] {
 /** Encodes a shape layer whose frame numbers are sample indices. `toleranceScale` loosens the fit of closed paths. */
 export function encodeShapeLayer(
   { samples: allSamples, from, to }: SceneLayer,
+  position: object,
   viewport: Bounds,
   toleranceScale: number,
 ) {
@@ -92,7 +66,7 @@ export function encodeShapeLayer(
     st: 0,
     ks: {
       o: FULL_OPACITY,
-      p: encodePosition(samples, from, viewport, pixelsPerCm),
+      p: position,
       r: encodeRotation(samples, from, pixelsPerCm),
     },
     shapes: encodeGroups(localSamples, from, pixelsPerCm, toleranceScale),
@@ -104,7 +78,7 @@ export function encodeShapeLayer(
   const scale = encodeProperty(
     stretches.map((stretch) => [100 * stretch]),
     from,
-    0.7,
+    TOLERANCES.stretchPercent * toleranceScale,
     (value) => [round(getItem(value, 0), 1), 100, 100],
   );
   const stretchedSamples = samples.map((drawing, index) => localizeShapes(drawing, pixelsPerCm, stretches[index]));

@@ -53,7 +53,11 @@ function encodePath(values: number[], isClosed: boolean) {
     2,
   );
   const selectPairs = (offset: number) => pairs.filter((_pair, index) => index % 3 === offset);
-  return { c: isClosed, v: selectPairs(0), i: selectPairs(1), o: selectPairs(2) };
+  const points = selectPairs(0);
+  // Players differ in whether they draw the round caps of a stroke without length, such as a tube seen end-on.
+  if (!isClosed && points.every((point) => isEqual(point, points[0])))
+    points[0] = getItem(points, 0).map((value, axis) => value + axis);
+  return { c: isClosed, v: points, i: selectPairs(1), o: selectPairs(2) };
 }
 
 /**

@@ -4,9 +4,10 @@ import { strToU8, zipSync } from 'fflate';
 
 import { countLoopFrames, FRAMES_PER_SECOND, isPeriodicTempo, type Tempo } from '../../exercises/phase-timeline';
 import { findSampleIndex, listTimelineKeyframes } from '../motion/timeline';
-import type { Scene } from '../scene/build-scene';
+import type { Scene, SceneLayer } from '../scene/build-scene';
 import { LINEAR_EASING, type Easing } from './fit-keyframes';
 import { CANVAS_SIZE, encodeShapeLayer } from './lottie-layer';
+import { encodePositions } from './lottie-positions';
 import { encodeKeyframe } from './lottie-property';
 import { FULL_OPACITY } from './lottie-shapes';
 import { mergeLayers } from './merge-layers';
@@ -21,6 +22,7 @@ const QUALITY_STEPS = [
   { toleranceScale: 1.8, maxBytes: MAX_FILE_BYTES },
   { toleranceScale: 2.6, maxBytes: MAX_FILE_BYTES },
   { toleranceScale: 4.4, maxBytes: MAX_FILE_BYTES },
+  { toleranceScale: 4.4, maxBytes: MAX_FILE_BYTES, omitsOptionalShapes: true },
 ];
 
 const MOTION_ASSET_ID = 'motion';
@@ -35,7 +37,7 @@ function encodeTimelineLayer(tempo: Tempo) {
   const keyframes = listTimelineKeyframes(tempo).map(({ frame, progress }) =>
     encodeKeyframe(
       frame,
-      round(findSampleIndex(tempo, progress) / FRAMES_PER_SECOND, 5),
+      round(findSampleIndex(tempo, progress) / FRAMES_PER_SECOND, 9),
       frame < frameCount ? easing : undefined,
     ),
   );
@@ -54,14 +56,23 @@ function encodeTimelineLayer(tempo: Tempo) {
   };
 }
 
+function omitOptionalShapes(layer: SceneLayer): SceneLayer {
+  const samples = layer.samples.map((drawing) => ({
+    ...drawing,
+    shapes: drawing.shapes.filter(({ isOptional }) => !isOptional),
+  }));
+  return { ...layer, samples };
+}
+
 /** Returns the Lottie JSON of one loop. */
 export function encodeLottie({ layers, viewport }: Scene, tempo: Tempo): string {
-  const frontToBack = mergeLayers(layers).reverse();
+  const { positionedLayers, nullLayers } = encodePositions(mergeLayers(layers).reverse(), viewport);
   let json = '';
-  for (const { toleranceScale, maxBytes } of QUALITY_STEPS) {
-    const shapeLayers = frontToBack.map((layer, index) => ({
-      ...encodeShapeLayer(layer, viewport, toleranceScale),
+  for (const { toleranceScale, maxBytes, omitsOptionalShapes } of QUALITY_STEPS) {
+    const shapeLayers = positionedLayers.map(({ layer, position, parent }, index) => ({
+      ...encodeShapeLayer(omitsOptionalShapes ? omitOptionalShapes(layer) : layer, position, viewport, toleranceScale),
       ind: index + 1,
+      parent,
     }));
     json = JSON.stringify({
       v: '5.7.0',
@@ -72,7 +83,7 @@ export function encodeLottie({ layers, viewport }: Scene, tempo: Tempo): string 
       h: CANVAS_SIZE,
       // Players ignore `meta`. The viewport relates canvas pixels to the solver's centimetres.
       meta: { viewport: mapValues(viewport, (value) => round(value, 2)) },
-      assets: [{ id: MOTION_ASSET_ID, layers: shapeLayers }],
+      assets: [{ id: MOTION_ASSET_ID, layers: [...shapeLayers, ...nullLayers] }],
       layers: [encodeTimelineLayer(tempo)],
     });
     if (json.length <= maxBytes) break;

@@ -2,10 +2,12 @@ import { createVolume, type Segment } from '../body/body-volumes';
 import { locateSurfacePoint } from '../body/volume';
 import { transformPoint } from '../geometry/frame';
 import {
+  addScaled,
   addVectors,
-  getDirection,
+  crossVectors,
+  dotVectors,
   lerpVectors,
-  rejectAxis,
+  scaleVector,
   subtractVectors,
   ZERO,
   type Vector,
@@ -86,12 +88,14 @@ export function alignAnchor(anchor: Anchor, coordinates: { x?: number; y?: numbe
   };
 }
 
-/** Returns the point nearest to `estimate` that is equally far from the first and last position of `anchor`. */
-export function findPivot(anchor: Anchor, estimate: Vector): Anchor {
+/** Returns the centre of the circle through the first, middle and last position of `anchor`. */
+export function findPivot(anchor: Anchor): Anchor {
   return (context) => {
-    const start = resolveAnchor(freezeAnchor(anchor, 0), context);
-    const end = resolveAnchor(freezeAnchor(anchor, 1), context);
-    const middle = lerpVectors(start, end, 0.5);
-    return addVectors(middle, rejectAxis(subtractVectors(estimate, middle), getDirection(start, end)));
+    const middle = resolveAnchor(freezeAnchor(anchor, 0.5), context);
+    const toStart = subtractVectors(resolveAnchor(freezeAnchor(anchor, 0), context), middle);
+    const toEnd = subtractVectors(resolveAnchor(freezeAnchor(anchor, 1), context), middle);
+    const normal = crossVectors(toStart, toEnd);
+    const tangent = addScaled(scaleVector(toEnd, dotVectors(toStart, toStart)), toStart, -dotVectors(toEnd, toEnd));
+    return addScaled(middle, crossVectors(tangent, normal), 0.5 / dotVectors(normal, normal));
   };
 }

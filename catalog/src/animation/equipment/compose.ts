@@ -1,5 +1,5 @@
 import { SIDES, SIGN_BY_SIDE, type Side } from '../solver/skeleton';
-import { getKeyContext, type Prop } from './prop';
+import { getKeyContext, type Prop, type PropContext, type PropPart } from './prop';
 
 export function combineProps(...props: Prop[]): Prop {
   return (context) => props.flatMap((prop) => prop(context));
@@ -12,5 +12,11 @@ export function mirrorProps(createProps: (side: Side, sign: number) => Prop[]): 
 
 /** Keeps `prop` as it is at `progress`. */
 export function freezeProp(prop: Prop, progress: 0 | 0.5 | 1 = 0): Prop {
-  return (context) => prop(getKeyContext(context, progress));
+  // The stages of one shot share their `keyBodies` and camera.
+  const partsByKeyBodies = new WeakMap<PropContext['keyBodies'], PropPart[]>();
+  return (context) => {
+    const parts = partsByKeyBodies.get(context.keyBodies) ?? prop(getKeyContext(context, progress));
+    partsByKeyBodies.set(context.keyBodies, parts);
+    return parts;
+  };
 }

@@ -1,4 +1,4 @@
-import { addVectors, addScaled, rotateVector, scaleVector, X_AXIS, Y_AXIS, Z_AXIS, ZERO, type Vector } from './vector';
+import { rotateVector, X_AXIS, Y_AXIS, Z_AXIS, ZERO, type Vector } from './vector';
 
 /** An orthonormal coordinate frame. */
 export interface Frame {
@@ -10,16 +10,20 @@ export interface Frame {
 
 export const WORLD_FRAME: Frame = { origin: ZERO, forward: X_AXIS, up: Y_AXIS, right: Z_AXIS };
 
-export function transformDirection(frame: Frame, [x, y, z]: Vector): Vector {
-  return addScaled(addScaled(scaleVector(frame.forward, x), frame.up, y), frame.right, z);
+function offsetInFrame({ forward, up, right }: Frame, origin: Vector, offset: Vector): Vector {
+  return [
+    origin[0] + forward[0] * offset[0] + up[0] * offset[1] + right[0] * offset[2],
+    origin[1] + forward[1] * offset[0] + up[1] * offset[1] + right[1] * offset[2],
+    origin[2] + forward[2] * offset[0] + up[2] * offset[1] + right[2] * offset[2],
+  ];
 }
 
-export function transformPoint(frame: Frame, point: Vector): Vector {
-  return addVectors(frame.origin, transformDirection(frame, point));
-}
+export const transformDirection = (frame: Frame, direction: Vector): Vector => offsetInFrame(frame, ZERO, direction);
+
+export const transformPoint = (frame: Frame, point: Vector): Vector => offsetInFrame(frame, frame.origin, point);
 
 export function translateFrame(frame: Frame, localOffset: Vector): Frame {
-  return { ...frame, origin: transformPoint(frame, localOffset) };
+  return { origin: transformPoint(frame, localOffset), forward: frame.forward, up: frame.up, right: frame.right };
 }
 
 function rotateFrame(frame: Frame, axis: Vector, degrees: number): Frame {

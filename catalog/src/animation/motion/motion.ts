@@ -19,6 +19,7 @@ export type Lean =
   /** Keeps the grip over mid-foot. */
   | 'balance'
   | { shoulderX: Track }
+  | { gripX: Track }
   | { shoulderHeight: Track; facing: 'down' | 'up' };
 
 interface LegTarget {
@@ -61,6 +62,8 @@ interface ArmOptions {
   protraction?: Track;
   /** Upward shift of the shoulder, in centimetres. */
   shrug?: Track;
+  /** The shoulder blade stays set, and does not follow an arm that rises overhead. */
+  isShoulderFixed?: boolean;
   /** Forearm rotation: 0 neutral, 90 underhand, -90 overhand. */
   supination?: Track;
   /** Direction of the thumb end of a held handle, in chest axes. Replaces `supination`. */
@@ -83,6 +86,8 @@ export interface GrippingArm extends ArmOptions, ElbowOptions {
   space: 'world' | 'shoulders' | 'chest' | 'pelvis';
   /** Corrects the target's distance, but not the grip width, so that the arm is straight at that point. */
   straight?: 'start' | 'end' | 'always';
+  /** Bends an overhand grip further in the direction of elbow flexion, as under a bar on the shoulders. */
+  wristExtension?: Track;
 }
 
 /** A straight arm that hangs to a world x and z. */

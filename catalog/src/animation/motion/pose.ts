@@ -3,16 +3,8 @@ import type { Muscle } from '@ironweek/core/exercises/taxonomy';
 import type { Anchor } from '../equipment/anchors';
 import type { Prop } from '../equipment/prop';
 import type { CameraAngles } from '../geometry/camera';
-import type { JointName } from '../solver/joint-angles';
 import type { Side } from '../solver/skeleton';
 import type { Motion } from './motion';
-
-/** Raises the limit of one joint for a movement that cannot be done within it. */
-export interface JointAllowance {
-  joint: JointName;
-  maxDegrees: number;
-  reason: string;
-}
 
 /** Everything that one animation file shows. */
 export interface Shot extends Motion {
@@ -24,11 +16,8 @@ export interface Shot extends Motion {
   layerOrder?: readonly (readonly [front: string, back: string])[];
   /** Limits the muscle highlights of a one-sided exercise to that side. */
   workingSide?: Side;
-  /** Permits frames without support, as in a jump. */
+  /** The motion has a flight phase, so only part of it has support. */
   isAirborne?: boolean;
-  /** Exempts a barbell squat or hinge from the bar-over-mid-foot invariant, as a good morning needs. */
-  isBarOffBalance?: boolean;
-  jointAllowance?: JointAllowance;
 }
 
 export interface Mistake extends Partial<Shot> {

@@ -72,7 +72,7 @@ function createDeclineBench(): Prop {
 /** A lever with a back pad and two handles, which pivots beside the waist. */
 function createCrunchMachine(): Prop {
   const leverEnd = createTrunkAnchor('chest', [-20, 0, -42]);
-  const pivot = findPivot(leverEnd, [0, 86, -42]);
+  const pivot = findPivot(leverEnd);
   return combineProps(
     createInclineBench({ backLength: 24, seatLength: 44 }),
     createBodyPad({ segment: 'torso', face: 'back', stations: [34, 52], isMoving: true }),
@@ -120,6 +120,16 @@ function createCaptainsChair(padHeight: number): Prop {
     ]),
   );
 }
+
+const captainsChairKneeRaise = {
+  ...hangingKneeRaise,
+  root: { shoulders: [0, 166, 0] },
+  lean: [0, -6, -26],
+  spine: { flexion: [0, 6, 26] },
+  legs: { ...hangingKneeRaise.legs, hip: [2, 56, 86] },
+  arms: { upperArm: [0, -1, 0.2], forearm: [1, 0, 0], space: 'shoulders' },
+  equipment: [createCaptainsChair(131.6)],
+} satisfies Pose;
 
 export const poses: PoseTable = {
   crunch,
@@ -183,14 +193,11 @@ export const poses: PoseTable = {
     legs: { ...hangingKneeRaise.legs, hip: [2, 44, 64], knee: 6 },
     thumbnailProgress: 0.9,
   },
-  'captains-chair-knee-raise': {
-    ...hangingKneeRaise,
-    root: { shoulders: [0, 166, 0] },
-    lean: [0, -6, -26],
-    spine: { flexion: [0, 6, 26] },
-    legs: { ...hangingKneeRaise.legs, hip: [2, 56, 86] },
-    arms: { upperArm: [0, -1, 0.2], forearm: [1, 0, 0], space: 'shoulders' },
-    equipment: [createCaptainsChair(131.6)],
+  'captains-chair-knee-raise': captainsChairKneeRaise,
+  'captains-chair-leg-raise': {
+    ...captainsChairKneeRaise,
+    legs: { ...hangingKneeRaise.legs, hip: [2, 44, 70], knee: 6 },
+    thumbnailProgress: 0.9,
   },
   'russian-twist': {
     camera: [48, 18],

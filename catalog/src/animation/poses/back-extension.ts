@@ -1,4 +1,4 @@
-import { alignAnchor, createJointAnchor, createSurfaceAnchor, freezeAnchor } from '../equipment/anchors';
+import { alignAnchor, createSurfaceAnchor, findPivot, freezeAnchor } from '../equipment/anchors';
 import { createBodyPad, createSeat } from '../equipment/benches';
 import { createWeightStack } from '../equipment/cable-tower';
 import { freezeProp } from '../equipment/compose';
@@ -16,7 +16,8 @@ import { ARMS_CROSSED, PRONE_ON_FLOOR } from '../motion/presets';
 
 const ankleRoller = freezeAnchor(createSurfaceAnchor({ segment: 'shank', station: 33, face: 'back' }, ROLLER_RADIUS));
 const backRoller = createSurfaceAnchor({ segment: 'torso', station: 42, face: 'back' }, ROLLER_RADIUS);
-const hipPivot = alignAnchor(freezeAnchor(createJointAnchor('hip')), { z: -28 });
+const leverEnd = alignAnchor(backRoller, { z: -28 });
+const hipPivot = findPivot(leverEnd);
 
 export const poses: PoseTable = {
   'back-extension': {
@@ -53,7 +54,7 @@ export const poses: PoseTable = {
         [78, 21, 0],
       ]),
       createRoller(backRoller, { length: 52 }),
-      createLever(hipPivot, alignAnchor(backRoller, { z: -28 })),
+      createLever(hipPivot, leverEnd),
       createPost(alignAnchor(hipPivot, { z: -32 }), [14, 0, 0]),
       createWeightStack({ position: [-30, -58], height: 125 }),
     ],

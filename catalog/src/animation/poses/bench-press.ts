@@ -1,6 +1,8 @@
 import { createJointAnchor, createSurfaceAnchor, createTrunkAnchor } from '../equipment/anchors';
 import { BAR_END, createBarbell } from '../equipment/bars';
 import { createInclineBench, createLyingBench } from '../equipment/benches';
+import { createCableTower } from '../equipment/cable-tower';
+import { mirrorProps } from '../equipment/compose';
 import { createDumbbells } from '../equipment/free-weights';
 import { createFrameTube, createPost, createRoller, ROLLER_RADIUS } from '../equipment/machine-parts';
 import type { Prop } from '../equipment/prop';
@@ -57,7 +59,7 @@ const machinePress = {
   ...SEATED,
   camera: [24, 8],
   lean: -10,
-  arms: { grip: moveAlongArc(CHEST_PRESS_ARC), space: 'world', straight: 'end', elbowOut: 42, thumb: 'inward' },
+  arms: { grip: moveAlongArc(CHEST_PRESS_ARC), space: 'world', elbowOut: 42, thumb: 'inward' },
   equipment: [createInclineBench(), createLeverMachine(CHEST_PRESS_ARC, { halfWidth: 41, columnX: -50 })],
   thumbnailProgress: 0.9,
 } satisfies Pose;
@@ -91,9 +93,15 @@ export const poses: PoseTable = {
   },
   'close-grip-bench-press': {
     ...benchPress,
-    camera: [56, 28],
+    camera: [70, 28],
     arms: { ...benchPress.arms, grip: [[1, 13, 19], [60, 14], 21], elbowOut: 20 },
     traces: [],
+  },
+  'jm-press': {
+    ...benchPress,
+    arms: { elevation: [86, 55, 42], elbow: [5, 82, 132], isShoulderFixed: true, thumb: 'inward' },
+    equipment: [createLyingBench(), createBarbell({ plateRadius: 15 })],
+    thumbnailProgress: 1,
   },
   'decline-bench-press': {
     ...benchPress,
@@ -174,13 +182,24 @@ export const poses: PoseTable = {
   'smith-machine-incline-bench-press': {
     ...inclineBenchPress,
     camera: [60, 14],
-    arms: { ...benchPress.arms, grip: [11, [60, 10], 38] },
+    arms: { ...benchPress.arms, grip: [11, [60, 10], 38], straight: undefined },
     equipment: [createInclineBench(), createSmithMachine({ height: 175, plateRadius: 18 })],
     traces: [],
   },
+  'cable-incline-bench-press': {
+    ...dumbbellPress,
+    ...RECLINED,
+    camera: [68, 14],
+    equipment: [
+      createInclineBench(),
+      mirrorProps((side, sign) => [
+        createCableTower({ pulley: [-42, 14, 74 * sign], attachment: 'handle', side, height: 150 }),
+      ]),
+    ],
+  },
   'machine-incline-chest-press': {
     ...machinePress,
-    camera: [58, 8],
+    camera: [16, 6],
     lean: -28,
     thumbnailProgress: 0.1,
     arms: { ...machinePress.arms, grip: moveAlongArc(INCLINE_PRESS_ARC) },

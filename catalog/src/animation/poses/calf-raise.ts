@@ -14,11 +14,12 @@ import { createDumbbells, createPlate } from '../equipment/free-weights';
 import { createBox, createFrameTube, createLever, createRoller, ROLLER_RADIUS } from '../equipment/machine-parts';
 import type { Prop } from '../equipment/prop';
 import { createSmithMachine } from '../equipment/stations';
-import { addScaled, getDirection, X_AXIS, Z_AXIS } from '../geometry/vector';
+import { addScaled, getDirection, X_AXIS, Z_AXIS, type Vector } from '../geometry/vector';
 import type { Pose, PoseTable } from '../motion/pose';
 import { ARMS_AT_SIDES, BAR_ON_BACK, HIP_WIDTH_STANCE, STANDING } from '../motion/presets';
+import { moveThroughPoints, type VectorTrack } from '../motion/track';
 import { PALETTE } from '../scene/palette';
-import { createSeatedLegPress, IN_SEATED_LEG_PRESS } from './shared/leg-press-machines';
+import { createLegPress, IN_LEG_PRESS, LEG_PRESS_PLATFORM_PITCH } from './shared/leg-press-machines';
 
 const STEP_HEIGHT = 11;
 
@@ -77,6 +78,11 @@ function createSeatedCalfMachine(): Prop {
   );
 }
 
+/** The travel along a 45° rail that keeps the knees equally soft throughout a calf press. */
+function moveWithSled([x, y, z]: Vector): VectorTrack {
+  return moveThroughPoints(...[0, 4.6, 7.5].map((offset): Vector => [x + offset, y + offset, z]));
+}
+
 export const poses: PoseTable = {
   'machine-standing-calf-raise': {
     ...calfRaiseOnStep,
@@ -86,6 +92,7 @@ export const poses: PoseTable = {
   'smith-machine-calf-raise': {
     ...calfRaiseOnStep,
     camera: [-44, 6],
+    lean: { gripX: 5 },
     arms: BAR_ON_BACK,
     equipment: [createStep(0), createSmithMachine({ plateRadius: 18, height: 205 })],
   },
@@ -118,10 +125,10 @@ export const poses: PoseTable = {
     thumbnailProgress: 1,
   },
   'calf-press': {
-    ...IN_SEATED_LEG_PRESS,
+    ...IN_LEG_PRESS,
     camera: [0, 0],
-    legs: { ankle: [[81.2, 87.3, 91.3], 58, 12], footPitch: 90, plantarFlexion: [-18, 34] },
-    equipment: [createSeatedLegPress({ pitch: 90, centerOffset: 20, stackLift: 12 })],
+    legs: { ankle: moveWithSled([72.1, 80.4, 12]), footPitch: LEG_PRESS_PLATFORM_PITCH, plantarFlexion: [-16, 36] },
+    equipment: [createLegPress(moveWithSled([61.5, 111.5, 0]))],
     thumbnailProgress: 1,
   },
 };

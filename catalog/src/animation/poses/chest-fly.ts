@@ -7,8 +7,8 @@ import type { Pose, PoseTable } from '../motion/pose';
 import { SEATED, SUPINE_ON_BENCH } from '../motion/presets';
 import { moveThroughPoints } from '../motion/track';
 import { createBandFromBehind } from './shared/bands';
-import { createPecDeck } from './shared/upper-body-machines';
-import { createFlyArms, RECLINED, SPLIT_STANCE } from './shared/upper-body-postures';
+import { createPecDeck, createPecDeckArms } from './shared/upper-body-machines';
+import { createFlyArms, RECLINED, RIGHT_ARM_ONLY, SPLIT_STANCE } from './shared/upper-body-postures';
 
 const dumbbellFly = {
   ...SUPINE_ON_BENCH,
@@ -57,6 +57,21 @@ export const poses: PoseTable = {
     },
     equipment: [createCrossoverTowers(186)],
   },
+  'one-arm-cable-crossover': {
+    ...RIGHT_ARM_ONLY,
+    camera: [82, 5],
+    root: { shank: 9, thigh: 10 },
+    lean: 10,
+    legs: { sole: [0, 0, 24], toeOut: 12 },
+    arms: {
+      upperArm: moveThroughPoints([0, 0.05, 1], [0.45, -0.6, 0.66], [0.62, -0.74, -0.24]),
+      forearm: moveThroughPoints([0.38, 0.02, 0.92], [0.7, -0.64, 0.32], [0.6, -0.52, -0.6]),
+      space: 'shoulders',
+      supination: 45,
+    },
+    equipment: [createCableTower({ pulley: [-10, 186, 104], attachment: 'handle' })],
+    thumbnailProgress: 0.4,
+  },
   'low-cable-fly': {
     ...cableFly,
     camera: [80, 5],
@@ -71,9 +86,9 @@ export const poses: PoseTable = {
   },
   'machine-chest-fly': {
     ...SEATED,
-    camera: [76, 14],
+    camera: [88, 14],
     lean: -5,
-    arms: createFlyArms([90, 2], 22, 78),
+    arms: createPecDeckArms([90, 2], 22, -0.13),
     equipment: [createInclineBench(), createPecDeck(-42)],
     thumbnailProgress: 0.2,
   },

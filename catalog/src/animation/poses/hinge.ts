@@ -79,7 +79,14 @@ export const poses: PoseTable = {
     legs: { sole: [0, 0, 40], toeOut: 36, kneeOut: 42 },
     arms: { ...deadlift.arms, hang: [7.5, 18] },
   },
-  'trap-bar-deadlift': { ...neutralGripDeadlift, camera: [52, 14], equipment: [createTrapBar()] },
+  'trap-bar-deadlift': {
+    ...neutralGripDeadlift,
+    camera: [-48, 14],
+    root: { shank: [26, 5], thigh: [82, -1] },
+    lean: { shoulderX: [12.9, 12, 4.5] },
+    arms: { ...neutralGripDeadlift.arms, hang: [5.5, 31] },
+    equipment: [createTrapBar()],
+  },
   'deficit-deadlift': {
     ...deadlift,
     root: { shank: [16, 2, 0, -1], thigh: [76, 46, 22, 3] },
@@ -110,10 +117,10 @@ export const poses: PoseTable = {
   },
   'kettlebell-deadlift': {
     ...neutralGripDeadlift,
-    camera: [26, 5],
+    camera: [66, 5],
+    secondCamera: [0, 0],
     root: { shank: [15, 2], thigh: [66, 2] },
     lean: { shoulderX: [14, 13, 2] },
-    spine: { flexion: [-8, 0] },
     legs: { sole: [0, 0, 24], toeOut: 18 },
     arms: { hang: [[6, 10, 18], 4.5], protraction: 3, thumb: 'inward' },
     equipment: [createKettlebell('center')],
@@ -136,13 +143,11 @@ export const poses: PoseTable = {
   'barbell-good-morning': {
     ...hipHinge,
     camera: [0, 0],
-    root: { shank: [5, -3], thigh: [2, 32] },
-    lean: [5, 72],
-    neck: [-4, -14],
-    arms: BAR_ON_BACK,
+    root: { shank: [8, -9], thigh: [-2, 38] },
+    lean: 'balance',
+    neck: [-8, -16],
+    arms: { ...BAR_ON_BACK, grip: [-10.8, 0, 43], pole: [-0.5, -1, 0.1] },
     equipment: [createBarbell({ plateRadius: 17 })],
-    // The hips counterbalance a light bar that travels ahead of the feet.
-    isBarOffBalance: true,
   },
   'bodyweight-good-morning': hipHinge,
   'single-leg-romanian-deadlift': {

@@ -42,17 +42,17 @@ const gluteBridge = {
   thumbnailProgress: 1,
 } satisfies Pose;
 
-/** A roller across the hips, on a plate-loaded lever that pivots beyond the feet. */
+/** A roller across the hips, on a plate-loaded lever that pivots in line with the shoulders. */
 function createHipThrustMachine(): Prop {
   const roller = createTrunkAnchor('pelvis', [14.5, 8, 0]);
   const leverEnd = alignAnchor(roller, { z: -34 });
-  const pivot = findPivot(leverEnd, [128, 40, -34]);
+  const pivot = findPivot(leverEnd);
   return combineProps(
     thrustBench,
     createRoller(roller, { length: 50, radius: 4.5 }),
     createLever(pivot, leverEnd),
     createPlate({ center: offsetAnchor(leverEnd, [0, 0, -8]), axis: Z_AXIS, radius: 19, thickness: 7 }),
-    createFrameTube([pivot, alignAnchor(pivot, { y: FRAME_RADIUS }), [-11, FRAME_RADIUS, -34]], {
+    createFrameTube([pivot, alignAnchor(pivot, { y: FRAME_RADIUS }), [104, FRAME_RADIUS, -34]], {
       coveredBy: ['lever'],
     }),
   );
@@ -94,7 +94,9 @@ export const poses: PoseTable = {
   'machine-hip-thrust': {
     ...hipThrust,
     camera: [10, 8],
-    lean: [-62, -90],
+    root: { shoulders: [2, 50.8, 0] },
+    lean: [-56, -90],
+    legs: { ...hipThrust.legs, sole: [94, 0, 17] },
     arms: { grip: [15, 8, 29], space: 'pelvis', elbowOut: 50, thumb: 'inward' },
     equipment: [createHipThrustMachine()],
   },
@@ -132,16 +134,16 @@ export const poses: PoseTable = {
   },
   'machine-hip-abduction': {
     ...inThighMachine,
-    camera: [64, 20],
-    legs: { hip: 76, knee: 88, abduction: [0, 42] },
-    equipment: [createThighMachine('outside'), createWeightStack({ position: [-56, 40], height: 115 })],
-    thumbnailProgress: 0.6,
+    camera: [86, 32],
+    legs: { hip: 76, knee: 88, abduction: [0, 45] },
+    equipment: [createThighMachine('outside'), createWeightStack({ position: [-40, -74], height: 125 })],
+    thumbnailProgress: 0.8,
   },
   'machine-hip-adduction': {
     ...inThighMachine,
-    camera: [72, 20],
+    camera: [82, 26],
     legs: { hip: 76, knee: 88, abduction: [42, 3] },
-    equipment: [createThighMachine('inside'), createWeightStack({ position: [-30, -66], height: 125 })],
+    equipment: [createThighMachine('inside'), createWeightStack({ position: [-40, -74], height: 125 })],
     thumbnailProgress: 0.1,
   },
   'cable-hip-abduction': {
@@ -163,7 +165,7 @@ export const poses: PoseTable = {
     legs: { hip: 0, knee: 3, abduction: [3, 48] },
     leftLeg: { hip: 14, knee: 30, abduction: -7.5 },
     arms: { palm: [28, 0, -36], elbowToward: [20, 40, -10] },
-    leftArm: { grip: [0, 19.4, -73], space: 'world', elbowToward: [30, 7.2, -70], isHandOpen: true },
+    leftArm: { grip: [4, 5, -112], space: 'world', elbowToward: [0, 7, -80], isHandOpen: true },
     workingSide: 'right',
     thumbnailProgress: 1,
   },

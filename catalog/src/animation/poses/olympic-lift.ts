@@ -1,85 +1,276 @@
+import { mapValues } from 'es-toolkit/object';
+
 import { BAR_END, createBarbell } from '../equipment/bars';
+import { lerp } from '../geometry/scalar';
+import type { Vector } from '../geometry/vector';
 import type { Pose, PoseTable } from '../motion/pose';
-import type { Track } from '../motion/track';
-import { RACKED_BAR_ALLOWANCE } from './shared/lower-body-postures';
+import { ARMS_AT_SIDES } from '../motion/presets';
+import { Sampler } from '../solver/sampler';
+import { solveTrunk } from '../solver/solve-trunk';
 
-type LiftValues = [
-  floor: number,
-  shins: number,
-  knees: number,
-  hips: number,
-  extension: number,
-  highPull: number,
-  turnover: number,
-  reception: number,
-  finish: number,
-];
-
-/** Returns the keyframes of the pull, and of the lowering from the hips, which retraces it. */
-function createBodyTrack(...[floor, shins, knees, hips, extension, highPull, turnover, reception, finish]: LiftValues) {
-  const pull = { 0: floor, 0.075: shins, 0.15: knees, 0.2125: hips, 0.25: extension, 0.3: highPull, 0.35: turnover };
-  const lowering = { 0.6875: finish, 0.75: hips, 0.825: knees, 0.8625: shins, 0.9: floor, 1: floor };
-  return { ...pull, 0.4: reception, 0.5: finish, ...lowering };
+/** A key position of a lift. `barX` is a world coordinate, where mid-foot is 7. */
+interface LiftPosition {
+  shank: number;
+  thigh: number;
+  lean: number;
+  neck: number;
+  barX: number;
+  /** Height of the bar above the shoulders. */
+  barY: number;
+  pole: Vector;
+  heelRaise?: number;
+  shrug?: number;
+  /** How far the wrists and shoulders are into the front rack, in 0..1. */
+  rack?: number;
+  /** How far the feet are into the split of a jerk, in 0..1. */
+  split?: number;
 }
 
-/** The arms also bring the bar down to the hips, while the athlete stands still. */
-function createArmTrack(...values: LiftValues): Track {
-  const [, , , , extension, highPull, turnover] = values;
-  return { ...createBodyTrack(...values), 0.5875: turnover, 0.6375: highPull, 0.6875: extension };
+/** How far a racked bar is in front of the shoulder joints. */
+const RACKED_BAR_OFFSET = 9.6;
+
+function createLift(
+  gripZ: number,
+  options: Pick<Pose, 'thumbnailProgress' | 'traces'>,
+  positions: Record<number, LiftPosition>,
+): Pose {
+  const createTrack = (select: (position: LiftPosition) => number | undefined) =>
+    mapValues(positions, (position) => select(position) ?? 0);
+  const barX = createTrack((position) => position.barX);
+  const rack = createTrack((position) => position.rack);
+  const createLeg = (z: number, splitX: number, splitHeelRaise: number) =>
+    ({
+      sole: [createTrack(({ split = 0 }) => split * splitX), 0, z],
+      heelRaise: createTrack(({ heelRaise = 0, split = 0 }) => heelRaise + split * splitHeelRaise),
+      toeOut: 8,
+    }) as const;
+  const posture = {
+    root: { shank: createTrack(({ shank }) => shank), thigh: createTrack(({ thigh }) => thigh) },
+    lean: createTrack(({ lean }) => lean),
+    neck: createTrack(({ neck }) => neck),
+    legs: createLeg(14, 36, 0),
+    leftLeg: createLeg(-14, -50, 36),
+  };
+  const computeGripX = (progress: number): number => {
+    const sampler = new Sampler(progress, 1, true);
+    const [shoulderX] = solveTrunk({ ...posture, arms: ARMS_AT_SIDES }, sampler).chest.origin;
+    return lerp(sampler.getNumber(barX) - shoulderX, RACKED_BAR_OFFSET, sampler.getNumber(rack) ** 2);
+  };
+  return {
+    ...posture,
+    camera: [0, 0],
+    arms: {
+      grip: [computeGripX, createTrack(({ barY }) => barY), gripZ],
+      space: 'shoulders',
+      pole: [
+        createTrack(({ pole }) => pole[0]),
+        createTrack(({ pole }) => pole[1]),
+        createTrack(({ pole }) => pole[2]),
+      ],
+      shrug: createTrack(({ shrug }) => shrug),
+      thumb: 'inward',
+      ...(Object.values(rack).some(Boolean) && {
+        protraction: mapValues(rack, (fraction) => 4 * fraction),
+        wristExtension: mapValues(rack, (fraction) => 65 * fraction),
+      }),
+    },
+    equipment: [createBarbell()],
+    traces: [BAR_END],
+    ...options,
+  };
 }
 
-const powerClean = {
-  camera: [0, 0],
-  root: {
-    shank: createBodyTrack(14, 7, 2, 12, 0, 3, 14, 25, 2),
-    thigh: createBodyTrack(72, 59, 42, 22, 5, 12, 30, 42, 2),
+const CLEAN_GRIP_Z = 31;
+const SNATCH_GRIP_Z = 49;
+
+const ELBOWS_OUT: Vector = [-0.6, 0, 1];
+const UPRIGHT = { shank: 2, thigh: 2, heelRaise: 0, shrug: 0 };
+
+const CLEAN_PULL = { barY: -63.1, pole: ELBOWS_OUT };
+const RACKED = { barX: 7.5, barY: 5.8, pole: [1, -0.15, 0.1], rack: 1 } as const;
+
+const CLEAN = {
+  floor: { ...CLEAN_PULL, shank: 14, thigh: 72, neck: -22, lean: 62.5, barX: 8.4 },
+  knees: { ...CLEAN_PULL, shank: 2, thigh: 42, neck: -20, lean: 55, barX: 8.4 },
+  thighs: { ...CLEAN_PULL, shank: 11, thigh: 22, neck: -6, lean: 14, barX: 9.5 },
+  extension: {
+    shank: 0,
+    thigh: 5,
+    heelRaise: 26,
+    neck: 0,
+    lean: -7,
+    barX: 11.5,
+    barY: -57.5,
+    pole: ELBOWS_OUT,
+    shrug: 4,
   },
-  lean: createBodyTrack(62.5, 61, 55, 14, -6, -4, 3, 8, -2),
-  neck: createBodyTrack(-22, -22, -20, -6, 0, -5, -12, -14, -10),
-  legs: { sole: [0, 0, 13], toeOut: 10, heelRaise: createBodyTrack(0, 0, 0, 0, 26, 16, 0, 0, 0) },
-  arms: {
-    grip: [
-      createArmTrack(-5, -2.5, -4.5, 6, 18, 22, 19, 10.2, 9.4),
-      createArmTrack(-63.1, -63.1, -63.1, -63, -56.5, -23, -2, 4.2, 5.8),
-      31,
-    ],
-    space: 'shoulders',
-    pole: [
-      createArmTrack(-0.6, -0.6, -0.6, -0.6, -0.6, -0.6, 0.15, 1, 1),
-      createArmTrack(0, 0, 0, 0, 0, -0.1, -0.9, -0.35, -0.1),
-      createArmTrack(1, 1, 1, 1, 1, 1, 0.5, 0, 0),
-    ],
-    shrug: createBodyTrack(0, 0, 0, 0, 4, 3, 1, 0, 0),
-    protraction: createArmTrack(0, 0, 0, 0, 0, 0, 2, 4, 4),
-    thumb: 'inward',
+  highPull: {
+    shank: 7,
+    thigh: 16,
+    heelRaise: 16,
+    neck: -5,
+    lean: 0,
+    barX: 12.5,
+    barY: -26,
+    pole: ELBOWS_OUT,
+    shrug: 3,
   },
-  jointAllowance: RACKED_BAR_ALLOWANCE,
-  equipment: [createBarbell()],
-  traces: [BAR_END],
-  thumbnailProgress: 0.4,
-} satisfies Pose;
+  turnover: { shank: 17, thigh: 31, neck: -12, lean: 5, barX: 11, barY: -3, pole: [0.2, -0.9, 0.5], rack: 0.5 },
+  powerCatch: { ...RACKED, shank: 27, thigh: 41, neck: -14, lean: 8, barY: 5.2, pole: [1, -0.1, 0.1] },
+  squatCatch: { ...RACKED, shank: 36, thigh: 72, neck: -20, lean: 15, barY: 4.3, pole: [1, -0.1, 0.1] },
+  squat: { ...RACKED, shank: 40, thigh: 94, neck: -20, lean: 16, barY: 4.3, pole: [1, 0.25, 0.1] },
+  finish: { ...RACKED, ...UPRIGHT, neck: -10, lean: -2 },
+} satisfies Record<string, LiftPosition>;
+
+/** The bar on its way down, close to the body. */
+const LOWERING = {
+  face: { ...UPRIGHT, neck: -8, lean: -3, barX: 13, barY: 24, pole: [0.2, -1, 0.6] },
+  collarbones: { ...CLEAN.turnover, ...UPRIGHT, lean: -4, barX: 12.5 },
+  ribs: { ...CLEAN.highPull, ...UPRIGHT, lean: -3, barX: 13 },
+  hang: { ...CLEAN_PULL, ...UPRIGHT, shank: 5, thigh: 9, neck: -4, lean: 4, barX: 10.5 },
+} satisfies Record<string, LiftPosition>;
+
+const SNATCH_PULL = { barY: -56.6 };
+const OVERHEAD = { barX: 6.5, barY: 59.2, pole: [0.6, -0.5, 1] } as const;
+
+const SNATCH = {
+  floor: { ...CLEAN.floor, ...SNATCH_PULL, shank: 17, thigh: 80.8, neck: -24, lean: 62, barX: 9 },
+  knees: { ...CLEAN.knees, ...SNATCH_PULL, thigh: 48, lean: 57, barX: 9 },
+  hips: { ...CLEAN.thighs, ...SNATCH_PULL, shank: 12, lean: 15, barX: 8 },
+  extension: { ...CLEAN.extension, barY: -51 },
+  highPull: { ...CLEAN.highPull, lean: 0, barY: -16, pole: [-0.4, -0.4, 1] },
+  turnover: { shank: 17, thigh: 31, neck: -8, lean: 6, barX: 11.5, barY: 26, pole: [0.2, -1, 0.6] },
+  powerCatch: { ...OVERHEAD, shank: 27, thigh: 41, neck: -8, lean: 18 },
+  squatCatch: { ...OVERHEAD, shank: 36, thigh: 76, neck: -16, lean: 28 },
+  squat: { ...OVERHEAD, shank: 40, thigh: 94, neck: -18, lean: 28 },
+  finish: { ...OVERHEAD, shank: 4, thigh: 0, neck: -2, lean: 3 },
+} satisfies Record<string, LiftPosition>;
+
+const SNATCH_LOWERING = {
+  ribs: { ...LOWERING.ribs, barY: -16, pole: SNATCH.highPull.pole },
+  hang: { ...LOWERING.hang, ...SNATCH_PULL },
+} satisfies Record<string, LiftPosition>;
+
+const JERK_LOCKOUT = { neck: 2, lean: 2, barX: 6, barY: 66.2, pole: [0.4, 0, 1] } as const;
+
+const JERK = {
+  dip: { ...CLEAN.finish, shank: 25, thigh: 26 },
+  drive: { ...CLEAN.finish, shank: 1, thigh: 5, heelRaise: 18, neck: -14, lean: -3, barX: 8, barY: 8 },
+  face: { shank: 1, thigh: 26, neck: -14, lean: -4, barX: 8.5, barY: 30, pole: [1, -0.3, 0.6], split: 0.5 },
+  split: { ...JERK_LOCKOUT, shank: 0, thigh: 48, split: 1 },
+  finish: { ...JERK_LOCKOUT, shank: 4, thigh: 0 },
+} satisfies Record<string, LiftPosition>;
+
+/** A full lift pulls the athlete further under the bar than a power lift does. */
+const DEEP_TURNOVER = { shank: 27, thigh: 47, lean: 8 };
 
 export const poses: PoseTable = {
-  'power-clean': powerClean,
-  'power-snatch': {
-    ...powerClean,
-    root: {
-      shank: createBodyTrack(17, 8, 2, 12, 0, 3, 14, 25, 2),
-      thigh: createBodyTrack(80.8, 67, 48, 22, 5, 12, 30, 42, 2),
+  'power-clean': createLift(
+    CLEAN_GRIP_Z,
+    { thumbnailProgress: 0.4 },
+    {
+      0: CLEAN.floor,
+      0.1375: CLEAN.knees,
+      0.2: CLEAN.thighs,
+      0.2375: CLEAN.extension,
+      0.2875: CLEAN.highPull,
+      0.35: CLEAN.turnover,
+      0.4125: CLEAN.powerCatch,
+      0.5: CLEAN.finish,
+      0.575: LOWERING.collarbones,
+      0.65: LOWERING.ribs,
+      0.7125: LOWERING.hang,
+      0.8125: CLEAN.knees,
+      0.9: CLEAN.floor,
+      1: CLEAN.floor,
     },
-    lean: createBodyTrack(62, 61.5, 60, 16, -8, -6, 4, 16, 3),
-    neck: createBodyTrack(-24, -24, -22, -6, 0, -7, -8, -8, -2),
-    arms: {
-      grip: [
-        createArmTrack(-5, -0.5, -3.5, 3, 20, 24, 20, -1, 1),
-        createArmTrack(-56.6, -56.6, -56.6, -56.7, -49, -14, 26, 59.2, 59.2),
-        49,
-      ],
-      space: 'shoulders',
-      pole: [-0.4, createArmTrack(0, 0, 0, 0, 0, -0.4, -1, -1, -1), 1],
-      shrug: powerClean.arms.shrug,
-      thumb: 'inward',
+  ),
+  'power-snatch': createLift(
+    SNATCH_GRIP_Z,
+    { thumbnailProgress: 0.4 },
+    {
+      0: SNATCH.floor,
+      0.15: SNATCH.knees,
+      0.2125: SNATCH.hips,
+      0.25: SNATCH.extension,
+      0.3: SNATCH.highPull,
+      0.35: SNATCH.turnover,
+      0.4: SNATCH.powerCatch,
+      0.5: SNATCH.finish,
+      0.5875: LOWERING.face,
+      0.6375: SNATCH_LOWERING.ribs,
+      0.7125: SNATCH_LOWERING.hang,
+      0.8125: SNATCH.knees,
+      0.9: SNATCH.floor,
+      1: SNATCH.floor,
     },
-    jointAllowance: undefined,
-  },
+  ),
+  'barbell-clean': createLift(
+    CLEAN_GRIP_Z,
+    { thumbnailProgress: 0.45 },
+    {
+      0: CLEAN.floor,
+      0.125: CLEAN.knees,
+      0.1875: CLEAN.thighs,
+      0.225: CLEAN.extension,
+      0.275: CLEAN.highPull,
+      0.35: { ...CLEAN.turnover, ...DEEP_TURNOVER },
+      0.4: CLEAN.squatCatch,
+      0.45: CLEAN.squat,
+      0.575: CLEAN.powerCatch,
+      0.6875: CLEAN.finish,
+      0.75: LOWERING.collarbones,
+      0.8125: LOWERING.ribs,
+      0.8625: LOWERING.hang,
+      0.925: CLEAN.knees,
+      1: CLEAN.floor,
+    },
+  ),
+  'barbell-snatch': createLift(
+    SNATCH_GRIP_Z,
+    { thumbnailProgress: 0.45 },
+    {
+      0: SNATCH.floor,
+      0.1375: SNATCH.knees,
+      0.2: SNATCH.hips,
+      0.2375: SNATCH.extension,
+      0.2875: SNATCH.highPull,
+      0.3375: { ...SNATCH.turnover, ...DEEP_TURNOVER },
+      0.3875: SNATCH.squatCatch,
+      0.45: SNATCH.squat,
+      0.55: SNATCH.powerCatch,
+      0.65: SNATCH.finish,
+      0.7: SNATCH.finish,
+      0.75: LOWERING.face,
+      0.8: SNATCH_LOWERING.ribs,
+      0.8625: SNATCH_LOWERING.hang,
+      0.925: SNATCH.knees,
+      1: SNATCH.floor,
+    },
+  ),
+  // A bar path would exceed the size limit of the file.
+  'barbell-clean-and-jerk': createLift(
+    CLEAN_GRIP_Z,
+    { thumbnailProgress: 0.6125, traces: [] },
+    {
+      0: CLEAN.floor,
+      0.075: CLEAN.knees,
+      0.15: CLEAN.extension,
+      0.1875: CLEAN.highPull,
+      0.2625: { ...CLEAN.turnover, ...DEEP_TURNOVER },
+      0.3375: CLEAN.squat,
+      0.4375: CLEAN.finish,
+      0.4875: JERK.dip,
+      0.525: JERK.drive,
+      0.5625: JERK.face,
+      0.6125: JERK.split,
+      0.6875: JERK.finish,
+      0.7375: { ...LOWERING.face, pole: [0.6, -0.7, 0.6] },
+      0.775: { ...LOWERING.collarbones, pole: [0.1, -0.85, 0.6] },
+      0.8375: LOWERING.ribs,
+      0.8875: LOWERING.hang,
+      0.95: CLEAN.knees,
+      1: CLEAN.floor,
+    },
+  ),
 };

@@ -8,25 +8,24 @@ import type { Pose, PoseTable } from '../motion/pose';
 import { SEATED, STANDING } from '../motion/presets';
 import { evaluateTrack, moveThroughPoints, type Track, type VectorTrack } from '../motion/track';
 import { createBandUnderFeet } from './shared/bands';
-import { RACKED_BAR_ALLOWANCE } from './shared/lower-body-postures';
 import { createLeverMachine, moveAlongArc, type LeverArc } from './shared/upper-body-machines';
 import { LOWER_BACK_FAULT, RIGHT_ARM_ONLY, SPLIT_STANCE } from './shared/upper-body-postures';
 
 const barbellPress = {
   ...STANDING,
   camera: [68, 5],
-  lean: [-5, -6, 2],
+  root: { shank: [2, 2, 5], thigh: [2, 2, -1] },
+  lean: 'balance',
   neck: [-10, -12, 4],
   arms: {
-    grip: [{ 0: 11.5, 0.4: 13, 1: 0 }, [5, 66], 30],
+    grip: [{ 0: 12.2, 0.4: 13, 1: 0 }, [5, 66.2], 31.5],
     space: 'shoulders',
-    straight: 'end',
+    wristExtension: { 0: 18, 0.4: 0, 1: 0 },
     pole: moveThroughPoints([0.6, -1, 0.2], [0.55, -0.6, 0.8], [0.4, 0, 1]),
     thumb: 'inward',
   },
   equipment: [createBarbell({ plateRadius: 18 })],
   traces: [BAR_END],
-  jointAllowance: RACKED_BAR_ALLOWANCE,
 } satisfies Pose;
 
 const ON_UPRIGHT_BENCH = { ...SEATED, lean: -9, neck: -2 };
@@ -51,7 +50,8 @@ const seatedDumbbellPress = {
   equipment: [createInclineBench(), createDumbbells()],
 } satisfies Pose;
 
-const SHOULDER_PRESS_ARC: LeverArc = { axle: [-72, 128], start: [8, 110, 36], sweep: 40 };
+const SHOULDER_PRESS_ARC: LeverArc = { axle: [-72, 128], start: [8, 110, 36], sweep: 41.3 };
+const LANDMINE_ARC: LeverArc = { axle: [205, 5], start: [26.2, 139, 17], sweep: -14.9 };
 
 /** The progress of a push press at which the legs are straight and the arms take over. */
 const DRIVE_END = 0.3;
@@ -73,7 +73,7 @@ export const poses: PoseTable = {
       lean: [-5, -12],
       spine: { flexion: [0, -20, -24] },
       neck: [-10, 4],
-      arms: { ...barbellPress.arms, grip: [[11.5, 14], [5, 63], 29] },
+      arms: { ...barbellPress.arms, grip: [[12.2, 14], [5, 64.5], 31.5] },
     },
   },
   'barbell-seated-overhead-press': {
@@ -100,7 +100,6 @@ export const poses: PoseTable = {
     arms: {
       grip: moveAlongArc(SHOULDER_PRESS_ARC),
       space: 'world',
-      straight: 'end',
       pole: [0.6, -0.7, 0.7],
       thumb: 'inward',
     },
@@ -137,24 +136,25 @@ export const poses: PoseTable = {
     camera: [24, 5],
     lean: [7, 13],
     arms: {
-      grip: moveThroughPoints([26.2, 139, 18], [65, 180, 14]),
+      grip: moveAlongArc(LANDMINE_ARC),
       space: 'world',
-      straight: 'end',
       elbowOut: 10,
       protraction: [0, 3],
     },
-    equipment: [createLandmine({ pivot: [205, 5, 14], hold: createJointAnchor('grip', 'right'), plateOffset: -28 })],
+    equipment: [
+      createLandmine({ pivot: [...LANDMINE_ARC.axle, 17], hold: createJointAnchor('grip', 'right'), plateOffset: -28 }),
+    ],
   },
   'push-press': {
     ...barbellPress,
     camera: [0, 0],
-    root: { shank: { 0: 28, [DRIVE_END]: 4, 1: 4 }, thigh: { 0: 27, [DRIVE_END]: 0, 1: 0 } },
-    lean: [-2, -5, -5, 2],
+    root: { shank: { 0: 24, [DRIVE_END]: 2, 1: 5 }, thigh: { 0: 30, [DRIVE_END]: 2, 1: -1 } },
     neck: [-12, -12, -12, 4],
     arms: {
       ...barbellPress.arms,
       grip: delayUntilDriveEnd(barbellPress.arms.grip),
       pole: delayUntilDriveEnd(barbellPress.arms.pole),
+      wristExtension: { 0: 30, [DRIVE_END]: 30, 0.6: 0, 1: 0 },
     },
     thumbnailProgress: 0,
   },

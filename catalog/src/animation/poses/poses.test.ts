@@ -4,18 +4,19 @@ import { describe, expect, it } from 'vitest';
 import { CATALOG_EXERCISES } from '../../exercises/exercise-catalog';
 import { MOST_LOGGED_EXERCISE_IDS } from '../../exercises/popularity';
 import { createVolume } from '../body/body-volumes';
-import { createGapFunction } from '../body/volume';
+import { createCollider } from '../body/volume';
 import { loadPoses } from '../build/load-poses';
 import { BAR_RADIUS, getBarLine, PLATE_RADIUS } from '../equipment/bars';
 import { transformPoint } from '../geometry/frame';
+import { sampleRange } from '../geometry/scalar';
+import { measureAngle, measureDistance } from '../geometry/vector';
 import { listClips } from '../scene/clip';
 import { solveStages } from '../scene/stage';
+import { Sampler } from '../solver/sampler';
 import { SIDES } from '../solver/skeleton';
 import { findViolations } from '../validation/find-violations';
 import { listJointPositions } from '../validation/motion-invariants';
-
-/** Contacts are the slow check, so only the contact-sheet command samples them at every 1% of progress. */
-const CONTACT_SAMPLE_COUNT = 11;
+import { FRONT_RACK } from './shared/lower-body-postures';
 
 const entries = await loadPoses();
 
@@ -40,10 +41,8 @@ describe('catalog coverage', () => {
 });
 
 describe('every pose', () => {
-  const clips = entries.flatMap(listClips).filter(({ variant }) => variant !== 'secondAngleAnimation');
-
-  it.each(clips)('$exercise.id $variant satisfies the invariants', (clip) => {
-    expect(findViolations(clip, CONTACT_SAMPLE_COUNT)).toEqual([]);
+  it.each(entries.flatMap(listClips))('$exercise.id $variant satisfies the invariants', (clip) => {
+    expect(findViolations(clip)).toEqual([]);
   });
 
   it('differs from every other in motion or equipment', () => {
@@ -63,14 +62,19 @@ describe('every pose', () => {
 });
 
 describe('range of motion', () => {
-  it('squats until the hip is below the knee', () => {
-    const { thigh } = solveStage('barbell-back-squat', 1).body.right;
+  it.each([
+    ['barbell-back-squat', 1],
+    ['barbell-front-squat', 1],
+    ['barbell-clean', 0.45],
+    ['barbell-snatch', 0.45],
+  ])('squats in %s until the hip is below the knee', (exerciseId, progress) => {
+    const { thigh } = solveStage(exerciseId, progress).body.right;
     expect(thigh.start[1]).toBeLessThan(thigh.end[1]);
   });
 
   it('lowers the bench press to the chest', () => {
     const stage = solveStage('barbell-bench-press', 1);
-    const measureGap = createGapFunction(createVolume(stage.body, 'torso'));
+    const { measureGap } = createCollider(createVolume(stage.body, 'torso'));
     expect(Math.abs(measureGap({ center: getBarLine(stage).origin, radius: BAR_RADIUS }))).toBeLessThan(1);
   });
 
@@ -81,8 +85,25 @@ describe('range of motion', () => {
     'deficit-deadlift',
     'power-clean',
     'power-snatch',
+    'barbell-clean',
+    'barbell-clean-and-jerk',
+    'barbell-snatch',
   ])('starts %s with the plates on the floor', (exerciseId) => {
     expect(getBarLine(solveStage(exerciseId, 0)).origin[1]).toBeCloseTo(PLATE_RADIUS, 0);
+  });
+
+  it('keeps the handle of a swinging kettlebell above the knees', () => {
+    for (const progress of sampleRange(0, 1, 21)) {
+      const { hand, thigh } = solveStage('kettlebell-swing', progress).body.right;
+      expect(hand.end[1]).toBeGreaterThan(thigh.end[1]);
+    }
+  });
+
+  it('reaches the bar of a front rack with an extended wrist', () => {
+    const { chest, right } = solveStage('barbell-front-squat', 0).body;
+    const target = transformPoint(chest, new Sampler(0, 1, false).getVector(FRONT_RACK.grip));
+    expect(measureDistance(right.hand.end, target)).toBeLessThan(0.001);
+    expect(measureAngle(right.forearm.axis, right.hand.axis)).toBeCloseTo(65);
   });
 
   it('steps down from the box jump one foot at a time', () => {

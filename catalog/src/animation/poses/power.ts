@@ -41,12 +41,12 @@ function createBoxJumpLeg(z: number, liftOff: number, touchDown: number) {
 export const poses: PoseTable = {
   'kettlebell-swing': {
     camera: [0, 0],
-    root: { shank: [9, 2, 2, 2, 9], thigh: [40, 8, 2, 8, 40] },
-    lean: [66, 14, -2, 14, 66],
+    root: { shank: [8, 2, 2, 2, 8], thigh: [32, 6, 2, 6, 32] },
+    lean: [64, 8, -2, 8, 64],
     neck: [-18, 0, -18],
     legs: { sole: [0, 0, 27], toeOut: 16 },
     arms: {
-      elevation: [-30, 22, 84, 22, -30],
+      elevation: [-47, 26, 84, 26, -47],
       abduction: -13,
       elbow: 4,
       supination: -90,
@@ -81,7 +81,7 @@ export const poses: PoseTable = {
     root: {
       pelvis: [
         { 0: -16, 0.15: 12, 0.375: 39, 0.5: 58, 0.7: 16, 0.9: 2, 1: -16 },
-        { 0: 68, 0.15: 99, 0.275: 126, 0.375: 112, 0.5: 135.6, 0.7: 94, 0.9: 92, 1: 68 },
+        { 0: 68, 0.15: 97.5, 0.275: 125, 0.375: 112, 0.5: 135.6, 0.7: 94, 0.9: 92, 1: 68 },
         0,
       ],
     },

@@ -6,7 +6,7 @@ import { createBand } from '../equipment/machine-parts';
 import type { Pose, PoseTable } from '../motion/pose';
 import { PRONE_ON_FLOOR, SEATED, STANDING } from '../motion/presets';
 import { moveThroughPoints } from '../motion/track';
-import { createChestPad, createPecDeck } from './shared/upper-body-machines';
+import { createChestPad, createPecDeck, createPecDeckArms } from './shared/upper-body-machines';
 import { BOTH_GRIPS, createFlyArms, RIGHT_ARM_ONLY } from './shared/upper-body-postures';
 
 const reverseFly = {
@@ -26,12 +26,12 @@ const proneRaise = {
 export const poses: PoseTable = {
   'dumbbell-reverse-fly': {
     ...reverseFly,
-    camera: [-36, 12],
+    camera: [62, 16],
     root: { shank: 9, thigh: 34 },
-    lean: 80,
-    spine: { flexion: -6 },
-    neck: -4,
-    arms: createFlyArms([2, 94], 15, 82),
+    lean: 78,
+    spine: { flexion: -8 },
+    neck: -10,
+    arms: createFlyArms([2, 94], 15, 78),
     equipment: [createDumbbells()],
   },
   'cable-reverse-fly': {
@@ -46,7 +46,7 @@ export const poses: PoseTable = {
     ...reverseFly,
     ...SEATED,
     lean: 4,
-    arms: createFlyArms([4, 94], 15, 90),
+    arms: createPecDeckArms([4, 94], 15, -0.04),
     equipment: [createSeat(), createChestPad(), createPecDeck(84)],
   },
   'face-pull': {
@@ -62,7 +62,8 @@ export const poses: PoseTable = {
   },
   'band-pull-apart': {
     ...reverseFly,
-    camera: [-58, 28],
+    camera: [70, 10],
+    secondCamera: [-70, 12],
     arms: createFlyArms([4, 75], 6, 90),
     equipment: [createBand(...BOTH_GRIPS)],
     thumbnailProgress: 0.6,
@@ -70,15 +71,16 @@ export const poses: PoseTable = {
   'prone-t-raise': proneRaise,
   'prone-y-raise': {
     ...proneRaise,
-    camera: [-58, 34],
+    camera: [-14, 24],
     arms: { ...proneRaise.arms, elevation: 142, plane: [77.5, 112] },
     traces: BOTH_GRIPS,
   },
   'cable-external-rotation': {
     ...STANDING,
     ...RIGHT_ARM_ONLY,
-    camera: [70, 14],
-    arms: { elevation: 4, abduction: 6, elbow: 88, rotation: [-52, 58] },
+    camera: [90, 22],
+    secondCamera: [-70, 24],
+    arms: { elevation: 4, abduction: 6, elbow: 88, rotation: [-52, 66] },
     equipment: [createCableTower({ pulley: [34, 112, -64], attachment: 'handle' })],
     thumbnailProgress: 1,
   },

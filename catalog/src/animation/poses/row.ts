@@ -89,19 +89,22 @@ const cableRow = {
 
 const CHEST_SUPPORTED_SEAT = combineProps(createSeat(), createChestPad());
 
-const ROW_ARC: LeverArc = { axle: [58, 8], start: [71, 91, 26], sweep: 37 };
+const ROW_ARC: LeverArc = { axle: [58, 8], start: [72.2, 90.8, 26], sweep: 37.8 };
 const ISO_LATERAL_ROW_ARC: LeverArc = { axle: [62, 166], start: [69, 77, 26], sweep: -33.5 };
-const HIGH_ROW_ARC: LeverArc = { axle: [-28, 166], start: [56, 147, 28], sweep: -44 };
+const LOW_ROW_ARC: LeverArc = { axle: [64, 150], start: [60.5, 57.8, 30], sweep: -30 };
+const HIGH_ROW_ARC: LeverArc = { axle: [-28, 166], start: [56.4, 148.9, 28], sweep: -45.3 };
 
 const machineRow = {
   ...SEATED,
   camera: [-34, 8],
   lean: 6,
   legs: { ...SEATED.legs, sole: [31, 0, 19] },
-  arms: { ...cableRow.arms, grip: moveAlongArc(ROW_ARC), elbowOut: 18 },
+  arms: { ...cableRow.arms, grip: moveAlongArc(ROW_ARC), straight: undefined, elbowOut: 18 },
   equipment: [CHEST_SUPPORTED_SEAT, createLeverMachine(ROW_ARC, { halfWidth: 36, columnX: 96 })],
 } satisfies Pose;
 
+/** The grips are offset from the bar by the handle, and so is the centre of their arc from its pivot. */
+const T_BAR_ARC: LeverArc = { axle: [-138, 16], start: [22.3, 48, 6], sweep: 14.2 };
 const tBarHold = offsetAnchor(createJointAnchor('grip'), [3, -11, 0]);
 
 export const poses: PoseTable = {
@@ -117,8 +120,8 @@ export const poses: PoseTable = {
   },
   'underhand-barbell-row': {
     ...barbellRow,
-    camera: [46, 0],
-    spine: { flexion: -10 },
+    camera: [-44, 8],
+    secondCamera: [66, 2],
     root: { shank: 9, thigh: 27 },
     lean: 50,
     arms: {
@@ -126,7 +129,6 @@ export const poses: PoseTable = {
       grip: moveThroughPoints([-3, -64, 23], [-13, -32, 23]),
       elbowOut: 8,
       protraction: [0, -3],
-      shrug: -2,
       thumb: 'outward',
     },
     traces: [],
@@ -149,7 +151,7 @@ export const poses: PoseTable = {
     camera: [-24, 10],
     lean: 54,
     legs: { sole: [0, 0, 22], toeOut: 14 },
-    arms: { ...cableRow.arms, grip: moveThroughPoints([25, 49, 6], [14, 84, 6]) },
+    arms: { ...machineRow.arms, grip: moveAlongArc(T_BAR_ARC), elbowOut: 32 },
     equipment: [
       createLandmine({ pivot: [-135, 5, 0], hold: tBarHold, plateOffset: 24 }),
       mirrorProps((side) => [
@@ -250,6 +252,16 @@ export const poses: PoseTable = {
       createLeverMachine(HIGH_ROW_ARC, { halfWidth: 42, columnX: -44, plateFraction: -0.3 }),
     ],
     thumbnailProgress: 0.3,
+  },
+  'machine-low-row': {
+    ...machineRow,
+    lean: 12,
+    legs: { ...SEATED.legs, sole: [31, 0, 24] },
+    arms: { ...machineRow.arms, grip: moveAlongArc(LOW_ROW_ARC), elbowOut: 12 },
+    equipment: [
+      CHEST_SUPPORTED_SEAT,
+      createLeverMachine(LOW_ROW_ARC, { halfWidth: 40, columnX: 92, plateFraction: 0.5 }),
+    ],
   },
   'band-row': {
     camera: [-26, 12],

@@ -124,6 +124,19 @@ export const poses: PoseTable = {
     },
     thumbnailProgress: 1,
   },
+  'barbell-upright-row': {
+    ...STANDING,
+    camera: [68, 6],
+    arms: {
+      grip: [[11.5, 15, 17], [-63, -15], 25],
+      space: 'shoulders',
+      straight: 'start',
+      pole: [-0.1, 0.2, 1],
+      thumb: 'inward',
+    },
+    equipment: [createBarbell({ plateRadius: 15 })],
+    thumbnailProgress: 1,
+  },
   'dumbbell-shrug': shrug,
   'barbell-shrug': {
     ...shrug,

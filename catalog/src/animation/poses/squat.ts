@@ -16,8 +16,9 @@ import {
   IN_SEATED_LEG_PRESS,
   LEG_PRESS_PLATFORM_PITCH,
   locateOnHackSquat,
+  SEATED_LEG_PRESS_PLATFORM_PITCH,
 } from './shared/leg-press-machines';
-import { FRONT_RACK, RACKED_BAR_ALLOWANCE } from './shared/lower-body-postures';
+import { FRONT_RACK } from './shared/lower-body-postures';
 
 const bodyweightSquat = {
   camera: [-12, 6],
@@ -74,13 +75,12 @@ export const poses: PoseTable = {
     root: { shank: [2, 29, 40], thigh: [2, 93] },
     neck: [-10, -22],
     arms: FRONT_RACK,
-    jointAllowance: RACKED_BAR_ALLOWANCE,
   },
   'smith-machine-squat': {
     ...backSquat,
     camera: [-46, 6],
     root: { shank: [-2, 19, 25], thigh: [6, 93] },
-    lean: { shoulderX: [0, -2.5] },
+    lean: { gripX: -8 },
     equipment: [createSmithMachine({ plateRadius: 18, height: 195 })],
     traces: [],
   },
@@ -102,7 +102,8 @@ export const poses: PoseTable = {
     ...gobletSquat,
     camera: [44, 6],
     lean: [0, 20, 30],
-    arms: { grip: [17.5, 2, 28.5], space: 'chest', pole: [0.3, -1, 0.1] },
+    legs: { sole: [0, 0, 18], toeOut: 10, kneeOut: 6 },
+    arms: { grip: [14, 3, 33], space: 'chest', pole: [0.3, -1, 0.2] },
     equipment: [createBandUnderFeet()],
   },
   'bodyweight-squat': bodyweightSquat,
@@ -132,8 +133,8 @@ export const poses: PoseTable = {
   'seated-leg-press': {
     ...IN_SEATED_LEG_PRESS,
     camera: [0, 0],
-    legs: { ankle: [[57, 85], 58, 17], footPitch: 78, toeOut: 10 },
-    equipment: [createSeatedLegPress({ pitch: 78, centerOffset: -6, stackLift: 30 })],
+    legs: { ankle: [[57, 85], 58, 17], footPitch: SEATED_LEG_PRESS_PLATFORM_PITCH, toeOut: 10 },
+    equipment: [createSeatedLegPress()],
     thumbnailProgress: 0.3,
   },
 };

@@ -32,8 +32,18 @@ const ropePushdown = {
 const skullCrusher = {
   ...SUPINE_ON_BENCH,
   camera: [0, 0],
-  arms: { elevation: [100, 104], elbow: [5, 102], thumb: 'inward' },
+  arms: { elevation: [100, 104], elbow: [5, 102], isShoulderFixed: true, thumb: 'inward' },
   equipment: [createLyingBench(), createBarbell({ plateRadius: 14 })],
+} satisfies Pose;
+
+const kickback = {
+  ...SUPPORTED_HINGE,
+  camera: [-12, 10],
+  lean: 70,
+  arms: { elevation: -14, abduction: 9, elbow: [88, 5] },
+  equipment: [createDumbbell()],
+  workingSide: 'right',
+  thumbnailProgress: 0.9,
 } satisfies Pose;
 
 export const poses: PoseTable = {
@@ -66,6 +76,14 @@ export const poses: PoseTable = {
     equipment: [createSharedDumbbell([-0.25, -1, 0], 6)],
     thumbnailProgress: 0.75,
   },
+  'barbell-overhead-triceps-extension': {
+    ...STANDING,
+    camera: [48, 5],
+    neck: 8,
+    arms: { elevation: 170, elbow: [6, 118], isShoulderFixed: true, shrug: 3, thumb: 'inward' },
+    equipment: [createBarbell({ plateRadius: 12 })],
+    thumbnailProgress: 0.75,
+  },
   'one-arm-overhead-triceps-extension': {
     ...STANDING,
     ...RIGHT_ARM_ONLY,
@@ -76,9 +94,10 @@ export const poses: PoseTable = {
   },
   'cable-overhead-triceps-extension': {
     ...SPLIT_STANCE,
-    camera: [14, 5],
+    camera: [30, 5],
     lean: 30,
-    arms: { elevation: 160, rotation: -18, elbow: [118, 6] },
+    neck: 8,
+    arms: { elevation: 170, rotation: -18, elbow: [118, 6] },
     equipment: [createCableTower({ pulley: [-52, 168, 0], attachment: 'rope' })],
     thumbnailProgress: 0.35,
   },
@@ -96,13 +115,9 @@ export const poses: PoseTable = {
     equipment: [createElbowMachine()],
     thumbnailProgress: 0.35,
   },
-  'dumbbell-triceps-kickback': {
-    ...SUPPORTED_HINGE,
-    camera: [-12, 10],
-    lean: 70,
-    arms: { elevation: -10, abduction: 9, elbow: [88, 5] },
-    equipment: [createDumbbell()],
-    workingSide: 'right',
-    thumbnailProgress: 0.9,
+  'dumbbell-triceps-kickback': kickback,
+  'cable-triceps-kickback': {
+    ...kickback,
+    equipment: [createCableTower({ pulley: [72, 40, 27], attachment: 'handle', height: 150 })],
   },
 };

@@ -82,7 +82,7 @@ function createNarrowPullArms(start: Vector, end: Vector): GrippingArm {
   return { grip: moveThroughPoints(start, end), space: 'world', straight: 'start', elbowOut: 16, shrug: [1, -2] };
 }
 
-const PULLDOWN_ARC: LeverArc = { axle: [94, 134], start: [11, 167, 34], sweep: 42 };
+const PULLDOWN_ARC: LeverArc = { axle: [94, 134], start: [11.5, 168.3, 34], sweep: 42.9 };
 
 const narrowPulldown = { ...latPulldown, camera: [-32, 6] } satisfies Pose;
 
@@ -99,7 +99,7 @@ export const poses: PoseTable = {
   'assisted-chin-up': { ...chinUp, ...ON_ASSISTANCE_PAD, camera: [-42, 4] },
   'lat-pulldown': {
     ...latPulldown,
-    secondCamera: [36, 6],
+    secondCamera: [56, 6],
     mistake: {
       ...LOWER_BACK_FAULT,
       camera: [-20, 5],
@@ -129,7 +129,7 @@ export const poses: PoseTable = {
     ...latPulldown,
     camera: [-40, 6],
     lean: [-3, -10],
-    arms: { ...latPulldown.arms, grip: moveAlongArc(PULLDOWN_ARC) },
+    arms: { ...latPulldown.arms, grip: moveAlongArc(PULLDOWN_ARC), straight: undefined },
     equipment: [PULLDOWN_SEAT, createLeverMachine(PULLDOWN_ARC, { halfWidth: 46, columnX: 96 })],
   },
   'band-lat-pulldown': {

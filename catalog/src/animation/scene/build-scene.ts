@@ -1,11 +1,16 @@
 import { maxBy } from 'es-toolkit/array';
 
 import { createBodyStyle } from '../body/body-style';
+import { LIMB_SEGMENTS } from '../body/body-volumes';
 import { drawBody } from '../body/draw-body';
+import { locateLimbOrigin } from '../body/draw-limbs';
 import { drawPropPart } from '../equipment/draw-prop-part';
+import { projectVector } from '../geometry/camera';
 import { measureSignedArea, reversePath } from '../geometry/path';
-import { getItem } from '../geometry/scalar';
+import type { Point } from '../geometry/point';
+import { getItem, sampleRange } from '../geometry/scalar';
 import { listProgressSamples } from '../motion/timeline';
+import { SIDES } from '../solver/skeleton';
 import { drawFloorShadow, drawMarker, drawTrace } from './annotations';
 import { measureBounds, resizeBounds, type Bounds } from './bounds';
 import type { Clip } from './clip';
@@ -20,6 +25,8 @@ export interface SceneLayer {
   to: number;
   /** The floor shadow, a trace or a marker. */
   isAnnotation: boolean;
+  /** A limb's origin, `LIMB_OVERSAMPLING` times per sample. With `samples` alone, a fast limb cuts the corners of its path. */
+  limbOrigins?: Point[];
 }
 
 export interface Scene {
@@ -29,6 +36,7 @@ export interface Scene {
   viewport: Bounds;
 }
 
+export const LIMB_OVERSAMPLING = 4;
 const VIEWPORT_SCALE = 1.08;
 /** Keeps a compact pose from being drawn much larger than a standing one. */
 const MIN_VIEWPORT_SIZE = 170;
@@ -52,8 +60,24 @@ function normalizeShapes(samples: Drawing[]): Drawing[] {
   }));
 }
 
-export function buildScene({ exercise: { tempo }, shot, highlights, traceColor, markers }: Clip): Scene {
-  const stages = solveStages(shot, tempo, listProgressSamples(tempo));
+/** Returns the `limbOrigins` of each limb part, by name. */
+function traceLimbOrigins({ exercise: { tempo }, shot }: Clip): Map<string, Point[]> {
+  const samples = listProgressSamples(tempo);
+  const progressValues = sampleRange(getItem(samples, 0), 1, (samples.length - 1) * LIMB_OVERSAMPLING + 1);
+  const stages = solveStages({ ...shot, equipment: [] }, tempo, progressValues);
+  return new Map(
+    SIDES.flatMap((side) =>
+      LIMB_SEGMENTS.map((segment) => [
+        `${segment}-${side}`,
+        stages.map(({ body, camera }) => projectVector(camera, locateLimbOrigin(body[side], segment))),
+      ]),
+    ),
+  );
+}
+
+export function buildScene(clip: Clip): Scene {
+  const { exercise, shot, highlights, traceColor, markers } = clip;
+  const stages = solveStages(shot, exercise.tempo, listProgressSamples(exercise.tempo));
   const { camera } = getItem(stages, 0);
   const style = createBodyStyle(
     stages.map(({ body }) => body),
@@ -75,6 +99,7 @@ export function buildScene({ exercise: { tempo }, shot, highlights, traceColor, 
     drawFloorShadow([...getItem(frames, 0), ...getItem(frames, -1)], camera),
     ...(shot.traces ?? []).map((anchor) => drawTrace(anchor, stages, traceColor)),
   ];
+  const limbOriginsByName = traceLimbOrigins(clip);
   const layers = [
     ...background.map((drawing) => createAnnotationLayer(stages.map(() => drawing))),
     ...orderLayers(frames, camera, shot.layerOrder).map(({ partIndex, from, to }) => ({
@@ -82,6 +107,7 @@ export function buildScene({ exercise: { tempo }, shot, highlights, traceColor, 
       from,
       to,
       isAnnotation: false,
+      limbOrigins: limbOriginsByName.get(getItem(getItem(frames, 0), partIndex).name),
     })),
     ...markers.map((anchor) => createAnnotationLayer(stages.map((stage) => drawMarker(anchor, stage)))),
   ].filter(({ samples }) => getItem(samples, 0).shapes.length > 0);

@@ -13,6 +13,8 @@ export interface Shape {
   paint: Paint;
   /** Marks a surface patch, which is omitted if its area never reaches this many cm². */
   minimumArea?: number;
+  /** Omitted as a last resort from a file that exceeds the size limit. */
+  isOptional?: boolean;
 }
 
 /** One part of the body or the equipment at one progress value, in image centimetres. */

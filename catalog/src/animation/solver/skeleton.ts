@@ -42,6 +42,8 @@ export interface Arm {
   /** Ends at the centre of the grip. `anterior` is the thumb side and `lateral` the back of the hand. */
   hand: Bone;
   handShape: 'fist' | 'open' | 'planted';
+  /** The hand stays in line with the forearm throughout the motion. */
+  isWristRigid: boolean;
   /** Direction of the thumb end of a held handle. */
   handleAxis: Vector;
 }

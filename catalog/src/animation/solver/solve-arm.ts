@@ -1,6 +1,7 @@
 import { clamp } from 'es-toolkit/math';
 
 import { transformDirection, transformPoint, WORLD_FRAME, type Frame } from '../geometry/frame';
+import { atan2Degrees, cosDegrees, sinDegrees } from '../geometry/scalar';
 import {
   addVectors,
   addScaled,
@@ -32,11 +33,18 @@ import {
   type Bone,
   type Trunk,
 } from './skeleton';
-import { attachHand, getPalmSurface } from './solve-hand';
-import { buildChain, computeCathetus, computeHingePole, computeSpan, solveChain, type Chain } from './two-bone-chain';
+import { attachHand, getPalmSurface, getWristExtension } from './solve-hand';
+import {
+  buildChain,
+  computeCathetus,
+  computeHingePole,
+  computeSpan,
+  flexOrientation,
+  solveChain,
+  type Chain,
+} from './two-bone-chain';
 
 const GRIP_LENGTHS = [UPPER_ARM_LENGTH, FOREARM_LENGTH + WRIST_TO_GRIP] as const;
-const WRIST_LENGTHS = [UPPER_ARM_LENGTH, FOREARM_LENGTH] as const;
 const STRAIGHT_ELBOW_FLEXION = 5;
 const STRAIGHT_ARM_SPAN = computeSpan(GRIP_LENGTHS, STRAIGHT_ELBOW_FLEXION);
 const PLANTED_WRIST_HEIGHT = 2.6;
@@ -52,7 +60,7 @@ function getSpaceFrame(space: GrippingArm['space'], trunk: Trunk): Frame {
 
 /** The scapula rotates upward as `reach`, the vector from the chest to the hand, points overhead. */
 function locateShoulder({ side, motion, sampler }: LimbInput<ArmMotion>, chest: Frame, reach: Vector): Vector {
-  const overhead = clamp(dotVectors(reach, chest.up) / 50, 0, 1);
+  const overhead = motion.isShoulderFixed ? 0 : clamp(dotVectors(reach, chest.up) / 50, 0, 1);
   return transformPoint(chest, [
     sampler.getNumber(motion.protraction),
     sampler.getNumber(motion.shrug) + 3 * overhead,
@@ -97,7 +105,9 @@ function computePole({ motion, sampler }: LimbInput<ElbowOptions>, chain: Chain,
 
 function solveTargetedArm(input: LimbInput<TargetedArm>, trunk: Trunk, targetOffset: Vector): [Bone, Bone] {
   const isPlanted = 'palm' in input.motion;
-  const lengths = isPlanted ? WRIST_LENGTHS : GRIP_LENGTHS;
+  const wristExtension = getWristExtension(input);
+  const elbowToGrip = computeSpan([FOREARM_LENGTH, WRIST_TO_GRIP], wristExtension);
+  const lengths = [UPPER_ARM_LENGTH, isPlanted ? FOREARM_LENGTH : elbowToGrip] as const;
   const authoredTarget = locateTarget(input, trunk);
   const reach = 'hang' in input.motion ? ZERO : subtractVectors(authoredTarget, trunk.chest.origin);
   const shoulder = locateShoulder(input, trunk.chest, reach);
@@ -105,7 +115,14 @@ function solveTargetedArm(input: LimbInput<TargetedArm>, trunk: Trunk, targetOff
   const shortfall = measureDistance(shoulder, target) - computeSpan(lengths, STRAIGHT_ELBOW_FLEXION);
   const start = addScaled(shoulder, getDirection(shoulder, target), clamp(shortfall, 0, MAX_SHOULDER_TRAVEL));
   const chain: Chain = { side: input.side, start, lengths, flexionSign: 1 };
-  return solveChain(chain, target, computePole(input, chain, target, trunk.chest), isPlanted ? 'wrist' : 'grip');
+  const pole = computePole(input, chain, target, trunk.chest);
+  const [upperArm, distal] = solveChain(chain, target, pole, isPlanted ? 'wrist' : 'grip');
+  // `distal` runs from the elbow to the grip. An extended wrist lies off that line, so the elbow flexes less.
+  const forearmOffset = atan2Degrees(
+    WRIST_TO_GRIP * sinDegrees(wristExtension),
+    FOREARM_LENGTH + WRIST_TO_GRIP * cosDegrees(wristExtension),
+  );
+  return [upperArm, { ...distal, ...flexOrientation(distal, -forearmOffset) }];
 }
 
 function buildAngledArm(input: LimbInput<AngledArm>, trunk: Trunk): [Bone, Bone] {

@@ -11,10 +11,14 @@ import {
 import type { ArmMotion, SupportingArm } from '../motion/motion';
 import type { LimbInput } from './select-limb';
 import { FOREARM_LENGTH, SIGN_BY_SIDE, WRIST_TO_GRIP, type Arm, type Bone } from './skeleton';
-import { createBone } from './two-bone-chain';
+import { createBone, flexOrientation } from './two-bone-chain';
 
 /** Returns the axes of the surface under a flat hand: `up` is its normal. */
 export const getPalmSurface = ({ isOnWall }: SupportingArm): Frame => pitchFrame(WORLD_FRAME, isOnWall ? -90 : 0);
+
+export function getWristExtension({ motion, sampler }: LimbInput<ArmMotion>): number {
+  return 'grip' in motion ? sampler.getNumber(motion.wristExtension) : 0;
+}
 
 function computeHandleAxis({ side, motion, sampler }: LimbInput<ArmMotion>, forearm: Bone, chest: Frame): Vector {
   const { thumb } = motion;
@@ -33,12 +37,19 @@ export function attachHand(input: LimbInput<ArmMotion>, [upperArm, distal]: [Bon
     const axis = rotateToward(forward, right, sign * sampler.getNumber(motion.fingersOut));
     const anterior = scaleVector(crossVectors(up, axis), sign);
     const hand = createBone(side, forearm.end, WRIST_TO_GRIP, { axis, anterior });
-    return { upperArm, forearm, hand, handShape: 'planted', handleAxis: anterior };
+    return { upperArm, forearm, hand, handShape: 'planted', isWristRigid: false, handleAxis: anterior };
   }
   const handleAxis = computeHandleAxis(input, forearm, chest);
-  const anterior = normalizeVector(rejectAxis(handleAxis, forearm.axis), forearm.anterior);
-  const palmNormal = scaleVector(crossVectors(anterior, forearm.axis), sign);
-  const axis = rotateToward(forearm.axis, palmNormal, 'elbow' in motion ? sampler.getNumber(motion.wristFlexion) : 0);
-  const hand = createBone(side, forearm.end, WRIST_TO_GRIP, { axis, anterior });
-  return { upperArm, forearm, hand, handShape: motion.isHandOpen ? 'open' : 'fist', handleAxis };
+  const extended = flexOrientation(forearm, getWristExtension(input));
+  const anterior = normalizeVector(rejectAxis(handleAxis, extended.axis), extended.anterior);
+  const palmNormal = scaleVector(crossVectors(anterior, extended.axis), sign);
+  const axis = rotateToward(extended.axis, palmNormal, 'elbow' in motion ? sampler.getNumber(motion.wristFlexion) : 0);
+  return {
+    upperArm,
+    forearm,
+    hand: createBone(side, forearm.end, WRIST_TO_GRIP, { axis, anterior }),
+    handShape: motion.isHandOpen ? 'open' : 'fist',
+    isWristRigid: !('wristFlexion' in motion || 'wristExtension' in motion),
+    handleAxis,
+  };
 }

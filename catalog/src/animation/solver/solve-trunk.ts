@@ -120,12 +120,14 @@ export function solveTrunk(motion: Motion, sampler: Sampler): Trunk {
     return trunk;
   };
 
-  const { lean } = motion;
-  if (lean === 'balance') {
-    const [midFootX] = locateMidFoot(requireLeadingFoot(motion, sampler));
+  const leanToGrip = (goalName: string, x: number): Trunk => {
     const arm = selectArm(motion, getLeadingSide(sampler), sampler);
-    return bisectLean('balance', -25, 90, (trunk) => solveArm(arm, trunk).hand.end[0] - midFootX);
-  }
+    return bisectLean(goalName, -25, 90, (trunk) => solveArm(arm, trunk).hand.end[0] - x);
+  };
+
+  const { lean } = motion;
+  if (lean === 'balance') return leanToGrip('balance', locateMidFoot(requireLeadingFoot(motion, sampler))[0]);
+  if (typeof lean === 'object' && 'gripX' in lean) return leanToGrip('gripX', sampler.getNumber(lean.gripX));
   if (typeof lean === 'object' && 'shoulderX' in lean) {
     const x = sampler.getNumber(lean.shoulderX);
     return bisectLean('shoulderX', -85, 85, ({ chest }) => chest.origin[0] - x);

@@ -8,8 +8,6 @@ import type { Pose } from '../motion/pose';
 import { listClips } from '../scene/clip';
 import { findViolations } from './find-violations';
 
-const CONTACT_SAMPLE_COUNT = 3;
-
 const entries = await loadPoses();
 
 const FAULTS: [exerciseId: string, expectedMessage: RegExp, overrides: Partial<Pose>][] = [
@@ -24,6 +22,8 @@ const FAULTS: [exerciseId: string, expectedMessage: RegExp, overrides: Partial<P
   ['barbell-bench-press', /bar-right overlaps torso/, { arms: { grip: [12, [55, 8], 38], space: 'shoulders' } }],
   ['barbell-bench-press', /bench overlaps/, { equipment: [createFlatBench({ top: [-35, 50, 0] })] }],
   ['smith-machine-squat', /rail is rigid/, { lean: [5, 60] }],
+  ['barbell-curl', /bar-right is rigid/, { arms: { elevation: 10, abduction: 2, elbow: [8, 130] } }],
+  ['jump-squat', /floats/, { root: { pelvis: [0, 130, 0] }, legs: { hip: 0, knee: 0 } }],
   ['treadmill-run', /the cycle ends/, { lean: [0, 10] }],
   ['russian-twist', /must start symmetric/, { spine: { rotation: [20, 50] } }],
 ];
@@ -32,6 +32,6 @@ describe('findViolations', () => {
   it.each(FAULTS)('reports a faulty %s as %s', (exerciseId, expectedMessage, overrides) => {
     const { exercise, pose } = entries.find((entry) => entry.exercise.id === exerciseId)!;
     const [clip] = listClips({ exercise, pose: { ...pose, ...overrides } });
-    expect(findViolations(clip, CONTACT_SAMPLE_COUNT)).toContainEqual(expect.stringMatching(expectedMessage));
+    expect(findViolations(clip)).toContainEqual(expect.stringMatching(expectedMessage));
   });
 });

@@ -7,15 +7,8 @@ import { MOTION_INVARIANTS } from './motion-invariants';
 const SAMPLE_COUNT = 101;
 
 /** Returns a message for each invariant that `clip` violates. Throws if a target is out of reach. */
-export function findViolations(clip: Clip, contactSampleCount = SAMPLE_COUNT): string[] {
-  const {
-    shot,
-    exercise: { tempo },
-  } = clip;
-  const motionStages = solveStages({ ...shot, equipment: [] }, tempo, listProgressSamples(tempo, SAMPLE_COUNT));
-  const contactStages = solveStages(shot, tempo, listProgressSamples(tempo, contactSampleCount));
-  return [
-    ...MOTION_INVARIANTS.flatMap((invariant) => invariant(motionStages, clip)),
-    ...checkContacts(contactStages, clip),
-  ];
+export function findViolations(clip: Clip): string[] {
+  const { tempo } = clip.exercise;
+  const stages = solveStages(clip.shot, tempo, listProgressSamples(tempo, SAMPLE_COUNT));
+  return [...MOTION_INVARIANTS, checkContacts].flatMap((invariant) => invariant(stages, clip));
 }

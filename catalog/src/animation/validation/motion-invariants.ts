@@ -1,5 +1,4 @@
 import type { MovementPattern } from '@ironweek/core/exercises/taxonomy';
-import { maxBy } from 'es-toolkit/array';
 
 import { isPeriodicTempo } from '../../exercises/phase-timeline';
 import { getBarLine } from '../equipment/bars';
@@ -56,13 +55,15 @@ export function checkMaximum(
   measure: (stage: Stage, index: number) => number,
   describe: (value: string) => string,
 ): string[] {
-  const worst = maxBy(
-    stages.map((stage, index) => ({ progress: stage.progress, value: measure(stage, index) })),
-    ({ value }) => (Number.isNaN(value) ? Infinity : value),
+  const values = stages.map(measure);
+  // A NaN is the maximum, and fails the comparison.
+  const maximum = Math.max(...values);
+  if (maximum <= limit) return [];
+  const { progress } = getItem(
+    stages,
+    values.findIndex((value) => Object.is(value, maximum)),
   );
-  return !worst || worst.value <= limit
-    ? []
-    : [`${describe(worst.value.toFixed(1))} at progress ${worst.progress.toFixed(2)}`];
+  return [`${describe(maximum.toFixed(1))} at progress ${progress.toFixed(2)}`];
 }
 
 export function listJointPositions(body: Skeleton): Vector[] {
@@ -98,18 +99,17 @@ const checkBoneLengths: Invariant = (stages) =>
     ),
   ]);
 
-const checkJointLimits: Invariant = (stages, { shot: { jointAllowance } }) =>
+const checkJointLimits: Invariant = (stages) =>
   SIDES.flatMap((side) => {
     const angles = stages.map(({ body }) => measureJointAngles(body, side));
-    return JOINT_LIMITS.flatMap(([joint, min, defaultMax]) => {
-      const max = jointAllowance?.joint === joint ? jointAllowance.maxDegrees : defaultMax;
-      return checkMaximum(
+    return JOINT_LIMITS.flatMap(([joint, min, max]) =>
+      checkMaximum(
         stages,
         0,
         (_stage, index) => Math.max(min - getItem(angles, index)[joint], getItem(angles, index)[joint] - max),
         (excess) => `${side} ${joint} is ${excess}° outside ${min}..${max}°`,
-      );
-    });
+      ),
+    );
   });
 
 const checkContinuity: Invariant = (stages) =>
@@ -140,9 +140,10 @@ const checkLoopClosure: Invariant = (stages, { exercise: { tempo }, shot }) => {
 };
 
 const checkRangeOfMotion: Invariant = (stages, { exercise, variant }) => {
-  if (exercise.tempo === 'hold' || variant === 'mistakeAnimation') return [];
   const travel = Math.max(...stages.map((stage) => measureDisplacement(stage, getItem(stages, 0))));
   if (travel < 4) return [`no joint moves more than ${travel.toFixed(1)} cm`];
+  // A shortened repetition is one of the mistakes that are shown.
+  if (variant === 'mistakeAnimation') return [];
   const [joint, minRange] = MIN_RANGE_BY_PATTERN[exercise.movementPattern] ?? ['hip', 0];
   const range = Math.max(
     ...SIDES.map((side) => measureRange(stages.map(({ body }) => measureJointAngles(body, side)[joint]))),
@@ -152,10 +153,9 @@ const checkRangeOfMotion: Invariant = (stages, { exercise, variant }) => {
     : [];
 };
 
-const checkBarBalance: Invariant = (stages, { exercise, variant, shot }) => {
-  const isBalancedLift =
-    exercise.equipment.includes('barbell') && ['squat', 'hinge'].includes(exercise.movementPattern);
-  if (!isBalancedLift || variant === 'mistakeAnimation' || shot.isBarOffBalance) return [];
+const checkBarBalance: Invariant = (stages, { exercise: { equipment, movementPattern } }) => {
+  const hasFreeBar = equipment.includes('barbell') || equipment.includes('trap_bar');
+  if (!hasFreeBar || !['squat', 'hinge'].includes(movementPattern)) return [];
   return checkMaximum(
     stages,
     2,

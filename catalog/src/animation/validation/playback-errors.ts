@@ -1,3 +1,4 @@
+import { locateLimbOrigin } from '../body/draw-limbs';
 import { CANVAS_SIZE } from '../encoding/lottie-layer';
 import { projectVector } from '../geometry/camera';
 import {
@@ -30,14 +31,27 @@ export function measurePlaybackErrors({ body, camera }: Stage, viewport: Bounds,
       subtractPoints(projectVector(camera, position), [viewport.left, viewport.top]),
       CANVAS_SIZE / viewport.width,
     );
-  return SIDES.flatMap((side) =>
+  const handErrors = SIDES.flatMap((side) => {
+    const layer = transforms[`hand-${side}`];
+    if (!layer) return [];
+    const wrist = projectJoint(body[side].hand.start);
+    const grip = projectJoint(body[side].hand.end);
+    return {
+      contactError: measureGap(layer.origin, grip),
+      jointGap: measureGap(
+        offsetPoint(layer.origin, normalizePoint(layer.axis), -measureGap(wrist, grip)),
+        transforms[`forearm-${side}`]?.origin ?? wrist,
+      ),
+    };
+  });
+  const limbErrors = SIDES.flatMap((side) =>
     LIMBS.flatMap(([proximalName, distalName]) => {
       const distal = transforms[`${distalName}-${side}`];
       // A bone has no layer of its own if it is hidden, or stationary and merged at its solved position.
       if (!distal) return [];
       const root = projectJoint(body[side][proximalName].start);
       const hinge = projectJoint(body[side][proximalName].end);
-      const end = projectJoint(body[side][distalName].end);
+      const end = projectJoint(locateLimbOrigin(body[side], distalName));
       const proximal = transforms[`${proximalName}-${side}`] ?? { origin: root, axis: subtractPoints(hinge, root) };
       const hingeGap = measureGap(
         offsetPoint(proximal.origin, normalizePoint(proximal.axis), measureGap(root, hinge)),
@@ -49,4 +63,5 @@ export function measurePlaybackErrors({ body, camera }: Stage, viewport: Bounds,
       };
     }),
   );
+  return [...limbErrors, ...handErrors];
 }

@@ -71,6 +71,21 @@ const hangingKneeRaise: ExerciseDefinition = {
   },
 };
 
+const captainsChairKneeRaise: ExerciseDefinition = {
+  ...hangingKneeRaise,
+  id: 'captains-chair-knee-raise',
+  name: 'Captain’s chair knee raise',
+  aliases: ['Vertical knee raise', 'Parallel bar knee raise'],
+  secondaryMuscles: ['obliques'],
+  equipment: ['machine'],
+  stressedBodyAreas: [...lyingLegRaise.stressedBodyAreas, 'shoulder', 'elbow'],
+  difficulty: 'beginner',
+  setupSteps: [
+    'Rest your forearms on the pads and your back against the support.',
+    'Push your shoulders down and let your legs hang.',
+  ],
+};
+
 const russianTwist: ExerciseDefinition = {
   ...crunch,
   id: 'russian-twist',
@@ -176,19 +191,14 @@ export const ABDOMINAL_DEFINITIONS: ExerciseDefinition[] = [
     difficulty: 'advanced',
     cues: { ...hangingKneeRaise.cues, Raise: 'Straight legs to hip height or above' },
   },
+  captainsChairKneeRaise,
   {
-    ...hangingKneeRaise,
-    id: 'captains-chair-knee-raise',
-    name: 'Captain’s chair knee raise',
-    aliases: ['Vertical knee raise', 'Parallel bar knee raise'],
-    secondaryMuscles: ['obliques'],
-    equipment: ['machine'],
-    stressedBodyAreas: [...lyingLegRaise.stressedBodyAreas, 'shoulder', 'elbow'],
-    difficulty: 'beginner',
-    setupSteps: [
-      'Rest your forearms on the pads and your back against the support.',
-      'Push your shoulders down and let your legs hang.',
-    ],
+    ...captainsChairKneeRaise,
+    id: 'captains-chair-leg-raise',
+    name: 'Captain’s chair leg raise',
+    aliases: ['Vertical leg raise', 'Parallel bar leg raise'],
+    difficulty: 'intermediate',
+    cues: { ...hangingKneeRaise.cues, Raise: 'Straight legs to hip height or above' },
   },
   russianTwist,
   {

@@ -105,6 +105,30 @@ export const BENCH_PRESS_DEFINITIONS: ExerciseDefinition[] = [
   },
   {
     ...benchPress,
+    id: 'jm-press',
+    name: 'JM press',
+    aliases: [],
+    primaryMuscles: ['triceps'],
+    secondaryMuscles: ['chest', 'front_deltoids'],
+    movementPattern: 'elbow_extension',
+    difficulty: 'advanced',
+    cues: {
+      Lower: 'Elbows forward, bar above your chin',
+      Pause: 'Stop when forearms meet biceps',
+      Press: 'Punch straight up',
+      Lockout: 'Arms straight over your shoulders',
+    },
+    setupSteps: [
+      ...benchPress.setupSteps.slice(0, 2),
+      'Grip a light bar at shoulder width, thumbs around it, and unrack.',
+    ],
+    mistakes: {
+      'Bar drops towards the throat': 'Lower slowly, stop well above it and never go to failure.',
+      'Elbows flare': 'Point your elbows towards your feet.',
+    },
+  },
+  {
+    ...benchPress,
     id: 'decline-bench-press',
     name: 'Decline bench press',
     aliases: ['Decline bench', 'Decline barbell press'],
@@ -187,6 +211,23 @@ export const BENCH_PRESS_DEFINITIONS: ExerciseDefinition[] = [
       'Set the bench to about 30 degrees, so the bar meets your upper chest.',
       'Set the safety stops, grip wider than your shoulders and twist the bar off the hooks.',
     ],
+  },
+  {
+    ...inclineBenchPress,
+    id: 'cable-incline-bench-press',
+    name: 'Incline cable press',
+    aliases: ['Incline cable bench press', 'Incline cable chest press'],
+    equipment: ['cable', 'bench'],
+    difficulty: 'intermediate',
+    cues: { ...dumbbellBenchPress.cues, Stretch: 'Handles beside your chest' },
+    setupSteps: [
+      'Set a bench to about 30 degrees, midway between two low pulleys.',
+      'Take a handle in each hand, lie back and press them up over your shoulders.',
+    ],
+    mistakes: {
+      'Cables pull the hands wide': 'Keep each wrist above its elbow.',
+      'Shoulders roll forward': 'Keep your shoulder blades against the bench.',
+    },
   },
   {
     ...machineChestPress,

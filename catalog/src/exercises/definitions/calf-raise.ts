@@ -107,7 +107,7 @@ export const CALF_RAISE_DEFINITIONS: ExerciseDefinition[] = [
     },
     setupSteps: [
       'Sit in the leg press with its safety stops set.',
-      'Put the balls of your feet securely on the platform’s lower edge and straighten your legs.',
+      'Put the balls of your feet securely on the platform’s lower edge, legs straight but not locked.',
     ],
     mistakes: {
       'Knees lock backwards': 'Keep a slight bend throughout.',

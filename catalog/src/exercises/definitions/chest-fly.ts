@@ -69,6 +69,21 @@ export const CHEST_FLY_DEFINITIONS: ExerciseDefinition[] = [
   },
   {
     ...cableFly,
+    id: 'one-arm-cable-crossover',
+    name: 'One-arm cable crossover',
+    aliases: ['One-arm cable fly'],
+    cues: { ...cableFly.cues, Close: 'Sweep down and across your body', Open: 'Let your arm go back slowly' },
+    setupSteps: [
+      'Stand side-on to a high pulley, feet wide, with the handle in your near hand.',
+      'Soften your elbow. Do all reps, then change arms.',
+    ],
+    mistakes: {
+      'Torso turns with the arm': 'Brace and keep your shoulders square.',
+      'The fly turns into a press': 'Go lighter and keep the same elbow bend throughout.',
+    },
+  },
+  {
+    ...cableFly,
     id: 'low-cable-fly',
     name: 'Low cable fly',
     aliases: ['Low cable crossover', 'Low cable fly crossover', 'Low-to-high cable fly'],

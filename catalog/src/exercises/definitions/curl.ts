@@ -66,7 +66,7 @@ const wristCurl: ExerciseDefinition = {
   ...dumbbellCurl,
   id: 'dumbbell-wrist-curl',
   name: 'Wrist curl',
-  aliases: ['Seated wrist curl', 'Seated palms-up wrist curl'],
+  aliases: ['Seated wrist curl', 'Seated palms-up wrist curl', 'Forearm curl'],
   primaryMuscles: ['forearms'],
   secondaryMuscles: [],
   equipment: ['dumbbell', 'bench'],
@@ -90,6 +90,14 @@ const wristCurl: ExerciseDefinition = {
 export const CURL_DEFINITIONS: ExerciseDefinition[] = [
   dumbbellCurl,
   hammerCurl,
+  {
+    ...hammerCurl,
+    id: 'cross-body-hammer-curl',
+    name: 'Cross-body hammer curl',
+    aliases: ['Pinwheel curl'],
+    tempo: 'alternating',
+    cues: { Curl: 'Across to the opposite shoulder', Switch: 'Other arm, elbow stays down' },
+  },
   {
     ...dumbbellCurl,
     id: 'barbell-curl',
@@ -164,6 +172,20 @@ export const CURL_DEFINITIONS: ExerciseDefinition[] = [
     setupSteps: ['Face a low pulley and hold its bar underhand.', ...STANCE_STEPS],
   },
   {
+    ...dumbbellCurl,
+    id: 'one-arm-cable-curl',
+    name: 'One-arm cable curl',
+    aliases: ['One-arm cable biceps curl'],
+    equipment: ['cable'],
+    cues: {
+      ...dumbbellCurl.cues,
+      Curl: 'Elbow stays at your side',
+      Squeeze: 'Hold at the top, wrist straight',
+      Stretch: 'Arm straight, no swing',
+    },
+    setupSteps: ['Face a low pulley and hold a single handle underhand.', 'Do all reps, then change arms.'],
+  },
+  {
     ...hammerCurl,
     id: 'cable-hammer-curl',
     name: 'Cable hammer curl',
@@ -204,6 +226,22 @@ export const CURL_DEFINITIONS: ExerciseDefinition[] = [
     ],
   },
   wristCurl,
+  {
+    ...wristCurl,
+    id: 'behind-the-back-wrist-curl',
+    name: 'Behind-the-back wrist curl',
+    aliases: ['Behind-the-back biceps wrist curl'],
+    equipment: ['barbell'],
+    stressedBodyAreas: [...wristCurl.stressedBodyAreas, 'shoulder'],
+    setupSteps: [
+      'Hold a light bar behind your thighs at shoulder width, palms facing back.',
+      'Stand tall with your arms straight.',
+    ],
+    mistakes: {
+      'Elbows bend or shoulders shrug': 'Keep your arms long and move only your hands.',
+      'Bouncing at the bottom': 'Go lighter and stay in a comfortable range.',
+    },
+  },
   {
     ...wristCurl,
     id: 'barbell-wrist-extension',

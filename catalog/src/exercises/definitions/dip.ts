@@ -46,6 +46,7 @@ export const DIP_DEFINITIONS: ExerciseDefinition[] = [
     aliases: ['Assisted triceps dip', 'Assisted chest dip'],
     equipment: ['machine'],
     loadType: 'assisted',
+    stressedBodyAreas: [...chestDip.stressedBodyAreas, 'knee'],
     difficulty: 'beginner',
     setupSteps: [
       'Choose the assistance: more weight makes it easier.',
@@ -82,5 +83,9 @@ export const DIP_DEFINITIONS: ExerciseDefinition[] = [
       'Set the seat so your elbows start at about a right angle.',
       'Secure the thigh pad or belt and grip the handles.',
     ],
+    mistakes: {
+      'Handles rise too high': 'Stop when your elbows reach a right angle, or sooner if your shoulders pinch.',
+      'Shoulders shrug and roll forward': 'Keep your chest open and your neck long.',
+    },
   },
 ];

@@ -53,7 +53,7 @@ const romanianDeadlift: ExerciseDefinition = {
   ],
   mistakes: {
     'Back rounds to reach lower': 'Stop where your hips can go no further back.',
-    'Knees bend into a squat': 'Keep your shins vertical and move from your hips.',
+    'Knees bend into a squat': 'Keep your knees from moving forward and send your hips back.',
   },
 };
 
@@ -68,7 +68,7 @@ const goodMorning: ExerciseDefinition = {
   difficulty: 'advanced',
   cues: { ...romanianDeadlift.cues, Hinge: 'Hips back, spine long' },
   setupSteps: [
-    'Set the safety arms and rest a light bar on your upper back.',
+    'Set the safety arms and rest a light bar across the back of your shoulders, below your neck.',
     'Stand hip-width, unlock your knees and brace.',
   ],
 };

@@ -8,7 +8,7 @@ const hipThrust: ExerciseDefinition = {
   secondaryMuscles: ['hamstrings'],
   equipment: ['barbell', 'bench'],
   loadType: 'external',
-  stressedBodyAreas: ['hip', 'hamstring', 'lower_back'],
+  stressedBodyAreas: ['hip', 'hamstring', 'lower_back', 'abdomen'],
   movementPattern: 'hip_extension',
   difficulty: 'beginner',
   isCompound: true,

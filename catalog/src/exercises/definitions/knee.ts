@@ -3,7 +3,7 @@ import type { ExerciseDefinition } from '../catalog-exercise';
 const seatedLegCurl: ExerciseDefinition = {
   id: 'seated-leg-curl',
   name: 'Seated leg curl',
-  aliases: ['Seated hamstring curl'],
+  aliases: ['Seated hamstring curl', 'Seated ham curl'],
   primaryMuscles: ['hamstrings'],
   secondaryMuscles: ['calves'],
   equipment: ['machine'],
@@ -86,7 +86,7 @@ export const KNEE_DEFINITIONS: ExerciseDefinition[] = [
     ...seatedLegCurl,
     id: 'lying-leg-curl',
     name: 'Lying leg curl',
-    aliases: ['Prone leg curl', 'Lying hamstring curl'],
+    aliases: ['Prone leg curl', 'Lying hamstring curl', 'Lying ham curl'],
     cues: { ...seatedLegCurl.cues, Curl: 'Heels towards your glutes' },
     setupSteps: [
       'Lie face down with your knees just past the pad, in line with the pivot.',

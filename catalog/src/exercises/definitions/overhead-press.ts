@@ -16,7 +16,7 @@ const overheadPress: ExerciseDefinition = {
   secondaryMuscles: ['side_deltoids', 'triceps', 'trapezius'],
   equipment: ['barbell'],
   loadType: 'external',
-  stressedBodyAreas: ['shoulder', 'elbow', 'wrist', 'neck', 'lower_back', 'upper_back'],
+  stressedBodyAreas: ['shoulder', 'elbow', 'wrist', 'neck', 'lower_back', 'upper_back', 'abdomen'],
   movementPattern: 'vertical_push',
   difficulty: 'beginner',
   isCompound: true,
@@ -156,7 +156,7 @@ export const OVERHEAD_PRESS_DEFINITIONS: ExerciseDefinition[] = [
     aliases: ['Landmine shoulder press', 'One-arm landmine press'],
     secondaryMuscles: ['chest', 'triceps', 'obliques'],
     equipment: ['barbell'],
-    stressedBodyAreas: [...overheadPress.stressedBodyAreas, 'chest', 'abdomen'],
+    stressedBodyAreas: [...overheadPress.stressedBodyAreas, 'chest'],
     difficulty: 'intermediate',
     cues: {
       Press: 'Push up and forward',
@@ -179,13 +179,13 @@ export const OVERHEAD_PRESS_DEFINITIONS: ExerciseDefinition[] = [
     name: 'Push press',
     aliases: [],
     secondaryMuscles: ['triceps', 'quadriceps', 'glutes'],
-    stressedBodyAreas: [...overheadPress.stressedBodyAreas, 'knee', 'ankle', 'hip', 'calf', 'abdomen'],
+    stressedBodyAreas: [...overheadPress.stressedBodyAreas, 'knee', 'ankle', 'hip', 'calf'],
     difficulty: 'advanced',
     tempo: 'concentric_first',
     cues: {
       Drive: 'Stand up fast, then press',
       Lockout: 'Legs straight, bar overhead',
-      Lower: 'Catch it on your shoulders',
+      Lower: 'To your shoulders, knees soft',
       Dip: 'Short knee bend, torso upright',
     },
     mistakes: {

@@ -43,6 +43,41 @@ const powerClean: ExerciseDefinition = {
   },
 };
 
+const powerSnatch: ExerciseDefinition = {
+  ...powerClean,
+  id: 'power-snatch',
+  name: 'Power snatch',
+  secondaryMuscles: ['trapezius', 'lower_back', 'front_deltoids'],
+  cues: { ...powerClean.cues, Catch: 'Lock it overhead, over mid-foot' },
+  setupSteps: [
+    ...powerClean.setupSteps.slice(0, 1),
+    'Grip wide enough that the bar sits in your hip crease when you stand.',
+    ...powerClean.setupSteps.slice(2),
+  ],
+};
+
+const MISSED_LIFT_STEP = 'Use bumper plates. If a lift goes wrong, push the bar away and let it drop.';
+
+const clean: ExerciseDefinition = {
+  ...powerClean,
+  id: 'barbell-clean',
+  name: 'Clean',
+  aliases: ['Squat clean', 'Full clean'],
+  stressedBodyAreas: [...powerClean.stressedBodyAreas, 'groin'],
+  tempo: 'long_sequence',
+  cues: {
+    Pull: 'Smooth off the floor, then explode',
+    Catch: 'Squat under it, elbows high',
+    Stand: 'Lead with your elbows',
+    Lower: 'To your thighs, then the floor',
+  },
+  setupSteps: [...powerClean.setupSteps, MISSED_LIFT_STEP],
+  mistakes: {
+    ...powerClean.mistakes,
+    'Elbows drop towards the knees': 'Turn them through fast and let your shoulders carry the bar.',
+  },
+};
+
 const jumpSquat: ExerciseDefinition = {
   ...powerClean,
   id: 'jump-squat',
@@ -64,17 +99,39 @@ const jumpSquat: ExerciseDefinition = {
 
 export const POWER_DEFINITIONS: ExerciseDefinition[] = [
   powerClean,
+  powerSnatch,
+  clean,
   {
-    ...powerClean,
-    id: 'power-snatch',
-    name: 'Power snatch',
-    secondaryMuscles: ['trapezius', 'lower_back', 'front_deltoids'],
-    cues: { ...powerClean.cues, Catch: 'Lock it overhead, over mid-foot' },
-    setupSteps: [
-      ...powerClean.setupSteps.slice(0, 1),
-      'Grip wide enough that the bar sits in your hip crease when you stand.',
-      ...powerClean.setupSteps.slice(2),
-    ],
+    ...clean,
+    id: 'barbell-clean-and-jerk',
+    name: 'Clean and jerk',
+    aliases: ['C&J', 'Clean & jerk', 'Clean and split jerk'],
+    secondaryMuscles: powerSnatch.secondaryMuscles,
+    cues: {
+      Pull: 'Smooth off the floor, then explode',
+      Catch: 'Elbows high in the squat, then stand',
+      Jerk: 'Dip, drive and split under the bar',
+      Lower: 'Feet together first, then bar down',
+    },
+    mistakes: {
+      'Chest tips forward in the dip': 'Bend only your knees and keep your elbows up.',
+      'Pressing the bar out': 'Drive it with your legs and drop under it onto straight arms.',
+      ...powerClean.mistakes,
+    },
+  },
+  {
+    ...powerSnatch,
+    id: 'barbell-snatch',
+    name: 'Snatch',
+    aliases: ['Squat snatch', 'Full snatch'],
+    stressedBodyAreas: clean.stressedBodyAreas,
+    tempo: clean.tempo,
+    cues: { ...clean.cues, Catch: 'Squat under it on straight arms', Stand: 'Keep pushing up, bar over mid-foot' },
+    setupSteps: [...powerSnatch.setupSteps, MISSED_LIFT_STEP],
+    mistakes: {
+      ...powerSnatch.mistakes,
+      'Elbows bend in the catch': 'Punch up into the bar, and go lighter until they stay locked.',
+    },
   },
   {
     ...powerClean,

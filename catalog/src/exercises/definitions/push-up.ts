@@ -83,7 +83,7 @@ export const PUSH_UP_DEFINITIONS: ExerciseDefinition[] = [
     aliases: ['Pike press'],
     primaryMuscles: ['front_deltoids'],
     secondaryMuscles: ['triceps', 'side_deltoids', 'chest'],
-    stressedBodyAreas: ['shoulder', 'elbow', 'wrist', 'neck'],
+    stressedBodyAreas: ['shoulder', 'chest', 'elbow', 'wrist', 'neck'],
     movementPattern: 'vertical_push',
     difficulty: 'intermediate',
     cues: {

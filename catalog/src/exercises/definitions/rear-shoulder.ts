@@ -8,7 +8,7 @@ const reverseFly: ExerciseDefinition = {
   secondaryMuscles: ['upper_back', 'trapezius'],
   equipment: ['dumbbell'],
   loadType: 'external',
-  stressedBodyAreas: ['shoulder', 'upper_back', 'lower_back', 'wrist'],
+  stressedBodyAreas: ['shoulder', 'upper_back', 'lower_back', 'hamstring', 'wrist'],
   movementPattern: 'rear_deltoid_pull',
   difficulty: 'beginner',
   isCompound: false,
@@ -35,7 +35,7 @@ const cableReverseFly: ExerciseDefinition = {
   name: 'Cable reverse fly',
   aliases: ['Cable rear delt fly', 'Cable rear delt reverse fly'],
   equipment: ['cable'],
-  stressedBodyAreas: ['shoulder', 'upper_back'],
+  stressedBodyAreas: ['shoulder', 'upper_back', 'wrist'],
   setupSteps: ['Set both pulleys at shoulder height.', 'Take each cable in the opposite hand and step back.'],
 };
 
@@ -48,6 +48,7 @@ const proneTRaise: ExerciseDefinition = {
   secondaryMuscles: ['trapezius'],
   equipment: [],
   loadType: 'bodyweight',
+  stressedBodyAreas: ['shoulder', 'upper_back'],
   cues: {
     Lift: 'Raise your thumbs to the ceiling',
     Squeeze: 'Shoulder blades back and down',
@@ -118,7 +119,7 @@ export const REAR_SHOULDER_DEFINITIONS: ExerciseDefinition[] = [
     name: 'Cable external rotation',
     aliases: ['Cable rotator cuff external rotation'],
     secondaryMuscles: ['upper_back'],
-    stressedBodyAreas: ['shoulder'],
+    stressedBodyAreas: ['shoulder', 'elbow', 'wrist'],
     movementPattern: 'shoulder_rotation',
     cues: {
       Rotate: 'Swing your forearm outward',

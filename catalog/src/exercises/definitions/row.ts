@@ -8,7 +8,7 @@ const barbellRow: ExerciseDefinition = {
   secondaryMuscles: ['biceps', 'rear_deltoids', 'lower_back'],
   equipment: ['barbell'],
   loadType: 'external',
-  stressedBodyAreas: ['upper_back', 'lower_back', 'shoulder', 'elbow', 'hamstring', 'wrist'],
+  stressedBodyAreas: ['upper_back', 'lower_back', 'shoulder', 'elbow', 'hamstring', 'wrist', 'hip', 'abdomen'],
   movementPattern: 'horizontal_pull',
   difficulty: 'beginner',
   isCompound: true,
@@ -220,6 +220,18 @@ export const ROW_DEFINITIONS: ExerciseDefinition[] = [
     setupSteps: [
       'Set the seat so you reach the overhead handles with straight arms.',
       'Lock your thighs in and rest your chest on the pad.',
+    ],
+  },
+  {
+    ...machineRow,
+    id: 'machine-low-row',
+    name: 'Iso-lateral low row',
+    aliases: ['Machine low row', 'Iso low row'],
+    primaryMuscles: ['lats', 'upper_back'],
+    cues: { ...machineRow.cues, Pull: 'Elbows back, hands to your waist' },
+    setupSteps: [
+      'Load the same plates on both levers.',
+      'Set the seat so you reach down to the handles with your chest on the pad.',
     ],
   },
   {

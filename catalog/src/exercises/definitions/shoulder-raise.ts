@@ -40,6 +40,23 @@ const frontRaise: ExerciseDefinition = {
   setupSteps: ['Hold light dumbbells in front of your thighs.', 'Stand hip-width and brace.'],
 };
 
+const uprightRow: ExerciseDefinition = {
+  ...frontRaise,
+  id: 'dumbbell-upright-row',
+  name: 'Dumbbell upright row',
+  aliases: [],
+  primaryMuscles: ['side_deltoids', 'trapezius'],
+  secondaryMuscles: ['biceps'],
+  stressedBodyAreas: ['shoulder', 'wrist', 'elbow', 'neck'],
+  difficulty: 'intermediate',
+  isCompound: true,
+  cues: { ...lateralRaise.cues, Raise: 'Elbows up and out, weight close', Top: 'Elbows no higher than shoulders' },
+  mistakes: {
+    'Pulling up to the chin': 'Stop at chest height, or lower if your shoulders pinch.',
+    'Hands lead the elbows': 'Keep your elbows above your wrists.',
+  },
+};
+
 const shrug: ExerciseDefinition = {
   ...lateralRaise,
   id: 'dumbbell-shrug',
@@ -115,21 +132,17 @@ export const SHOULDER_RAISE_DEFINITIONS: ExerciseDefinition[] = [
     equipment: ['weight_plate'],
     setupSteps: ['Hold a plate by its sides in front of your thighs.', ...frontRaise.setupSteps.slice(1)],
   },
+  uprightRow,
   {
-    ...frontRaise,
-    id: 'dumbbell-upright-row',
-    name: 'Dumbbell upright row',
-    aliases: [],
-    primaryMuscles: ['side_deltoids', 'trapezius'],
-    secondaryMuscles: ['biceps'],
-    stressedBodyAreas: ['shoulder', 'wrist', 'elbow', 'neck'],
-    difficulty: 'intermediate',
-    isCompound: true,
-    cues: { ...lateralRaise.cues, Raise: 'Elbows up and out, weights close', Top: 'Elbows no higher than shoulders' },
-    mistakes: {
-      'Pulling up to the chin': 'Stop at chest height, or lower if your shoulders pinch.',
-      'Hands lead the elbows': 'Keep your elbows above your wrists.',
-    },
+    ...uprightRow,
+    id: 'barbell-upright-row',
+    name: 'Barbell upright row',
+    equipment: ['barbell'],
+    setupSteps: [
+      'Hold a light bar against your thighs, overhand and at least shoulder-width.',
+      ...uprightRow.setupSteps.slice(1),
+    ],
+    mistakes: { ...uprightRow.mistakes, 'Hands close together': 'Widen your grip to spare your wrists and shoulders.' },
   },
   shrug,
   {

@@ -157,7 +157,7 @@ export const SQUAT_DEFINITIONS: ExerciseDefinition[] = [
     primaryMuscles: ['quadriceps'],
     secondaryMuscles: ['glutes'],
     loadType: 'duration',
-    stressedBodyAreas: ['knee'],
+    stressedBodyAreas: ['knee', 'hip'],
     isCompound: false,
     tempo: 'hold',
     cues: {

@@ -3,7 +3,7 @@ import type { ExerciseDefinition } from '../catalog-exercise';
 const pushdown: ExerciseDefinition = {
   id: 'triceps-pushdown',
   name: 'Triceps pushdown',
-  aliases: ['Pushdown', 'Triceps pressdown', 'Straight-bar triceps pushdown'],
+  aliases: ['Pushdown', 'Triceps pressdown', 'Triceps pulldown', 'Straight-bar triceps pushdown'],
   primaryMuscles: ['triceps'],
   secondaryMuscles: [],
   equipment: ['cable'],
@@ -73,13 +73,36 @@ const skullCrusher: ExerciseDefinition = {
   },
 };
 
+const kickback: ExerciseDefinition = {
+  ...pushdown,
+  id: 'dumbbell-triceps-kickback',
+  name: 'Triceps kickback',
+  aliases: ['Dumbbell kickback'],
+  equipment: ['dumbbell'],
+  stressedBodyAreas: ['elbow', 'shoulder', 'lower_back', 'wrist'],
+  cues: {
+    Extend: 'Straighten behind you',
+    Squeeze: 'Lock out and tighten your triceps',
+    Return: 'Bend slowly, elbow stays high',
+    Pause: 'Stop at a right angle',
+  },
+  setupSteps: [
+    'Hinge forward with a flat back, one hand on your thigh and a light weight in the other.',
+    'Lift your upper arm into line with your torso. Do all reps, then change arms.',
+  ],
+  mistakes: {
+    'Elbow drops': 'Keep your upper arm beside your ribs.',
+    'Weight swings': 'Go lighter and pause at the top.',
+  },
+};
+
 export const TRICEPS_DEFINITIONS: ExerciseDefinition[] = [
   pushdown,
   {
     ...pushdown,
     id: 'rope-pushdown',
     name: 'Rope pushdown',
-    aliases: ['Triceps rope pushdown'],
+    aliases: ['Triceps rope pushdown', 'Triceps rope pulldown'],
     cues: { ...pushdown.cues, Squeeze: 'Spread the rope at the bottom' },
     setupSteps: ['Hold a rope on a high pulley, palms facing each other.', ...pushdown.setupSteps.slice(1)],
   },
@@ -100,6 +123,18 @@ export const TRICEPS_DEFINITIONS: ExerciseDefinition[] = [
     setupSteps: ['Anchor the band securely above head height and hold its ends.', ...pushdown.setupSteps.slice(1)],
   },
   overheadExtension,
+  {
+    ...overheadExtension,
+    id: 'barbell-overhead-triceps-extension',
+    name: 'Barbell overhead extension',
+    aliases: ['Barbell triceps extension', 'Barbell overhead triceps extension', 'Standing barbell French press'],
+    equipment: ['barbell'],
+    difficulty: 'intermediate',
+    setupSteps: [
+      'Take a light bar overhand, no wider than your shoulders, thumbs around it.',
+      ...overheadExtension.setupSteps.slice(1),
+    ],
+  },
   {
     ...overheadExtension,
     id: 'one-arm-overhead-triceps-extension',
@@ -150,26 +185,16 @@ export const TRICEPS_DEFINITIONS: ExerciseDefinition[] = [
       'Handles fly back': 'Take two seconds to return.',
     },
   },
+  kickback,
   {
-    ...pushdown,
-    id: 'dumbbell-triceps-kickback',
-    name: 'Triceps kickback',
-    aliases: ['Dumbbell kickback'],
-    equipment: ['dumbbell'],
-    stressedBodyAreas: ['elbow', 'shoulder', 'lower_back', 'wrist'],
-    cues: {
-      Extend: 'Straighten behind you',
-      Squeeze: 'Lock out and tighten your triceps',
-      Return: 'Bend slowly, elbow stays high',
-      Pause: 'Stop at a right angle',
-    },
+    ...kickback,
+    id: 'cable-triceps-kickback',
+    name: 'Cable triceps kickback',
+    aliases: [],
+    equipment: ['cable'],
     setupSteps: [
-      'Hinge forward with a flat back, one hand on your thigh and a light weight in the other.',
-      'Lift your upper arm into line with your torso. Do all reps, then change arms.',
+      'Face a low pulley and hinge forward, one hand on your thigh and the handle in the other.',
+      ...kickback.setupSteps.slice(1),
     ],
-    mistakes: {
-      'Elbow drops': 'Keep your upper arm beside your ribs.',
-      'Weight swings': 'Go lighter and pause at the top.',
-    },
   },
 ];

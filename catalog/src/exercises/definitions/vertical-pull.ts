@@ -47,6 +47,7 @@ const assistedPullUp: ExerciseDefinition = {
   aliases: [],
   equipment: ['machine'],
   loadType: 'assisted',
+  stressedBodyAreas: [...pullUp.stressedBodyAreas, 'knee'],
   difficulty: 'beginner',
   setupSteps: [
     'Choose the assistance: more weight makes it easier.',
@@ -165,7 +166,10 @@ export const VERTICAL_PULL_DEFINITIONS: ExerciseDefinition[] = [
     aliases: ['Band lat pulldown'],
     equipment: ['band'],
     cues: { ...latPulldown.cues, Stretch: 'Reach tall, keep the band taut' },
-    setupSteps: ['Anchor the band securely above head height.', 'Kneel facing it, an end in each hand, arms straight.'],
+    setupSteps: [
+      'Anchor the band securely above head height.',
+      'Kneel or sit facing it, an end in each hand, arms straight.',
+    ],
   },
   {
     ...pullUp,

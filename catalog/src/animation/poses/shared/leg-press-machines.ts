@@ -85,20 +85,15 @@ export function createLegPress(platformCenter: Anchor): Prop {
   );
 }
 
-/** A platform that slides on a level rail and lifts a weight stack. Its centre is `centerOffset` cm above the balls of the feet. */
-export function createSeatedLegPress({
-  pitch,
-  centerOffset,
-  stackLift,
-}: {
-  pitch: number;
-  centerOffset: number;
-  stackLift: number;
-}): Prop {
+export const SEATED_LEG_PRESS_PLATFORM_PITCH = 78;
+
+/** A platform under the feet, which slides on a level rail and lifts a weight stack. */
+export function createSeatedLegPress(): Prop {
+  const pitch = SEATED_LEG_PRESS_PLATFORM_PITCH;
   const railHeight = 20;
   const platformCenter: Anchor = ({ body }) => {
     const [x, y] = getSoleFrame(body.right, FOOT_STATIONS.ball).origin;
-    return transformPoint(pitchFrame({ ...WORLD_FRAME, origin: [x, y, 0] }, -pitch), [centerOffset, 0, 0]);
+    return transformPoint(pitchFrame({ ...WORLD_FRAME, origin: [x, y, 0] }, -pitch), [-6, 0, 0]);
   };
   const bracket = offsetAnchor(platformCenter, [7, 0, 0]);
   const locateCarriage = (offset: number) => alignAnchor(offsetAnchor(bracket, [offset, 0, 0]), { y: railHeight + 4 });
@@ -113,7 +108,7 @@ export function createSeatedLegPress({
     ]),
     createFrameTube([bracket, locateCarriage(3), locateCarriage(20), bracket], { color: PALETTE.iron }),
     mirrorProps((side) => [createHandle(side)]),
-    createWeightStack({ position: [143, 0], height: 120, lift: [2, stackLift] }),
+    createWeightStack({ position: [143, 0], height: 120, lift: [2, 30] }),
   );
 }
 

@@ -1,18 +1,12 @@
 import type { GrippingArm, SupportingArm } from '../../motion/motion';
-import type { JointAllowance } from '../../motion/pose';
 
-export const RACKED_BAR_ALLOWANCE: JointAllowance = {
-  joint: 'elbow',
-  maxDegrees: 155,
-  reason: 'A bar on the collarbones puts each hand beside its shoulder, and its weight closes the elbow passively.',
-};
-
-/** A bar on the front of the shoulders, with the elbows forward. */
+/** A bar on the front of the shoulders, with the elbows forward and the wrists bent back under it. */
 export const FRONT_RACK: GrippingArm = {
-  grip: [8.5, 6.4, 32.5],
+  grip: [8.5, 6.4, 31],
   space: 'chest',
-  pole: [1, 0.04, 0],
+  pole: [1, [-0.05, 0.25], 0.1],
   protraction: 4,
+  wristExtension: 65,
   thumb: 'inward',
 };
 

@@ -21,8 +21,10 @@ import {
   ROLLER_RADIUS,
 } from '../../equipment/machine-parts';
 import type { Prop } from '../../equipment/prop';
+import { cosDegrees, sinDegrees } from '../../geometry/scalar';
 import { addScaled, lerpVectors, rotateVector, subtractVectors, Z_AXIS, type Vector } from '../../geometry/vector';
-import type { Track, VectorTrack } from '../../motion/track';
+import type { DirectedArm } from '../../motion/motion';
+import { evaluateTrack, type Track, type VectorTrack } from '../../motion/track';
 import { PALETTE } from '../../scene/palette';
 import type { Side } from '../../solver/skeleton';
 
@@ -92,6 +94,22 @@ export function createLeverMachine(
       ];
     }),
   );
+}
+
+/** Slightly bent arms that swing about the vertical through each shoulder, as the levers of a pec deck do. */
+export function createPecDeckArms(plane: Track, elbow: number, slope: number): DirectedArm {
+  const swingBone = (offset: number): VectorTrack => [
+    (progress) => cosDegrees(evaluateTrack(plane, progress) - offset),
+    slope,
+    (progress) => sinDegrees(evaluateTrack(plane, progress) - offset),
+  ];
+  return {
+    upperArm: swingBone(0),
+    forearm: swingBone(elbow),
+    space: 'shoulders',
+    isShoulderFixed: true,
+    thumb: [0, 1, 0],
+  };
 }
 
 /** Handles that hang from levers which pivot above the shoulders. */
