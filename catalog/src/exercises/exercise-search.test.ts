@@ -37,6 +37,64 @@ describe('exercise search', () => {
     expect(findIds(query)[0]).toBe(expectedId);
   });
 
+  test.each([
+    ['chest fly', 'machine-chest-fly'],
+    ['flyes', 'machine-chest-fly'],
+    ['reverse fly', 'machine-reverse-fly'],
+    ['rear delt', 'machine-reverse-fly'],
+    ['lat', 'lat-pulldown'],
+    ['pull d', 'lat-pulldown'],
+    ['ham curl', 'seated-leg-curl'],
+    ['hammers', 'hammer-curl'],
+    ['leg curl', 'seated-leg-curl'],
+    ['leg raise', 'hanging-leg-raise'],
+    ['close grip', 'close-grip-bench-press'],
+    ['cable tricep', 'triceps-pushdown'],
+    ['tricep pulldown', 'triceps-pushdown'],
+    ['barbell press', 'barbell-bench-press'],
+    ['dumbbell raise', 'dumbbell-lateral-raise'],
+    ['machine press', 'machine-shoulder-press'],
+    ['forearm curl', 'dumbbell-wrist-curl'],
+    ['ab', 'machine-crunch'],
+    ['dead', 'barbell-deadlift'],
+    ['military', 'barbell-overhead-press'],
+    ['standing calf', 'machine-standing-calf-raise'],
+    ['single arm row', 'one-arm-dumbbell-row'],
+    ['pullover', 'dumbbell-pullover'],
+    ['seated press', 'dumbbell-shoulder-press'],
+    ['upright row', 'barbell-upright-row'],
+    ['clean', 'barbell-clean'],
+    ['snatch', 'barbell-snatch'],
+    ['jerk', 'barbell-clean-and-jerk'],
+    ['biceps', 'dumbbell-curl'],
+    ['hamstrings', 'seated-leg-curl'],
+    ['legs', 'barbell-back-squat'],
+  ])('puts the commonly logged variant first for %j', (query, expectedId) => {
+    expect(findIds(query)[0]).toBe(expectedId);
+  });
+
+  test.each(['chest fly', 'chest press', 'curl', 'lateral raise', 'overhead press', 'pulldown', 'row', 'squat'])(
+    'keeps band variants out of the first three results for %j',
+    (query) => {
+      expect(findIds(query).findIndex((id) => id.startsWith('band-'))).toBeGreaterThanOrEqual(3);
+    },
+  );
+
+  test('ranks a familiar exercise first among partial matches, but after a whole name', () => {
+    const exercises = catalogSearch.findMatches('squat', ['bodyweight-squat', 'plank']);
+    expect(exercises.slice(0, 2).map(({ id }) => id)).toEqual(['barbell-back-squat', 'bodyweight-squat']);
+  });
+
+  test('ranks a custom exercise above the less common catalog exercises', () => {
+    const customExercise = {
+      ...getCatalogExercise('cable-fly')!,
+      name: 'Ring fly',
+      aliases: [],
+      popularityRank: undefined,
+    };
+    expect(createExerciseSearch([...CATALOG_EXERCISES, customExercise]).findMatches('fly')[0]).toBe(customExercise);
+  });
+
   test('puts every exercise first for its name and each alias', () => {
     const misses = CATALOG_EXERCISES.flatMap(({ id, name, aliases }) =>
       [name, ...aliases].filter((query) => findIds(query)[0] !== id),

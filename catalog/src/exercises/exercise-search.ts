@@ -1,15 +1,20 @@
 import type { ExerciseAttributes } from '@ironweek/core/exercises/schemas';
 import { type Muscle, REGION_BY_MUSCLE } from '@ironweek/core/exercises/taxonomy';
-import { countBy, maxBy, sortBy, uniq } from 'es-toolkit/array';
+import { countBy, maxBy, uniq } from 'es-toolkit/array';
 import { memoize, once } from 'es-toolkit/function';
 import MiniSearch, { type SearchResult } from 'minisearch';
 import { CATALOG_EXERCISES } from './exercise-catalog';
 import { extractNameTerms, listOtherSpellings, splitWords } from './name-terms';
+import { MOST_LOGGED_EXERCISE_IDS } from './popularity';
+import { type ParsedName, type Rank, type RankingFields, rankMatch } from './search-ranking';
 
 export const MAX_QUERY_LENGTH = 120;
 const MAX_QUERY_TERM_COUNT = 10;
 /** A partial match with less than this share of the best score usually has only the equipment in common. */
 const MIN_RELATIVE_SCORE = 0.5;
+
+/** A custom exercise exists because its owner logs it, so only the most-logged lifts rank above it. */
+const CUSTOM_POPULARITY_RANK = MOST_LOGGED_EXERCISE_IDS.length;
 
 const MUSCLE_ALIASES: Partial<Record<Muscle, string[]>> = {
   abdominals: ['abs'],
@@ -21,28 +26,23 @@ const MUSCLE_ALIASES: Partial<Record<Muscle, string[]>> = {
   trapezius: ['traps'],
 };
 
-type SearchableExercise = ExerciseAttributes & { aliases?: readonly string[] };
-
-interface ParsedName {
-  terms: string[];
-  /** The canonical terms and the words as written, which a partly typed query can be a prefix of. */
-  words: string[];
-}
+type SearchableExercise = ExerciseAttributes & { aliases?: readonly string[]; popularityRank?: number };
 
 interface ExerciseDocument {
   /** The index in the searched list. */
   id: number;
-  /** The name, then the aliases. */
-  names: ParsedName[];
-  muscleNames: string[];
   text: string;
+  ranking: RankingFields;
 }
 type SearchIndex = MiniSearch<ExerciseDocument>;
-type Match = SearchResult & Pick<ExerciseDocument, 'names' | 'muscleNames'>;
+type Match = SearchResult & Pick<ExerciseDocument, 'ranking'>;
 
 export interface ExerciseSearch<Exercise> {
-  /** Returns the exercises that match every term of `query`, best first; all of them for a query without terms. */
-  findMatches: (query: string) => readonly Exercise[];
+  /**
+   * Returns the exercises that match every term of `query`, best first; all of them for a query without terms.
+   * `familiarIds` count as more popular than any other exercise.
+   */
+  findMatches: (query: string, familiarIds?: readonly string[]) => readonly Exercise[];
   /** Returns up to `limit` exercises that share the most distinctive terms with `name`. */
   findSimilar: (name: string, limit: number) => Exercise[];
   /** Builds the index ahead of the first query. */
@@ -51,7 +51,8 @@ export interface ExerciseSearch<Exercise> {
 
 function parseName(name: string): ParsedName {
   const terms = extractNameTerms(name);
-  return { terms, words: [...terms, ...splitWords(name)] };
+  const termParts = terms.flatMap((term) => listOtherSpellings(term).filter((word) => term.includes(word)));
+  return { terms, words: uniq([...terms, ...termParts, ...splitWords(name)]) };
 }
 
 const parseKeyword = memoize(parseName);
@@ -59,27 +60,28 @@ const parseKeyword = memoize(parseName);
 function buildDocument(exercise: SearchableExercise, id: number): ExerciseDocument {
   const { name, aliases = [], primaryMuscles, equipment, loadType, movementPattern = '' } = exercise;
   const names = [name, ...aliases].map(parseName);
-  const muscleNames = primaryMuscles.flatMap((muscle) => [
+  const muscleNames = primaryMuscles.map((muscle) => [
     muscle.replace('_', ' '),
     REGION_BY_MUSCLE[muscle],
     ...(MUSCLE_ALIASES[muscle] ?? []),
   ]);
-  const keywords = [
-    ...muscleNames,
-    equipment[0] ?? 'bodyweight',
-    loadType === 'bodyweight' ? loadType : '',
-    movementPattern,
-  ];
+  const implement = equipment[0] ?? 'bodyweight';
+  const implementWords = loadType === 'external' ? parseKeyword(implement).terms : [];
+  const keywords = [...muscleNames.flat(), implement, loadType === 'bodyweight' ? loadType : '', movementPattern];
   const words = uniq(
     [...names, ...keywords.map((keyword) => parseKeyword(keyword))].flatMap((parsedName) => parsedName.words),
   );
-  return { id, names, muscleNames, text: uniq([...words, ...words.flatMap(listOtherSpellings)]).join(' ') };
+  return {
+    id,
+    ranking: { popularityRank: exercise.popularityRank ?? CUSTOM_POPULARITY_RANK, names, implementWords, muscleNames },
+    text: uniq([...words, ...words.flatMap(listOtherSpellings)]).join(' '),
+  };
 }
 
 function buildIndex(exercises: readonly SearchableExercise[]): SearchIndex {
   const index = new MiniSearch<ExerciseDocument>({
     fields: ['text'],
-    storeFields: ['names', 'muscleNames'],
+    storeFields: ['ranking'],
     tokenize: (text) => text.split(' '),
   });
   index.addAll(exercises.map(buildDocument));
@@ -103,37 +105,28 @@ function parseQuery(query: string): string[] {
   return extractNameTerms(query.slice(0, MAX_QUERY_LENGTH)).slice(0, MAX_QUERY_TERM_COUNT);
 }
 
-/** Lower is better: a whole name or alias, a muscle's name, part of the name, part of an alias, any other match. */
-function rankMatch({ names, muscleNames }: Match, lowerCaseQuery: string, queryTerms: string[]): number {
-  if (names.some(({ terms }) => terms.length === queryTerms.length && queryTerms.every((term) => terms.includes(term))))
-    return 0;
-  if (muscleNames.includes(lowerCaseQuery)) return 1;
-  const nameIndex = names.findIndex(({ words }) =>
-    queryTerms.every((term) => words.some((word) => word.startsWith(term))),
-  );
-  if (nameIndex === -1) return 4;
-  return nameIndex === 0 ? 2 : 3;
-}
-
 /** Creates a search whose index is built on first use. Equally good matches keep the order of `exercises`. */
 export function createExerciseSearch<Exercise extends SearchableExercise>(
   exercises: readonly Exercise[],
 ): ExerciseSearch<Exercise> {
   const getIndex = once(() => buildIndex(exercises));
 
-  function listExercises(results: SearchResult[], getRank: (match: Match) => number): Exercise[] {
+  function listExercises(results: SearchResult[], getRank: (match: Match) => Rank): Exercise[] {
     const rankedIds = results.map((result) => ({ id: result.id as number, rank: getRank(result as Match) }));
-    return sortBy(rankedIds, ['rank', 'id']).flatMap(({ id }) => exercises[id] ?? []);
+    rankedIds.sort((a, b) => a.rank[0] - b.rank[0] || a.rank[1] - b.rank[1] || a.id - b.id);
+    return rankedIds.flatMap(({ id }) => exercises[id] ?? []);
   }
 
-  function findMatches(query: string): readonly Exercise[] {
+  function findMatches(query: string, familiarIds: readonly string[] = []): readonly Exercise[] {
     const terms = query === '' ? [] : parseQuery(query).map((term) => correctSpelling(getIndex(), term));
     if (terms.length === 0) return exercises;
     // A correction can be a plural or part of a compound term.
     const canonicalTerms = extractNameTerms(terms.join(' '));
     const lowerCaseQuery = query.trim().toLowerCase();
     const results = getIndex().search(canonicalTerms.join(' '), { prefix: true, combineWith: 'AND' });
-    return listExercises(results, (match) => rankMatch(match, lowerCaseQuery, canonicalTerms));
+    return listExercises(results, ({ id, ranking }) =>
+      rankMatch(ranking, lowerCaseQuery, canonicalTerms, familiarIds.includes(exercises[id as number]?.id ?? '')),
+    );
   }
 
   function findSimilar(name: string, limit: number): Exercise[] {
@@ -144,7 +137,7 @@ export function createExerciseSearch<Exercise extends SearchableExercise>(
     const minScore = (results[0]?.score ?? 0) * MIN_RELATIVE_SCORE;
     const partialMatches = listExercises(
       results.filter(({ score }) => score >= minScore),
-      ({ score }) => -score,
+      ({ score }) => [0, -score],
     );
     return uniq([...findMatches(name), ...partialMatches]).slice(0, limit);
   }
