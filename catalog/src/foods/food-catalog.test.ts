@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { resolve } from 'node:path';
 import { foodSchema } from '@ironweek/core/nutrition/schemas';
 import { describe, expect, it } from 'vitest';
+import { EVERYDAY_FOODS } from './everyday-foods';
 import { buildFoodCatalog, FOOD_CATALOG_VERSION } from './food-catalog';
 import { listNameCandidates } from './food-name';
 import { listPortions } from './food-portions';
@@ -19,6 +20,14 @@ describe('buildFoodCatalog', () => {
 
     expect(catalog).toHaveLength(8789);
     expect(catalog.filter((food) => !schema.safeParse(food).success)).toEqual([]);
+  });
+
+  it('has a food for every entry of the everyday list', () => {
+    const names = catalog.map(({ name }) => `${name},`);
+
+    expect(EVERYDAY_FOODS.filter(({ namePrefix }) => !names.some((name) => name.startsWith(`${namePrefix},`)))).toEqual(
+      [],
+    );
   });
 
   it('leaves no stray comma in a name', () => {

@@ -4,6 +4,7 @@
  */
 import { listFoodTerms } from '@ironweek/core/nutrition/food-terms';
 import { sum } from 'es-toolkit/math';
+import { findEverydayFood } from './everyday-foods';
 import { containsBrand } from './food-name';
 import { listSynonyms } from './food-synonyms';
 import type { UsdaFood } from './usda-food';
@@ -76,7 +77,7 @@ const isPlainTerm = (term: string) => PLAIN_TERMS.has(term) || /^\d/.test(term);
 const isSpecificTerm = (term: string) => !isPlainTerm(term) && !DESCRIPTIVE_TERMS.has(term);
 
 /** `parts` are the terms of each comma-separated part of a name. The first part, the head, ends with the food's noun. */
-function computeTermCosts(parts: readonly string[][]): Map<string, number> {
+function computeTermCosts(parts: readonly string[][], nounCost: number): Map<string, number> {
   const costs = new Map<string, number>();
   for (const [partIndex, terms] of parts.entries()) {
     const specificTerms = terms.filter(isSpecificTerm);
@@ -84,7 +85,7 @@ function computeTermCosts(parts: readonly string[][]): Map<string, number> {
     const wordCost = (partIndex === 0 ? COSTS.headModifier : COSTS.qualifier) / Math.sqrt(specificTerms.length);
     function getCost(term: string): number {
       if (!isSpecificTerm(term)) return isPlainTerm(term) ? 0 : COSTS.descriptive;
-      if (partIndex === 0 && term === specificTerms.at(-1)) return COSTS.headNoun;
+      if (partIndex === 0 && term === specificTerms.at(-1)) return nounCost;
       if (UNUSUAL_TERMS.has(term)) return COSTS.unusual;
       return PROCESSING_TERMS.has(term) ? COSTS.processing : Math.round(wordCost);
     }
@@ -95,7 +96,10 @@ function computeTermCosts(parts: readonly string[][]): Map<string, number> {
 
 export function rankFood(food: UsdaFood, name: string): FoodRanking {
   const parts = name.split(/,| \(| with | made /).map(listFoodTerms);
-  const costs = computeTermCosts(parts);
+  const { categoryTerms = [], popularityBonus = 0 } = findEverydayFood(name) ?? {};
+  // A query without the noun forfeits the bonus: `olives` must not favour olive oil.
+  const nounCost = COSTS.headNoun + popularityBonus;
+  const costs = computeTermCosts(parts, nounCost);
   // `water` describes oats that are cooked with it, but names the food in `Water, tap`.
   const soleHeadTerm = parts[0]?.length === 1 ? parts[0][0] : undefined;
   const categoryNoun = listFoodTerms(food.description.replace(/,.*/, '')).at(-1);
@@ -107,10 +111,11 @@ export function rankFood(food: UsdaFood, name: string): FoodRanking {
     if (isDescriptive) return (cost ?? 0) + REWARDS.descriptiveTerm;
     if (cost !== undefined) return cost + (parts[0]?.includes(term) ? REWARDS.headTerm : REWARDS.qualifierTerm);
     // A category that the name omits, such as `fish` for salmon, stands in for its noun.
-    return term === categoryNoun ? COSTS.headNoun + REWARDS.categoryTerm : REWARDS.aliasTerm;
+    const isCategory = term === categoryNoun || categoryTerms.includes(term);
+    return isCategory ? nounCost + REWARDS.categoryTerm : REWARDS.aliasTerm;
   }
 
-  const terms = listFoodTerms(`${name} ${food.description} ${commonNames}`);
+  const terms = [...listFoodTerms(`${name} ${food.description} ${commonNames}`), ...categoryTerms];
   const termScores = new Map(terms.map((term) => [term, getTermScore(term)]));
   for (const { term, catalogTerms } of listSynonyms([...costs.keys()])) {
     // A synonym stands for all of its catalog terms: it earns the best reward once, and refunds every cost.
@@ -119,5 +124,6 @@ export function rankFood(food: UsdaFood, name: string): FoodRanking {
     const score = Math.max(...rewards) + sum(termCosts) - COSTS.synonym;
     termScores.set(term, Math.max(termScores.get(term) ?? 0, score));
   }
-  return { baseScore: computePopularity(food) - sum([...costs.values()]), termScores: Object.fromEntries(termScores) };
+  const popularity = computePopularity(food) + popularityBonus;
+  return { baseScore: popularity - sum([...costs.values()]), termScores: Object.fromEntries(termScores) };
 }

@@ -102,7 +102,7 @@ export const WORD_ORDER_RULES: RewriteRule[] = [
   joinLeadingParts(ANIMALS, 'ground', '$2 $1'),
   joinLeadingParts(
     ANIMALS,
-    '[a-z -]*(?:breast|thigh|drumstick|wing|leg|liver|heart|loin|steak|roasts?|chops?|ribs?|round|chuck|brisket|flank|shoulder|shank|belly)',
+    '[a-z -]*(?:breast|thigh|drumstick|wing|leg|liver|heart|loin|steak|roasts?|chops?|ribs?|round|chuck|brisket|flank|shoulder|shank|belly|nuggets)',
     '$1 $2',
   ),
   joinLeadingParts('Egg', 'white|yolk', '$1 $2'),

@@ -3,7 +3,7 @@ import type { Page } from '@ironweek/core/common/pagination';
 import { addDays, getDeviceDate } from '@ironweek/core/dates/local-date';
 import type { Food } from '@ironweek/core/nutrition/schemas';
 import { buildEntity } from '@ironweek/test/fixtures/entities';
-import { HELD_OUT_QUERIES, TUNING_QUERIES } from '@ironweek/test/fixtures/food-queries';
+import { GENERIC_QUERIES, HELD_OUT_QUERIES, TUNING_QUERIES } from '@ironweek/test/fixtures/food-queries';
 import { expectError } from '@ironweek/test/server/expect-error';
 import { createTestServer } from '@ironweek/test/server/test-server';
 import { createTestUser, type TestUser } from '@ironweek/test/server/test-user';
@@ -45,6 +45,10 @@ describe('GET /foods', () => {
 
   it('ranks the plain food in the top three for the held-out queries', async () => {
     expect(await listMissedQueries(HELD_OUT_QUERIES)).toEqual([]);
+  });
+
+  it("ranks a usual member of a category in the top three for the category's name", async () => {
+    expect(await listMissedQueries(GENERIC_QUERIES)).toEqual([]);
   });
 
   it.each([
