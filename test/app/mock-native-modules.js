@@ -21,4 +21,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+// Reanimated's `useScrollOffset` subscribes by a scroll view's native tag, which React Native's mock lacks.
+require('react-native').ScrollView.prototype.getScrollableNode = () => 1;
+
 require('react-native-reanimated').setUpTests();
