@@ -1,4 +1,7 @@
 import { defineConfig } from 'vitest/config';
+import { applyTestTimeZone } from './test/support/test-time-zone.ts';
+
+applyTestTimeZone();
 
 export default defineConfig({
   test: {

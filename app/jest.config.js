@@ -1,5 +1,7 @@
 const path = require('node:path');
 
+process.env.TZ = 'UTC';
+
 /** Prefixes of the packages that ship untranspiled source or only ES modules. */
 const TRANSFORMED_PACKAGES = [
   'react-native',

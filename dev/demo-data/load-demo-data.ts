@@ -32,7 +32,6 @@ const featureLoaders: Record<string, DemoDataLoader> = {
 };
 
 async function loadDemoData(baseUrl: string, database: Database): Promise<void> {
-  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
   const today = getDeviceDate(new Date());
   const signUpDate = addDays(today, -HISTORY_DAY_COUNT);
   const createdAt = getDeviceInstant(signUpDate, '06:00').toISOString();
@@ -40,7 +39,7 @@ async function loadDemoData(baseUrl: string, database: Database): Promise<void> 
   async function createDemoUser(account: DemoAccount, role: User['role'] = 'trainee'): Promise<DemoUser> {
     // Removes what an interrupted load left behind.
     await database.delete(users).where(eq(users.email, account.email));
-    const definition = { ...account, password: DEMO_PASSWORD, timeZone, onboardingCompleted: true };
+    const definition = { ...account, password: DEMO_PASSWORD, onboardingCompleted: true };
     const { user, accessToken } = await signUpAccount(baseUrl, definition);
     const changes = { role, createdAt, disclaimerAcceptedAt: createdAt };
     await updateUser(database, user.id, changes);

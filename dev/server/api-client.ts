@@ -61,11 +61,16 @@ export function buildFileForm(content: Uint8Array | string, fileName = 'upload')
 
 export type AccountDefinition = Omit<SignUpRequest, 'disclaimerAccepted'> & ProfileUpdate;
 
-/** Signs up, and then saves the profile fields of `account`. */
+/** Signs up, by default in the process's time zone, and then saves the profile fields of `account`. */
 export async function signUpAccount(baseUrl: string, account: AccountDefinition): Promise<AuthResponse> {
   const { email, password, ...profile } = account;
+  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
   const anonymousClient = createApiClient(baseUrl, { throwOnError: true });
-  const { body } = await anonymousClient.post<AuthResponse>('/auth/signup', { ...account, disclaimerAccepted: true });
+  const { body } = await anonymousClient.post<AuthResponse>('/auth/signup', {
+    timeZone,
+    ...account,
+    disclaimerAccepted: true,
+  });
   const client = createApiClient(baseUrl, { accessToken: body.accessToken, throwOnError: true });
   return { ...body, user: (await client.patch<User>('/me', profile)).body };
 }

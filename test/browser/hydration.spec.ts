@@ -1,4 +1,4 @@
-import { addDays } from '@ironweek/core/dates/local-date';
+import { addDays, getDeviceDate, getDeviceInstant } from '@ironweek/core/dates/local-date';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/phone';
 
@@ -13,33 +13,32 @@ test('reminders stop once the target is met, and the next day resets them and th
   phone,
   user,
 }) => {
-  const date = addDays(new Date().toISOString().slice(0, 10), -2);
+  const date = addDays(getDeviceDate(new Date()), -2);
   const countDelivered = async () => (await phone.listNotifications('hydration', 'delivered')).length;
-  const getNextReminder = async () =>
-    new Date((await phone.listNotifications('hydration'))[0]?.triggerAtMs ?? 0).toISOString();
+  const getNextReminder = async () => new Date((await phone.listNotifications('hydration'))[0]?.triggerAtMs ?? 0);
   async function addWater(amount: string) {
     await page.getByRole('button', { name: 'Custom water amount' }).click();
     await page.getByRole('textbox', { name: 'Amount' }).fill(amount);
     await page.getByRole('button', { name: 'Add water' }).click();
   }
 
-  await phone.setClock(`${date}T08:00:00Z`);
+  await phone.setClock(`${date}T08:00`);
   await phone.open(user);
   await openHydrationSettings(phone);
   await page.getByRole('textbox', { name: 'Daily target' }).fill('2000');
   await page.getByRole('switch', { name: 'Water reminders' }).click();
   await expect(page.getByText(/^Next reminder: Today, 9:00/)).toBeVisible();
   await page.getByRole('button', { name: 'Save' }).click();
-  await expect.poll(getNextReminder).toContain(`${date}T09:00`);
+  await expect.poll(getNextReminder).toEqual(getDeviceInstant(date, '09:00'));
   await page.clock.fastForward('01:30:00');
   await expect.poll(countDelivered).toBe(1);
 
   await addWater('1,000');
-  await expect.poll(getNextReminder).toContain(`${date}T13:00`);
+  await expect.poll(getNextReminder).toEqual(getDeviceInstant(date, '13:00'));
   await page.getByRole('button', { name: 'Undo' }).click();
-  await expect.poll(getNextReminder).toContain(`${date}T11:00`);
+  await expect.poll(getNextReminder).toEqual(getDeviceInstant(date, '11:00'));
   await addWater('2000');
-  await expect.poll(getNextReminder).toContain(`${addDays(date, 1)}T09:00`);
+  await expect.poll(getNextReminder).toEqual(getDeviceInstant(addDays(date, 1), '09:00'));
   await page.clock.fastForward('13:00:00');
   expect(await countDelivered()).toBe(1);
 

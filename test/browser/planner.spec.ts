@@ -1,3 +1,4 @@
+import { getDeviceDate } from '@ironweek/core/dates/local-date';
 import { expectAccessible } from './support/accessibility';
 import { pressButtons } from './support/controls';
 import { expect, test } from './support/fixtures';
@@ -74,9 +75,7 @@ test('a warning and a missed workout each take one tap, and time off cancels the
   user,
 }) => {
   const listReminderDates = async () =>
-    (await phone.listNotifications('training_day')).map(({ triggerAtMs }) =>
-      new Date(triggerAtMs).toISOString().slice(0, 10),
-    );
+    (await phone.listNotifications('training_day')).map(({ triggerAtMs }) => getDeviceDate(new Date(triggerAtMs)));
   await seedPlan(user, phone, ['legs', null, null, 'upper', 'push', null, null], [-6]);
   await phone.open(user);
   await phone.getTab('Train').click();

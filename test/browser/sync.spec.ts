@@ -1,3 +1,4 @@
+import { addDays, getDeviceDate } from '@ironweek/core/dates/local-date';
 import { createChange } from '@ironweek/core/sync/changes';
 
 import { buildEntity } from '../fixtures/entities';
@@ -72,13 +73,14 @@ test("records the app-open date at launch and at midnight, and sends the phone's
 }) => {
   const user = await createUser({ timeZone: 'Asia/Kolkata' });
   const listOpenDates = async () => (await listAllItems<{ date: string }>(user, '/app-opens')).map(({ date }) => date);
-  await phone.setClock('2031-05-04T23:50:00Z');
+  const today = getDeviceDate(new Date());
+  await phone.setClock(`${today}T23:50`);
   await phone.open(user);
-  await expect.poll(listOpenDates).toEqual(['2031-05-04']);
-  await expect.poll(async () => (await user.get('/me')).body).toMatchObject({ timeZone: 'UTC' });
+  await expect.poll(listOpenDates).toEqual([today]);
+  await expect.poll(async () => (await user.get('/me')).body).toMatchObject({ timeZone: process.env.TZ });
 
   await page.clock.fastForward('11:00');
-  await expect.poll(listOpenDates).toEqual(['2031-05-05', '2031-05-04']);
+  await expect.poll(listOpenDates).toEqual([addDays(today, 1), today]);
 });
 
 test('shows an error for as long as a workout in progress cannot be stored', async ({ page, phone, user }) => {

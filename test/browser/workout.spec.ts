@@ -198,8 +198,7 @@ test('editing or deleting a past session removes its record, reports that and ke
     return items.filter(({ kind }) => kind === 'max_weight').map(({ value }) => value);
   }
   await savePastSession(user, 3, [buildSet(80, 5)]);
-  const { date } = await savePastSession(user, 0, [buildSet(90, 5)], { name: 'Heavy day' });
-  await phone.setClock(`${date}T12:00:00Z`);
+  await savePastSession(user, 0, [buildSet(90, 5)], { name: 'Heavy day' });
   await phone.open(user);
 
   await openProgress(phone);

@@ -1,11 +1,11 @@
 import type { BrowserContextOptions, PlaywrightTestConfig } from '@playwright/test';
 
+import { applyTestTimeZone } from '../../support/test-time-zone';
 import { getLaunchOptions } from './chromium';
 
 export const PHONE_CONTEXT_OPTIONS = {
   viewport: { width: 390, height: 844 },
   locale: 'en-US',
-  timezoneId: 'UTC',
   colorScheme: 'dark',
 } satisfies BrowserContextOptions;
 
@@ -19,6 +19,7 @@ export function createBaseConfig({ hasDemoData }: { hasDemoData: boolean }): Pla
     expect: { timeout: 20_000 },
     use: {
       ...PHONE_CONTEXT_OPTIONS,
+      timezoneId: applyTestTimeZone(),
       reducedMotion: 'reduce',
       actionTimeout: 20_000,
       navigationTimeout: 120_000,

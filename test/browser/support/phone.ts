@@ -72,7 +72,7 @@ export class Phone {
     await this.page.unroute(`${this.addresses.apiUrl}/**`, abortRequest);
   }
 
-  /** Starts the phone's clock at `time`. Call it before the launch; `page.clock.fastForward` then advances it. */
+  /** Starts the phone's clock at `time`, local unless it has an offset. Call it before the launch; `page.clock` advances it. */
   async setClock(time: Date | string): Promise<void> {
     await this.page.clock.install({ time });
   }

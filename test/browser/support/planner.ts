@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { addDays, getWeekday, type LocalDate } from '@ironweek/core/dates/local-date';
+import { addDays, getDeviceDate, getWeekday, type LocalDate } from '@ironweek/core/dates/local-date';
 import { createDayAssignment } from '@ironweek/core/planner/plan-edits';
 import type { Locator, Page } from '@playwright/test';
 import { mapValues } from 'es-toolkit/object';
@@ -10,7 +10,7 @@ import { buildSessionOn, buildSet } from '../../fixtures/training-history';
 import type { BrowserTestUser } from './fixtures';
 import type { Phone } from './phone';
 
-const TODAY = new Date().toISOString().slice(0, 10);
+const TODAY = getDeviceDate(new Date());
 
 export function getDate(dayOffset: number): LocalDate {
   return addDays(TODAY, dayOffset);
@@ -60,7 +60,7 @@ export async function seedPlan(
     });
     await user.put(`/sessions/${session.id}`, session);
   }
-  await phone.setClock(`${TODAY}T09:00:00Z`);
+  await phone.setClock(`${TODAY}T09:00`);
 }
 
 async function getCenter(locator: Locator): Promise<{ x: number; y: number }> {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addDays } from '@ironweek/core/dates/local-date';
+import { addDays, getDeviceDate, getDeviceInstant } from '@ironweek/core/dates/local-date';
 import type { RoutineItem } from '@ironweek/core/routines/schemas';
 import type { Session, SetEntry } from '@ironweek/core/sessions/schemas';
 import type { ApiClient } from '@ironweek/dev/server/api-client';
@@ -10,17 +10,22 @@ import { buildRoutineItems } from '../../fixtures/workout-drafts';
 import { getButton, pressButtons } from './controls';
 import { getExerciseSearch } from './exercise-library';
 
-function getUtcToday(): string {
-  return new Date().toISOString().slice(0, 10);
-}
-
 export async function savePastSession(
   user: ApiClient,
   daysAgo: number,
   sets: SetEntry[],
   overrides?: Partial<Session>,
 ): Promise<Session> {
-  const session = buildSessionOn(addDays(getUtcToday(), -daysAgo), sets, { id: randomUUID(), ...overrides });
+  const date = addDays(getDeviceDate(new Date()), -daysAgo);
+  const startedAt = getDeviceInstant(date, '10:00').toISOString();
+  const endedAt = getDeviceInstant(date, '11:00').toISOString();
+  const session = buildSessionOn(date, sets, {
+    id: randomUUID(),
+    startedAt,
+    endedAt,
+    updatedAt: endedAt,
+    ...overrides,
+  });
   await user.put(`/sessions/${session.id}`, session);
   return session;
 }
@@ -32,7 +37,7 @@ export async function planDailyRoutine(user: ApiClient, itemOverrides: Partial<R
   const items = buildRoutineItems(itemOverrides);
   await user.put(`/routines/${routineId}`, { name: 'Upper body', items, updatedAt });
   const days = range(7).map((weekday) => ({ weekday, routineId, isRest: false }));
-  await user.put('/plan', { effectiveDate: getUtcToday(), days, updatedAt });
+  await user.put('/plan', { effectiveDate: getDeviceDate(new Date()), days, updatedAt });
   return routineId;
 }
 

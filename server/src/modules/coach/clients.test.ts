@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { ListedClient } from '@ironweek/core/coach/clients';
 import type { CoachScope } from '@ironweek/core/coach/links';
-import { addDays } from '@ironweek/core/dates/local-date';
-import { getDateInTimeZone } from '@ironweek/core/dates/time-zone';
+import { addDays, getDeviceDate } from '@ironweek/core/dates/local-date';
 import type { CustomExercise } from '@ironweek/core/exercises/schemas';
 import { buildTimestamp } from '@ironweek/test/fixtures/entities';
 import { BENCH_PRESS_ID, buildSessionOn, buildSet } from '@ironweek/test/fixtures/training-history';
@@ -18,7 +17,7 @@ import { purgeDeletedAccounts } from '../accounts/deletion';
 import { listClients } from './clients';
 
 const server = await createTestServer();
-const today = getDateInTimeZone(new Date(), 'UTC');
+const today = getDeviceDate(new Date());
 
 async function addClient(coach: TestUser, scopes?: CoachScope[], displayName = 'Client') {
   const client = await createTestUser(server, { displayName, createdAt: buildTimestamp(0) });

@@ -16,7 +16,7 @@ const server = await createTestServer();
 let user: TestUser;
 
 beforeEach(async () => {
-  user = await createTestUser(server);
+  user = await createTestUser(server, { timeZone: 'UTC' });
 });
 
 const listCustomExercises = () => listAllItems<CustomExercise>(user, '/custom-exercises');

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addDays, getWeekday } from '@ironweek/core/dates/local-date';
-import { getDateInTimeZone } from '@ironweek/core/dates/time-zone';
+import { addDays, getDeviceDate, getWeekday } from '@ironweek/core/dates/local-date';
 import type { Session, SetEntry } from '@ironweek/core/sessions/schemas';
 import { buildEntity, buildTimestamp } from '@ironweek/test/fixtures/entities';
 import { BENCH_PRESS_ID, buildSessionOn, buildSet } from '@ironweek/test/fixtures/training-history';
@@ -12,10 +11,7 @@ import { describe, expect, it } from 'vitest';
 import { deleteEntities, saveEntities } from '../sync/service';
 
 const server = await createTestServer();
-// A zone in which it is about noon, so that the date cannot change during the run.
-const utcOffsetHours = new Date().getUTCHours() - 12;
-const timeZone = `Etc/GMT${utcOffsetHours < 0 ? '' : '+'}${utcOffsetHours}`;
-const today = getDateInTimeZone(new Date(), timeZone);
+const today = getDeviceDate(new Date());
 
 function buildSession(date: string, sets: SetEntry[], overrides: Partial<Session> = {}): Session {
   return buildSessionOn(date, sets, { id: randomUUID(), ...overrides });
@@ -31,7 +27,7 @@ async function listAchievementCodes(user: TestUser): Promise<string[]> {
 
 describe('PUT /sessions/:id', () => {
   it('answers a first session, and each retry of it, with its records, streak and achievement', async () => {
-    const user = await createTestUser(server, { timeZone });
+    const user = await createTestUser(server);
     const session = buildSession(
       today,
       range(3).map(() => buildSet(60, 5)),
@@ -59,7 +55,7 @@ describe('PUT /sessions/:id', () => {
   });
 
   it.each(['draft', 'discarded'] as const)('counts nothing for a %s session', async (state) => {
-    const user = await createTestUser(server, { timeZone });
+    const user = await createTestUser(server);
     const body = await putSession(user, buildSession(today, [buildSet(60, 5)], { state }));
     expect(body).toMatchObject({ personalRecords: [], achievements: [], streak: { current: 0 } });
   });
@@ -116,7 +112,7 @@ describe('the progress routes', () => {
   });
 
   it('count an opened rest day, and repair a missed day with a late session', async () => {
-    const user = await createTestUser(server, { timeZone, createdAt: '2025-01-01T00:00:00.000Z' });
+    const user = await createTestUser(server, { createdAt: '2025-01-01T00:00:00.000Z' });
     const days = range(7).map((weekday) =>
       weekday === getWeekday(today) ? { weekday, isRest: true } : { weekday, isRest: false, routineId: randomUUID() },
     );
