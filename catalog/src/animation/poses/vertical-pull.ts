@@ -99,7 +99,7 @@ export const poses: PoseTable = {
   'assisted-chin-up': { ...chinUp, ...ON_ASSISTANCE_PAD, camera: [-42, 4] },
   'lat-pulldown': {
     ...latPulldown,
-    secondCamera: [56, 6],
+    secondCamera: [16, 6],
     mistake: {
       ...LOWER_BACK_FAULT,
       camera: [-20, 5],
