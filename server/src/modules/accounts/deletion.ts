@@ -1,12 +1,15 @@
 import { eq } from 'drizzle-orm';
 import type { Job } from '../../jobs/job-queue';
 import type { ServerContext } from '../../server-context';
+import { deleteUserContent } from '../community/post-locks';
 import { deleteOwnerMediaFiles } from '../media/media-files';
 import { users } from './tables';
 import { updateUser } from './users';
 
 /** Foreign keys cascade to the user's rows. The commit comes last, so a crash leaves the account for the next run. */
 async function purgeAccount({ config, database }: ServerContext, userId: string): Promise<void> {
+  // A separate transaction, because it locks other users' posts.
+  await database.transaction((transaction) => deleteUserContent(transaction, userId));
   await database.transaction(async (transaction) => {
     await transaction.delete(users).where(eq(users.id, userId));
     await deleteOwnerMediaFiles(config, userId);

@@ -10,6 +10,7 @@ import { createDenial, type Viewer } from '../access/service';
 import { isCommentVisible } from '../access/visibility';
 import { sendNotification } from '../notifications/service';
 import { selectPerson } from './person-fields';
+import { buildPostLockCondition } from './post-locks';
 import { requireVisiblePost } from './posts';
 import { comments, posts } from './tables';
 
@@ -70,6 +71,12 @@ export async function deleteComment(executor: Executor, userId: string, commentI
     .where(and(eq(posts.id, comments.postId), eq(posts.authorId, userId)));
   const { rowCount } = await executor
     .delete(comments)
-    .where(and(eq(comments.id, commentId), or(eq(comments.authorId, userId), exists(ownPost))));
+    .where(
+      and(
+        eq(comments.id, commentId),
+        or(eq(comments.authorId, userId), exists(ownPost)),
+        buildPostLockCondition(comments),
+      ),
+    );
   if (rowCount === 0) throw createDenial('comment');
 }

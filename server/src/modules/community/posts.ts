@@ -11,6 +11,7 @@ import { lockUser } from '../accounts/users';
 import { attachMedia, detachMedia } from '../media/service';
 import { sendNotification } from '../notifications/service';
 import { findEntity } from '../sync/queries';
+import { buildPostLockCondition } from './post-locks';
 import { postKeyset, presentPosts, selectPosts } from './post-query';
 import { posts, reactions } from './tables';
 import { refreshWorkoutPreviews } from './workout-previews';
@@ -87,7 +88,6 @@ export async function addReaction(context: ServerContext, viewer: Viewer, postId
 }
 
 export async function removeReaction(executor: Executor, userId: string, postId: string, kind: ReactionKind) {
-  await executor
-    .delete(reactions)
-    .where(and(eq(reactions.postId, postId), eq(reactions.kind, kind), eq(reactions.userId, userId)));
+  const isOwnReaction = and(eq(reactions.postId, postId), eq(reactions.kind, kind), eq(reactions.userId, userId));
+  await executor.delete(reactions).where(and(isOwnReaction, buildPostLockCondition(reactions)));
 }

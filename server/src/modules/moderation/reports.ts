@@ -9,6 +9,7 @@ import { ApiError } from '../../common/api-error';
 import { getSingleRow, lockKey, type Database, type Executor } from '../../database/database';
 import { requireAccess, type Viewer } from '../access/service';
 import { requireVisibleComment } from '../community/comments';
+import { buildPostLockCondition } from '../community/post-locks';
 import { requireVisiblePost } from '../community/posts';
 import { comments, posts } from '../community/tables';
 import { isOpenReport, reports } from './tables';
@@ -26,10 +27,11 @@ export function lockTarget(transaction: Executor, { targetId }: ReportTarget): P
 export async function setContentHidden(executor: Executor, target: ReportTarget, authorId: string, hidden: boolean) {
   if (target.targetType === 'user') return;
   const table = target.targetType === 'post' ? posts : comments;
+  const lockCondition = table === comments ? buildPostLockCondition(comments) : undefined;
   await executor
     .update(table)
     .set({ hidden })
-    .where(and(eq(table.id, target.targetId), eq(table.authorId, authorId)));
+    .where(and(eq(table.id, target.targetId), eq(table.authorId, authorId), lockCondition));
 }
 
 /** Returns the id of the user responsible for the target. */
