@@ -48,15 +48,15 @@ const findField = createLabelLookup([
 ] as [Field, string[]][]);
 
 export const findWeightUnit = createLabelLookup<WeightUnit>([
-  ['kg', ['kg', 'kgs', 'kilograms']],
+  ['kg', ['kg', 'kgs', 'kilos', 'kilograms']],
   ['lb', ['lb', 'lbs', 'pounds']],
 ]);
 
 export const findMetersPerUnit = createLabelLookup([
   [1, ['m', 'meters', 'metres']],
   [1000, ['km', 'kilometers', 'kilometres']],
-  [1609.344, ['mi', 'miles']],
-  [0.9144, ['yd', 'yards']],
+  [1609.344, ['mi', 'mile', 'miles']],
+  [0.9144, ['yd', 'yds', 'yards']],
   [0.3048, ['ft', 'feet']],
 ]);
 

@@ -125,6 +125,28 @@ describe('formats', () => {
     ]);
   });
 
+  it.each<[string, string, ImportOptions]>([
+    ['60 kg,8 reps,0,0', '60,8,0,0', { weightUnit: 'kg' }],
+    ['"62,5KG",1 rep,0,0', '62.5,1,0,0', { weightUnit: 'kg' }],
+    ['135 lbs.,8x,0,0', '135,8,0,0', { weightUnit: 'lb' }],
+    ['1200 lb,5,0,0', '1200,5,0,0', { weightUnit: 'lb' }],
+    ['0 kg,0,1.5 km,45 seconds', '0,0,1.5,45', { distanceUnit: 'km' }],
+    ['0,0,1 mile,1.5 mins', '0,0,1,90', { distanceUnit: 'mi' }],
+  ])('reads the cells %s as %s with %j', async (cells, plainCells, options) => {
+    const { sets, report } = await parseText(buildStrongFile(`Dip,1,${cells}`), {});
+    expect(sets).toEqual((await parseText(buildStrongFile(`Dip,1,${plainCells}`), options)).sets);
+    expect(report).toMatchObject({ skippedRows: [], needsWeightUnit: false, needsDistanceUnit: false });
+  });
+
+  it.each([
+    `${HEVY_HEADER}\nPush,"18 Mar 2024, 18:05",,,Carry,,,0,normal,135 lbs,5,40 m,,`,
+    `${FITNOTES_HEADER}\n2024-03-18,Carry,Back,135 lbs,kgs,5,40 m,km,`,
+  ])('prefers the unit in a cell to that of the header, the row and the options (%#)', async (content) => {
+    const { sets, report } = await parseText(content, { weightUnit: 'kg', distanceUnit: 'km' });
+    expect(sets).toMatchObject([{ weightKg: 61.235, distanceM: 40 }]);
+    expect(report.statedWeightUnits).toEqual(['lb']);
+  });
+
   it('keeps empty sets, and reads rest timers and notes as no sets', async () => {
     const { sets, report } = await parseText(
       buildStrongFile('Dip,Note,0,0,0,0,Wide,,', 'Dip,1,0,0,0,0,,,', 'Dip,Ruhezeit,0,0,0,90,,,', 'Dip,É,0,7,0,0,,,'),
@@ -213,6 +235,11 @@ describe('faults', () => {
     ['Dip,1,#REF!,5', 'invalid_number'],
     ['Dip,1,-20,5', 'invalid_number'],
     ['Dip,1,20,5.5', 'invalid_number'],
+    ['Dip,1,2 plates,5', 'invalid_number'],
+    ['Dip,1,kg,5', 'invalid_number'],
+    ['Dip,1,20,5 kg', 'invalid_number'],
+    ['Dip,1,"1,250 lb",5', 'ambiguous_number'],
+    ['Dip,1,1001 kg,5', 'out_of_range'],
     ['Dip,1,20,0,"5,000"', 'ambiguous_number'],
     ['Dip,1,1001,5', 'out_of_range'],
     ['Dip,Other,20,5', 'unknown_row_type'],

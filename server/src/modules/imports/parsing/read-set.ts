@@ -10,7 +10,7 @@ import {
 import type { ImportOptions } from '@ironweek/core/transfer/schemas';
 import { convertFromKg, convertToKg, MAX_WEIGHT_KG } from '@ironweek/core/units/weight';
 import { createLabelLookup, type Field, findMetersPerUnit, findWeightUnit } from './columns';
-import { isAmbiguousNumber, parseDurationSec, parseNumberCell } from './numbers';
+import { isAmbiguousNumber, parseDurationSec, parseNumberCell, splitUnitSuffix } from './numbers';
 import type { RowReader } from './row-reader';
 import type { SetFields } from './source-history';
 
@@ -30,6 +30,8 @@ const findSetType = createLabelLookup<SetType>([
   ['failure', ['failure']],
 ]);
 
+const findRepsUnit = createLabelLookup([['reps', ['rep', 'reps', 'repetitions', 'x', 'Wdh', '次']]]);
+
 /** Returns undefined when the row is skipped. */
 export function readRowType(row: RowReader): SetType | 'rest' | 'note' | undefined {
   const setOrder = row.getCell('setOrder');
@@ -47,8 +49,7 @@ function checkNumber(row: RowReader, field: Field, value: number | null, maxValu
   return value > maxValue ? row.skipRow('out_of_range', field) : value;
 }
 
-function readDecimal(row: RowReader, field: Field, maxValue: number): number | undefined {
-  const text = row.getCell(field);
+function readDecimal(row: RowReader, field: Field, text: string, maxValue: number): number | undefined {
   if (!row.layout.hasDecimalComma && isAmbiguousNumber(text, maxValue)) return row.skipRow('ambiguous_number', field);
   return checkNumber(row, field, parseNumberCell(text, 'decimal'), maxValue);
 }
@@ -56,10 +57,11 @@ function readDecimal(row: RowReader, field: Field, maxValue: number): number | u
 function readWeightKg(row: RowReader, exerciseName: string, options: ImportOptions): number | undefined {
   const { report } = row;
   const unitText = row.getCell('weightUnit');
-  const statedUnit = unitText ? findWeightUnit(unitText) : row.layout.weightUnit;
+  const cell = splitUnitSuffix(row.getCell('weight'), findWeightUnit);
+  const statedUnit = cell.unit ?? (unitText ? findWeightUnit(unitText) : row.layout.weightUnit);
   // Only a dry run proceeds without a unit. Pounds have the wider range, so it skips no row that either unit allows.
   const unit = statedUnit ?? options.weightUnit ?? 'lb';
-  const weight = readDecimal(row, 'weight', convertFromKg(MAX_WEIGHT_KG, unit));
+  const weight = readDecimal(row, 'weight', cell.numberText, convertFromKg(MAX_WEIGHT_KG, unit));
   if (!weight) return weight;
   if (unitText && !statedUnit) return row.skipRow('unknown_weight_unit', 'weightUnit');
 
@@ -75,9 +77,10 @@ function readWeightKg(row: RowReader, exerciseName: string, options: ImportOptio
 /** Returns null for a distance without a known unit, and undefined when the row is skipped. */
 function readDistanceM(row: RowReader, options: ImportOptions): number | null | undefined {
   const unitText = row.getCell('distanceUnit');
-  const statedMetersPerUnit = unitText ? findMetersPerUnit(unitText) : row.layout.metersPerUnit;
+  const cell = splitUnitSuffix(row.getCell('distance'), findMetersPerUnit);
+  const statedMetersPerUnit = cell.unit ?? (unitText ? findMetersPerUnit(unitText) : row.layout.metersPerUnit);
   const metersPerUnit = statedMetersPerUnit ?? (options.distanceUnit && findMetersPerUnit(options.distanceUnit));
-  const distance = readDecimal(row, 'distance', MAX_DISTANCE_M / (metersPerUnit ?? 1));
+  const distance = readDecimal(row, 'distance', cell.numberText, MAX_DISTANCE_M / (metersPerUnit ?? 1));
   if (!distance) return distance;
   if (!statedMetersPerUnit) row.report.needsDistanceUnit = true;
   if (metersPerUnit) return metersPerUnit === 1 ? distance : roundToDecimals(distance * metersPerUnit, 3);
@@ -103,7 +106,8 @@ export function readSet(
   exerciseName: string,
   options: ImportOptions,
 ): SetFields | undefined {
-  const reps = checkNumber(row, 'reps', parseNumberCell(row.getCell('reps'), 'integer'), MAX_REPS);
+  const repsText = splitUnitSuffix(row.getCell('reps'), findRepsUnit).numberText;
+  const reps = checkNumber(row, 'reps', parseNumberCell(repsText, 'integer'), MAX_REPS);
   if (reps === undefined) return undefined;
   const durationSec = checkNumber(row, 'seconds', parseDurationSec(row.getCell('seconds')), MAX_DURATION_SEC);
   if (durationSec === undefined) return undefined;
