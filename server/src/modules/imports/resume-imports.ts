@@ -1,10 +1,9 @@
 import type { EntityInput } from '@ironweek/core/sync/registry';
 import { and, eq, sql } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit/math';
-import { ZodError } from 'zod';
-import { ApiError } from '../../common/api-error';
 import { defineBulkInsert } from '../../database/bulk-insert';
 import type { Database, Executor } from '../../database/database';
+import { translateDatabaseError } from '../../database/database-errors';
 import type { ServerContext } from '../../server-context';
 import { lockUser } from '../accounts/users';
 import { findVersions } from '../sync/queries';
@@ -76,14 +75,15 @@ async function saveNextBatch(transaction: Executor, { id: importId, userId }: Im
 
 /**
  * Saves the pending batches of an import in one transaction each, so that the user's other writes proceed in between.
- * Concurrent calls share the batches. An import with a refused batch is undone, and one that added no session is removed.
+ * Concurrent calls share the batches. Any error but a transient database failure undoes the import, because a retry would
+ * repeat it. An import that added no session is removed.
  */
 export async function completeImport(database: Database, reference: ImportReference): Promise<void> {
   try {
     while (await database.transaction((transaction) => saveNextBatch(transaction, reference)));
   } catch (error) {
-    if (error instanceof ApiError || error instanceof ZodError)
-      await undoImport(database, reference.userId, reference.id);
+    const isTransient = error instanceof Error && translateDatabaseError(error)?.code === 'service_unavailable';
+    if (!isTransient) await undoImport(database, reference.userId, reference.id);
     throw error;
   }
   await database.delete(imports).where(and(eq(imports.id, reference.id), eq(imports.sessionCount, 0)));
