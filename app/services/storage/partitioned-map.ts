@@ -26,6 +26,7 @@ export class PartitionedMap<Value, Row> {
   private readonly storedNames: Set<string>;
   private readonly loadedPartitions = new Map<string, Partition<Value>>();
   private readonly loadedRanges = new Map<string, [firstName: string, lastName: string]>();
+  private readonly reportedNames = new Set<string>();
   private readonly corruptNames = new Set<string>();
   private readonly runSerially = createSerialExecutor();
 
@@ -84,11 +85,17 @@ export class PartitionedMap<Value, Row> {
       const rows = Array.from(partition, ([key, value]) => this.codec.encode(key, value));
       await this.storage.write(this.namespace, name, JSON.stringify(rows));
       this.storedNames.add(name);
+      this.corruptNames.delete(name);
       if ([...this.loadedRanges.values()].some(([firstName, lastName]) => name >= firstName && name <= lastName)) {
         this.loadedPartitions.set(name, partition);
       }
       this.listeners.onChange();
     });
+  }
+
+  /** Replaces each corrupt partition with its valid rows, so that the next launch does not report it again. */
+  async repair(): Promise<void> {
+    for (const name of [...this.corruptNames]) await this.update(name, []);
   }
 
   private async readPartition(name: string): Promise<Partition<Value>> {
@@ -106,7 +113,8 @@ export class PartitionedMap<Value, Row> {
     // The row at a syntax error can be valid and yet incomplete.
     if (storedValue === undefined) rows.pop();
     const validRows = rows.filter((row) => Array.isArray(row) && this.codec.isValid(row)) as Row[];
-    if ((rows !== storedValue || validRows.length < rows.length) && !this.corruptNames.has(name)) {
+    if ((rows !== storedValue || validRows.length < rows.length) && !this.reportedNames.has(name)) {
+      this.reportedNames.add(name);
       this.corruptNames.add(name);
       this.listeners.onCorruption(name);
     }

@@ -6,12 +6,25 @@ import { z } from 'zod';
 
 import { isRecord } from './shape-check';
 
-/** Tried in this order for a field without a valid value. A number is never made up. */
+/** Tried in this order for a field without a valid value. A required number has no substitute. */
 const EMPTY_VALUES = [undefined, null, '', false, []];
 
-/** Returns what precedes the first syntax error of `text`. A string or number that is cut short is omitted. */
+function parsePartialJson(text: string): unknown {
+  return attempt((): unknown => parse(text, Allow.COLLECTION))[1] ?? undefined;
+}
+
+/**
+ * Returns what precedes the first syntax error of `text`, which `JSON.stringify` wrote. A truncated string or number is
+ * omitted.
+ */
 export function parseJsonPrefix(text: string | null | undefined): unknown {
-  return attempt((): unknown => parse(text ?? '', Allow.COLLECTION))[1] ?? undefined;
+  if (!text) return undefined;
+  // After a syntax error the parser continues in the parent value, which then receives the fields of its child.
+  const parsedText = JSON.stringify(parsePartialJson(text) ?? null);
+  let prefixLength = 0;
+  while (prefixLength < text.length && text[prefixLength] === parsedText[prefixLength]) prefixLength += 1;
+  // One more character, because a number is complete only with its delimiter.
+  return parsePartialJson(text.slice(0, prefixLength + 1));
 }
 
 export function getField(value: unknown, name: string): unknown {
@@ -29,15 +42,14 @@ function salvageChildren(schema: z.core.$ZodType, value: unknown, fallback: unkn
     return omitBy(fields, isUndefined);
   }
   if (schema instanceof z.ZodArray && Array.isArray(value)) {
-    const elements = value.map((element) => salvageValue(schema.element, element)).filter((element) => element != null);
-    return Array.isArray(fallback) && fallback.length > elements.length ? fallback : elements;
+    return value.map((element) => salvageValue(schema.element, element)).filter((element) => element != null);
   }
   return value;
 }
 
 /**
  * Returns as much of `value` as satisfies `schema`, or undefined when nothing does. An invalid field is taken from
- * `fallback` or left empty. An array loses its invalid elements, and is taken from `fallback` when that one is longer.
+ * `fallback` or left empty. An array loses its invalid elements.
  */
 export function salvageValue<Value>(
   schema: z.core.$ZodType<Value>,

@@ -1,4 +1,4 @@
-import { isPlausibleTime } from '@ironweek/core/dates/plausible-time';
+import { isPlausibleTime, PLAUSIBLE_TIME_END_MS } from '@ironweek/core/dates/plausible-time';
 import { getMonth, type LocalDate } from '@ironweek/core/dates/local-date';
 import { trackMetricEdit } from '@ironweek/core/metrics/merge-metrics';
 import type { DailyMetric } from '@ironweek/core/metrics/schemas';
@@ -97,7 +97,7 @@ export class EntityStore {
     await this.queue.load(async (stored) => {
       const { type, key } = stored;
       const confirmedVersion = type === 'profile' ? undefined : await this.getReplica(type).loadVersion(key);
-      return recoverEntry(stored, confirmedVersion, this.options.getNowMs());
+      return recoverEntry(stored, confirmedVersion);
     });
     await Promise.all([
       this.summaries.load(),
@@ -175,6 +175,12 @@ export class EntityStore {
     }
   }
 
+  /** Call it after a complete pull, which replaces only the partitions that have rows. */
+  async repairPartitions(): Promise<void> {
+    await this.summaries.repair();
+    for (const type of ENTITY_TYPES) await this.getReplica(type).partitions.repair();
+  }
+
   /** Queues every confirmed version again, tombstones included, for a server that was restored from a backup. */
   async enqueueConfirmedVersions(): Promise<void> {
     for (const type of ENTITY_TYPES) {
@@ -195,10 +201,13 @@ export class EntityStore {
     for (const { mutation } of this.queue.listEntries()) {
       if (mutation.type === 'profile' || isPlausibleTime(Date.parse(mutation.updatedAt))) continue;
       const { type, key, entity } = mutation;
+      // The server accepts an early `updatedAt`, and a version of the same id that the phone lacks is a later edit.
+      if (getEntityDefinition(type).keyField === 'id' && Date.parse(mutation.updatedAt) < PLAUSIBLE_TIME_END_MS)
+        continue;
       await this.runSerially(async () => {
-        const confirmedUpdatedAt = (await this.getReplica(type).loadVersion(key))?.updatedAt;
+        const confirmedUpdatedAt = (await this.getReplica(type).loadVersion(key))?.updatedAt ?? '';
         // A confirmed version that is queued after a restore must not supersede later edits.
-        if (mutation.updatedAt === confirmedUpdatedAt || this.queue.getEntry(type, key)?.mutation !== mutation) return;
+        if (mutation.updatedAt <= confirmedUpdatedAt || this.queue.getEntry(type, key)?.mutation !== mutation) return;
         const updatedAt = computeUpdatedAt(this.options.getNowMs(), confirmedUpdatedAt);
         if (!isPlausibleTime(Date.parse(updatedAt))) return;
         await this.queue.enqueue({ ...mutation, updatedAt, entity: entity && { ...entity, updatedAt } });

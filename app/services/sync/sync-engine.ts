@@ -214,6 +214,7 @@ export class SyncEngine {
     const isFirstSyncComplete = this.checkpoint.isFirstSyncComplete || isLastPage;
     const cursor = this.isFullPullRequested ? null : page.syncCursor;
     await this.saveCheckpoint({ cursor, syncEpoch, isFirstSyncComplete });
+    if (isLastPage && !this.isFullPullRequested) await this.entities.repairPartitions();
 
     const loadedCount = (this.status.firstSync?.loadedCount ?? 0) + changes.length;
     const totalCount = loadedCount + page.remainingCount;

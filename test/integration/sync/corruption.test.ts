@@ -172,6 +172,17 @@ describe('a stored value of the wrong shape', async () => {
     await expectRepairBySync();
   });
 
+  it.each(['summaries', 'entities/session'])(
+    'in %s of a month without rows is pulled again only once',
+    async (name) => {
+      const key = `${getAccountKeyPrefix(user.id)}${name}/2024-01`;
+      phone.storedValues.set(key, '[');
+      await phone.launch();
+      await expectRepairBySync();
+      expect(phone.storedValues.get(key)).toBe('[]');
+    },
+  );
+
   it('in one field of the user leaves the other fields readable', async () => {
     await launchWithCorruptValue('state/user', (text) => JSON.stringify({ ...JSON.parse(text), equipment: 5 }));
     expect(phone.engine.profile.getUser()).toEqual({ ...expectedState.user, equipment: [] });

@@ -71,3 +71,14 @@ it('keeps a correction back to the earlier value after a lost response', async (
   await phone.sync();
   expect((await user.get(`/metrics/${date}`)).body).toMatchObject({ weightKg: 80 });
 });
+
+it('merges an edit that was recovered from a corrupt queue entry', async () => {
+  const { phone, user } = await createAccountWithPhone(server);
+  await user.put(`/metrics/${date}`, { weightKg: 80, updatedAt: `${date}T08:00:00.000Z` });
+  await logMetrics(phone, { sleepHours: 7 });
+  const [key, text] = [...phone.storedValues].find(([storedKey]) => storedKey.includes('/queue/metric/'))!;
+  phone.storedValues.set(key, text.slice(0, -8));
+  await phone.launch();
+  await phone.sync();
+  expect((await user.get(`/metrics/${date}`)).body).toMatchObject({ weightKg: 80, sleepHours: 7 });
+});

@@ -3,7 +3,7 @@ import { buildEntity } from '../../fixtures/entities';
 import { buildSessionOn, buildSet } from '../../fixtures/training-history';
 import { listAllItems } from '../../server/list-all-items';
 import { createTestServer } from '../../server/test-server';
-import { createAccountWithPhone } from './test-account';
+import { backUpAccount, createAccountWithPhone } from './test-account';
 
 const server = await createTestServer();
 
@@ -40,5 +40,40 @@ describe.each(['2199-06-01', '1970-01-02'])('after a clock on %s is corrected', 
     phone.getNowMs = Date.now;
     await phone.sync();
     expect(await listAllItems(user, '/metrics')).toMatchObject([{ weightKg: 81 }]);
+  });
+});
+
+describe('a write of 1970 that the server has received', () => {
+  async function createAccountIn1970() {
+    const account = await createAccountWithPhone(server);
+    account.phone.getNowMs = () => Date.parse('1970-01-02');
+    return account;
+  }
+
+  it('does not restore the entity that another phone deleted after a lost response', async () => {
+    const { phone, user } = await createAccountIn1970();
+    const log = await phone.entities.save('water', buildEntity('water'));
+    phone.network.faults = ['lost_response'];
+    await phone.sync();
+    await user.delete(`/water/${log.id}`);
+
+    phone.getNowMs = Date.now;
+    await phone.sync();
+    expect(await listAllItems(user, '/water')).toEqual([]);
+  });
+
+  it('does not supersede a later edit when a restore queues it again', async () => {
+    const { phone, user } = await createAccountIn1970();
+    const settings = await phone.entities.save('hydrationSettings', buildEntity('hydrationSettings'));
+    await phone.sync();
+    await user.put('/me/hydration-settings', { ...settings, targetMl: 4000, updatedAt: '2025-03-10T08:00:00.000Z' });
+    const restoreBackup = await backUpAccount(server, user.id);
+    await restoreBackup();
+    phone.network.faults = [null, 429];
+    await phone.sync();
+
+    phone.getNowMs = Date.now;
+    await phone.sync();
+    expect((await user.get('/me/hydration-settings')).body).toMatchObject({ targetMl: 4000 });
   });
 });
