@@ -19,8 +19,7 @@ export function DailyMetricsScreen({ route, navigation }: ScreenProps<'DailyMetr
   const metrics = useEntitiesInRange('metric', addDays(date, -PREVIOUS_VALUE_DAY_COUNT), date);
 
   if (section === 'log' && !metrics.isLoading && !metrics.error) {
-    const storedVersion = metrics.entities.find((metric) => metric.date === date)?.updatedAt;
-    return <MetricsLogSection key={`${date} ${storedVersion}`} date={date} metrics={metrics.entities} />;
+    return <MetricsLogSection key={date} date={date} metrics={metrics.entities} />;
   }
   return (
     <Screen

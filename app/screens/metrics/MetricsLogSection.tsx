@@ -3,12 +3,14 @@ import { METRIC_RANGES, metricValuesSchema, type DailyMetric, type MetricField }
 import { hasMetricValues, listMetricPoints } from '@ironweek/core/metrics/trends';
 import { useStore } from '@tanstack/react-form';
 import { useNavigation } from '@react-navigation/native';
-import { isEqual } from 'es-toolkit/predicate';
+import { omitBy } from 'es-toolkit/object';
+import { isEqual, isNull } from 'es-toolkit/predicate';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { DatePager } from '../../components/common/DatePager';
 import { createSchemaValidation } from '../../components/common/form/schema-validation';
 import { useAppForm } from '../../components/common/form/use-app-form';
+import { useSyncedDefaultValues } from '../../components/common/form/use-synced-default-values';
 import { Screen } from '../../components/common/Screen';
 import { Text } from '../../components/common/Text';
 import { showToast, showUndoToast } from '../../components/common/toast';
@@ -20,7 +22,7 @@ import { useWeightFormat } from '../../hooks/use-weight-format';
 import { formatDate } from '../../locales/date-formats';
 import type { ScreenProps } from '../../navigation/param-lists';
 import type { MetricsParamList } from '../../navigation/routes/metrics';
-import { deleteEntity, saveEntity } from '../../store/entities';
+import { saveEntity, updateEntity } from '../../store/entities';
 import { useToday } from '../../store/today';
 import { spacing } from '../../theme/tokens';
 import { MetricsHeader } from './MetricsHeader';
@@ -44,17 +46,21 @@ export function MetricsLogSection({ date, metrics }: MetricsLogSectionProps) {
     defaultValues,
     ...createSchemaValidation(metricValuesSchema),
     async onSubmit({ value }) {
+      // An empty form is saved too, because a deletion would also remove the values that another phone has logged.
+      await saveEntity('metric', { date, ...value });
       if (hasMetricValues(value)) {
-        await saveEntity('metric', { date, ...value });
         showToast({ message: t('metrics.saved'), tone: 'success' });
         // A past day stays open, because the user is likely to fill in its neighbours too.
         if (date === today) navigation.setParams({ section: 'trends' });
-      } else if (storedMetric) {
-        await deleteEntity('metric', date);
-        showUndoToast(t('metrics.cleared'), () => saveEntity('metric', storedMetric));
+      } else {
+        const clearedValues = omitBy(defaultValues, isNull);
+        showUndoToast(t('metrics.cleared'), () =>
+          updateEntity('metric', date, (current) => ({ ...current, date, ...clearedValues })),
+        );
       }
     },
   });
+  useSyncedDefaultValues(form, defaultValues);
   const hasChanges = useStore(form.store, ({ values }) => !isEqual(values, defaultValues));
   useUnsavedChangesGuard(hasChanges);
 

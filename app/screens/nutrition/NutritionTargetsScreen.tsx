@@ -14,6 +14,7 @@ import { BackHeader } from '../../components/common/BackHeader';
 import { Banner } from '../../components/common/Banner';
 import { createSchemaValidation } from '../../components/common/form/schema-validation';
 import { useAppForm } from '../../components/common/form/use-app-form';
+import { useSyncedDefaultValues } from '../../components/common/form/use-synced-default-values';
 import { Screen } from '../../components/common/Screen';
 import { Text } from '../../components/common/Text';
 import { showToast } from '../../components/common/toast';
@@ -40,6 +41,7 @@ export function NutritionTargetsScreen({ navigation }: ScreenProps<'NutritionTar
       if (navigation.isFocused()) navigation.goBack();
     },
   });
+  useSyncedDefaultValues(form, defaultValues);
   const values = useStore(form.store, (state) => state.values);
   const { allowLeave } = useUnsavedChangesGuard(!isEqual(values, defaultValues));
   const validTargets = formSchema.safeParse(values).data;
