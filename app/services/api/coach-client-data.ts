@@ -40,7 +40,7 @@ export function useClientTrainingQuery(clientId: string) {
     async queryFn({ signal }) {
       const [training, summaries] = await Promise.all([
         requestClientApi<ClientTraining>(clientId, { url: '/training', signal }),
-        fetchAllPages<Page<SessionSummary>>(clientId, '/session-summaries', signal),
+        fetchAllPages<Page<SessionSummary>>(clientId, '/summaries', signal),
       ]);
       return { ...training, summaries: summaries.items.sort(compareSessions) };
     },

@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { clientNutritionSchema, clientTrainingSchema, sessionSummarySchema } from '@ironweek/core/coach/clients';
 import { uuidSchema } from '@ironweek/core/common/field-schemas';
 import { createPageSchema, type Page } from '@ironweek/core/common/pagination';
@@ -6,6 +7,7 @@ import { injurySchema } from '@ironweek/core/injuries/schemas';
 import { dailyMetricSchema } from '@ironweek/core/metrics/schemas';
 import { sessionSchema } from '@ironweek/core/sessions/schemas';
 import { z } from 'zod';
+import { generateJsonArray } from '../../common/generate-json-array';
 import { idParamsSchema } from '../../common/route-schemas';
 import type { Executor } from '../../database/database';
 import type { ServerContext } from '../../server-context';
@@ -21,6 +23,7 @@ import {
   getCompletedSession,
   listCompletedSessions,
   listSessionSummaries,
+  readSummaryPages,
   type RangeQuery,
 } from './client-data';
 
@@ -35,7 +38,7 @@ const ownerFields = { userId: uuidSchema };
 /** By the last segment of the path. */
 const CLIENT_LISTS: Record<string, ClientList> = {
   sessions: { kind: 'workouts', response: createPageSchema(sessionSchema), readPage: listCompletedSessions },
-  'session-summaries': {
+  summaries: {
     kind: 'workouts',
     response: createPageSchema(sessionSummarySchema),
     readPage: listSessionSummaries,
@@ -63,7 +66,7 @@ export function registerClientDataRoutes(app: ApiServer, { database }: ServerCon
   for (const [segment, list] of Object.entries(CLIENT_LISTS)) {
     const itemSchema = list.response.shape.items.element.extend(ownerFields);
     const schema = {
-      summary: `List a client's ${segment.replace('-', ' ')}, latest first`,
+      summary: `List a client's ${segment}, latest first`,
       params: idParamsSchema,
       querystring: datedPageQuerySchema,
       response: { 200: list.response.extend({ items: z.array(itemSchema) }) },
@@ -87,6 +90,22 @@ export function registerClientDataRoutes(app: ApiServer, { database }: ServerCon
     async ({ user, params }) => {
       await authorizeView(database, user, params.id, 'workouts');
       return { ...(await getCompletedSession(database, params.id, params.sessionId)), userId: params.id };
+    },
+  );
+
+  app.get(
+    '/coach/clients/:id/session-summaries',
+    {
+      schema: {
+        summary: "Stream a client's latest summaries as one JSON array, for earlier releases of the app",
+        deprecated: true,
+        params: idParamsSchema,
+      },
+    },
+    async ({ user, params }, reply) => {
+      await authorizeView(database, user, params.id, 'workouts');
+      const content = generateJsonArray(readSummaryPages(database, params.id));
+      return reply.type('application/json; charset=utf-8').send(Readable.from(content, { objectMode: false }));
     },
   );
 

@@ -1,6 +1,6 @@
 import { getCatalogExercise } from '@ironweek/catalog/exercises/exercise-catalog';
-import type { ClientNutrition, ClientTraining } from '@ironweek/core/coach/clients';
-import type { Page, PageQuery } from '@ironweek/core/common/pagination';
+import { sessionSummarySchema, type ClientNutrition, type ClientTraining } from '@ironweek/core/coach/clients';
+import { MAX_PAGE_SIZE, type Page, type PageQuery } from '@ironweek/core/common/pagination';
 import { DEFAULT_HYDRATION_SETTINGS } from '@ironweek/core/hydration/schemas';
 import type { Session } from '@ironweek/core/sessions/schemas';
 import { summarizeSession, type SessionSummary } from '@ironweek/core/sessions/session-summary';
@@ -19,6 +19,8 @@ import { loadRecentTraining } from './recent-training';
 
 export type RangeQuery = PageQuery & DateRange;
 
+const MAX_STREAMED_PAGE_COUNT = 100;
+
 /** Drafts and discarded sessions are removed after paging, so a page can be shorter than `query.limit`. */
 export async function listCompletedSessions(
   executor: Executor,
@@ -36,6 +38,17 @@ export async function listSessionSummaries(
 ): Promise<Page<SessionSummary>> {
   const { items, nextCursor } = await listCompletedSessions(executor, clientId, query);
   return { items: items.map((session) => summarizeSession(session, getCatalogExercise)), nextCursor };
+}
+
+/** A stream bypasses the response schema, so it applies here. */
+export async function* readSummaryPages(executor: Executor, clientId: string): AsyncGenerator<SessionSummary[]> {
+  let cursor: string | undefined;
+  let pageCount = 0;
+  do {
+    const page = await listSessionSummaries(executor, clientId, { cursor, limit: MAX_PAGE_SIZE });
+    yield page.items.map((summary) => sessionSummarySchema.parse(summary));
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor && ++pageCount < MAX_STREAMED_PAGE_COUNT);
 }
 
 export async function getCompletedSession(executor: Executor, clientId: string, sessionId: string): Promise<Session> {

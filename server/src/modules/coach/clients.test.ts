@@ -100,9 +100,9 @@ describe("a client's data", () => {
     const discardedSession = await putTestEntity(client, 'session', { state: 'discarded' });
 
     expect(await listIds(coach, `${clientPath}/sessions`, 1)).toEqual([session.id]);
-    expect(await listAllItems(coach, `${clientPath}/session-summaries`, 1)).toMatchObject([
-      { volumeKg: 200, exercises: [{ name: exercise.name }] },
-    ]);
+    const expectedSummaries = [{ volumeKg: 200, exercises: [{ name: exercise.name }] }];
+    expect(await listAllItems(coach, `${clientPath}/summaries`, 1)).toMatchObject(expectedSummaries);
+    expect((await coach.get(`${clientPath}/session-summaries`)).body).toMatchObject(expectedSummaries);
     expect((await coach.get(`${clientPath}/training`)).body).toMatchObject({ customExercises: [{ id: exercise.id }] });
     expectError(await coach.get(`${clientPath}/sessions/${discardedSession.id}`), 'not_found');
   });

@@ -48,6 +48,7 @@ export const coachRows: MatrixRow[] = [
   },
   defineClientRead('sessions', 'view_workouts', ['workoutSummary', 'workoutNotes']),
   defineClientRead('sessions/:sessionId', 'view_workouts', ['workoutSummary', 'workoutNotes']),
+  defineClientRead('summaries', 'view_workouts', ['workoutSummary']),
   defineClientRead('session-summaries', 'view_workouts', ['workoutSummary']),
   defineClientRead('training', 'view_workouts', []),
   defineClientRead('metrics', 'view_metrics', ['metrics']),
