@@ -6,7 +6,7 @@ import { serverModules } from '../modules/registry';
 import { resourceDirectories } from '../resource-directories';
 import { connectDatabase } from './database';
 
-/** Migrates, installs the job queues and loads the catalogs. Concurrent callers run one after another. */
+/** Migrates, installs the job queues and prepares each module's data. Concurrent callers run one after another. */
 export async function prepareDatabase(databaseUrl: string): Promise<void> {
   const database = connectDatabase(databaseUrl);
   const lockClient = await applySetting('DATABASE_URL', () => database.$client.connect());
