@@ -136,6 +136,18 @@ describe('exercise search', () => {
     expect(catalogSearch.findMatches(query)).toBe(CATALOG_EXERCISES);
   });
 
+  test.each([
+    ['walking lunge', 'forward-lunge'],
+    ['paused bench press', 'barbell-bench-press'],
+    ['tempo squat', 'barbell-back-squat'],
+  ])('lists the closest exercises for the unknown variant %j', (query, expectedId) => {
+    expect(findIds(query)[0]).toBe(expectedId);
+  });
+
+  test.each(['w', 'cr', 'bu'])('lists a name that visibly matches %j before aliases', (query) => {
+    expect(catalogSearch.findMatches(query)[0]?.name).toMatch(new RegExp(`\\b${query}`, 'i'));
+  });
+
   test.each(['zzzzqq', 'constructor', '深蹲', 'x'.repeat(10_000)])(
     'returns nothing for unrelated query %#',
     (query) => {

@@ -12,6 +12,7 @@ export const MAX_QUERY_LENGTH = 120;
 const MAX_QUERY_TERM_COUNT = 10;
 /** A partial match with less than this share of the best score usually has only the equipment in common. */
 const MIN_RELATIVE_SCORE = 0.5;
+const MAX_PARTIAL_MATCH_COUNT = 4;
 
 /** A custom exercise exists because its owner logs it, so only the most-logged lifts rank above it. */
 const CUSTOM_POPULARITY_RANK = MOST_LOGGED_EXERCISE_IDS.length;
@@ -40,7 +41,7 @@ type Match = SearchResult & Pick<ExerciseDocument, 'ranking'>;
 export interface ExerciseSearch<Exercise> {
   /**
    * Returns the exercises that match every term of `query`, best first; all of them for a query without terms.
-   * `familiarIds` count as more popular than any other exercise.
+   * With an unknown term, it returns the best few matches of the others. `familiarIds` count as most popular.
    */
   findMatches: (query: string, familiarIds?: readonly string[]) => readonly Exercise[];
   /** Returns up to `limit` exercises that share the most distinctive terms with `name`. */
@@ -88,9 +89,13 @@ function buildIndex(exercises: readonly SearchableExercise[]): SearchIndex {
   return index;
 }
 
+function isIndexedPrefix(index: SearchIndex, term: string): boolean {
+  return index.search(term, { prefix: true }).length > 0;
+}
+
 /** Returns `term` if an indexed word starts with it, and otherwise the most frequent of the nearest words. */
 function correctSpelling(index: SearchIndex, term: string): string {
-  if (term.length < 3 || index.search(term, { prefix: true }).length > 0) return term;
+  if (term.length < 3 || isIndexedPrefix(index, term)) return term;
   // Two swapped letters are two edits.
   for (const editDistance of term.length > 3 ? [1, 2] : [1]) {
     const nearWords = index.search(term, { fuzzy: editDistance }).flatMap(({ terms }) => terms);
@@ -120,13 +125,20 @@ export function createExerciseSearch<Exercise extends SearchableExercise>(
   function findMatches(query: string, familiarIds: readonly string[] = []): readonly Exercise[] {
     const terms = query === '' ? [] : parseQuery(query).map((term) => correctSpelling(getIndex(), term));
     if (terms.length === 0) return exercises;
-    // A correction can be a plural or part of a compound term.
-    const canonicalTerms = extractNameTerms(terms.join(' '));
     const lowerCaseQuery = query.trim().toLowerCase();
-    const results = getIndex().search(canonicalTerms.join(' '), { prefix: true, combineWith: 'AND' });
-    return listExercises(results, ({ id, ranking }) =>
-      rankMatch(ranking, lowerCaseQuery, canonicalTerms, familiarIds.includes(exercises[id as number]?.id ?? '')),
-    );
+
+    function matchTerms(searchedTerms: string[]): Exercise[] {
+      // A correction can be a plural or part of a compound term.
+      const canonicalTerms = extractNameTerms(searchedTerms.join(' '));
+      const results = getIndex().search(canonicalTerms.join(' '), { prefix: true, combineWith: 'AND' });
+      return listExercises(results, ({ id, ranking }) =>
+        rankMatch(ranking, lowerCaseQuery, canonicalTerms, familiarIds.includes(exercises[id as number]?.id ?? '')),
+      );
+    }
+
+    const matches = matchTerms(terms);
+    if (matches.length > 0) return matches;
+    return matchTerms(terms.filter((term) => isIndexedPrefix(getIndex(), term))).slice(0, MAX_PARTIAL_MATCH_COUNT);
   }
 
   function findSimilar(name: string, limit: number): Exercise[] {

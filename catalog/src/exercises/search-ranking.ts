@@ -2,6 +2,8 @@
 const RANK_FACTORS = { untypedAliasWord: 1.8, implement: 2, prefix: 3 };
 /** Added to a popularity rank, so that the factors also apply to the first. */
 const RANK_OFFSET = 3;
+/** A shorter query that starts only an alias would list an exercise whose visible name looks unrelated. */
+const MIN_ALIAS_QUERY_LENGTH = 3;
 
 export interface ParsedName {
   terms: string[];
@@ -32,7 +34,7 @@ function computeTermFactor(words: string[], term: string): number {
 }
 
 /** Returns the product of the `RANK_FACTORS` of the best name or alias; infinite if none has every term. */
-function computeNameFactor({ names, implementWords }: RankingFields, queryTerms: string[]): number {
+function computeNameFactor(names: ParsedName[], implementWords: string[], queryTerms: string[]): number {
   let lowestFactor = Infinity;
   for (const name of names) {
     const untypedCount = Math.max(1, name.terms.length - queryTerms.length);
@@ -65,6 +67,10 @@ export function rankMatch(
   const muscleMatchCount = muscleNames.filter((synonyms) => synonyms.includes(lowerCaseQuery)).length;
   // An exercise for that muscle alone precedes a somewhat more popular one with other primary muscles too.
   if (muscleMatchCount > 0) return [1, order * (muscleNames.length / muscleMatchCount) ** 2];
-  const factor = computeNameFactor(fields, queryTerms);
+  const rankedNames =
+    lowerCaseQuery.length < MIN_ALIAS_QUERY_LENGTH
+      ? names.filter(({ words }, index) => index === 0 || words.includes(lowerCaseQuery))
+      : names;
+  const factor = computeNameFactor(rankedNames, fields.implementWords, queryTerms);
   return factor === Infinity ? [3, order] : [2, order * factor];
 }

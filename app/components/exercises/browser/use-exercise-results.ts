@@ -61,15 +61,16 @@ export function useExerciseResults(
       custom: isCustomExercise,
     }[collection];
 
-    const matches = search.findMatches(query).filter(isInScope);
+    const familiarIds = [...recentIds, ...favoriteIds];
+    const matches = search.findMatches(query, familiarIds).filter(isInScope);
     const collectionMatches = matches.filter(isInCollection);
     const exercises = filterExercises(collectionMatches, {
       ...filter,
       availableEquipment: isOwnEquipmentOnly ? ownEquipment : undefined,
     });
-    const familiarIds = scope === 'picker' || collection === 'recent' ? [...recentIds, ...favoriteIds] : [];
+    const frontIds = [...(leadingIds ?? []), ...(scope === 'picker' || collection === 'recent' ? familiarIds : [])];
     return {
-      exercises: hasQuery ? exercises : moveToFront(exercises, [...(leadingIds ?? []), ...familiarIds]),
+      exercises: hasQuery ? exercises : moveToFront(exercises, frontIds),
       hiddenCount: matches.length - exercises.length,
       isCollectionEmpty: !hasQuery && collectionMatches.length === 0,
     };
