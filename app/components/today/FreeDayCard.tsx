@@ -12,6 +12,7 @@ import { ListRow } from '../common/ListRow';
 import { Column } from '../common/Stack';
 import { SessionLink } from '../planner/SessionLink';
 import { RoutineThumbnail } from '../routines/RoutineThumbnail';
+import { ImportHistoryButton } from '../transfer/ImportHistoryButton';
 import { HeroCard } from './HeroCard';
 
 interface FreeDayCardProps {
@@ -68,6 +69,7 @@ export function FreeDayCard({ context, day, onOpenMenu, onChooseWorkout, onSelec
             onPress={onChooseWorkout}
           />
         )}
+        {needsPlan && context.sessionsByDate.size === 0 && <ImportHistoryButton />}
       </Column>
     </HeroCard>
   );

@@ -28,6 +28,14 @@ export const routines = {
     message: 'A routine is a workout you repeat, with its exercises, sets and reps ready to go.',
     buildOwn: 'Build my own',
   },
+  repeated: {
+    title_one: 'Keep your usual workout',
+    title_other: 'Keep your usual workouts',
+    save_one: 'Save as a routine',
+    save_other: 'Save as routines',
+    saved_one: '{{count}} routine added to Train',
+    saved_other: '{{count}} routines added to Train',
+  },
   deletion: {
     title: 'Delete {{name}}?',
     message: "It's planned for {{days}}, which will become rest. Your past workouts stay in your history.",

@@ -18,10 +18,12 @@ import { ActionSheet } from '../../components/common/ActionSheet';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Row } from '../../components/common/Stack';
+import { RepeatedWorkoutsBanner } from '../../components/routines/RepeatedWorkoutsBanner';
 import { duplicateRoutine, requestRoutineDeletion } from '../../components/routines/routine-actions';
 import { formatWeekdays } from '../../components/routines/routine-text';
 import { RoutineCard } from '../../components/routines/RoutineCard';
 import { SyncBadge } from '../../components/sync/SyncBadge';
+import { ImportHistoryButton } from '../../components/transfer/ImportHistoryButton';
 import { usePlannerContext } from '../../hooks/use-planner-context';
 import { useStartWorkout } from '../../hooks/use-start-workout';
 import { formatRelativeDate } from '../../locales/date-formats';
@@ -94,6 +96,11 @@ export function RoutinesSection() {
 
   return (
     <>
+      {routines.length === 0 && (
+        <View style={styles.offer}>
+          <RepeatedWorkoutsBanner />
+        </View>
+      )}
       {routines.length === 0 ? (
         <EmptyState
           icon={ClipboardList}
@@ -107,6 +114,7 @@ export function RoutinesSection() {
           }}
         >
           <Button variant="ghost" size="medium" label={t('routines.empty.buildOwn')} onPress={() => openEditor()} />
+          {sessions.length === 0 && <ImportHistoryButton />}
         </EmptyState>
       ) : (
         <FlatList
@@ -157,6 +165,7 @@ export function RoutinesSection() {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  offer: { paddingHorizontal: spacing.lg },
   header: { marginBottom: spacing.md },
   rowGap: { height: spacing.md },
 });

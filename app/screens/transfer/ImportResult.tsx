@@ -6,6 +6,7 @@ import { BackHeader } from '../../components/common/BackHeader';
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
+import { RepeatedWorkoutsBanner } from '../../components/routines/RepeatedWorkoutsBanner';
 import { useUndoImport } from '../../components/transfer/import-actions';
 import { ImportSummaryCard } from '../../components/transfer/ImportSummaryCard';
 import { RowProblems } from '../../components/transfer/RowProblems';
@@ -49,6 +50,7 @@ export function ImportResult({ report, fileName }: { report: ImportReport; fileN
         }
       />
       <ImportSummaryCard report={report} fileName={fileName} />
+      <RepeatedWorkoutsBanner />
       <RowProblems report={report} />
     </Screen>
   );
