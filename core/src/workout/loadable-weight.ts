@@ -1,7 +1,7 @@
 import { roundToDecimals } from '../common/math';
 import type { Equipment } from '../exercises/taxonomy';
-import type { BarbellSetup } from '../sessions/workout-preferences';
-import type { WeightUnit } from '../units/weight';
+import { DEFAULT_WORKOUT_PREFERENCES, type BarbellSetup } from '../sessions/workout-preferences';
+import { convertFromKg, convertToKg, MAX_WEIGHT_KG, type WeightUnit } from '../units/weight';
 import { loadBarbell } from './plates';
 
 /** The user's unit and their barbell in that unit. The functions of this module take and return weights in `unit`. */
@@ -41,4 +41,18 @@ export function scaleToLoadableWeight(
 ): number {
   if (implement === 'barbell') return loadBarbell(weight * fraction, setup.barbell).totalWeight;
   return roundToDecimals(floorToStep(weight * fraction, getWeightStep(weight, implement, setup)), 2);
+}
+
+const MAX_ROUNDING_FRACTION = 0.1;
+
+/**
+ * Rounds `weightKg` to the nearest usual load of `implement` in `unit`, and returns kg. A light weight, which that would
+ * change by more than `MAX_ROUNDING_FRACTION`, is rounded to half a `unit` instead.
+ */
+export function roundToLoadableKg(weightKg: number, implement: Equipment | null, unit: WeightUnit): number {
+  const weight = convertFromKg(weightKg, unit);
+  const step = getWeightStep(weight, implement, { unit, barbell: DEFAULT_WORKOUT_PREFERENCES.barbellSetups[unit] });
+  const loadableWeight = Math.round(weight / step) * step;
+  const isClose = Math.abs(loadableWeight - weight) <= weight * MAX_ROUNDING_FRACTION;
+  return Math.min(convertToKg(isClose ? loadableWeight : Math.round(2 * weight) / 2, unit), MAX_WEIGHT_KG);
 }

@@ -2,7 +2,7 @@ import { buildSet } from '@ironweek/test/fixtures/training-history';
 import { buildLoadingSetup, buildRoutineDraft } from '@ironweek/test/fixtures/workout-drafts';
 import { describe, expect, it } from 'vitest';
 import { convertFromKg, convertToKg } from '../units/weight';
-import { getNextLoadableWeight } from './loadable-weight';
+import { getNextLoadableWeight, roundToLoadableKg } from './loadable-weight';
 import { loadBarbell } from './plates';
 import { findProgressionOffer } from './progression';
 import { generateWarmUpSets } from './warm-up';
@@ -73,4 +73,14 @@ describe('findProgressionOffer', () => {
     );
     expect(findProgressionOffer(draft.exercises[0]!, buildLoadingSetup('kg'))?.weightKg).toBe(expectedWeightKg);
   });
+});
+
+it.each([
+  [100, 'kg', 'barbell', 220, 'lb'],
+  [24, 'kg', 'dumbbell', 55, 'lb'],
+  [1, 'kg', 'dumbbell', 2, 'lb'],
+  [225, 'lb', 'barbell', 102.5, 'kg'],
+  [35, 'lb', 'kettlebell', 16, 'kg'],
+] as const)('rounds %d %s on a %s to %d %s', (weight, sourceUnit, implement, expectedWeight, unit) => {
+  expect(roundToLoadableKg(convertToKg(weight, sourceUnit), implement, unit)).toBe(convertToKg(expectedWeight, unit));
 });

@@ -2,7 +2,9 @@ import { getCatalogExercise } from '@ironweek/catalog/exercises/exercise-catalog
 import type { AssignedRoutine } from '@ironweek/core/coach/clients';
 import type { Page, PageQuery } from '@ironweek/core/common/pagination';
 import type { CustomExercise } from '@ironweek/core/exercises/schemas';
-import type { Routine } from '@ironweek/core/routines/schemas';
+import type { Routine, RoutineItem } from '@ironweek/core/routines/schemas';
+import type { WeightUnit } from '@ironweek/core/units/weight';
+import { roundToLoadableKg } from '@ironweek/core/workout/loadable-weight';
 import { and, eq } from 'drizzle-orm';
 import { uniq } from 'es-toolkit/array';
 import { v5 as deriveUuid } from 'uuid';
@@ -11,6 +13,7 @@ import { getSingleRow, type Executor } from '../../database/database';
 import { buildPage, defineKeyset, timestampKeySchema } from '../../database/pagination';
 import type { ServerContext } from '../../server-context';
 import { createDenial, type Viewer } from '../access/service';
+import { getUser } from '../accounts/users';
 import { lockUserPair } from '../community/relationships';
 import { sendNotification } from '../notifications/service';
 import { findEntity, findVersions } from '../sync/queries';
@@ -33,6 +36,16 @@ async function getCustomExercises(executor: Executor, coachId: string, routine: 
   });
 }
 
+function roundTargetWeight(
+  item: RoutineItem,
+  customExercises: readonly CustomExercise[],
+  unit: WeightUnit,
+): RoutineItem {
+  if (!item.targetWeightKg) return item;
+  const exercise = getCatalogExercise(item.exerciseId) ?? customExercises.find(({ id }) => id === item.exerciseId);
+  return { ...item, targetWeightKg: roundToLoadableKg(item.targetWeightKg, exercise?.equipment[0] ?? null, unit) };
+}
+
 /** The id of a copy derives from that of its source, so a repeated assignment replaces the copies. */
 async function copyRoutine(transaction: Executor, coachId: string, traineeId: string, routine: Routine) {
   const deriveCopyId = (sourceId: string) => deriveUuid(`${coachId}:${traineeId}:${sourceId}`, COPY_ID_NAMESPACE);
@@ -40,9 +53,13 @@ async function copyRoutine(transaction: Executor, coachId: string, traineeId: st
   const exerciseCopies = exercises.map((exercise) => ({ ...exercise, id: deriveCopyId(exercise.id), archived: false }));
   await saveEntities(transaction, traineeId, 'customExercise', exerciseCopies);
 
+  const { units } = await getUser(transaction, traineeId);
+  const hasSameUnits = units === (await getUser(transaction, coachId)).units;
+  const sourceItems = routine.items.map((item) => (hasSameUnits ? item : roundTargetWeight(item, exercises, units)));
+
   // The coach's targets, and not the trainee's last performance, then prefill the next workout.
   const targetEditedAt = new Date().toISOString();
-  const items = routine.items.map(({ exerciseId, ...item }) => ({
+  const items = sourceItems.map(({ exerciseId, ...item }) => ({
     ...item,
     exerciseId: getCatalogExercise(exerciseId) ? exerciseId : deriveCopyId(exerciseId),
     targetEditedAt,
