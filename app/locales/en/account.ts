@@ -19,6 +19,10 @@ export const account = {
     publicProfile: 'Public profile',
     privacy: 'Privacy',
     moderation: 'Moderation queue',
+    caseCount_zero: 'Nothing to review',
+    caseCount_one: '{{count}} to review',
+    caseCount_other: '{{count}} to review',
+    caseOverflow: 'More than {{count}} to review',
   },
   settings: {
     title: 'Settings',

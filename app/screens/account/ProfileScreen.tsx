@@ -5,7 +5,6 @@ import Bandage from 'lucide-react-native/icons/bandage';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import Eye from 'lucide-react-native/icons/eye';
 import Settings from 'lucide-react-native/icons/settings';
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useTranslation } from 'react-i18next';
 import { AchievementsCard } from '../../components/account/profile/AchievementsCard';
 import { PremiumCard } from '../../components/account/profile/PremiumCard';
@@ -18,6 +17,7 @@ import { ListGroup } from '../../components/common/ListGroup';
 import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/common/Screen';
 import { TabHeader } from '../../components/common/TabHeader';
+import { ModerationQueueRow } from '../../components/moderation/ModerationQueueRow';
 import { SuspensionBanner } from '../../components/moderation/SuspensionBanner';
 import { InboxButton } from '../../components/notifications/InboxButton';
 import { useUser } from '../../store/account';
@@ -73,13 +73,7 @@ export function ProfileScreen() {
             title={t('community.blocked.title')}
             onPress={() => navigation.navigate('BlockedUsers')}
           />
-          {role === 'staff' && (
-            <ListRow
-              icon={ShieldAlert}
-              title={t('account.profile.moderation')}
-              onPress={() => navigation.navigate('ModerationQueue')}
-            />
-          )}
+          {role === 'staff' && <ModerationQueueRow />}
         </ListGroup>
       </BelowFold>
     </Screen>
