@@ -32,6 +32,9 @@ export function ChartAxes({
       ))}
       {dateTicks.map(({ date, x }, index) => {
         const text = formatDateTick(date);
+        const previousTick = dateTicks[index - 1];
+        // Bars are spaced by index, so neighbouring ticks can fall in one month.
+        if (!formatAxisDate && previousTick && text === formatDateTick(previousTick.date)) return null;
         const textWidth = text.length * AVERAGE_CHARACTER_WIDTH;
         if (index % 2 === 1 && dateTicks.length > 4 && textWidth + 8 > plotWidth / dateTicks.length) return null;
         const left = clamp(x, textWidth / 2, plotWidth) - DATE_LABEL_BOX_WIDTH / 2;
