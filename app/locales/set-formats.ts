@@ -38,6 +38,11 @@ export function formatSetField(field: Exclude<SetField, 'distanceM'>, value: num
   }
 }
 
+/** `40 yd` or `3.1 mi` */
+export function formatSetDistance(exerciseId: string, distanceM: number, unit: WeightUnit): string {
+  return formatDistance(distanceM, selectDisplayUnit(exerciseId, distanceM, unit));
+}
+
 /** `82.5 kg × 6`, `+10 kg × 8`, `12 reps`, `1:30` or `24 kg × 40 m`. The `compact` style omits the weight unit. */
 export function formatSet(
   set: Partial<Record<SetField, number | null>>,
@@ -47,7 +52,7 @@ export function formatSet(
 ): string {
   const reps = set.reps ?? 0;
   const measures = compact([
-    set.distanceM && formatDistance(set.distanceM, selectDisplayUnit(exerciseId, set.distanceM, unit)),
+    set.distanceM && formatSetDistance(exerciseId, set.distanceM, unit),
     set.durationSec && formatTimer(set.durationSec),
   ]).join(' · ');
   const isMeasured = measures !== '' && (reps === 0 || loadType === 'duration' || loadType === 'distance');

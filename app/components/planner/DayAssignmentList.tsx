@@ -18,7 +18,7 @@ import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
 import { SectionHeader } from '../common/SectionHeader';
 import { SegmentedControl } from '../common/SegmentedControl';
-import { formatRoutineTotals } from '../routines/routine-text';
+import { describeRoutineChoice } from '../routines/routine-text';
 import { RoutineThumbnail } from '../routines/RoutineThumbnail';
 import { commitPlanChanges } from './commit-plan-changes';
 import { describeAssignment } from './day-text';
@@ -44,12 +44,12 @@ export function DayAssignmentList({ day, onClose }: { day: DayView; onClose: () 
       leading: <IconTile icon={Moon} />,
       isSelected: selectedPlan.kind === 'rest',
     },
-    ...sortRoutines(context.routinesById.values()).map(({ id, name, items }) => ({
-      routineId: id,
-      title: name,
-      subtitle: formatRoutineTotals(items),
-      leading: <RoutineThumbnail items={items} />,
-      isSelected: selectedPlan.routineId === id,
+    ...sortRoutines(context.routinesById.values()).map((routine) => ({
+      routineId: routine.id,
+      title: routine.name,
+      subtitle: describeRoutineChoice(routine),
+      leading: <RoutineThumbnail items={routine.items} />,
+      isSelected: selectedPlan.routineId === routine.id,
     })),
   ];
 

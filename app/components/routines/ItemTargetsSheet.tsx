@@ -9,9 +9,12 @@ import {
   type RoutineItem,
 } from '@ironweek/core/routines/schemas';
 import { MAX_DURATION_SEC, MAX_REPS } from '@ironweek/core/sessions/schemas';
+import { getFieldUnits } from '@ironweek/core/workout/field-input';
+import { selectFields } from '@ironweek/core/workout/prefill';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { confirmDiscardChanges } from '../../hooks/use-unsaved-changes-guard';
+import { useWeightFormat } from '../../hooks/use-weight-format';
 import { formatTimer } from '../../locales/duration-formats';
 import { FieldFrame } from '../common/FieldFrame';
 import { createSchemaValidation } from '../common/form/schema-validation';
@@ -20,6 +23,7 @@ import { Sheet } from '../common/Sheet';
 import { Row } from '../common/Stack';
 import { Stepper } from '../common/Stepper';
 import { getExerciseName } from '../exercises/exercise-name';
+import { DistanceField, MinutesField } from './DistanceTargetFields';
 
 interface ItemTargetsSheetProps {
   item: RoutineItem;
@@ -33,6 +37,9 @@ export function ItemTargetsSheet({ item, exercise, onClose, onSubmit }: ItemTarg
   const { t } = useTranslation();
   const loadType = exercise?.loadType ?? 'external';
   const targetKind = getTargetKind(loadType);
+  const { unit } = useWeightFormat();
+  const fields = exercise && selectFields(exercise);
+  const isCardio = fields?.[0] === 'distanceM';
   const isPerHand = exercise?.equipment[0] === 'dumbbell';
   const form = useAppForm({
     defaultValues: item satisfies ItemTargets,
@@ -123,14 +130,34 @@ export function ItemTargetsSheet({ item, exercise, onClose, onSubmit }: ItemTarg
           )}
         </form.AppField>
       )}
-      <form.AppField name="targetWeightKg">
-        {(field) => (
-          <field.WeightField
-            label={t(`routines.targets.weight.${isPerHand ? 'perHand' : loadType}`)}
-            placeholder={t('routines.targets.weightPlaceholder')}
-          />
-        )}
-      </form.AppField>
+      {fields && targetKind === 'distance' && (
+        <Row gap="md" align="flex-start">
+          <form.Field name="targetDistanceM">
+            {({ state, handleChange }) => (
+              <DistanceField
+                value={state.value}
+                unit={getFieldUnits({ exerciseId: item.exerciseId, fields }, unit).distanceUnit}
+                onChange={handleChange}
+              />
+            )}
+          </form.Field>
+          {isCardio && (
+            <form.Field name="targetDurationSec">
+              {({ state, handleChange }) => <MinutesField value={state.value} onChange={handleChange} />}
+            </form.Field>
+          )}
+        </Row>
+      )}
+      {!isCardio && (
+        <form.AppField name="targetWeightKg">
+          {(field) => (
+            <field.WeightField
+              label={t(`routines.targets.weight.${isPerHand ? 'perHand' : loadType}`)}
+              placeholder={t('routines.targets.weightPlaceholder')}
+            />
+          )}
+        </form.AppField>
+      )}
       <form.AppField name="notes">
         {(field) => (
           <field.TextField

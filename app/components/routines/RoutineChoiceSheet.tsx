@@ -7,7 +7,7 @@ import { spacing } from '../../theme/tokens';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
-import { formatRoutineTotals } from './routine-text';
+import { describeRoutineChoice } from './routine-text';
 import { RoutineThumbnail } from './RoutineThumbnail';
 
 interface RoutineChoiceSheetProps {
@@ -40,7 +40,7 @@ export function RoutineChoiceSheet({ title, leadingAction, onClose, onSelect }: 
             aria-label={routine.name}
             leading={<RoutineThumbnail items={routine.items} />}
             title={routine.name}
-            subtitle={formatRoutineTotals(routine.items)}
+            subtitle={describeRoutineChoice(routine)}
             onPress={() => {
               onClose();
               onSelect(routine);

@@ -1,6 +1,7 @@
 import type { RoutineItem } from '@ironweek/core/routines/schemas';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useOpenExercise } from '../../hooks/use-open-exercise';
+import { useWeightFormat } from '../../hooks/use-weight-format';
 import { spacing } from '../../theme/tokens';
 import { PressableScale } from '../common/PressableScale';
 import { Text } from '../common/Text';
@@ -19,6 +20,7 @@ export function ExerciseStrip({ items }: { items: readonly RoutineItem[] }) {
   const cardWidth = useWindowDimensions().width - 2 * (spacing.lg + 1);
   const columnWidth =
     (cardWidth - 2 * EDGE_PADDING) / (items.length > COLUMN_COUNT ? SCROLLING_COLUMN_COUNT : COLUMN_COUNT);
+  const { unit } = useWeightFormat();
   return (
     <ScrollView
       horizontal
@@ -33,7 +35,7 @@ export function ExerciseStrip({ items }: { items: readonly RoutineItem[] }) {
             {getExerciseName(item)}
           </Text>
           <Text variant="caption" color="textMuted" align="center" numberOfLines={1} isFixedLayout>
-            {formatSetsAndReps(item)}
+            {formatSetsAndReps(item, unit)}
           </Text>
         </PressableScale>
       ))}

@@ -5,6 +5,7 @@ export const routines = {
   edit: 'Edit routine',
   save: 'Save routine',
   duplicate: 'Duplicate',
+  addToPlan: 'Add to weekly plan',
   start: 'Start {{name}}',
   emptyWorkout: 'Empty workout',
   optionsFor: 'Options for {{name}}',
@@ -69,6 +70,7 @@ export const routines = {
     optional: 'Optional',
     rangeError: 'Enter more than Reps, or leave it empty',
     duration: 'Seconds per set',
+    distance: 'Distance',
     weight: {
       external: 'Weight',
       perHand: 'Weight per hand',

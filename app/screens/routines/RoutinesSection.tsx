@@ -1,10 +1,8 @@
 import { findRoutineInjuryWarning } from '@ironweek/core/planner/plan-warnings';
-import type { PlannerContext } from '@ironweek/core/planner/planner-context';
-import { getRoutineSchedule } from '@ironweek/core/planner/routine-schedule';
-import { sortRoutines } from '@ironweek/core/routines/routine-name';
+import { listRoutineEntries, type RoutineListEntry } from '@ironweek/core/routines/routine-list';
 import type { RoutineFields } from '@ironweek/core/routines/schemas';
 import { useNavigation } from '@react-navigation/native';
-import { partition } from 'es-toolkit/array';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -18,6 +16,7 @@ import { ActionSheet } from '../../components/common/ActionSheet';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Row } from '../../components/common/Stack';
+import { AddToPlanSheet } from '../../components/routines/AddToPlanSheet';
 import { RepeatedWorkoutsBanner } from '../../components/routines/RepeatedWorkoutsBanner';
 import { duplicateRoutine, requestRoutineDeletion } from '../../components/routines/routine-actions';
 import { formatWeekdays } from '../../components/routines/routine-text';
@@ -30,11 +29,6 @@ import { formatRelativeDate } from '../../locales/date-formats';
 import { useEntities } from '../../store/entities';
 import { useSessionSummaries } from '../../store/sessions';
 import { spacing } from '../../theme/tokens';
-
-function listRoutinesPlannedFirst(context: PlannerContext): RoutineFields[] {
-  const isPlanned = ({ id }: RoutineFields) => getRoutineSchedule(context, id).weekdays.length > 0;
-  return partition(sortRoutines(context.routinesById.values()), isPlanned).flat();
-}
 
 const HEADER_BUTTON_PROPS = {
   variant: 'secondary',
@@ -54,21 +48,16 @@ export function RoutinesSection() {
   const sessions = useSessionSummaries();
   const startWorkout = useStartWorkout();
   const [menuRoutine, setMenuRoutine] = useState<RoutineFields | null>(null);
-  const routines = useMemo(() => listRoutinesPlannedFirst(context), [context]);
-  const lastDateByRoutineId = useMemo(
-    () => new Map(sessions.map(({ routineId, date }) => [routineId, date])),
-    [sessions],
-  );
+  const [routineToPlan, setRoutineToPlan] = useState<RoutineFields | null>(null);
+  const entries = useMemo(() => listRoutineEntries(context, sessions), [context, sessions]);
   const openEditor = (routineId?: string) => navigation.navigate('RoutineEditor', { routineId });
   const openSuggestion = () => navigation.navigate('SuggestRoutine');
 
-  function renderRoutine({ item: routine }: { item: RoutineFields }) {
-    const { weekdays } = getRoutineSchedule(context, routine.id);
-    const lastDate = lastDateByRoutineId.get(routine.id);
+  function renderRoutine({ item: { routine, weekdays, lastSession } }: { item: RoutineListEntry }) {
     const captions = [
       ...(weekdays.length > 0 ? [t('routines.scheduled', { days: formatWeekdays(weekdays) })] : []),
-      lastDate
-        ? t('routines.lastPerformed', { date: formatRelativeDate(lastDate, context.today) })
+      lastSession
+        ? t('routines.lastPerformed', { date: formatRelativeDate(lastSession.date, context.today) })
         : t('routines.neverPerformed'),
     ];
     return (
@@ -96,12 +85,12 @@ export function RoutinesSection() {
 
   return (
     <>
-      {routines.length === 0 && (
+      {entries.length === 0 && (
         <View style={styles.offer}>
           <RepeatedWorkoutsBanner />
         </View>
       )}
-      {routines.length === 0 ? (
+      {entries.length === 0 ? (
         <EmptyState
           icon={ClipboardList}
           title={t('routines.empty.title')}
@@ -118,8 +107,8 @@ export function RoutinesSection() {
         </EmptyState>
       ) : (
         <FlatList
-          data={routines}
-          keyExtractor={(routine) => routine.id}
+          data={entries}
+          keyExtractor={({ routine }) => routine.id}
           renderItem={renderRoutine}
           ItemSeparatorComponent={RowGap}
           initialNumToRender={4}
@@ -142,6 +131,7 @@ export function RoutinesSection() {
           }
         />
       )}
+      {routineToPlan && <AddToPlanSheet routine={routineToPlan} onClose={() => setRoutineToPlan(null)} />}
       {menuRoutine && (
         <ActionSheet
           isOpen
@@ -149,6 +139,7 @@ export function RoutinesSection() {
           onClose={() => setMenuRoutine(null)}
           actions={[
             { label: t('routines.edit'), icon: Pencil, onPress: () => openEditor(menuRoutine.id) },
+            { label: t('routines.addToPlan'), icon: CalendarPlus, onPress: () => setRoutineToPlan(menuRoutine) },
             { label: t('routines.duplicate'), icon: Copy, onPress: () => void duplicateRoutine(menuRoutine) },
             {
               label: t('common.delete'),

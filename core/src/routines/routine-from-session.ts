@@ -20,6 +20,7 @@ export function createItemFromSets(
     targetReps: topSet.reps,
     targetWeightKg: topSet.weightKg || null,
     targetDurationSec: topSet.durationSec || null,
+    targetDistanceM: topSet.distanceM || null,
   };
 }
 

@@ -63,12 +63,19 @@ export function replaceItemExercise<Item extends RoutineItem>(
     ...(!isSameKind && { targetReps, targetRepsMax: null, targetDurationSec }),
     exerciseId: exercise.id,
     targetWeightKg: null,
+    targetDistanceM: null,
     targetEditedAt: null,
     notes: null,
   };
 }
 
-const PREFILLED_TARGETS = ['targetReps', 'targetRepsMax', 'targetWeightKg', 'targetDurationSec'] as const;
+const PREFILLED_TARGETS = [
+  'targetReps',
+  'targetRepsMax',
+  'targetWeightKg',
+  'targetDurationSec',
+  'targetDistanceM',
+] as const;
 
 /** Sets `targetEditedAt` to `now` when a value that prefills a set changed. */
 export function updateItemTargets<Item extends RoutineItem>(item: Item, targets: ItemTargets, now: string): Item {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { nameSchema, notesSchema, timestampSchema, uuidSchema } from '../common/field-schemas';
 import { exerciseIdSchema } from '../exercises/schemas';
-import { MAX_DURATION_SEC, MAX_REPS, supersetIdSchema } from '../sessions/schemas';
+import { MAX_DISTANCE_M, MAX_DURATION_SEC, MAX_REPS, supersetIdSchema } from '../sessions/schemas';
 import { weightKgSchema } from '../units/weight';
 
 export const MAX_ROUTINE_ITEMS = 50;
@@ -20,6 +20,7 @@ export const routineItemSchema = z.object({
   targetRepsMax: z.int().min(0).max(MAX_REPS).nullish(),
   targetWeightKg: weightKgSchema.nullish(),
   targetDurationSec: z.int().min(0).max(MAX_DURATION_SEC).nullish(),
+  targetDistanceM: z.number().min(0).max(MAX_DISTANCE_M).nullish(),
   /** When a target was last edited. A row is prefilled from the last performance unless this is later. */
   targetEditedAt: timestampSchema.nullish(),
   restSec: restSecSchema,

@@ -96,3 +96,19 @@ describe('drafts from a session', () => {
     });
   });
 });
+
+describe('a distance exercise', () => {
+  it('is prefilled from its target', () => {
+    const draft = buildRoutineDraft([{ exerciseId: 'farmers-carry', targetSets: 1, targetDistanceM: 40 }]);
+    expect(draft.exercises).toMatchObject([{ target: { distanceM: 40 }, sets: [{ distanceM: 40 }] }]);
+  });
+
+  it.each([
+    ['dumbbell', 3],
+    ['cardio_machine', 1],
+  ] as const)('with equipment %s starts with %d rows', (equipment, expectedCount) => {
+    const source = buildPrefillSource();
+    const lookupExercise = (exerciseId: string) => ({ ...source.lookupExercise(exerciseId)!, equipment: [equipment] });
+    expect(planExercises(['farmers-carry'], { ...source, lookupExercise })[0]?.sets).toHaveLength(expectedCount);
+  });
+});

@@ -32,7 +32,13 @@ const draftExerciseSchema = z.object({
   notes: z.string(),
   routineNotes: z.string(),
   target: z
-    .object({ sets: z.int(), reps: z.int(), repsMax: z.int().nullable(), durationSec: z.int().nullable() })
+    .object({
+      sets: z.int(),
+      reps: z.int(),
+      repsMax: z.int().nullable(),
+      durationSec: z.int().nullable(),
+      distanceM: z.number().nullish(),
+    })
     .nullable(),
   /** The sets of the last performance. */
   previousSets: z.array(plannedSetSchema),

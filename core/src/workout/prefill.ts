@@ -56,7 +56,7 @@ export function extractPerformance(
   return occurrence && { startedAt: session.startedAt, sets: occurrence.sets.map(convertToPlannedSet) };
 }
 
-function selectFields({ loadType, equipment, movementPattern }: LoggableExercise): DraftExercise['fields'] {
+export function selectFields({ loadType, equipment, movementPattern }: LoggableExercise): DraftExercise['fields'] {
   if (loadType === 'duration') return ['weightKg', 'durationSec'];
   if (loadType !== 'distance') return ['weightKg', 'reps'];
   const isCardio = movementPattern === 'cardio' || equipment.every((item) => item === 'cardio_machine');
@@ -70,25 +70,27 @@ function selectImplement({ loadType, equipment }: LoggableExercise): DraftExerci
 
 const DEFAULT_SET_COUNT = 3;
 
-/** Plans an exercise without a target: the rows of `performance`, or empty rows. */
+/** Plans an exercise without a target: the rows of `performance`, or empty rows, of which cardio gets one. */
 export function planExercise(
   exercise: LoggableExercise,
   performance: Performance | undefined,
   restSec: number,
 ): PlannedExercise {
+  const fields = selectFields(exercise);
+  const emptySetCount = fields[0] === 'distanceM' ? 1 : DEFAULT_SET_COUNT;
   return {
     exerciseId: exercise.id,
     name: exercise.name,
     loadType: exercise.loadType,
     implement: selectImplement(exercise),
-    fields: selectFields(exercise),
+    fields,
     restSec,
     supersetId: null,
     notes: '',
     routineNotes: '',
     target: null,
     previousSets: performance?.sets ?? [],
-    sets: performance?.sets ?? Array.from({ length: DEFAULT_SET_COUNT }, () => EMPTY_SET),
+    sets: performance?.sets ?? Array.from({ length: emptySetCount }, () => EMPTY_SET),
   };
 }
 
@@ -109,7 +111,7 @@ export function planRoutineItem(
       weightKg: exercise.loadType === 'external' && item.targetWeightKg === 0 ? null : item.targetWeightKg,
       reps: item.targetReps || null,
       durationSec: item.targetDurationSec || null,
-      distanceM: null,
+      distanceM: item.targetDistanceM || null,
     };
     const set = { ...EMPTY_SET };
     for (const field of planned.fields) set[field] = targetValues[field] ?? previousSet?.[field] ?? null;
@@ -125,6 +127,7 @@ export function planRoutineItem(
       reps: item.targetReps,
       repsMax: item.targetRepsMax ?? null,
       durationSec: item.targetDurationSec ?? null,
+      distanceM: item.targetDistanceM ?? null,
     },
     sets: [...planned.previousSets.filter((set) => set.type === 'warmup'), ...mainSets],
   };

@@ -13,7 +13,7 @@ import { useWeightFormat } from '../../../hooks/use-weight-format';
 import { formatTimer } from '../../../locales/duration-formats';
 import { i18n } from '../../../locales/i18n';
 import { formatWeight } from '../../../locales/number-formats';
-import { LOAD_SIGNS } from '../../../locales/set-formats';
+import { formatSetDistance, LOAD_SIGNS } from '../../../locales/set-formats';
 import { sizes, spacing } from '../../../theme/tokens';
 import { FlatPressable } from '../../common/FlatPressable';
 import { Icon } from '../../common/Icon';
@@ -37,13 +37,14 @@ function selectOverview(exercise: DraftExercise) {
 }
 
 function describeSets(
-  { target, doneCount, totalCount, weightKg, loadType }: ReturnType<typeof selectOverview>,
+  { exerciseId, target, doneCount, totalCount, weightKg, loadType }: ReturnType<typeof selectOverview>,
   unit: WeightUnit,
 ): string[] {
   if (doneCount > 0) return [i18n.t('workout.setProgress', { doneCount, count: totalCount })];
+  const distance = target?.distanceM && formatSetDistance(exerciseId, target.distanceM, unit);
   const amount =
     loadType === 'duration' || loadType === 'distance'
-      ? target?.durationSec && formatTimer(target.durationSec)
+      ? distance || (target?.durationSec && formatTimer(target.durationSec))
       : [...new Set(compact([target?.reps, target?.repsMax]))].join('–');
   return compact([
     target && amount ? `${target.sets} × ${amount}` : i18n.t('workout.setCount', { count: totalCount }),
