@@ -66,7 +66,7 @@ test('charts each load type by its own measure, in lb, and shares an image', asy
 
   for (const [name, expectedBest, expectedTotal] of [
     ['Push-up', 'Most reps: 15 reps', 'Reps per workout: 30 reps'],
-    ['Plank', 'Longest hold: 1:15', 'Time per workout: 2:30'],
+    ['Plank', 'Longest time: 1:15', 'Time per workout: 2:30'],
     ['Farmer’s carry', 'Longest distance: 40 yd', 'Distance per workout: 80 yd'],
   ] as const) {
     await selectLoggedExercise(page, name);

@@ -206,7 +206,7 @@ export const workout = {
       est_1rm: 'Estimated 1RM',
       max_reps: 'Most reps',
       min_assistance: 'Least assistance',
-      max_duration: 'Longest hold',
+      max_duration: 'Longest time',
     },
     shortKind: {
       max_weight: 'Heaviest',
