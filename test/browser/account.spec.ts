@@ -30,7 +30,7 @@ test('settings changed offline survive a relaunch and reach the server', async (
   await expect(page.getByRole('heading', { name: 'Sam Carter' })).toBeVisible();
   await expect(getButton(page, '1 Workout')).toBeVisible();
   await expect(getButton(page, '3 Records')).toBeVisible();
-  await expect(getButton(page, 'Moderation queue')).toBeHidden();
+  await expect(getButton(page, /^Moderation queue/)).toBeHidden();
   await expectAccessible(page);
 
   await phone.goOnline();
