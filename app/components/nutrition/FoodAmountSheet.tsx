@@ -2,11 +2,13 @@ import { computeMacros } from '@ironweek/core/nutrition/macros';
 import { createSnapshot, type FoodOption, type FoodSnapshot } from '@ironweek/core/nutrition/meal-entries';
 import { convertToQuantity, foodQuantitySchema, type FoodQuantity } from '@ironweek/core/nutrition/quantity';
 import { MAX_GRAMS, MIN_GRAMS, type Portion } from '@ironweek/core/nutrition/schemas';
+import { GRAMS_PER_OUNCE } from '@ironweek/core/units/weight';
 import { useStore } from '@tanstack/react-form';
 import { uniqBy } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWeightFormat } from '../../hooks/use-weight-format';
 import { formatNumber } from '../../locales/number-formats';
 import { shortenFoodName } from '../../locales/nutrition-formats';
 import { useCatalogFoodQuery } from '../../services/api/foods';
@@ -34,8 +36,10 @@ export function FoodAmountSheet({ option, submitLabel, onSubmit, children, ...sh
     option.source === 'catalog' && option.portions.length <= 1 ? option.foodId : null,
   );
   const defaultValues = convertToQuantity(option.amount);
+  const { unit } = useWeightFormat();
+  const ouncePortion = unit === 'lb' ? { label: t('nutrition.unit.ounces'), grams: GRAMS_PER_OUNCE } : null;
   const portions = uniqBy(
-    [defaultValues.portion ?? [], option.portions, catalogFood?.portions ?? []].flat(),
+    [defaultValues.portion ?? [], option.portions, catalogFood?.portions ?? [], ouncePortion ?? []].flat(),
     ({ label }) => label,
   );
   const rangeMessage = t('nutrition.amount.range', {

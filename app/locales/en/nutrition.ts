@@ -3,7 +3,7 @@ export const nutrition = {
   addTo: { breakfast: 'Add to breakfast', lunch: 'Add to lunch', dinner: 'Add to dinner', snack: 'Add to snack' },
   macro: { kcal: 'Calories', proteinG: 'Protein', carbsG: 'Carbs', fatG: 'Fat' },
   macroInitial: { proteinG: 'P', carbsG: 'C', fatG: 'F' },
-  unit: { kcal: 'kcal', grams: 'g' },
+  unit: { kcal: 'kcal', grams: 'g', ounces: 'oz' },
   kcal: '{{value}} kcal',
   grams: '{{value}} g',
   portionAmount: '{{portionCount}} × {{portion}} ({{grams}})',

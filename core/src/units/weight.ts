@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { roundToDecimals } from '../common/math';
 
 export const POUNDS_PER_KG = 2.20462;
+export const GRAMS_PER_OUNCE = 28.35;
 export const MAX_WEIGHT_KG = 1000;
 
 export const weightUnitSchema = z.enum(['kg', 'lb']);
