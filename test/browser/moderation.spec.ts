@@ -52,7 +52,7 @@ test('a suspended user is told why and cannot post until reinstated', async ({
   await phone.open(await createUser({ role: 'staff' }));
   await openModerationQueue(phone);
   await getButton(getPost(page, 'Sid Spammer'), 'Suspend').click();
-  await page.getByRole('radio', { name: 'Spam' }).click();
+  await expect(page.getByRole('radio', { name: 'Spam' })).toBeChecked();
   await page.getByRole('textbox', { name: /^Message to them/ }).fill('No adverts, please.');
   await getButton(page.getByRole('dialog'), 'Suspend').click();
   await page.getByRole('tab', { name: 'Suspended' }).click();

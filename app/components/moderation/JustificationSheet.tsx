@@ -21,6 +21,7 @@ interface JustificationSheetProps {
   noteLabel: string;
   submitLabel: string;
   isDestructive?: boolean;
+  initialReason?: ReportReason;
   /** The sheet closes when this resolves, and keeps its input when this rejects. */
   onSubmit: (justification: Justification) => Promise<void>;
   onClose: () => void;
@@ -32,6 +33,7 @@ export function JustificationSheet({
   noteLabel,
   submitLabel,
   isDestructive,
+  initialReason,
   onSubmit,
   onClose,
   children,
@@ -40,7 +42,7 @@ export function JustificationSheet({
   const { t } = useTranslation();
   const [requestError, setRequestError] = useState<unknown>(null);
   const form = useAppForm({
-    defaultValues: { reason: null as ReportReason | null, note: '' },
+    defaultValues: { reason: initialReason ?? null, note: '' },
     ...createSchemaValidation(justificationSchema),
     onSubmit({ value }) {
       setRequestError(null);

@@ -51,7 +51,10 @@ export function ModerationCaseCard({
       style={{ gap: spacing.md }}
     >
       <Row>
-        <PersonLink person={targetUser} caption={`${target} · ${formatRelativeTime(firstReportedAt)}`} />
+        <PersonLink
+          person={targetUser}
+          caption={t('moderation.queue.caseCaption', { target, time: formatRelativeTime(firstReportedAt) })}
+        />
       </Row>
       {targetType !== 'user' && <ReportedContent content={content} targetUser={targetUser} />}
       <Row wrap gap="sm">

@@ -35,6 +35,7 @@ export function ModerationCaseList() {
           noteLabel={t('moderation.queue.suspendNote')}
           submitLabel={t('moderation.queue.actions.suspend')}
           isDestructive
+          initialReason={caseToSuspend.reports[0]?.reason}
           onSubmit={(justification) => {
             const { targetType, targetId } = caseToSuspend;
             return applyDecision({ action: 'suspend', targetType, targetId, ...justification });

@@ -39,6 +39,7 @@ export const moderation = {
     caseLabel: '{{target}} by {{name}}',
     reportCount_one: '1 report',
     reportCount_other: '{{count}} reports',
+    caseCaption: '{{target}} · Reported: {{time}}',
     autoHidden: 'Auto-hidden',
     suspended: 'Suspended',
     deletedContent: 'This has since been deleted.',
