@@ -1,5 +1,5 @@
 import { memoizeLast } from '@ironweek/core/common/memoize-last';
-import type { LocalDate } from '@ironweek/core/dates/local-date';
+import { addDays, type LocalDate } from '@ironweek/core/dates/local-date';
 import type { Plan } from '@ironweek/core/planner/day-plan';
 import type { SessionSummary } from '@ironweek/core/sessions/session-summary';
 import { computeStreak } from '@ironweek/core/streak/compute-streak';
@@ -8,6 +8,7 @@ import { useEngineSelector } from '../store/account-selector';
 import { getAppOpenDates, getPlan, getSignUpDate } from '../store/plan';
 import { getSessionSummaries } from '../store/sessions';
 import { getToday, useToday } from '../store/today';
+import { useWorkoutDraft } from '../store/workout-draft';
 
 const deriveStreak = memoizeLast(
   (
@@ -23,7 +24,9 @@ export function getStreak(today: LocalDate = getToday()): Streak {
   return deriveStreak(today, getSignUpDate(), getSessionSummaries(), getAppOpenDates(), getPlan());
 }
 
+/** A workout that runs past midnight counts for the day of its start, so that day is not over while it is open. */
 export function useStreak(): Streak {
   const today = useToday();
-  return useEngineSelector(() => getStreak(today));
+  const draftDate = useWorkoutDraft((draft) => (draft && draft.date < today ? draft.date : null));
+  return useEngineSelector(() => getStreak(draftDate && addDays(draftDate, 1) === today ? draftDate : today));
 }

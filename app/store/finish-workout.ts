@@ -42,7 +42,8 @@ function buildResult(draft: WorkoutDraft, session: Session, previousStreak: Stre
     summary: summarizeSession(session, getExerciseLookup()),
     records: rankRecords(history.recordsBySessionId.get(session.id) ?? [], getRecordsBefore(history, session)),
     streak,
-    streakGain: streak.current - previousStreak.current,
+    // Before a workout that ran past midnight is saved, its day is missed and the streak has restarted.
+    streakGain: Math.min(streak.current - previousStreak.current, 1),
     achievements: unlockEarnedAchievements(session.endedAt ?? session.startedAt),
     sessionCount: history.summaries.length,
     previousVolumeKg: previousSession?.volumeKg ?? null,

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { formatDate } from '../../locales/date-formats';
 import { createPersistedStore } from '../../store/persisted-store';
+import { useWorkoutDraft } from '../../store/workout-draft';
 import { Banner } from '../common/Banner';
 import { commitMove } from './commit-plan-changes';
 import { getDayTitle, getRescheduleLabel } from './day-text';
@@ -20,8 +21,9 @@ const useDismissal = createPersistedStore({
 export function MissedWorkoutBanner({ context }: { context: PlannerContext }) {
   const { t } = useTranslation();
   const dismissedDate = useDismissal((state) => state.missedDate);
+  const draftDate = useWorkoutDraft((draft) => draft?.date);
   const offer = useMemo(() => findRescheduleOffer(context), [context]);
-  if (!offer || offer.missedDay.date <= dismissedDate) return null;
+  if (!offer || offer.missedDay.date <= dismissedDate || offer.missedDay.date === draftDate) return null;
   const { missedDay, freeDay } = offer;
   return (
     <Banner
