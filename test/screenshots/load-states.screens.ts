@@ -35,7 +35,7 @@ async function createCoachWithClient({ createUser }: StepContext, hasSession = f
 
 const INBOX = [/^Profile/, /^Notifications/];
 const POST = [...INBOX, /commented/];
-const MODERATION = ['Profile', 'Moderation queue'];
+const MODERATION = ['Profile', /^Moderation queue/];
 const COACH_AREA = [/^Profile/, /^Coach area/];
 const CLIENT = [...COACH_AREA, /^Noor/];
 const IMPORT: Step[] = ['Profile', 'Settings', /^Import workouts/, ({ page }) => chooseImportFile(page, STRONG_EXPORT)];

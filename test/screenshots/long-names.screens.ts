@@ -51,7 +51,7 @@ const STEPS_BY_LAST_SCREEN: Record<string, Step[]> = {
     [{ capture: 'public-profile', awaitedText: 'Personal records' }, /Follower$/],
     [{ capture: 'followers', awaitedText: 'Maximiliana' }, 'Back', 'Back', 'Back'],
     [/^Notifications/, { capture: 'inbox', awaitedText: 'started following' }, 'Back'],
-    ['Moderation queue', 'Dismiss', { capture: 'dismissal' }, 'Close', scrollToText(COACH), { capture: 'reports' }],
+    [/^Moderation queue/, 'Dismiss', { capture: 'dismissal' }, 'Close', scrollToText(COACH), { capture: 'reports' }],
     [({ page }) => page.getByRole('article', { name: /Wolf/ }).first().getByText('Suspend').click()],
   ],
   assignment: [
