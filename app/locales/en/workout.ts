@@ -30,6 +30,8 @@ export const workout = {
     upNext: 'Up next',
     superset: 'Superset {{label}}',
     progression: 'Try {{weight}}',
+    useTarget: 'Use {{values}}',
+    useTargetReason: "Your coach's target",
     progressionReason: 'All reps hit last time',
   },
   column: {

@@ -57,14 +57,26 @@ export function planExercises(exerciseIds: readonly string[], source: PrefillSou
 }
 
 /** Omits the items whose custom exercise was deleted. */
-export function planRoutine(routine: Pick<Routine, 'items'>, source: PrefillSource): PlannedExercise[] {
+export function planRoutine(
+  routine: Pick<Routine, 'id' | 'items' | 'assignedByCoachId'>,
+  source: PrefillSource,
+): PlannedExercise[] {
   const items = sortItems(routine.items).filter((item) => source.lookupExercise(item.exerciseId));
-  return planItems(items, source, planRoutineItem);
+  return planItems(items, source, (item, exercise, performance) => {
+    const planned = planRoutineItem(item, exercise, performance);
+    if (
+      !routine.assignedByCoachId ||
+      !performance ||
+      source.lastSessions.get(item.exerciseId)?.routineId === routine.id
+    )
+      return planned;
+    return { ...planned, coachTarget: planRoutineItem(item, exercise, undefined).sets[0] };
+  });
 }
 
 export function createRoutineDraft(
   identity: DraftIdentity,
-  routine: Pick<Routine, 'id' | 'name' | 'items'>,
+  routine: Pick<Routine, 'id' | 'name' | 'items' | 'assignedByCoachId'>,
   source: PrefillSource,
 ): WorkoutDraft {
   const draft = { ...createEmptyDraft(identity), routineId: routine.id, name: routine.name };

@@ -40,6 +40,8 @@ const draftExerciseSchema = z.object({
       distanceM: z.number().nullish(),
     })
     .nullable(),
+  /** A coach's target values, when the rows were prefilled from a workout of another routine instead. */
+  coachTarget: plannedSetSchema.optional(),
   /** The sets of the last performance. */
   previousSets: z.array(plannedSetSchema),
   sets: z.array(draftSetSchema),

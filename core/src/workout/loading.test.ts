@@ -1,10 +1,17 @@
 import { buildSet } from '@ironweek/test/fixtures/training-history';
-import { buildLoadingSetup, buildRoutineDraft } from '@ironweek/test/fixtures/workout-drafts';
+import {
+  buildLoadingSetup,
+  buildPrefillSource,
+  buildRoutineDraft,
+  buildRoutineItems,
+  DRAFT_IDENTITY,
+} from '@ironweek/test/fixtures/workout-drafts';
 import { describe, expect, it } from 'vitest';
 import { convertFromKg, convertToKg } from '../units/weight';
+import { createRoutineDraft } from './create-draft';
 import { getNextLoadableWeight, roundToLoadableKg } from './loadable-weight';
 import { loadBarbell } from './plates';
-import { findProgressionOffer } from './progression';
+import { findCoachTargetOffer, findProgressionOffer } from './progression';
 import { generateWarmUpSets } from './warm-up';
 
 describe('loadBarbell', () => {
@@ -84,3 +91,21 @@ it.each([
 ] as const)('rounds %d %s on a %s to %d %s', (weight, sourceUnit, implement, expectedWeight, unit) => {
   expect(roundToLoadableKg(convertToKg(weight, sourceUnit), implement, unit)).toBe(convertToKg(expectedWeight, unit));
 });
+
+it.each([
+  ['coach', 40, { weightKg: 60, reps: 5 }],
+  ['coach', 60, undefined],
+  [null, 40, undefined],
+])(
+  'with assignedByCoachId %s and %d kg in another workout, offers the target %j',
+  (assignedByCoachId, weightKg, expectedValues) => {
+    const routine = {
+      id: 'routine',
+      name: 'Push',
+      items: buildRoutineItems([{ targetWeightKg: 60 }]),
+      assignedByCoachId,
+    };
+    const draft = createRoutineDraft(DRAFT_IDENTITY, routine, buildPrefillSource([buildSet(weightKg, 5)]));
+    expect(findCoachTargetOffer(draft.exercises[0]!)?.values).toEqual(expectedValues);
+  },
+);

@@ -1,5 +1,5 @@
 import { convertFromKg, convertToKg, MAX_WEIGHT_KG } from '../units/weight';
-import { isMainSet, type DraftExercise } from './draft';
+import { isMainSet, type DraftExercise, type SetField } from './draft';
 import { getNextLoadableWeight, getWeightStep, type LoadingSetup } from './loadable-weight';
 
 export interface ProgressionOffer {
@@ -31,4 +31,21 @@ export function findProgressionOffer(exercise: DraftExercise, setup: LoadingSetu
       : getNextLoadableWeight(weight, implement, setup);
   const weightKg = convertToKg(nextWeight, setup.unit);
   return weightKg <= MAX_WEIGHT_KG ? { weightKg, reps: target.reps, setKeys } : null;
+}
+
+export interface TargetOffer {
+  values: Partial<Record<SetField, number>>;
+  setKeys: number[];
+}
+
+/** Offers the values of `exercise.coachTarget` while a row differs from them and no main set is ticked. */
+export function findCoachTargetOffer({ coachTarget, fields, sets }: DraftExercise): TargetOffer | null {
+  const mainSets = sets.filter(isMainSet);
+  if (!coachTarget || mainSets.some((set) => set.done)) return null;
+  const targetFields = fields.filter((field) => coachTarget[field] !== null);
+  if (mainSets.every((set) => targetFields.every((field) => set[field] === coachTarget[field]))) return null;
+  return {
+    values: Object.fromEntries(targetFields.map((field) => [field, coachTarget[field]])),
+    setKeys: mainSets.map(({ key }) => key),
+  };
 }
