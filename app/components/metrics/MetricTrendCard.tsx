@@ -57,7 +57,7 @@ export function MetricTrendCard({ field, metrics, startDate, weightUnit }: Metri
   const title = t(`metrics.field.${field}`);
   const unitLabel = getMetricUnitLabel(field, weightUnit);
   const change = formatSignedNumber(lastAverage.value - firstAverage.value, 1);
-  const changeText = t('metrics.trends.change', {
+  const changeText = t(change === formatSignedNumber(0) ? 'metrics.trends.noChange' : 'metrics.trends.change', {
     change: field === 'energy' ? change : `${change} ${unitLabel}`,
     date: formatDate(firstAverage.date),
   });

@@ -24,6 +24,7 @@ export const metrics = {
     daily: 'Daily',
     movingAverage: '7-day average',
     change: '{{change}} since {{date}}',
+    noChange: 'No change since {{date}}',
     empty: 'No metrics in this period',
     emptyMessage: 'Trends appear once weight, sleep, energy or heart rate is logged.',
     emptyAction: 'Log metrics',
