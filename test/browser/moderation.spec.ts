@@ -50,7 +50,8 @@ test('a suspended user is told why and cannot post until reinstated', async ({
   const reportedUser = await createUser({ displayName: 'Sid Spammer' });
   await sendReport(user, 'post', (await publishPost(reportedUser)).id);
   await phone.open(await createUser({ role: 'staff' }));
-  await openModerationQueue(phone);
+  await phone.getTab('Profile').click();
+  await getButton(page, /^Moderation queue \d+ to review$/).click();
   await getButton(getPost(page, 'Sid Spammer'), 'Suspend').click();
   await expect(page.getByRole('radio', { name: 'Spam' })).toBeChecked();
   await page.getByRole('textbox', { name: /^Message to them/ }).fill('No adverts, please.');

@@ -19,7 +19,7 @@ export async function openProfileBySearch(phone: Phone, displayName: string): Pr
 
 export async function openModerationQueue(phone: Phone): Promise<void> {
   await phone.getTab('Community').click();
-  await getButton(phone.page, /^Moderation queue .*to review$/).click();
+  await getButton(phone.page, 'Moderation queue').click();
 }
 
 /** Answers an open photo sheet with `jpeg`, or with a small test image. */
