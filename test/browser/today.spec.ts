@@ -7,7 +7,7 @@ import { WorkoutPage } from './support/workout-page';
 test('resolving an injury offers the adapted routine back', async ({ page, phone, user }) => {
   await seedPlan(user, phone, [null, null, null, 'legs', null, null, null]);
   const injury = { bodyArea: 'knee', description: '', startDate: getDate(-1), status: 'active' };
-  await user.put(`/injuries/${randomUUID()}`, injury);
+  await user.put(`/injuries/${randomUUID()}`, { ...injury, updatedAt: user.createdAt });
   await phone.open(user);
   await pressButtons(page, 'Adapt routine');
   await expect(getDay(page, 0)).toHaveAccessibleName(/legs \(adapted\), Planned/);
