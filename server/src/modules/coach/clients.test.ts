@@ -43,7 +43,7 @@ function saveSession(client: TestUser, daysAgo: number, weightKg: number, exerci
 describe('the client list', () => {
   it('shows the last workout, adherence and improved records, with view_workouts only', async () => {
     const { coach, client } = await createLinkedPair(['view_workouts']);
-    for (const daysAgo of [3, 5, 40]) {
+    for (const daysAgo of [1, 3, 5, 40]) {
       await putTestEntity(client, 'planOverride', {
         date: addDays(today, -daysAgo),
         isRest: false,
@@ -56,7 +56,7 @@ describe('the client list', () => {
 
     expect((await listAllItems<ListedClient>(coach, '/coach/clients'))[0]?.recentTraining).toMatchObject({
       lastWorkout: { date: addDays(today, -2), name: 'Push' },
-      adherence: { plannedDayCount: 2, completedDayCount: 1 },
+      adherence: { plannedDayCount: 3, completedDayCount: 2 },
       records: [{ exerciseId: BENCH_PRESS_ID, kind: 'max_weight', value: 65 }],
     });
     await sendConsent(client, coach, ['view_metrics', 'view_injuries', 'view_nutrition', 'assign_routines']);
@@ -127,6 +127,18 @@ describe('an assignment', () => {
     targetSets: 3,
     targetReps: 8,
     restSec: 90,
+  });
+
+  it.each([
+    ['kg', 101],
+    ['lb', 102.058],
+  ])('gives a target of 101 kg to a client in %s as %d kg', async (units, targetWeightKg) => {
+    const { coach, client } = await createLinkedPair(['assign_routines']);
+    await client.patch('/me', { units });
+    const routine = await putTestEntity(coach, 'routine', {
+      items: [{ ...buildItem(BENCH_PRESS_ID), targetWeightKg: 101 }],
+    });
+    expect((await sendAssignment(coach, client, routine.id)).body.items).toMatchObject([{ targetWeightKg }]);
   });
 
   it('copies the routine and its custom exercises, and updates the copies when repeated', async () => {
