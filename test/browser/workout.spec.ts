@@ -163,7 +163,9 @@ test('at 360 x 640, the pad never covers the edited row, a deleted set returns, 
   await page.setViewportSize({ width: 360, height: 640 });
   const routineId = await planDailyRoutine(user, [{ targetSets: 10, targetWeightKg: 60 }]);
   await phone.open(user);
-  await workout.pressButtons('Start workout');
+  await workout.pressButtons('Start workout', 'Settings');
+  await page.getByRole('switch', { name: 'Log RPE' }).click();
+  await workout.pressButtons('Back');
 
   for (const label of ['Set 6 weight', 'Set 10 reps', 'Set 1 weight']) {
     await workout.getCell(label).click();
@@ -173,6 +175,8 @@ test('at 360 x 640, the pad never covers the edited row, a deleted set returns, 
       expect(fieldBox!.y + fieldBox!.height).toBeLessThan(padBox!.y);
     }).toPass();
     await expect(field).toBeInViewport({ ratio: 1 });
+    for (const name of label.endsWith('reps') ? ['6', '7.5', '10'] : [])
+      await expect(workout.pad.getByRole('radio', { name, exact: true })).toBeInViewport({ ratio: 1 });
     await workout.pressButtons('Hide number pad');
   }
 

@@ -8,6 +8,10 @@ defineScreens('routines', [
       await page.getByRole('tab', { name: 'Routines' }).click();
       await capture('list');
       await page.getByRole('button', { name: 'Options for Legs' }).click();
+      await page.getByRole('button', { name: 'Add to weekly plan' }).click();
+      await capture('add-to-plan');
+      await page.getByRole('button', { name: 'Close', exact: true }).click();
+      await page.getByRole('button', { name: 'Options for Legs' }).click();
       await page.getByRole('button', { name: 'Delete' }).click();
       await capture('deletion');
       await page.getByRole('button', { name: 'Cancel' }).click();
