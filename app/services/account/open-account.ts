@@ -100,7 +100,10 @@ export async function openAccount(
   };
   const engine = new SyncEngine({ ...dependencies, storage, request: client.request, user, checkpoint });
   const [stores] = await Promise.all([
-    openSynchronousStorage(storage, listeners.onWriteSettled),
+    // The throttled query cache can write after `close`, and that rejection is not a storage fault.
+    openSynchronousStorage(storage, (error) => {
+      if (!isClosed) listeners.onWriteSettled(error);
+    }),
     engine.entities.preload(),
   ]);
 

@@ -134,6 +134,15 @@ describe('signing out', () => {
     expect([...phone.storedValues]).toEqual([]);
   });
 
+  it('does not report a late write to the closed account as a full storage', async () => {
+    const { phone } = await createAccountWithPhone(server);
+    const { stores } = phone.account;
+    await phone.manager.signOut();
+    stores.setItem('queryCache', '{}');
+    await expect(stores.flush()).rejects.toThrow('closed storage scope');
+    expect(phone.manager.state.hasStorageError).toBe(false);
+  });
+
   it('rejects a request that was in flight, and sends no later one', async () => {
     const { phone } = await createAccountWithPhone(server);
     const { request } = phone.account.client;
