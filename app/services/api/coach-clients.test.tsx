@@ -36,11 +36,12 @@ function serializeCache(): string {
   return JSON.stringify(queryClient.getQueriesData({}));
 }
 
+const wrapper = ({ children }: { children: ReactNode }) => (
+  <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+);
+
 async function renderClientQueries() {
   stubApi(client);
-  const wrapper = ({ children }: { children: ReactNode }) => (
-    <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
-  );
   const view = renderHook(
     () => useClientInjuriesQuery(useClientQuery(client.id, true).data ?? { ...client, scopes: [] }),
     { wrapper },
@@ -69,4 +70,14 @@ it("removes a client's data from the cache when its screen closes", async () => 
   (await renderClientQueries()).unmount();
   await advanceTime(10);
   expect(serializeCache()).toBe('[]');
+});
+
+it('does not poll after a failed first load', async () => {
+  jest
+    .mocked(requestApi)
+    .mockReset()
+    .mockRejectedValue(new ApiError('invalid_request', 400, 'refused'));
+  renderHook(() => useClientQuery(client.id, true), { wrapper });
+  await advanceTime(3 * POLL_INTERVAL_MS);
+  expect(requestApi).toHaveBeenCalledTimes(1);
 });

@@ -53,7 +53,8 @@ export function useClientQuery(clientId: string, isPolling: boolean) {
     queryKey: getAccessKey(clientId),
     queryFn: ({ signal }) => fetchClient(clientId, signal),
     staleTime: 0,
-    refetchInterval: ({ state }) => isPolling && state.data !== null && ACCESS_CHECK_INTERVAL_MS,
+    // Without data, each poll would replace the error state with a skeleton.
+    refetchInterval: ({ state }) => isPolling && Boolean(state.data) && ACCESS_CHECK_INTERVAL_MS,
   });
 }
 
