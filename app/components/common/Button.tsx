@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, StyleSheet, type ViewStyle } from 'react-native';
-import type { ColorName, Theme, Tone } from '../../theme/themes';
+import { type ColorName, darkTheme, type Theme, type Tone } from '../../theme/themes';
 import { radii, sizes, spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/use-theme';
 import { Icon } from './Icon';
@@ -24,12 +24,15 @@ export interface ButtonProps extends Omit<PressableScaleProps, 'children'> {
 }
 
 function getAppearance(
-  { colors, tints }: Theme,
+  { colors, tints, scheme }: Theme,
   variant: ButtonVariant,
   tone?: Tone,
 ): { surface?: ViewStyle; color: ColorName } {
   switch (variant) {
     case 'primary':
+      // The light theme's gold is darkened for text, and looks brown as a fill.
+      if (tone === 'record' && scheme === 'light')
+        return { surface: { backgroundColor: darkTheme.colors.record }, color: 'textPrimary' };
       return { surface: { backgroundColor: colors[tone ?? 'accent'] }, color: 'onAccent' };
     case 'secondary':
       return {

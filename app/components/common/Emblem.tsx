@@ -15,8 +15,8 @@ interface EmblemProps {
 /** A decorative icon on a disc with a halo. */
 export function Emblem({ icon: Glyph, tone, size = 64, isSolid = true }: EmblemProps) {
   const { colors, tints } = useTheme();
-  // The light theme's tones are darkened for text; a solid disc stays bright in both themes.
-  const discColors = isSolid ? darkTheme.colors : colors;
+  // The light theme's tones are darkened for text; a solid disc stays bright unless it must match the accent buttons.
+  const discColors = isSolid && tone !== 'accent' ? darkTheme.colors : colors;
   const backgroundColor = isSolid ? discColors[tone] : tints[tone];
   return (
     <View style={[styles.halo, { padding: size / 8, backgroundColor: tints[tone] }]}>

@@ -50,7 +50,13 @@ export const PostCard = memo(function PostCard({ post, isPreview = false, onRemo
         />
       </Row>
       {post.hidden && <Badge tone="warning" icon={EyeOff} label={t('community.post.hidden')} />}
-      {isPreview ? <PressableScale onPress={openPost}>{content}</PressableScale> : content}
+      {isPreview ? (
+        <PressableScale onPress={openPost} style={styles.content}>
+          {content}
+        </PressableScale>
+      ) : (
+        content
+      )}
       <ReactionBar post={post}>
         {isPreview && (
           <PressableScale
@@ -83,6 +89,12 @@ export const PostCard = memo(function PostCard({ post, isPreview = false, onRemo
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.sm },
   menuButton: { marginRight: -spacing.md },
+  content: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    marginVertical: -spacing.sm,
+    paddingVertical: spacing.sm,
+  },
   link: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
   commentLink: { gap: 6, marginLeft: 'auto' },
   latestComment: { gap: spacing.sm, marginTop: -spacing.sm },

@@ -45,7 +45,7 @@ export function DayWorkout({ day, onMove, onClose }: DayWorkoutProps) {
   return (
     <>
       {routine && (
-        <Card tone="raised" padding="md">
+        <Card padding="md">
           <Column gap="md">
             <RoutineSummary name={routine.name} items={routine.items}>
               <InjuryWarning

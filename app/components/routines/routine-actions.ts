@@ -22,7 +22,9 @@ export async function duplicateRoutine({ name, items }: RoutineFields): Promise<
 export async function requestRoutineDeletion({ id, name }: RoutineFields): Promise<void> {
   const { weekdays, dates } = getRoutineSchedule(getPlannerContext(), id);
   const affectedDays = [
-    ...weekdays.map((weekday) => i18n.t('routines.deletion.everyWeekday', { day: formatWeekday(weekday) })),
+    ...weekdays.map((weekday, index) =>
+      index === 0 ? i18n.t('routines.deletion.everyWeekday', { day: formatWeekday(weekday) }) : formatWeekday(weekday),
+    ),
     ...dates.map((date) => formatDate(date, 'withWeekday')),
   ];
   const isConfirmed =

@@ -9,6 +9,9 @@ import { ListRow } from '../common/ListRow';
 import { RecyclingList } from '../common/RecyclingList';
 import { Sheet } from '../common/Sheet';
 
+/** Up to this many rows, the sheet takes the height of its content. */
+const MAX_FITTED_ROW_COUNT = 10;
+
 interface ProblemListProps {
   kind: 'skipped' | 'adjusted';
   rows: (SkippedRow | AdjustedRow)[];
@@ -20,6 +23,14 @@ function ProblemList({ kind, rows, totalCount }: ProblemListProps) {
   const [isOpen, setIsOpen] = useState(false);
   const title = t(`transfer.rows.${kind}`, { count: totalCount });
   const unlistedCount = totalCount - rows.length;
+  const isShortList = totalCount <= MAX_FITTED_ROW_COUNT;
+  const renderRow = ({ line, reason, value }: SkippedRow | AdjustedRow, index: number) => (
+    <ListRow
+      key={index}
+      title={t(`transfer.rows.reasons.${reason}`)}
+      subtitle={value ? t('transfer.rows.lineWithValue', { line, value }) : t('transfer.rows.line', { line })}
+    />
+  );
   return (
     <>
       <ListRow
@@ -32,20 +43,19 @@ function ProblemList({ kind, rows, totalCount }: ProblemListProps) {
         onClose={() => setIsOpen(false)}
         title={title}
         subtitle={t(`transfer.rows.${kind}Hint`)}
-        layout="full"
+        layout={isShortList ? 'content' : 'full'}
       >
-        <RecyclingList
-          data={rows}
-          renderItem={({ item: { line, reason, value } }) => (
-            <ListRow
-              title={t(`transfer.rows.reasons.${reason}`)}
-              subtitle={value ? t('transfer.rows.lineWithValue', { line, value }) : t('transfer.rows.line', { line })}
-            />
-          )}
-          ListFooterComponent={
-            unlistedCount > 0 ? <ListRow title={t('transfer.rows.more', { count: unlistedCount })} /> : null
-          }
-        />
+        {isShortList ? (
+          <ListGroup>{rows.map(renderRow)}</ListGroup>
+        ) : (
+          <RecyclingList
+            data={rows}
+            renderItem={({ item, index }) => renderRow(item, index)}
+            ListFooterComponent={
+              unlistedCount > 0 ? <ListRow title={t('transfer.rows.more', { count: unlistedCount })} /> : null
+            }
+          />
+        )}
       </Sheet>
     </>
   );

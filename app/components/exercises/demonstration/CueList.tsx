@@ -49,6 +49,7 @@ const useStyles = createStyles(({ colors, tints }) => ({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
     borderRadius: radii.md,
     borderWidth: 1,
     borderColor: 'transparent',

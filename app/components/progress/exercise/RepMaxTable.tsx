@@ -5,7 +5,7 @@ import { compact, maxBy } from 'es-toolkit/array';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatRelativeDate } from '../../../locales/date-formats';
+import { formatDate, formatRelativeDate } from '../../../locales/date-formats';
 import { formatWeight, formatWeightValue } from '../../../locales/number-formats';
 import { formatRecordWithKind } from '../../../locales/record-formats';
 import { LOAD_SIGNS } from '../../../locales/set-formats';
@@ -39,6 +39,8 @@ function RepMaxRow({ repMax, loadSign, isStrongest, display: { today, unit }, on
   const { estimateKg } = repMax;
   const reps = formatRepRange(repMax.minReps, repMax.maxReps);
   const weight = loadSign + formatWeight(repMax.weightKg, unit);
+  // A day with its year does not fit the column.
+  const isThisYear = repMax.date.slice(0, 4) === today.slice(0, 4);
   const date = formatRelativeDate(repMax.date, today);
   const label = compact([
     t('progress.repMaxes.row', { count: repMax.maxReps, reps, weight, date }),
@@ -61,7 +63,7 @@ function RepMaxRow({ repMax, loadSign, isStrongest, display: { today, unit }, on
         {estimateKg ? formatWeightValue(estimateKg, unit, 1) : '–'}
       </Text>
       <Text {...cellProps} style={styles.date}>
-        {date}
+        {isThisYear ? date : formatDate(repMax.date, 'monthShort')}
       </Text>
     </PressableScale>
   );
@@ -125,8 +127,8 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  reps: { width: 48 },
+  reps: { width: 54 },
   best: { flex: 1 },
-  estimate: { width: 62, textAlign: 'right' },
-  date: { width: '31%', textAlign: 'right' },
+  estimate: { width: 64, textAlign: 'right' },
+  date: { width: '27%', textAlign: 'right' },
 }));

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useWeightFormat } from '../../../hooks/use-weight-format';
 import { formatDate } from '../../../locales/date-formats';
+import { shortenName } from '../../../locales/name-format';
 import { formatNumber, formatSignedNumber } from '../../../locales/number-formats';
 import { formatRecordGain, formatRecordParts } from '../../../locales/record-formats';
 import { formatSessionTotals, formatSet } from '../../../locales/set-formats';
@@ -151,7 +152,7 @@ export function CelebrationHero({ result, isAnimated }: HeroProps) {
         color="textSecondary"
         align="center"
         style={[styles.totals, styles.aboveConfetti]}
-      >{`${summary.name ?? t('workout.defaultName')} · ${formatSessionTotals(summary, unit)}`}</Text>
+      >{`${shortenName(summary.name ?? t('workout.defaultName'))} · ${formatSessionTotals(summary, unit)}`}</Text>
       <Medal
         variant={!topRecord ? 'complete' : topRecord.significance === 'major' ? 'record' : 'quietRecord'}
         isAnimated={isAnimated}

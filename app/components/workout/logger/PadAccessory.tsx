@@ -30,7 +30,8 @@ function Stopwatch({ logger }: { logger: Logger }) {
 
   return (
     <Button
-      variant="tinted"
+      variant="secondary"
+      tone="accent"
       size="medium"
       icon={isRunning ? Square : Timer}
       label={t(isRunning ? 'workout.pad.stopStopwatch' : 'workout.pad.startStopwatch')}
