@@ -1,6 +1,9 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
+/** The inactive screen below an open sheet, whose contrast axe would measure through the backdrop. */
+const COVERED_CONTENT_SELECTOR = '#root:has([role=dialog]) [aria-hidden=true]:not([role=dialog] *)';
+
 /** Returns one line for each element with a serious or critical axe violation. */
 export async function findSeriousViolations(page: Page): Promise<string[]> {
   // AxeBuilder evaluates `axeSource` twice for each analysis, so a page that has axe receives an empty statement.
@@ -8,6 +11,7 @@ export async function findSeriousViolations(page: Page): Promise<string[]> {
   // Legacy mode analyses in the page itself instead of opening a second one. The app has no frames.
   const { violations } = await new AxeBuilder({ page, axeSource })
     .setLegacyMode()
+    .exclude(COVERED_CONTENT_SELECTOR)
     .options({ resultTypes: ['violations'] })
     .analyze();
   return violations

@@ -4,6 +4,7 @@ import path from 'node:path';
 import type { PreviewSettings } from '@ironweek/dev/app/browser/preview-device';
 import { DEMO_PASSWORD, demoAccounts } from '@ironweek/dev/demo-data/demo-accounts';
 import type { Page } from '@playwright/test';
+import { remove } from 'es-toolkit/array';
 
 import { findSeriousViolations } from '../../browser/support/accessibility';
 import { expect, test } from '../../browser/support/fixtures';
@@ -23,6 +24,8 @@ export interface ScreenDefinition {
   settings?: PreviewSettings;
   /** Turns off reduced motion. */
   hasMotion?: boolean;
+  /** Matches the console errors that the steps cause on purpose. */
+  expectedError?: RegExp;
   /** Navigates from Today, and waits for the screen's content. */
   steps?: Step;
 }
@@ -36,6 +39,11 @@ async function captureStableImage(page: Page): Promise<Buffer> {
     previousImage = image;
   }
   return previousImage;
+}
+
+/** Steps run in the first viewport, so its pictures have the scroll position that a user would see. */
+async function resetViewport(page: Page): Promise<void> {
+  if (viewports[0]) await page.setViewportSize(viewports[0]);
 }
 
 async function captureScreen(page: Page, name: string): Promise<void> {
@@ -57,19 +65,22 @@ async function captureScreen(page: Page, name: string): Promise<void> {
       expect.soft(findings, `${name}, ${theme}, ${viewport.name}`).toEqual([]);
     }
   }
+  await resetViewport(page);
 }
 
 /** Registers `screens`, which are saved as `output/screenshots/<viewport>/<feature>-<name>-<theme>.png`. */
 export function defineScreens(feature: string, screens: ScreenDefinition[]): void {
-  for (const { name, login = 'trainee', settings, hasMotion, steps = [] } of screens) {
-    test(`${feature}-${name}`, async ({ page, phone, createUser }) => {
+  for (const { name, login = 'trainee', settings, hasMotion, expectedError, steps = [] } of screens) {
+    test(`${feature}-${name}`, async ({ page, phone, createUser, pageProblems }) => {
       const capture = (screenName: string) => captureScreen(page, `${feature}-${screenName}`);
+      await resetViewport(page);
       if (hasMotion) await page.emulateMedia({ reducedMotion: 'no-preference' });
       if (login === 'none') await phone.launch(settings);
       else if (login === 'new') await phone.open(await createUser(), settings);
       else await phone.open({ email: demoAccounts[login].email, password: DEMO_PASSWORD }, settings);
       await runSteps({ page, phone, createUser, capture }, [steps]);
       await capture(name);
+      if (expectedError) remove(pageProblems, (problem) => expectedError.test(problem));
     });
   }
 }
