@@ -24,8 +24,9 @@ export function ReplacementPicker<Item extends RoutineItem>({
       onClose={onClose}
       onSelect={([exerciseId]) => {
         // Read at call time: the exercise can have been created inside the picker.
-        const exercise = getExerciseLookup()(exerciseId);
-        if (exercise) onReplace(replaceItemExercise(item, exercise, user));
+        const lookupExercise = getExerciseLookup();
+        const exercise = lookupExercise(exerciseId);
+        if (exercise) onReplace(replaceItemExercise(item, lookupExercise(item.exerciseId), exercise, user));
       }}
     />
   );

@@ -6,6 +6,8 @@ const WARM_UP_SEC = 300;
 const EXERCISE_SETUP_SEC = 60;
 const SET_SETUP_SEC = 15;
 const REPETITION_SEC = 3;
+/** Six minutes per kilometre, an easy run. */
+const SEC_PER_METER = 0.36;
 const ROUNDING_MIN = 5;
 
 export function countRoutineSets(items: readonly RoutineItem[]): number {
@@ -16,7 +18,10 @@ export function countRoutineSets(items: readonly RoutineItem[]): number {
 export function estimateDurationMin(items: readonly RoutineItem[]): number {
   if (items.length === 0) return 0;
   const itemDurationsSec = items.map((item, index) => {
-    const workSec = item.targetDurationSec || (item.targetRepsMax ?? item.targetReps) * REPETITION_SEC;
+    const workSec =
+      item.targetDurationSec ||
+      (item.targetDistanceM ?? 0) * SEC_PER_METER ||
+      (item.targetRepsMax ?? item.targetReps) * REPETITION_SEC;
     return (
       EXERCISE_SETUP_SEC +
       item.targetSets * (SET_SETUP_SEC + workSec + (isLinkedToNext(items, index) ? 0 : item.restSec))

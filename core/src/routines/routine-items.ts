@@ -1,6 +1,8 @@
+import { isEqual } from 'es-toolkit/predicate';
 import type { ExerciseAttributes } from '../exercises/schemas';
 import type { LoadType } from '../exercises/taxonomy';
 import { prescribeExercise, type PrescriptionProfile } from '../suggestions/prescription';
+import { selectFields } from '../workout/prefill';
 import { MAX_ROUTINE_ITEMS, type ItemTargets, type RoutineItem } from './schemas';
 
 export type TargetKind = 'reps' | 'duration' | 'distance';
@@ -50,14 +52,15 @@ export function createAppendedItems(
     .map((exercise, index) => prescribeExercise(exercise, profile, items.length + index));
 }
 
-/** Keeps sets and rest, and the repetitions or time when both exercises measure the same thing. */
+/** Keeps sets and rest, and the repetitions or time when `previousExercise` is logged with the fields of `exercise`. */
 export function replaceItemExercise<Item extends RoutineItem>(
   item: Item,
+  previousExercise: ExerciseAttributes | undefined,
   exercise: ExerciseAttributes,
   profile: PrescriptionProfile,
 ): Item {
   const { targetReps, targetDurationSec = null } = prescribeExercise(exercise, profile);
-  const isSameKind = targetReps > 0 === item.targetReps > 0 && !targetDurationSec === !item.targetDurationSec;
+  const isSameKind = previousExercise && isEqual(selectFields(previousExercise), selectFields(exercise));
   return {
     ...item,
     ...(!isSameKind && { targetReps, targetRepsMax: null, targetDurationSec }),

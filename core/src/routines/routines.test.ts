@@ -19,6 +19,7 @@ const NOW = '2027-01-07T10:00:00.000Z';
 const profile = { goal: 'general', level: 'intermediate' } as const;
 const items = buildItems('barbell-bench-press', 'pull-up', 'push-up', 'dumbbell-curl');
 const item = { ...items[0]!, targetRepsMax: 12, targetWeightKg: 60 };
+const run = { ...items[0]!, exerciseId: 'treadmill-run', targetSets: 1, targetReps: 0, restSec: 0 };
 const listSupersetIds = (source: RoutineItem[]) => source.map(({ supersetId }) => supersetId);
 
 describe('supersets', () => {
@@ -41,9 +42,17 @@ describe('supersets', () => {
   });
 });
 
+test('the estimated duration includes a target distance, unless the item has a target time', () => {
+  expect(estimateDurationMin([{ ...run, targetDistanceM: 5000 }])).toBe(35);
+  expect(estimateDurationMin([{ ...run, targetDistanceM: 5000, targetDurationSec: 1200 }])).toBe(25);
+});
+
 describe('editing an item', () => {
+  const replaceExercise = (source: RoutineItem, exerciseId: string) =>
+    replaceItemExercise(source, getCatalogExercise(source.exerciseId), getCatalogExercise(exerciseId)!, profile);
+
   test('a replacement keeps the repetitions and drops the weight', () => {
-    expect(replaceItemExercise(item, getCatalogExercise('push-up')!, profile)).toMatchObject({
+    expect(replaceExercise(item, 'push-up')).toMatchObject({
       exerciseId: 'push-up',
       targetSets: 3,
       targetReps: 10,
@@ -53,11 +62,17 @@ describe('editing an item', () => {
   });
 
   test('a timed replacement gets a duration', () => {
-    expect(replaceItemExercise(item, getCatalogExercise('plank')!, profile)).toMatchObject({
+    expect(replaceExercise(item, 'plank')).toMatchObject({
       targetReps: 0,
       targetRepsMax: null,
       targetDurationSec: 30,
     });
+  });
+
+  test("a run's target time applies to other cardio, but not to a hold", () => {
+    const timedRun = { ...run, targetDurationSec: 1800 };
+    expect(replaceExercise(timedRun, 'rowing-machine').targetDurationSec).toBe(1800);
+    expect(replaceExercise(timedRun, 'plank').targetDurationSec).toBe(30);
   });
 
   test('only a change to a prefilled value sets targetEditedAt', () => {

@@ -40,7 +40,7 @@ export function substituteAffectedExercises(
     );
     if (!substitute) return [];
     usedPatterns.add(substitute.movementPattern);
-    return [replaceItemExercise(item, substitute, profile)];
+    return [replaceItemExercise(item, exercise, substitute, profile)];
   });
   return normalizeItems(substitutedItems);
 }
