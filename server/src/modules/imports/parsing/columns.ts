@@ -1,4 +1,5 @@
 import type { ImportFormat } from '@ironweek/core/transfer/schemas';
+import { METERS_PER_UNIT } from '@ironweek/core/units/distance';
 import type { WeightUnit } from '@ironweek/core/units/weight';
 import { WORKOUT_CSV_HEADERS } from '../../exports/workout-csv-format';
 
@@ -53,10 +54,10 @@ export const findWeightUnit = createLabelLookup<WeightUnit>([
 ]);
 
 export const findMetersPerUnit = createLabelLookup([
-  [1, ['m', 'meters', 'metres']],
-  [1000, ['km', 'kilometers', 'kilometres']],
-  [1609.344, ['mi', 'mile', 'miles']],
-  [0.9144, ['yd', 'yds', 'yards']],
+  [METERS_PER_UNIT.m, ['m', 'meters', 'metres']],
+  [METERS_PER_UNIT.km, ['km', 'kilometers', 'kilometres']],
+  [METERS_PER_UNIT.mi, ['mi', 'mile', 'miles']],
+  [METERS_PER_UNIT.yd, ['yd', 'yds', 'yards']],
   [0.3048, ['ft', 'feet']],
 ]);
 
