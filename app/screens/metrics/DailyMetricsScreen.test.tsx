@@ -1,15 +1,11 @@
 import type { MetricValues } from '@ironweek/core/metrics/schemas';
 import { createChange } from '@ironweek/core/sync/changes';
-import { renderWithPlatform } from '@ironweek/test/app/render-with-platform';
-import { storeLogin } from '@ironweek/test/app/store-login';
-import { createFakeAdapters } from '@ironweek/test/fakes/fake-adapters';
+import { renderSignedIn } from '@ironweek/test/app/render-signed-in';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { RootStackParamList } from '../../navigation/param-lists';
 import { requireAccount } from '../../services/account/current-account';
-import { useAccountStatus } from '../../store/account';
-import { DataProvider } from '../../store/DataProvider';
 import { DailyMetricsScreen } from './DailyMetricsScreen';
 
 jest.mock('../../services/api/http-client', () => ({ createHttpClient: () => () => new Promise(() => undefined) }));
@@ -18,7 +14,6 @@ const date = '2025-03-10';
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 function MetricsNavigator() {
-  if (useAccountStatus() !== 'signedIn') return null;
   return (
     <NavigationContainer>
       <Stack.Navigator>
@@ -38,14 +33,7 @@ function pullMetric(values: MetricValues, updatedAt: string): Promise<void> {
 }
 
 beforeEach(async () => {
-  const adapters = createFakeAdapters();
-  await storeLogin(adapters);
-  renderWithPlatform(
-    <DataProvider>
-      <MetricsNavigator />
-    </DataProvider>,
-    adapters,
-  );
+  await renderSignedIn(<MetricsNavigator />);
   await screen.findByLabelText(/^Sleep/, {}, { timeout: 30_000 });
   await pullMetric({ sleepHours: 6 }, '2025-03-10T08:00:00.000Z');
 });
