@@ -1,5 +1,3 @@
-const path = require('node:path');
-
 process.env.TZ = 'UTC';
 
 /** Prefixes of the packages that ship untranspiled source or only ES modules. */
@@ -11,14 +9,13 @@ const TRANSFORMED_PACKAGES = [
   'expo',
   '@expo',
   '@gorhom',
+  '@lucide',
   '@notifee',
   '@sentry',
   '@shopify/flash-list',
   'd3-',
   'internmap',
 ];
-
-const lucideDirectory = path.dirname(require.resolve('lucide-react-native'));
 
 function createProject(platform, testMatch) {
   return {
@@ -39,7 +36,6 @@ function createProject(platform, testMatch) {
       // The source that Metro bundles. The worklets plugin cannot recognise the gesture callbacks of the CommonJS build.
       '^react-native-gesture-handler/ReanimatedSwipeable$':
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',
-      '^lucide-react-native/icons/(.*)$': `${lucideDirectory}/icons/$1.js`,
     },
   };
 }

@@ -1,9 +1,9 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import House from 'lucide-react-native/icons/house';
-import UsersRound from 'lucide-react-native/icons/users-round';
-import Utensils from 'lucide-react-native/icons/utensils';
+import CircleUserRound from '@lucide/icons/icons/circle-user-round';
+import Dumbbell from '@lucide/icons/icons/dumbbell';
+import House from '@lucide/icons/icons/house';
+import UsersRound from '@lucide/icons/icons/users-round';
+import Utensils from '@lucide/icons/icons/utensils';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

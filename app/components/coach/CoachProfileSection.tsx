@@ -1,9 +1,9 @@
 import { isEnrolledCoach } from '@ironweek/core/coach/links';
 import { useNavigation } from '@react-navigation/native';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import Hourglass from 'lucide-react-native/icons/hourglass';
-import Ticket from 'lucide-react-native/icons/ticket';
-import UserCheck from 'lucide-react-native/icons/user-check';
+import ClipboardList from '@lucide/icons/icons/clipboard-list';
+import Hourglass from '@lucide/icons/icons/hourglass';
+import Ticket from '@lucide/icons/icons/ticket';
+import UserCheck from '@lucide/icons/icons/user-check';
 import { useTranslation } from 'react-i18next';
 import { useRefetchOnReturn } from '../../hooks/use-refetch-on-return';
 import { useCoachLinkQuery } from '../../services/api/coach-link';

@@ -1,12 +1,12 @@
 import type { CoachScope } from '@ironweek/core/coach/links';
-import type { LucideIcon } from 'lucide-react-native';
-import Activity from 'lucide-react-native/icons/activity';
-import Bandage from 'lucide-react-native/icons/bandage';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import Utensils from 'lucide-react-native/icons/utensils';
+import type { LucideIconData } from '@lucide/icons';
+import Activity from '@lucide/icons/icons/activity';
+import Bandage from '@lucide/icons/icons/bandage';
+import ClipboardList from '@lucide/icons/icons/clipboard-list';
+import Dumbbell from '@lucide/icons/icons/dumbbell';
+import Utensils from '@lucide/icons/icons/utensils';
 
-export const SCOPE_ICONS: Record<CoachScope, LucideIcon> = {
+export const SCOPE_ICONS: Record<CoachScope, LucideIconData> = {
   view_workouts: Dumbbell,
   view_metrics: Activity,
   view_injuries: Bandage,

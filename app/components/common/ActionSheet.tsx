@@ -1,5 +1,5 @@
-import type { LucideIcon } from 'lucide-react-native';
-import Check from 'lucide-react-native/icons/check';
+import type { LucideIconData } from '@lucide/icons';
+import Check from '@lucide/icons/icons/check';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
 import { Icon } from './Icon';
@@ -9,7 +9,7 @@ import { Sheet, type SheetProps } from './Sheet';
 export interface SheetAction {
   label: string;
   description?: string;
-  icon?: LucideIcon;
+  icon?: LucideIconData;
   isDestructive?: boolean;
   /** When set on the actions, the menu is a single choice and its rows are radio buttons. */
   isSelected?: boolean;

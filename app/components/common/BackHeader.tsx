@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import X from 'lucide-react-native/icons/x';
+import ChevronLeft from '@lucide/icons/icons/chevron-left';
+import X from '@lucide/icons/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

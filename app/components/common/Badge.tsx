@@ -1,4 +1,4 @@
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideIconData } from '@lucide/icons';
 import { StyleSheet } from 'react-native';
 import type { Tone } from '../../theme/themes';
 import { radii, spacing } from '../../theme/tokens';
@@ -10,7 +10,7 @@ import { Text } from './Text';
 interface BadgeProps {
   label: string;
   tone?: Tone;
-  icon?: LucideIcon;
+  icon?: LucideIconData;
 }
 
 export function Badge({ label, tone, icon }: BadgeProps) {

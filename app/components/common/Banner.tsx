@@ -1,7 +1,7 @@
-import type { LucideIcon } from 'lucide-react-native';
-import Info from 'lucide-react-native/icons/info';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import X from 'lucide-react-native/icons/x';
+import type { LucideIconData } from '@lucide/icons';
+import Info from '@lucide/icons/icons/info';
+import TriangleExclamationPoint from '@lucide/icons/icons/triangle-exclamation-point';
+import X from '@lucide/icons/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useVoiceOverAnnouncement } from '../../hooks/use-voice-over-announcement';
@@ -22,7 +22,7 @@ interface BannerProps {
   title: string;
   message?: string;
   tone?: Tone;
-  icon?: LucideIcon;
+  icon?: LucideIconData;
   action?: { label: string; onPress: () => void };
   onDismiss?: () => void;
 }
@@ -32,7 +32,7 @@ export function Banner({ title, message, tone = 'accent', icon, action, onDismis
   const { tintBorders } = useTheme();
   useVoiceOverAnnouncement(tone === 'error' ? title : undefined);
   const isTextLong = Boolean(message) || title.length > MAX_NARROW_TITLE_LENGTH;
-  const defaultIcon = tone === 'warning' || tone === 'error' ? TriangleAlert : Info;
+  const defaultIcon = tone === 'warning' || tone === 'error' ? TriangleExclamationPoint : Info;
   return (
     <Card
       role={tone === 'error' ? 'alert' : undefined}

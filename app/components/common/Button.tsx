@@ -1,4 +1,4 @@
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideIconData } from '@lucide/icons';
 import { ActivityIndicator, StyleSheet, type ViewStyle } from 'react-native';
 import { type ColorName, darkTheme, type Theme, type Tone } from '../../theme/themes';
 import { radii, sizes, spacing } from '../../theme/tokens';
@@ -16,7 +16,7 @@ export interface ButtonProps extends Omit<PressableScaleProps, 'children'> {
   tone?: Tone;
   /** `large` is 52 points high and `medium` 44. */
   size?: 'large' | 'medium';
-  icon?: LucideIcon;
+  icon?: LucideIconData;
   isIconFilled?: boolean;
   isRounded?: boolean;
   /** Shows a spinner and ignores presses. */

@@ -1,6 +1,6 @@
-import Check from 'lucide-react-native/icons/check';
-import Circle from 'lucide-react-native/icons/circle';
-import Plus from 'lucide-react-native/icons/plus';
+import Check from '@lucide/icons/icons/check';
+import Circle from '@lucide/icons/icons/circle';
+import Plus from '@lucide/icons/icons/plus';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../theme/tokens';

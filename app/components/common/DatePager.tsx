@@ -1,6 +1,6 @@
 import { addDays, countDaysBetween, type LocalDate } from '@ironweek/core/dates/local-date';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronLeft from '@lucide/icons/icons/chevron-left';
+import ChevronRight from '@lucide/icons/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatDate, formatRelativeDate } from '../../locales/date-formats';

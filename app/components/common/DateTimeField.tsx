@@ -1,5 +1,5 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Clock from 'lucide-react-native/icons/clock';
+import CalendarDays from '@lucide/icons/icons/calendar-days';
+import Clock from '@lucide/icons/icons/clock';
 import { View } from 'react-native';
 import type { DateTimePickerProps } from '../../platform/date-time-picker';
 import { usePlatform } from '../../platform/PlatformProvider';

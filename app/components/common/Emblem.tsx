@@ -1,11 +1,12 @@
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideIconData } from '@lucide/icons';
 import { StyleSheet, View } from 'react-native';
 import { darkTheme, type Tone } from '../../theme/themes';
 import { radii } from '../../theme/tokens';
 import { useTheme } from '../../theme/use-theme';
+import { Glyph } from './Glyph';
 
 interface EmblemProps {
-  icon: LucideIcon;
+  icon: LucideIconData;
   tone: Tone;
   /** The diameter of the disc. */
   size?: number;
@@ -13,7 +14,7 @@ interface EmblemProps {
 }
 
 /** A decorative icon on a disc with a halo. */
-export function Emblem({ icon: Glyph, tone, size = 64, isSolid = true }: EmblemProps) {
+export function Emblem({ icon, tone, size = 64, isSolid = true }: EmblemProps) {
   const { colors, tints } = useTheme();
   // The light theme's tones are darkened for text; a solid disc stays bright unless it must match the accent buttons.
   const discColors = isSolid && tone !== 'accent' ? darkTheme.colors : colors;
@@ -21,7 +22,7 @@ export function Emblem({ icon: Glyph, tone, size = 64, isSolid = true }: EmblemP
   return (
     <View style={[styles.halo, { padding: size / 8, backgroundColor: tints[tone] }]}>
       <View style={[styles.disc, { width: size, height: size, backgroundColor, borderColor: discColors[tone] }]}>
-        <Glyph aria-hidden color={discColors[isSolid ? 'onAccent' : tone]} size={size / 2} />
+        <Glyph icon={icon} color={discColors[isSolid ? 'onAccent' : tone]} size={size / 2} />
       </View>
     </View>
   );

@@ -1,4 +1,4 @@
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideIconData } from '@lucide/icons';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Tone } from '../../theme/themes';
@@ -9,7 +9,7 @@ import { Column } from './Stack';
 import { Text } from './Text';
 
 interface EmptyStateProps {
-  icon: LucideIcon;
+  icon: LucideIconData;
   title: string;
   message?: string;
   tone?: Tone;

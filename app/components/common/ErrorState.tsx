@@ -1,4 +1,4 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleExclamationPoint from '@lucide/icons/icons/circle-exclamation-point';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from './EmptyState';
 
@@ -12,7 +12,7 @@ export function ErrorState({ title, message, onRetry }: ErrorStateProps) {
   const { t } = useTranslation();
   return (
     <EmptyState
-      icon={CircleAlert}
+      icon={CircleExclamationPoint}
       tone="error"
       title={title ?? t('common.error.title')}
       message={message ?? t('common.error.message')}

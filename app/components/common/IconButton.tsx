@@ -1,4 +1,4 @@
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideIconData } from '@lucide/icons';
 import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../../theme/themes';
 import { radii, sizes } from '../../theme/tokens';
@@ -9,7 +9,7 @@ import { PressableScale, type PressableScaleProps } from './PressableScale';
 const ICON_COLORS = { plain: 'textSecondary', raised: 'textPrimary', tinted: 'accent', primary: 'onAccent' } as const;
 
 export interface IconButtonProps extends Omit<PressableScaleProps, 'children'> {
-  icon: LucideIcon;
+  icon: LucideIconData;
   /** The accessible name. */
   label: string;
   variant?: keyof typeof ICON_COLORS;

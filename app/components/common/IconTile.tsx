@@ -1,11 +1,11 @@
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideIconData } from '@lucide/icons';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../theme/themes';
 import { useTheme } from '../../theme/use-theme';
 import { Icon } from './Icon';
 
 interface IconTileProps {
-  icon: LucideIcon;
+  icon: LucideIconData;
   tone?: Tone;
   size?: number;
 }

@@ -1,5 +1,5 @@
 import type { LocalDate } from '@ironweek/core/dates/local-date';
-import Share from 'lucide-react-native/icons/share';
+import Share from '@lucide/icons/icons/share';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,5 +1,5 @@
-import type { LucideIcon } from 'lucide-react-native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { LucideIconData } from '@lucide/icons';
+import ChevronRight from '@lucide/icons/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../theme/themes';
@@ -15,7 +15,7 @@ export interface ListRowProps extends Pick<
 > {
   title: string;
   subtitle?: ReactNode;
-  icon?: LucideIcon;
+  icon?: LucideIconData;
   /** A thumbnail, avatar or `IconTile`. */
   leading?: ReactNode;
   value?: string;

@@ -1,5 +1,5 @@
-import type { LucideIcon } from 'lucide-react-native';
-import Check from 'lucide-react-native/icons/check';
+import type { LucideIconData } from '@lucide/icons';
+import Check from '@lucide/icons/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyles } from '../../theme/create-styles';
@@ -11,7 +11,7 @@ import { ListRow } from './ListRow';
 export interface OptionContent {
   title: string;
   description?: string;
-  icon?: LucideIcon;
+  icon?: LucideIconData;
   /** A graphic instead of `icon`. */
   leading?: ReactNode;
 }

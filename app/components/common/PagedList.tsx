@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
+import WifiOff from '@lucide/icons/icons/wifi-off';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -1,4 +1,4 @@
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideIconData } from '@lucide/icons';
 import { View } from 'react-native';
 import { createStyles } from '../../theme/create-styles';
 import { radii, sizes, spacing } from '../../theme/tokens';
@@ -11,8 +11,8 @@ interface PillProps extends Omit<PressableScaleProps, 'children' | 'role'> {
   /** `checkbox` for a filter, `radio` for one of several, `button` for an action or a menu. */
   role?: 'button' | 'checkbox' | 'radio';
   isSelected?: boolean;
-  icon?: LucideIcon;
-  trailingIcon?: LucideIcon;
+  icon?: LucideIconData;
+  trailingIcon?: LucideIconData;
 }
 
 /** A 36-point chip inside a 44-point touch target, so wrapped rows of pills need no row gap. */

@@ -1,8 +1,8 @@
 import { moveItem } from '@ironweek/core/common/move-item';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
+import ArrowDown from '@lucide/icons/icons/arrow-down';
+import ArrowDownToLine from '@lucide/icons/icons/arrow-down-to-line';
+import ArrowUp from '@lucide/icons/icons/arrow-up';
+import ArrowUpToLine from '@lucide/icons/icons/arrow-up-to-line';
 import { type ReactNode, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';

@@ -1,5 +1,5 @@
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
+import Search from '@lucide/icons/icons/search';
+import X from '@lucide/icons/icons/x';
 import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from './IconButton';

@@ -1,4 +1,4 @@
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideIconData } from '@lucide/icons';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { createStyles } from '../../theme/create-styles';
 import type { ColorName } from '../../theme/themes';
@@ -10,7 +10,7 @@ import { Text } from './Text';
 export interface Segment<Value> {
   value: Value;
   label: string;
-  icon?: LucideIcon;
+  icon?: LucideIconData;
   iconColor?: ColorName;
 }
 

@@ -1,7 +1,7 @@
 import { roundToDecimals } from '@ironweek/core/common/math';
 import { clamp } from 'es-toolkit/math';
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
+import Minus from '@lucide/icons/icons/minus';
+import Plus from '@lucide/icons/icons/plus';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { formatNumber } from '../../locales/number-formats';

@@ -1,6 +1,6 @@
-import type { LucideIcon } from 'lucide-react-native';
-import Eye from 'lucide-react-native/icons/eye';
-import EyeOff from 'lucide-react-native/icons/eye-off';
+import type { LucideIconData } from '@lucide/icons';
+import Eye from '@lucide/icons/icons/eye';
+import EyeOff from '@lucide/icons/icons/eye-off';
 import { type ReactNode, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps, View } from 'react-native';
@@ -12,7 +12,7 @@ import { Text } from './Text';
 
 export interface TextFieldProps extends FieldFrameProps, Omit<TextInputProps, 'style' | 'onChange'> {
   ref?: Ref<TextInput>;
-  icon?: LucideIcon;
+  icon?: LucideIconData;
   /** A unit after the text, such as `kg`. */
   unit?: string;
   /** An `IconButton` at the end of the field. A field with `secureTextEntry` has its own. */

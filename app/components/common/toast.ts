@@ -1,4 +1,4 @@
-import type { LucideIcon } from 'lucide-react-native';
+import type { LucideIconData } from '@lucide/icons';
 import { create } from 'zustand';
 import { i18n } from '../../locales/i18n';
 import type { Tone } from '../../theme/themes';
@@ -6,7 +6,7 @@ import type { Tone } from '../../theme/themes';
 export interface Toast {
   message: string;
   tone?: Tone;
-  icon?: LucideIcon;
+  icon?: LucideIconData;
   action?: { label: string; onPress: () => void };
   /** The distance above the safe area, for a screen with tall controls at its bottom. */
   bottomOffset?: number;

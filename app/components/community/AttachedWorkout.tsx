@@ -1,8 +1,8 @@
 import type { PrivacySettings } from '@ironweek/core/community/profile';
 import { previewSharedWorkout } from '@ironweek/core/community/shared-training';
 import type { SessionSummary } from '@ironweek/core/sessions/session-summary';
-import EyeOff from 'lucide-react-native/icons/eye-off';
-import Trophy from 'lucide-react-native/icons/trophy';
+import EyeOff from '@lucide/icons/icons/eye-off';
+import Trophy from '@lucide/icons/icons/trophy';
 import { useTranslation } from 'react-i18next';
 import { usePersonalRecords } from '../../hooks/use-personal-records';
 import { usePrivacySettings } from '../../services/api/people';

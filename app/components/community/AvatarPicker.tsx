@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import Camera from 'lucide-react-native/icons/camera';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Camera from '@lucide/icons/icons/camera';
+import Trash from '@lucide/icons/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
@@ -71,7 +71,7 @@ export function AvatarPicker({ size = 88 }: { size?: number }) {
         onPicked={savePhoto}
         extraAction={
           user.avatarUrl
-            ? { label: t('community.avatar.remove'), icon: Trash2, isDestructive: true, onPress: removePhoto }
+            ? { label: t('community.avatar.remove'), icon: Trash, isDestructive: true, onPress: removePhoto }
             : null
         }
       />

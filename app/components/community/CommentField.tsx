@@ -1,6 +1,6 @@
 import { commentRequestSchema, MAX_COMMENT_LENGTH } from '@ironweek/core/community/posts';
 import { useMutation } from '@tanstack/react-query';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import ArrowUp from '@lucide/icons/icons/arrow-up';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUnsavedChangesGuard } from '../../hooks/use-unsaved-changes-guard';

@@ -1,5 +1,5 @@
 import { collapseBlankLines, type PostComment } from '@ironweek/core/community/posts';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Ellipsis from '@lucide/icons/icons/ellipsis';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatRelativeTime } from '../../locales/date-formats';

@@ -1,7 +1,7 @@
 import type { Post } from '@ironweek/core/community/posts';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import EyeOff from 'lucide-react-native/icons/eye-off';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Ellipsis from '@lucide/icons/icons/ellipsis';
+import EyeOff from '@lucide/icons/icons/eye-off';
+import MessageCircle from '@lucide/icons/icons/message-circle';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

@@ -1,5 +1,5 @@
 import { collapseBlankLines, type Post } from '@ironweek/core/community/posts';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Dumbbell from '@lucide/icons/icons/dumbbell';
 import { useTranslation } from 'react-i18next';
 import { useMediaSource } from '../../hooks/use-media-source';
 import { useWeightFormat } from '../../hooks/use-weight-format';

@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { clamp } from 'es-toolkit/math';
 import { Image, type ImageSource } from 'expo-image';
-import ImageOff from 'lucide-react-native/icons/image-off';
+import ImageOff from '@lucide/icons/icons/image-off';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { radii } from '../../theme/tokens';

@@ -1,5 +1,5 @@
 import type { PublicProfile } from '@ironweek/core/community/profile';
-import Flame from 'lucide-react-native/icons/flame';
+import Flame from '@lucide/icons/icons/flame';
 import { useTranslation } from 'react-i18next';
 import { sizes } from '../../theme/tokens';
 import { Badge } from '../common/Badge';

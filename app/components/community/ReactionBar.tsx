@@ -1,7 +1,7 @@
 import { reactionKindSchema, type Post, type ReactionKind } from '@ironweek/core/community/posts';
-import BicepsFlexed from 'lucide-react-native/icons/biceps-flexed';
-import Flame from 'lucide-react-native/icons/flame';
-import Heart from 'lucide-react-native/icons/heart';
+import BicepsFlexed from '@lucide/icons/icons/biceps-flexed';
+import Flame from '@lucide/icons/icons/flame';
+import Heart from '@lucide/icons/icons/heart';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

@@ -1,5 +1,5 @@
 import type { SharedRecord } from '@ironweek/core/community/shared-training';
-import Trophy from 'lucide-react-native/icons/trophy';
+import Trophy from '@lucide/icons/icons/trophy';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useWeightFormat } from '../../hooks/use-weight-format';

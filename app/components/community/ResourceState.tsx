@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
-import EyeOff from 'lucide-react-native/icons/eye-off';
+import EyeOff from '@lucide/icons/icons/eye-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../services/api/api-error';

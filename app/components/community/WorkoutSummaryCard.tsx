@@ -1,6 +1,6 @@
 import { type SharedExercise, type SharedRecord, type SharedWorkout } from '@ironweek/core/community/shared-training';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import Trophy from 'lucide-react-native/icons/trophy';
+import Dumbbell from '@lucide/icons/icons/dumbbell';
+import Trophy from '@lucide/icons/icons/trophy';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useWeightFormat } from '../../hooks/use-weight-format';

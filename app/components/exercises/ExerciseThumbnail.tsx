@@ -1,4 +1,4 @@
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Dumbbell from '@lucide/icons/icons/dumbbell';
 import { memo } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 

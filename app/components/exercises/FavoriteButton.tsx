@@ -1,4 +1,4 @@
-import Star from 'lucide-react-native/icons/star';
+import Star from '@lucide/icons/icons/star';
 import { useTranslation } from 'react-i18next';
 
 import { deleteEntity, saveEntity, useEntity } from '../../store/entities';

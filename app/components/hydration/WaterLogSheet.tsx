@@ -2,9 +2,9 @@ import type { LocalDate } from '@ironweek/core/dates/local-date';
 import type { WaterLog } from '@ironweek/core/hydration/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { orderBy } from 'es-toolkit/array';
-import Bell from 'lucide-react-native/icons/bell';
-import GlassWater from 'lucide-react-native/icons/glass-water';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Bell from '@lucide/icons/icons/bell';
+import GlassWater from '@lucide/icons/icons/glass-water';
+import Trash from '@lucide/icons/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { formatDate, formatTime } from '../../locales/date-formats';
 import { formatNumber } from '../../locales/number-formats';
@@ -61,7 +61,7 @@ export function WaterLogSheet({ date, logs, onClose }: WaterLogSheetProps) {
                 trailing={<SyncBadge type="water" entityKey={log.id} isCompact />}
                 action={
                   <IconButton
-                    icon={Trash2}
+                    icon={Trash}
                     label={t('hydration.log.remove', values)}
                     onPress={() => removeWater(log).catch(showFailureToast)}
                   />

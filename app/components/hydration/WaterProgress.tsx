@@ -1,4 +1,4 @@
-import Droplet from 'lucide-react-native/icons/droplet';
+import Droplet from '@lucide/icons/icons/droplet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatNumber } from '../../locales/number-formats';

@@ -1,5 +1,5 @@
 import type { BodyArea } from '@ironweek/core/exercises/taxonomy';
-import PersonStanding from 'lucide-react-native/icons/person-standing';
+import PersonStanding from '@lucide/icons/icons/person-standing';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../common/Card';

@@ -1,6 +1,6 @@
 import type { InjuryWarningDetails } from '@ironweek/core/injuries/injury-warning';
-import Info from 'lucide-react-native/icons/info';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Info from '@lucide/icons/icons/info';
+import TriangleExclamationPoint from '@lucide/icons/icons/triangle-exclamation-point';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Stack';
@@ -14,7 +14,7 @@ export function InjuryWarning({ warning }: { warning: InjuryWarningDetails | nul
   const color = isActive ? 'warning' : 'textSecondary';
   return (
     <Row gap="xs">
-      <Icon icon={isActive ? TriangleAlert : Info} color={color} size={14} />
+      <Icon icon={isActive ? TriangleExclamationPoint : Info} color={color} size={14} />
       <Text variant="caption" weight="medium" color={color} numberOfLines={2} style={styles.text}>
         {formatInjuryWarning(warning)}
       </Text>

@@ -1,6 +1,6 @@
 import type { Treatment } from '@ironweek/core/injuries/schemas';
 import { sortBy } from 'es-toolkit/array';
-import Pencil from 'lucide-react-native/icons/pencil';
+import Pencil from '@lucide/icons/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatDate } from '../../locales/date-formats';

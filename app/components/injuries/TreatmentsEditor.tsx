@@ -1,5 +1,5 @@
 import { MAX_TREATMENTS, type Treatment } from '@ironweek/core/injuries/schemas';
-import Plus from 'lucide-react-native/icons/plus';
+import Plus from '@lucide/icons/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../common/Button';

@@ -7,10 +7,10 @@ import {
   type MetricPoint,
 } from '@ironweek/core/metrics/trends';
 import type { WeightUnit } from '@ironweek/core/units/weight';
-import HeartPulse from 'lucide-react-native/icons/heart-pulse';
-import Moon from 'lucide-react-native/icons/moon';
-import Weight from 'lucide-react-native/icons/weight';
-import Zap from 'lucide-react-native/icons/zap';
+import HeartPulse from '@lucide/icons/icons/heart-pulse';
+import Moon from '@lucide/icons/icons/moon';
+import Weight from '@lucide/icons/icons/weight';
+import Zap from '@lucide/icons/icons/zap';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDate } from '../../locales/date-formats';

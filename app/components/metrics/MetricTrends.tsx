@@ -1,6 +1,6 @@
 import { METRIC_FIELDS } from '@ironweek/core/metrics/schemas';
 import { hasMetricValues } from '@ironweek/core/metrics/trends';
-import Activity from 'lucide-react-native/icons/activity';
+import Activity from '@lucide/icons/icons/activity';
 import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../common/EmptyState';

@@ -1,8 +1,8 @@
 import type { LocalDate } from '@ironweek/core/dates/local-date';
 import { METRIC_FIELDS } from '@ironweek/core/metrics/schemas';
 import { useNavigation } from '@react-navigation/native';
-import Activity from 'lucide-react-native/icons/activity';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Activity from '@lucide/icons/icons/activity';
+import ChevronRight from '@lucide/icons/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { useWeightFormat } from '../../hooks/use-weight-format';
 import { useEntitiesInRange } from '../../store/entities';

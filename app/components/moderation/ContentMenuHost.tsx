@@ -1,6 +1,6 @@
-import Ban from 'lucide-react-native/icons/ban';
-import Flag from 'lucide-react-native/icons/flag';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Ban from '@lucide/icons/icons/ban';
+import Flag from '@lucide/icons/icons/flag';
+import Trash from '@lucide/icons/icons/trash';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '../../store/account';
@@ -23,7 +23,7 @@ function ContentMenu({ subject }: { subject: MenuSubject }) {
         targetType !== 'user' &&
           (isOwn || isOnOwnPost) && {
             label: t(`moderation.deletion.${targetType}.action`),
-            icon: Trash2,
+            icon: Trash,
             isDestructive: true,
             onPress: () => confirmAndDeleteContent(targetType, subject).catch(showCommunityFailure),
           },

@@ -1,6 +1,6 @@
 import { collapseBlankLines } from '@ironweek/core/community/posts';
 import type { ModerationAction } from '@ironweek/core/moderation/schemas';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import ShieldCheck from '@lucide/icons/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { formatInstantDate, formatTime } from '../../locales/date-formats';
 import { useModerationActionsQuery } from '../../services/api/moderation';

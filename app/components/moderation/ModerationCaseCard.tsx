@@ -1,8 +1,8 @@
 import { collapseBlankLines } from '@ironweek/core/community/posts';
 import type { ModerationCase } from '@ironweek/core/moderation/schemas';
-import Ban from 'lucide-react-native/icons/ban';
-import EyeOff from 'lucide-react-native/icons/eye-off';
-import Flag from 'lucide-react-native/icons/flag';
+import Ban from '@lucide/icons/icons/ban';
+import EyeOff from '@lucide/icons/icons/eye-off';
+import Flag from '@lucide/icons/icons/flag';
 import { useTranslation } from 'react-i18next';
 import { useMediaSource } from '../../hooks/use-media-source';
 import { formatRelativeTime } from '../../locales/date-formats';

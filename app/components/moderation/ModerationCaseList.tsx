@@ -1,5 +1,5 @@
 import type { ModerationCase } from '@ironweek/core/moderation/schemas';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import ShieldCheck from '@lucide/icons/icons/shield-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useModerationQueueQuery } from '../../services/api/moderation';

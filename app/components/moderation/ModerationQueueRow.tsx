@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import ShieldExclamationPoint from '@lucide/icons/icons/shield-exclamation-point';
 import { useTranslation } from 'react-i18next';
 import { useRefetchOnReturn } from '../../hooks/use-refetch-on-return';
 import { useModerationQueueQuery } from '../../services/api/moderation';
@@ -13,7 +13,7 @@ export function ModerationQueueRow() {
   useRefetchOnReturn(refetch);
   return (
     <ListRow
-      icon={ShieldAlert}
+      icon={ShieldExclamationPoint}
       title={t('account.profile.moderation')}
       subtitle={
         cases && t(hasNextPage ? 'account.profile.caseOverflow' : 'account.profile.caseCount', { count: cases.length })

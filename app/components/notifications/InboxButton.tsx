@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import Bell from 'lucide-react-native/icons/bell';
+import Bell from '@lucide/icons/icons/bell';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useUnreadCount } from '../../services/api/notifications';

@@ -1,4 +1,4 @@
-import Bell from 'lucide-react-native/icons/bell';
+import Bell from '@lucide/icons/icons/bell';
 import { useTranslation } from 'react-i18next';
 import { useNotificationPermission } from '../../hooks/use-notification-permission';
 import { usePlatform } from '../../platform/PlatformProvider';

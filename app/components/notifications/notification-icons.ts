@@ -1,12 +1,12 @@
 import type { NotificationType } from '@ironweek/core/notifications/schemas';
-import type { LucideIcon } from 'lucide-react-native';
-import BicepsFlexed from 'lucide-react-native/icons/biceps-flexed';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import Handshake from 'lucide-react-native/icons/handshake';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
-import UserPlus from 'lucide-react-native/icons/user-plus';
+import type { LucideIconData } from '@lucide/icons';
+import BicepsFlexed from '@lucide/icons/icons/biceps-flexed';
+import ClipboardList from '@lucide/icons/icons/clipboard-list';
+import Handshake from '@lucide/icons/icons/handshake';
+import MessageCircle from '@lucide/icons/icons/message-circle';
+import UserPlus from '@lucide/icons/icons/user-plus';
 
-export const NOTIFICATION_ICONS: Record<NotificationType, LucideIcon> = {
+export const NOTIFICATION_ICONS: Record<NotificationType, LucideIconData> = {
   follow: UserPlus,
   reaction: BicepsFlexed,
   comment: MessageCircle,

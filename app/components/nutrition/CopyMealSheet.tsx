@@ -1,6 +1,6 @@
 import { listLoggedDays, RECENT_DAY_COUNT, type MealSlot } from '@ironweek/core/nutrition/meal-entries';
 import type { MealEntry } from '@ironweek/core/nutrition/schemas';
-import Copy from 'lucide-react-native/icons/copy';
+import Copy from '@lucide/icons/icons/copy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';

@@ -1,7 +1,7 @@
 import { suggestMealType, type MealSlot } from '@ironweek/core/nutrition/meal-entries';
 import { useNavigation } from '@react-navigation/native';
-import ScanLine from 'lucide-react-native/icons/scan-line';
-import Search from 'lucide-react-native/icons/search';
+import ScanLine from '@lucide/icons/icons/scan-line';
+import Search from '@lucide/icons/icons/search';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../common/Button';

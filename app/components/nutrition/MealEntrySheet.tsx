@@ -1,6 +1,6 @@
 import { createOptionFromSnapshot, type FoodSnapshot } from '@ironweek/core/nutrition/meal-entries';
 import type { MealEntry } from '@ironweek/core/nutrition/schemas';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from '@lucide/icons/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDate } from '../../locales/date-formats';
@@ -37,7 +37,7 @@ export function MealEntrySheet({ entry, onClose }: { entry: MealEntry; onClose: 
       onClose={onClose}
       headerAction={
         <IconButton
-          icon={Trash2}
+          icon={Trash}
           color="error"
           label={t('nutrition.entries.delete')}
           onPress={() => deleteMealEntry(entry).then(onClose, showFailureToast)}

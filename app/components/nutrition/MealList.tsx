@@ -1,11 +1,11 @@
 import { sumMacros } from '@ironweek/core/nutrition/macros';
 import { selectMealEntries } from '@ironweek/core/nutrition/meal-entries';
 import { mealTypeSchema, type MealEntry, type MealType } from '@ironweek/core/nutrition/schemas';
-import Apple from 'lucide-react-native/icons/apple';
-import Plus from 'lucide-react-native/icons/plus';
-import Sun from 'lucide-react-native/icons/sun';
-import Sunrise from 'lucide-react-native/icons/sunrise';
-import Sunset from 'lucide-react-native/icons/sunset';
+import Apple from '@lucide/icons/icons/apple';
+import Plus from '@lucide/icons/icons/plus';
+import Sun from '@lucide/icons/icons/sun';
+import Sunrise from '@lucide/icons/icons/sunrise';
+import Sunset from '@lucide/icons/icons/sunset';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

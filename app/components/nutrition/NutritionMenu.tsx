@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import Activity from 'lucide-react-native/icons/activity';
-import Droplet from 'lucide-react-native/icons/droplet';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import Target from 'lucide-react-native/icons/target';
+import Activity from '@lucide/icons/icons/activity';
+import Droplet from '@lucide/icons/icons/droplet';
+import SlidersHorizontal from '@lucide/icons/icons/sliders-horizontal';
+import Target from '@lucide/icons/icons/target';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '../common/ActionSheet';

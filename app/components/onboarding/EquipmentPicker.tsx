@@ -1,9 +1,9 @@
 import { EQUIPMENT_BY_PRESET, EQUIPMENT_PRESETS, findEquipmentPreset } from '@ironweek/core/accounts/equipment-presets';
 import { type Equipment, equipmentSchema } from '@ironweek/core/exercises/taxonomy';
 import { xor } from 'es-toolkit/array';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import House from 'lucide-react-native/icons/house';
-import PersonStanding from 'lucide-react-native/icons/person-standing';
+import Dumbbell from '@lucide/icons/icons/dumbbell';
+import House from '@lucide/icons/icons/house';
+import PersonStanding from '@lucide/icons/icons/person-standing';
 import { useTranslation } from 'react-i18next';
 import { ChoicePills } from '../common/ChoicePills';
 import { OptionGroup } from '../common/OptionGroup';

@@ -1,8 +1,8 @@
 import { type Goal, goalSchema } from '@ironweek/core/accounts/user';
-import BicepsFlexed from 'lucide-react-native/icons/biceps-flexed';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import Flame from 'lucide-react-native/icons/flame';
-import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import BicepsFlexed from '@lucide/icons/icons/biceps-flexed';
+import Dumbbell from '@lucide/icons/icons/dumbbell';
+import Flame from '@lucide/icons/icons/flame';
+import HeartPulse from '@lucide/icons/icons/heart-pulse';
 import { useTranslation } from 'react-i18next';
 import { OptionGroup } from '../common/OptionGroup';
 import type { PickerProps } from './picker-props';

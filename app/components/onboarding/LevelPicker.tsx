@@ -1,7 +1,7 @@
 import { type Level, levelSchema } from '@ironweek/core/exercises/taxonomy';
-import Mountain from 'lucide-react-native/icons/mountain';
-import Sprout from 'lucide-react-native/icons/sprout';
-import TrendingUp from 'lucide-react-native/icons/trending-up';
+import Mountain from '@lucide/icons/icons/mountain';
+import Sprout from '@lucide/icons/icons/sprout';
+import TrendingUp from '@lucide/icons/icons/trending-up';
 import { useTranslation } from 'react-i18next';
 import { OptionGroup } from '../common/OptionGroup';
 import type { PickerProps } from './picker-props';

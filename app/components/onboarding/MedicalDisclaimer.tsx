@@ -1,6 +1,6 @@
-import HeartPulse from 'lucide-react-native/icons/heart-pulse';
-import Info from 'lucide-react-native/icons/info';
-import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import HeartPulse from '@lucide/icons/icons/heart-pulse';
+import Info from '@lucide/icons/icons/info';
+import Stethoscope from '@lucide/icons/icons/stethoscope';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';

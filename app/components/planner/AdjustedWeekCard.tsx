@@ -1,7 +1,7 @@
 import type { LocalDate } from '@ironweek/core/dates/local-date';
 import { deleteOverrides, listAdjustedDates, repeatWeek } from '@ironweek/core/planner/plan-edits';
 import type { PlannerContext } from '@ironweek/core/planner/planner-context';
-import CalendarSync from 'lucide-react-native/icons/calendar-sync';
+import CalendarSync from '@lucide/icons/icons/calendar-sync';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../common/Button';

@@ -1,6 +1,6 @@
 import { findSwapOffer } from '@ironweek/core/planner/swap-offer';
 import type { SessionSummary } from '@ironweek/core/sessions/session-summary';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import ArrowLeftRight from '@lucide/icons/icons/arrow-left-right';
 import { useTranslation } from 'react-i18next';
 import { usePlannerContext } from '../../hooks/use-planner-context';
 import { formatDate } from '../../locales/date-formats';

@@ -3,13 +3,13 @@ import { listDaySets, rankMuscles } from '@ironweek/core/planner/muscle-sets';
 import type { DayState, DayView } from '@ironweek/core/planner/week-view';
 import { uniq } from 'es-toolkit/array';
 import { clamp } from 'es-toolkit/math';
-import type { LucideIcon } from 'lucide-react-native';
-import Check from 'lucide-react-native/icons/check';
-import Minus from 'lucide-react-native/icons/minus';
-import Moon from 'lucide-react-native/icons/moon';
-import Plus from 'lucide-react-native/icons/plus';
-import TreePalm from 'lucide-react-native/icons/tree-palm';
-import X from 'lucide-react-native/icons/x';
+import type { LucideIconData } from '@lucide/icons';
+import Check from '@lucide/icons/icons/check';
+import Minus from '@lucide/icons/icons/minus';
+import Moon from '@lucide/icons/icons/moon';
+import Plus from '@lucide/icons/icons/plus';
+import TreePalm from '@lucide/icons/icons/tree-palm';
+import X from '@lucide/icons/icons/x';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useExerciseLookup } from '../../hooks/use-exercise-lookup';
@@ -30,11 +30,11 @@ interface DayTileProps {
   dragRole?: 'lifted' | 'source' | 'target';
 }
 
-const STATUS_APPEARANCE: Partial<Record<DayState, { icon: LucideIcon; color: ColorName }>> = {
+const STATUS_APPEARANCE: Partial<Record<DayState, { icon: LucideIconData; color: ColorName }>> = {
   done: { icon: Check, color: 'success' },
   missed: { icon: X, color: 'error' },
 };
-const FREE_DAY_ICONS: Partial<Record<DayState, LucideIcon>> = { rest: Moon, time_off: TreePalm };
+const FREE_DAY_ICONS: Partial<Record<DayState, LucideIconData>> = { rest: Moon, time_off: TreePalm };
 
 /** The page margins and gaps, and each tile's padding and border. */
 const GRID_CHROME_WIDTH = 104;

@@ -2,10 +2,10 @@ import { findNextFreeDay, isWorkoutRescheduled } from '@ironweek/core/planner/mi
 import { findRoutineInjuryWarning } from '@ironweek/core/planner/plan-warnings';
 import type { DayView } from '@ironweek/core/planner/week-view';
 import { useNavigation } from '@react-navigation/native';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Play from 'lucide-react-native/icons/play';
-import Plus from 'lucide-react-native/icons/plus';
+import ArrowLeftRight from '@lucide/icons/icons/arrow-left-right';
+import Pencil from '@lucide/icons/icons/pencil';
+import Play from '@lucide/icons/icons/play';
+import Plus from '@lucide/icons/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { usePlannerContext } from '../../hooks/use-planner-context';
 import { useStartWorkout } from '../../hooks/use-start-workout';

@@ -1,6 +1,6 @@
 import { findRescheduleOffer } from '@ironweek/core/planner/missed-workouts';
 import type { PlannerContext } from '@ironweek/core/planner/planner-context';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarClock from '@lucide/icons/icons/calendar-clock';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';

@@ -1,7 +1,7 @@
 import { listMoveTargets } from '@ironweek/core/planner/plan-edits';
 import { isFreeDay, type DayView } from '@ironweek/core/planner/week-view';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ArrowLeftRight from '@lucide/icons/icons/arrow-left-right';
+import ArrowRight from '@lucide/icons/icons/arrow-right';
 import { useTranslation } from 'react-i18next';
 import { usePlannerContext } from '../../hooks/use-planner-context';
 import { formatDate } from '../../locales/date-formats';

@@ -1,7 +1,7 @@
 import { sumSetsByRegion } from '@ironweek/core/planner/muscle-sets';
 import type { DayView } from '@ironweek/core/planner/week-view';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import ChevronDown from '@lucide/icons/icons/chevron-down';
+import ChevronUp from '@lucide/icons/icons/chevron-up';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

@@ -1,8 +1,8 @@
 import { getWeekday } from '@ironweek/core/dates/local-date';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import CalendarDays from '@lucide/icons/icons/calendar-days';
+import ChevronDown from '@lucide/icons/icons/chevron-down';
+import ChevronUp from '@lucide/icons/icons/chevron-up';
+import RefreshCw from '@lucide/icons/icons/refresh-cw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

@@ -1,9 +1,9 @@
 import { listInjuredAreas } from '@ironweek/core/injuries/injury-warning';
 import { useNavigation } from '@react-navigation/native';
 import { sortBy } from 'es-toolkit/array';
-import Bandage from 'lucide-react-native/icons/bandage';
-import CalendarOff from 'lucide-react-native/icons/calendar-off';
-import Sparkles from 'lucide-react-native/icons/sparkles';
+import Bandage from '@lucide/icons/icons/bandage';
+import CalendarOff from '@lucide/icons/icons/calendar-off';
+import Sparkles from '@lucide/icons/icons/sparkles';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEntities } from '../../store/entities';

@@ -1,6 +1,6 @@
 import type { PlannerContext } from '@ironweek/core/planner/planner-context';
 import { findRestoreOffer } from '@ironweek/core/planner/restore-offer';
-import Undo2 from 'lucide-react-native/icons/undo-2';
+import Undo2 from '@lucide/icons/icons/undo-2';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatList } from '../../locales/list-format';

@@ -1,6 +1,6 @@
 import type { SessionSummary } from '@ironweek/core/sessions/session-summary';
 import { useNavigation } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
+import Check from '@lucide/icons/icons/check';
 import { useTranslation } from 'react-i18next';
 import { useWeightFormat } from '../../hooks/use-weight-format';
 import { formatSessionTotals } from '../../locales/set-formats';

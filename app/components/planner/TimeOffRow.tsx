@@ -1,7 +1,7 @@
 import { countDaysBetween } from '@ironweek/core/dates/local-date';
 import type { TimeOffFields } from '@ironweek/core/planner/day-plan';
 import { endTimeOff } from '@ironweek/core/planner/time-off';
-import TreePalm from 'lucide-react-native/icons/tree-palm';
+import TreePalm from '@lucide/icons/icons/tree-palm';
 import { useTranslation } from 'react-i18next';
 import { getPlannerContext } from '../../hooks/use-planner-context';
 import { formatDateRange } from '../../locales/date-formats';

@@ -1,7 +1,7 @@
 import { addDays, type LocalDate } from '@ironweek/core/dates/local-date';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import ChevronLeft from '@lucide/icons/icons/chevron-left';
+import ChevronRight from '@lucide/icons/icons/chevron-right';
+import RotateCcw from '@lucide/icons/icons/rotate-ccw';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatDateRange } from '../../locales/date-formats';

@@ -1,6 +1,6 @@
 import { listWeekdays } from '@ironweek/core/dates/local-date';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import Moon from 'lucide-react-native/icons/moon';
+import Dumbbell from '@lucide/icons/icons/dumbbell';
+import Moon from '@lucide/icons/icons/moon';
 import { useTranslation } from 'react-i18next';
 import { useFirstWeekday } from '../../hooks/use-first-weekday';
 import { formatWeekday } from '../../locales/date-formats';

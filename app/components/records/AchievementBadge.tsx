@@ -1,10 +1,10 @@
 import type { AchievementDefinition, AchievementMetric } from '@ironweek/core/achievements/achievements';
 import { range } from 'es-toolkit/math';
-import type { LucideIcon } from 'lucide-react-native';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import Flame from 'lucide-react-native/icons/flame';
-import Trophy from 'lucide-react-native/icons/trophy';
-import Weight from 'lucide-react-native/icons/weight';
+import type { LucideIconData } from '@lucide/icons';
+import Dumbbell from '@lucide/icons/icons/dumbbell';
+import Flame from '@lucide/icons/icons/flame';
+import Trophy from '@lucide/icons/icons/trophy';
+import Weight from '@lucide/icons/icons/weight';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Polygon } from 'react-native-svg';
 import { useWeightFormat } from '../../hooks/use-weight-format';
@@ -16,7 +16,7 @@ import { Icon } from '../common/Icon';
 import { Column } from '../common/Stack';
 import { Text } from '../common/Text';
 
-export const ACHIEVEMENT_APPEARANCES: Record<AchievementMetric, { icon: LucideIcon; tone: Tone }> = {
+export const ACHIEVEMENT_APPEARANCES: Record<AchievementMetric, { icon: LucideIconData; tone: Tone }> = {
   sessionCount: { icon: Dumbbell, tone: 'accent' },
   longestStreak: { icon: Flame, tone: 'streak' },
   recordCount: { icon: Trophy, tone: 'record' },

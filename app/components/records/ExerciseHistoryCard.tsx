@@ -1,7 +1,7 @@
 import type { SessionSummary } from '@ironweek/core/sessions/session-summary';
 import { isCountedSet } from '@ironweek/core/sessions/set-rules';
 import { findRecentSessions } from '@ironweek/core/workout/prefill';
-import TrendingUp from 'lucide-react-native/icons/trending-up';
+import TrendingUp from '@lucide/icons/icons/trending-up';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWeightFormat } from '../../hooks/use-weight-format';

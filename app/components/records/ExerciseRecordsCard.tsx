@@ -1,6 +1,6 @@
 import type { RecordKind } from '@ironweek/core/records/schemas';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Trophy from 'lucide-react-native/icons/trophy';
+import ChevronRight from '@lucide/icons/icons/chevron-right';
+import Trophy from '@lucide/icons/icons/trophy';
 import { useTranslation } from 'react-i18next';
 import { usePersonalRecords } from '../../hooks/use-personal-records';
 import { useWeightFormat } from '../../hooks/use-weight-format';

@@ -1,4 +1,4 @@
-import Link from 'lucide-react-native/icons/link';
+import Link from '@lucide/icons/icons/link';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createStyles } from '../../theme/create-styles';

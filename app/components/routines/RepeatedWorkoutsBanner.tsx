@@ -1,7 +1,7 @@
 import { listRepeatedWorkouts } from '@ironweek/core/routines/repeated-workouts';
 import { createItemsFromSession } from '@ironweek/core/routines/routine-from-session';
 import type { RoutineFields } from '@ironweek/core/routines/schemas';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import ClipboardList from '@lucide/icons/icons/clipboard-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { i18n } from '../../locales/i18n';

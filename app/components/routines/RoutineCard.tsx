@@ -1,7 +1,7 @@
 import type { InjuryWarningDetails } from '@ironweek/core/injuries/injury-warning';
 import type { RoutineFields } from '@ironweek/core/routines/schemas';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import UserCheck from 'lucide-react-native/icons/user-check';
+import Ellipsis from '@lucide/icons/icons/ellipsis';
+import UserCheck from '@lucide/icons/icons/user-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

@@ -1,6 +1,6 @@
 import { sortRoutines } from '@ironweek/core/routines/routine-name';
 import type { Routine } from '@ironweek/core/routines/schemas';
-import Plus from 'lucide-react-native/icons/plus';
+import Plus from '@lucide/icons/icons/plus';
 import { StyleSheet, View } from 'react-native';
 import { useEntities } from '../../store/entities';
 import { spacing } from '../../theme/tokens';

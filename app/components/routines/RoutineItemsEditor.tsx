@@ -8,15 +8,15 @@ import {
   updateItemTargets,
 } from '@ironweek/core/routines/routine-items';
 import { MAX_ROUTINE_ITEMS, type RoutineItem } from '@ironweek/core/routines/schemas';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import CirclePlay from 'lucide-react-native/icons/circle-play';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Link from 'lucide-react-native/icons/link';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Plus from 'lucide-react-native/icons/plus';
-import Trash2 from 'lucide-react-native/icons/trash-2';
-import Unlink from 'lucide-react-native/icons/unlink';
+import ArrowLeftRight from '@lucide/icons/icons/arrow-left-right';
+import CirclePlay from '@lucide/icons/icons/circle-play';
+import Dumbbell from '@lucide/icons/icons/dumbbell';
+import Ellipsis from '@lucide/icons/icons/ellipsis';
+import Link from '@lucide/icons/icons/link';
+import Pencil from '@lucide/icons/icons/pencil';
+import Plus from '@lucide/icons/icons/plus';
+import Trash from '@lucide/icons/icons/trash';
+import Unlink from '@lucide/icons/icons/unlink';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -146,7 +146,7 @@ export function RoutineItemsEditor({ items, onChange }: RoutineItemsEditorProps)
           },
           {
             label: t('common.remove'),
-            icon: Trash2,
+            icon: Trash,
             isDestructive: true,
             onPress: () => removeItem(item, selectedIndex),
           },

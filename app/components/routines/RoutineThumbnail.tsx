@@ -1,6 +1,6 @@
 import { getCatalogExercise } from '@ironweek/catalog/exercises/exercise-catalog';
 import type { RoutineItem } from '@ironweek/core/routines/schemas';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Dumbbell from '@lucide/icons/icons/dumbbell';
 import { IconTile } from '../common/IconTile';
 import { ExerciseThumbnail } from '../exercises/ExerciseThumbnail';
 

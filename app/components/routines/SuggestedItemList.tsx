@@ -1,6 +1,6 @@
 import { findInjuryWarning } from '@ironweek/core/injuries/injury-warning';
 import type { RoutineItem } from '@ironweek/core/routines/schemas';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import ArrowLeftRight from '@lucide/icons/icons/arrow-left-right';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useExerciseLookup } from '../../hooks/use-exercise-lookup';

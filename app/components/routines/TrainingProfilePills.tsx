@@ -1,8 +1,8 @@
 import { findEquipmentPreset } from '@ironweek/core/accounts/equipment-presets';
 import type { ProfileUpdate } from '@ironweek/core/accounts/user';
 import { listInjuredAreas } from '@ironweek/core/injuries/injury-warning';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import ChevronDown from '@lucide/icons/icons/chevron-down';
+import ShieldCheck from '@lucide/icons/icons/shield-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

@@ -1,6 +1,6 @@
 import type { EntityType } from '@ironweek/core/sync/registry';
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import CloudExclamationPoint from '@lucide/icons/icons/cloud-exclamation-point';
+import CloudUpload from '@lucide/icons/icons/cloud-upload';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,7 +13,7 @@ import { Icon } from '../common/Icon';
 const PENDING_DELAY_MS = 1000;
 const APPEARANCES = {
   pending: { icon: CloudUpload, tone: 'warning' },
-  failed: { icon: CloudAlert, tone: 'error' },
+  failed: { icon: CloudExclamationPoint, tone: 'error' },
 } as const;
 
 interface SyncBadgeProps {

@@ -1,14 +1,14 @@
 import type { Entity } from '@ironweek/core/sync/registry';
 import { compact } from 'es-toolkit/array';
-import type { LucideIcon } from 'lucide-react-native';
-import Activity from 'lucide-react-native/icons/activity';
-import Bandage from 'lucide-react-native/icons/bandage';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import Droplet from 'lucide-react-native/icons/droplet';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import Utensils from 'lucide-react-native/icons/utensils';
+import type { LucideIconData } from '@lucide/icons';
+import Activity from '@lucide/icons/icons/activity';
+import Bandage from '@lucide/icons/icons/bandage';
+import CalendarDays from '@lucide/icons/icons/calendar-days';
+import ClipboardList from '@lucide/icons/icons/clipboard-list';
+import Droplet from '@lucide/icons/icons/droplet';
+import Dumbbell from '@lucide/icons/icons/dumbbell';
+import SlidersHorizontal from '@lucide/icons/icons/sliders-horizontal';
+import Utensils from '@lucide/icons/icons/utensils';
 import { formatDate } from '../../locales/date-formats';
 import { i18n } from '../../locales/i18n';
 import { formatNumber } from '../../locales/number-formats';
@@ -16,12 +16,12 @@ import type { Mutation } from '../../services/sync/mutation-queue';
 import type { CorruptValue } from '../../services/sync/quarantine';
 
 export interface EntityDescription {
-  icon: LucideIcon;
+  icon: LucideIconData;
   title: string;
   subtitle: string | undefined;
 }
 
-const ICONS: Partial<Record<CorruptValue['type'], LucideIcon>> = {
+const ICONS: Partial<Record<CorruptValue['type'], LucideIconData>> = {
   customExercise: Dumbbell,
   favoriteExercise: Dumbbell,
   session: Dumbbell,

@@ -1,10 +1,10 @@
-import type { LucideIcon } from 'lucide-react-native';
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import CloudCheck from 'lucide-react-native/icons/cloud-check';
-import CloudDownload from 'lucide-react-native/icons/cloud-download';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import HardDrive from 'lucide-react-native/icons/hard-drive';
+import type { LucideIconData } from '@lucide/icons';
+import CloudExclamationPoint from '@lucide/icons/icons/cloud-exclamation-point';
+import CloudCheck from '@lucide/icons/icons/cloud-check';
+import CloudDownload from '@lucide/icons/icons/cloud-download';
+import CloudOff from '@lucide/icons/icons/cloud-off';
+import CloudUpload from '@lucide/icons/icons/cloud-upload';
+import HardDrive from '@lucide/icons/icons/hard-drive';
 import {
   useCorruptValues,
   useHasStorageError,
@@ -17,10 +17,10 @@ import type { Tone } from '../../theme/themes';
 export type SyncCondition =
   'storageFull' | 'corrupt' | 'failed' | 'offline' | 'delayed' | 'downloading' | 'syncing' | 'synced';
 
-export const CONDITION_APPEARANCES: Record<SyncCondition, { icon: LucideIcon; tone: Tone }> = {
+export const CONDITION_APPEARANCES: Record<SyncCondition, { icon: LucideIconData; tone: Tone }> = {
   storageFull: { icon: HardDrive, tone: 'error' },
   corrupt: { icon: HardDrive, tone: 'error' },
-  failed: { icon: CloudAlert, tone: 'error' },
+  failed: { icon: CloudExclamationPoint, tone: 'error' },
   offline: { icon: CloudOff, tone: 'warning' },
   delayed: { icon: CloudOff, tone: 'warning' },
   downloading: { icon: CloudDownload, tone: 'accent' },

@@ -3,7 +3,7 @@ import { findTimeOff } from '@ironweek/core/planner/day-plan';
 import type { PlannerContext } from '@ironweek/core/planner/planner-context';
 import { findNextWorkout, type DayView } from '@ironweek/core/planner/week-view';
 import { useNavigation } from '@react-navigation/native';
-import Sparkles from 'lucide-react-native/icons/sparkles';
+import Sparkles from '@lucide/icons/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { formatDate, formatRelativeDate } from '../../locales/date-formats';
 import { Button } from '../common/Button';

@@ -1,4 +1,4 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Ellipsis from '@lucide/icons/icons/ellipsis';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

@@ -1,6 +1,6 @@
 import { countSets } from '@ironweek/core/workout/draft';
 import { useNavigation } from '@react-navigation/native';
-import Play from 'lucide-react-native/icons/play';
+import Play from '@lucide/icons/icons/play';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 import { formatRelativeDate } from '../../locales/date-formats';

@@ -1,6 +1,6 @@
 import { findRoutineInjuryWarning } from '@ironweek/core/planner/plan-warnings';
 import type { RoutineFields } from '@ironweek/core/routines/schemas';
-import Play from 'lucide-react-native/icons/play';
+import Play from '@lucide/icons/icons/play';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useExerciseLookup } from '../../hooks/use-exercise-lookup';

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import Award from 'lucide-react-native/icons/award';
-import Check from 'lucide-react-native/icons/check';
-import Flame from 'lucide-react-native/icons/flame';
-import Moon from 'lucide-react-native/icons/moon';
-import TreePalm from 'lucide-react-native/icons/tree-palm';
-import X from 'lucide-react-native/icons/x';
+import Award from '@lucide/icons/icons/award';
+import Check from '@lucide/icons/icons/check';
+import Flame from '@lucide/icons/icons/flame';
+import Moon from '@lucide/icons/icons/moon';
+import TreePalm from '@lucide/icons/icons/tree-palm';
+import X from '@lucide/icons/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

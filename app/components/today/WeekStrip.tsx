@@ -1,10 +1,10 @@
 import type { LocalDate } from '@ironweek/core/dates/local-date';
 import type { DayState, DayView } from '@ironweek/core/planner/week-view';
-import type { LucideIcon } from 'lucide-react-native';
-import Check from 'lucide-react-native/icons/check';
-import Moon from 'lucide-react-native/icons/moon';
-import TreePalm from 'lucide-react-native/icons/tree-palm';
-import X from 'lucide-react-native/icons/x';
+import type { LucideIconData } from '@lucide/icons';
+import Check from '@lucide/icons/icons/check';
+import Moon from '@lucide/icons/icons/moon';
+import TreePalm from '@lucide/icons/icons/tree-palm';
+import X from '@lucide/icons/icons/x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatDate } from '../../locales/date-formats';
@@ -17,7 +17,12 @@ import { Row } from '../common/Stack';
 import { Text } from '../common/Text';
 import { describeDay } from '../planner/day-text';
 
-const STATE_ICONS: Partial<Record<DayState, LucideIcon>> = { done: Check, missed: X, rest: Moon, time_off: TreePalm };
+const STATE_ICONS: Partial<Record<DayState, LucideIconData>> = {
+  done: Check,
+  missed: X,
+  rest: Moon,
+  time_off: TreePalm,
+};
 
 function DayMark({ day: { date, state, isToday, countsForStreak } }: { day: DayView }) {
   const styles = useStyles();

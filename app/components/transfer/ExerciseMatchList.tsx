@@ -1,8 +1,8 @@
 import type { ExerciseMatch } from '@ironweek/core/transfer/schemas';
 import { compact, partition, uniq } from 'es-toolkit/array';
-import Check from 'lucide-react-native/icons/check';
-import Plus from 'lucide-react-native/icons/plus';
-import Search from 'lucide-react-native/icons/search';
+import Check from '@lucide/icons/icons/check';
+import Plus from '@lucide/icons/icons/plus';
+import Search from '@lucide/icons/icons/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

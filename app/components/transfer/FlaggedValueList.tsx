@@ -1,6 +1,6 @@
 import type { FlaggedValue, ImportReport } from '@ironweek/core/transfer/schemas';
 import { xor } from 'es-toolkit/array';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import TriangleExclamationPoint from '@lucide/icons/icons/triangle-exclamation-point';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatDate } from '../../locales/date-formats';
@@ -56,7 +56,7 @@ export function FlaggedValueList({ report, confirmedLines, onChange }: FlaggedVa
           {unlistedCount > 0 && (
             <Banner
               tone="warning"
-              icon={TriangleAlert}
+              icon={TriangleExclamationPoint}
               title={t('transfer.flags.overflow', { count: unlistedCount })}
             />
           )}

@@ -1,5 +1,5 @@
 import type { ImportReport } from '@ironweek/core/transfer/schemas';
-import CopyCheck from 'lucide-react-native/icons/copy-check';
+import CopyCheck from '@lucide/icons/icons/copy-check';
 import { useTranslation } from 'react-i18next';
 import { formatNumber } from '../../locales/number-formats';
 import { Banner } from '../common/Banner';

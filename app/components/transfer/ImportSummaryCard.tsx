@@ -1,7 +1,7 @@
 import type { ImportReport } from '@ironweek/core/transfer/schemas';
 import { compact, uniq } from 'es-toolkit/array';
-import CalendarRange from 'lucide-react-native/icons/calendar-range';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import CalendarRange from '@lucide/icons/icons/calendar-range';
+import FileSpreadsheet from '@lucide/icons/icons/file-spreadsheet';
 import { useTranslation } from 'react-i18next';
 import { formatDate } from '../../locales/date-formats';
 import { formatNumber } from '../../locales/number-formats';

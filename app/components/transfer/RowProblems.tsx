@@ -1,6 +1,6 @@
 import type { AdjustedRow, ImportReport, SkippedRow } from '@ironweek/core/transfer/schemas';
-import Info from 'lucide-react-native/icons/info';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Info from '@lucide/icons/icons/info';
+import TriangleExclamationPoint from '@lucide/icons/icons/triangle-exclamation-point';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '../common/Icon';
@@ -34,7 +34,7 @@ function ProblemList({ kind, rows, totalCount }: ProblemListProps) {
   return (
     <>
       <ListRow
-        leading={kind === 'skipped' ? <Icon icon={TriangleAlert} color="warning" /> : <Icon icon={Info} />}
+        leading={kind === 'skipped' ? <Icon icon={TriangleExclamationPoint} color="warning" /> : <Icon icon={Info} />}
         title={title}
         onPress={() => setIsOpen(true)}
       />

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import FileDown from 'lucide-react-native/icons/file-down';
-import FileUp from 'lucide-react-native/icons/file-up';
+import FileDown from '@lucide/icons/icons/file-down';
+import FileUp from '@lucide/icons/icons/file-up';
 import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';

@@ -1,7 +1,7 @@
 import { countSets, type WorkoutDraft } from '@ironweek/core/workout/draft';
 import { useNavigation } from '@react-navigation/native';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import Timer from 'lucide-react-native/icons/timer';
+import ChevronUp from '@lucide/icons/icons/chevron-up';
+import Timer from '@lucide/icons/icons/timer';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useElapsedSec, useRemainingSec } from '../../hooks/use-clock';

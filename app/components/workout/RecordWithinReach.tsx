@@ -1,6 +1,6 @@
 import type { Routine } from '@ironweek/core/routines/schemas';
 import { findRoutineRecordWithinReach } from '@ironweek/core/workout/record-within-reach';
-import Trophy from 'lucide-react-native/icons/trophy';
+import Trophy from '@lucide/icons/icons/trophy';
 import { useExerciseLookup } from '../../hooks/use-exercise-lookup';
 import { usePersonalRecords } from '../../hooks/use-personal-records';
 import { useWeightFormat } from '../../hooks/use-weight-format';

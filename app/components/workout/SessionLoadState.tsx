@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import SearchX from 'lucide-react-native/icons/search-x';
+import SearchX from '@lucide/icons/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import type { StorageLoad } from '../../store/use-storage-load';
 import { EmptyState } from '../common/EmptyState';

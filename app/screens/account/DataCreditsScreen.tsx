@@ -1,8 +1,8 @@
-import Apple from 'lucide-react-native/icons/apple';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import PersonStanding from 'lucide-react-native/icons/person-standing';
-import Shapes from 'lucide-react-native/icons/shapes';
-import Type from 'lucide-react-native/icons/type';
+import Apple from '@lucide/icons/icons/apple';
+import Dumbbell from '@lucide/icons/icons/dumbbell';
+import PersonStanding from '@lucide/icons/icons/person-standing';
+import Shapes from '@lucide/icons/icons/shapes';
+import Type from '@lucide/icons/icons/type';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '../../components/common/BackHeader';
 import { IconTile } from '../../components/common/IconTile';

@@ -1,9 +1,9 @@
 import { DELETION_CONFIRMATION } from '@ironweek/core/accounts/credentials';
 import { useMutation } from '@tanstack/react-query';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import Handshake from 'lucide-react-native/icons/handshake';
-import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import Smartphone from 'lucide-react-native/icons/smartphone';
+import Dumbbell from '@lucide/icons/icons/dumbbell';
+import Handshake from '@lucide/icons/icons/handshake';
+import MessagesSquare from '@lucide/icons/icons/messages-square';
+import Smartphone from '@lucide/icons/icons/smartphone';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '../../components/common/BackHeader';

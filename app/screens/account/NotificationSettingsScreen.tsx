@@ -1,9 +1,9 @@
 import { DEFAULT_HYDRATION_SETTINGS } from '@ironweek/core/hydration/schemas';
 import { DEFAULT_PLANNER_PREFERENCES } from '@ironweek/core/planner/schemas';
-import Bell from 'lucide-react-native/icons/bell';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Droplet from 'lucide-react-native/icons/droplet';
-import Timer from 'lucide-react-native/icons/timer';
+import Bell from '@lucide/icons/icons/bell';
+import CalendarDays from '@lucide/icons/icons/calendar-days';
+import Droplet from '@lucide/icons/icons/droplet';
+import Timer from '@lucide/icons/icons/timer';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '../../components/common/BackHeader';
 import { Banner } from '../../components/common/Banner';

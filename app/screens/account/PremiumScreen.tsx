@@ -1,4 +1,4 @@
-import Crown from 'lucide-react-native/icons/crown';
+import Crown from '@lucide/icons/icons/crown';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import Activity from 'lucide-react-native/icons/activity';
-import Ban from 'lucide-react-native/icons/ban';
-import Bandage from 'lucide-react-native/icons/bandage';
-import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
-import Eye from 'lucide-react-native/icons/eye';
-import Settings from 'lucide-react-native/icons/settings';
+import Activity from '@lucide/icons/icons/activity';
+import Ban from '@lucide/icons/icons/ban';
+import Bandage from '@lucide/icons/icons/bandage';
+import CircleUserRound from '@lucide/icons/icons/circle-user-round';
+import Eye from '@lucide/icons/icons/eye';
+import Settings from '@lucide/icons/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { AchievementsCard } from '../../components/account/profile/AchievementsCard';
 import { PremiumCard } from '../../components/account/profile/PremiumCard';

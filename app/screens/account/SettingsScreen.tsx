@@ -1,10 +1,10 @@
-import Bell from 'lucide-react-native/icons/bell';
-import CalendarCog from 'lucide-react-native/icons/calendar-cog';
-import Crown from 'lucide-react-native/icons/crown';
-import LogOut from 'lucide-react-native/icons/log-out';
-import Timer from 'lucide-react-native/icons/timer';
-import Trash2 from 'lucide-react-native/icons/trash-2';
-import Utensils from 'lucide-react-native/icons/utensils';
+import Bell from '@lucide/icons/icons/bell';
+import CalendarCog from '@lucide/icons/icons/calendar-cog';
+import Crown from '@lucide/icons/icons/crown';
+import LogOut from '@lucide/icons/icons/log-out';
+import Timer from '@lucide/icons/icons/timer';
+import Trash from '@lucide/icons/icons/trash';
+import Utensils from '@lucide/icons/icons/utensils';
 import { useTranslation } from 'react-i18next';
 import { AboutSection } from '../../components/account/settings/AboutSection';
 import { DisplaySection } from '../../components/account/settings/DisplaySection';
@@ -79,7 +79,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           />
           <ListRow icon={LogOut} title={t('account.settings.signOut')} trailing={null} onPress={signOutWithWarning} />
           <ListRow
-            icon={Trash2}
+            icon={Trash}
             tone="error"
             title={t('account.deletion.title')}
             onPress={() => navigation.navigate('DeleteAccount')}

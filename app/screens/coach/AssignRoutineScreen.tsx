@@ -1,6 +1,6 @@
 import type { Client } from '@ironweek/core/coach/clients';
 import { useNavigation } from '@react-navigation/native';
-import Plus from 'lucide-react-native/icons/plus';
+import Plus from '@lucide/icons/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { AssignableRoutines } from '../../components/coach/client/AssignableRoutines';
 import { ClientGate } from '../../components/coach/client/ClientGate';

@@ -1,6 +1,6 @@
 import { listExerciseEntries } from '@ironweek/core/progress/exercise-history';
 import type { SessionSummary } from '@ironweek/core/sessions/session-summary';
-import TrendingUp from 'lucide-react-native/icons/trending-up';
+import TrendingUp from '@lucide/icons/icons/trending-up';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/common/EmptyState';

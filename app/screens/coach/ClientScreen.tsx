@@ -1,7 +1,7 @@
 import type { Client } from '@ironweek/core/coach/clients';
 import { VIEW_SCOPES } from '@ironweek/core/coach/links';
 import { useNavigation } from '@react-navigation/native';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import ClipboardList from '@lucide/icons/icons/clipboard-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';

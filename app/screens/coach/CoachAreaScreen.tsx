@@ -1,6 +1,6 @@
 import { isEnrolledCoach } from '@ironweek/core/coach/links';
 import { useMutation } from '@tanstack/react-query';
-import Plus from 'lucide-react-native/icons/plus';
+import Plus from '@lucide/icons/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ClientList } from '../../components/coach/area/ClientList';

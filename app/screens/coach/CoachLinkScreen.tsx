@@ -1,4 +1,4 @@
-import UserX from 'lucide-react-native/icons/user-x';
+import UserX from '@lucide/icons/icons/user-x';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '../../components/common/BackHeader';
 import { EmptyState } from '../../components/common/EmptyState';

@@ -1,5 +1,5 @@
 import type { Person } from '@ironweek/core/community/people';
-import Ban from 'lucide-react-native/icons/ban';
+import Ban from '@lucide/icons/icons/ban';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '../../components/common/BackHeader';
 import { Button } from '../../components/common/Button';

@@ -1,10 +1,10 @@
 import type { Post } from '@ironweek/core/community/posts';
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import Plus from 'lucide-react-native/icons/plus';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
-import UsersRound from 'lucide-react-native/icons/users-round';
+import Plus from '@lucide/icons/icons/plus';
+import ShieldCheck from '@lucide/icons/icons/shield-check';
+import UserRoundSearch from '@lucide/icons/icons/user-round-search';
+import UsersRound from '@lucide/icons/icons/users-round';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';

@@ -1,5 +1,5 @@
 import { MAX_PEOPLE_QUERY_LENGTH } from '@ironweek/core/community/people';
-import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
+import UserRoundSearch from '@lucide/icons/icons/user-round-search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '../../components/common/BackHeader';

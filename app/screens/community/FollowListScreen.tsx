@@ -1,4 +1,4 @@
-import UsersRound from 'lucide-react-native/icons/users-round';
+import UsersRound from '@lucide/icons/icons/users-round';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '../../components/common/BackHeader';
 import { EmptyState } from '../../components/common/EmptyState';

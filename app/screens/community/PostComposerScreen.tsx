@@ -1,8 +1,8 @@
 import { MAX_POST_LENGTH } from '@ironweek/core/community/posts';
 import { useIsMutating, useMutation } from '@tanstack/react-query';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import ImagePlus from 'lucide-react-native/icons/image-plus';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Dumbbell from '@lucide/icons/icons/dumbbell';
+import ImagePlus from '@lucide/icons/icons/image-plus';
+import Trash from '@lucide/icons/icons/trash';
 import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -80,7 +80,7 @@ export function PostComposerScreen({ navigation, route }: ScreenProps<'PostCompo
   }
 
   const discardButton = isWritten && (
-    <IconButton icon={Trash2} label={t('community.composer.discard')} disabled={isPending} onPress={discardDraft} />
+    <IconButton icon={Trash} label={t('community.composer.discard')} disabled={isPending} onPress={discardDraft} />
   );
   const footer = (
     <>

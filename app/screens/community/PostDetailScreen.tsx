@@ -1,6 +1,6 @@
 import type { PostComment } from '@ironweek/core/community/posts';
 import type { FlashListRef } from '@shopify/flash-list';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
+import MessageCircle from '@lucide/icons/icons/message-circle';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';

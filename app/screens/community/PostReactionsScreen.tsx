@@ -1,4 +1,4 @@
-import BicepsFlexed from 'lucide-react-native/icons/biceps-flexed';
+import BicepsFlexed from '@lucide/icons/icons/biceps-flexed';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '../../components/common/BackHeader';
 import { EmptyState } from '../../components/common/EmptyState';

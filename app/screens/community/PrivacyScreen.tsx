@@ -1,9 +1,9 @@
 import { privacySettingsSchema } from '@ironweek/core/community/profile';
-import Ban from 'lucide-react-native/icons/ban';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import Flame from 'lucide-react-native/icons/flame';
-import Medal from 'lucide-react-native/icons/medal';
-import Trophy from 'lucide-react-native/icons/trophy';
+import Ban from '@lucide/icons/icons/ban';
+import Dumbbell from '@lucide/icons/icons/dumbbell';
+import Flame from '@lucide/icons/icons/flame';
+import Medal from '@lucide/icons/icons/medal';
+import Trophy from '@lucide/icons/icons/trophy';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '../../components/common/BackHeader';
 import { ListGroup } from '../../components/common/ListGroup';

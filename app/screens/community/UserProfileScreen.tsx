@@ -1,6 +1,6 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Eye from 'lucide-react-native/icons/eye';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Ellipsis from '@lucide/icons/icons/ellipsis';
+import Eye from '@lucide/icons/icons/eye';
+import MessageCircle from '@lucide/icons/icons/message-circle';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '../../components/common/BackHeader';
 import { Button } from '../../components/common/Button';

@@ -1,4 +1,4 @@
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Dumbbell from '@lucide/icons/icons/dumbbell';
 import { useTranslation } from 'react-i18next';
 
 import { BackHeader } from '../../components/common/BackHeader';

@@ -6,7 +6,7 @@ import {
 import { useStore } from '@tanstack/react-form';
 import { uniq } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
-import Bell from 'lucide-react-native/icons/bell';
+import Bell from '@lucide/icons/icons/bell';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

@@ -1,9 +1,9 @@
 import { addDays } from '@ironweek/core/dates/local-date';
 import { sortInjuries } from '@ironweek/core/injuries/injury-order';
 import { findPlanWarnings } from '@ironweek/core/planner/plan-warnings';
-import Bandage from 'lucide-react-native/icons/bandage';
-import Lock from 'lucide-react-native/icons/lock';
-import Plus from 'lucide-react-native/icons/plus';
+import Bandage from '@lucide/icons/icons/bandage';
+import Lock from '@lucide/icons/icons/lock';
+import Plus from '@lucide/icons/icons/plus';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

@@ -2,7 +2,7 @@ import type { BodyArea } from '@ironweek/core/exercises/taxonomy';
 import { injurySchema, injuryStatusSchema, type Injury } from '@ironweek/core/injuries/schemas';
 import { useStore } from '@tanstack/react-form';
 import { isEqual } from 'es-toolkit/predicate';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from '@lucide/icons/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '../../components/common/BackHeader';
@@ -75,7 +75,7 @@ export function InjuryEditorScreen({ route, navigation }: ScreenProps<'InjuryEdi
           actions={
             storedInjury && (
               <IconButton
-                icon={Trash2}
+                icon={Trash}
                 label={t('injuries.form.delete')}
                 onPress={() => writeAndLeaveScreen(deleteInjury)}
               />

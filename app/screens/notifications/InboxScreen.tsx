@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { noop } from 'es-toolkit/function';
-import Bell from 'lucide-react-native/icons/bell';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import Bell from '@lucide/icons/icons/bell';
+import SlidersHorizontal from '@lucide/icons/icons/sliders-horizontal';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '../../components/common/BackHeader';

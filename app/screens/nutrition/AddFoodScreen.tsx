@@ -6,8 +6,8 @@ import {
   type FoodOption,
   type FoodSnapshot,
 } from '@ironweek/core/nutrition/meal-entries';
-import Copy from 'lucide-react-native/icons/copy';
-import Pencil from 'lucide-react-native/icons/pencil';
+import Copy from '@lucide/icons/icons/copy';
+import Pencil from '@lucide/icons/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

@@ -2,7 +2,7 @@ import { applyFoodLabel, convertFoodToLabel, foodLabelSchema } from '@ironweek/c
 import { useStore } from '@tanstack/react-form';
 import { isEqual } from 'es-toolkit/predicate';
 import { upperFirst } from 'es-toolkit/string';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from '@lucide/icons/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '../../components/common/BackHeader';
@@ -68,7 +68,7 @@ export function CustomFoodScreen({ route, navigation }: ScreenProps<'CustomFood'
           actions={
             storedFood && (
               <IconButton
-                icon={Trash2}
+                icon={Trash}
                 label={t('nutrition.customFood.delete')}
                 onPress={() => deleteFood().catch(showFailureToast)}
               />

@@ -1,7 +1,7 @@
 import { sumMacros } from '@ironweek/core/nutrition/macros';
 import { selectMealEntries } from '@ironweek/core/nutrition/meal-entries';
-import Copy from 'lucide-react-native/icons/copy';
-import Utensils from 'lucide-react-native/icons/utensils';
+import Copy from '@lucide/icons/icons/copy';
+import Utensils from '@lucide/icons/icons/utensils';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '../../components/common/BackHeader';

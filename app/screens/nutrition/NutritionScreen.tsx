@@ -1,7 +1,7 @@
 import { addDays, getWeekStart } from '@ironweek/core/dates/local-date';
 import { sumMacros } from '@ironweek/core/nutrition/macros';
 import { listLoggedDays } from '@ironweek/core/nutrition/meal-entries';
-import Undo2 from 'lucide-react-native/icons/undo-2';
+import Undo2 from '@lucide/icons/icons/undo-2';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

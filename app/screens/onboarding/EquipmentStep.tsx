@@ -1,6 +1,6 @@
 import { findEquipmentPreset } from '@ironweek/core/accounts/equipment-presets';
 import type { ProfileUpdate, User } from '@ironweek/core/accounts/user';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import SlidersHorizontal from '@lucide/icons/icons/sliders-horizontal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';

@@ -1,4 +1,4 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronLeft from '@lucide/icons/icons/chevron-left';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/common/IconButton';

@@ -1,6 +1,6 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Check from 'lucide-react-native/icons/check';
-import Trophy from 'lucide-react-native/icons/trophy';
+import CalendarDays from '@lucide/icons/icons/calendar-days';
+import Check from '@lucide/icons/icons/check';
+import Trophy from '@lucide/icons/icons/trophy';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';

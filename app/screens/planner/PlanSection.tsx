@@ -3,7 +3,7 @@ import { omitRescheduledDays } from '@ironweek/core/planner/missed-workouts';
 import { findPlanWarnings } from '@ironweek/core/planner/plan-warnings';
 import { buildWeekView } from '@ironweek/core/planner/week-view';
 import { useNavigation } from '@react-navigation/native';
-import Sparkles from 'lucide-react-native/icons/sparkles';
+import Sparkles from '@lucide/icons/icons/sparkles';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';

@@ -1,7 +1,7 @@
 import { listWeekdays } from '@ironweek/core/dates/local-date';
 import { DEFAULT_PLANNER_PREFERENCES, type PlannerPreferences } from '@ironweek/core/planner/schemas';
-import Bell from 'lucide-react-native/icons/bell';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Bell from '@lucide/icons/icons/bell';
+import CalendarDays from '@lucide/icons/icons/calendar-days';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

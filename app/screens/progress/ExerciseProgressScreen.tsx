@@ -1,8 +1,8 @@
 import { listExerciseEntries } from '@ironweek/core/progress/exercise-history';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import CirclePlay from 'lucide-react-native/icons/circle-play';
-import Share from 'lucide-react-native/icons/share';
-import TrendingUp from 'lucide-react-native/icons/trending-up';
+import CalendarDays from '@lucide/icons/icons/calendar-days';
+import CirclePlay from '@lucide/icons/icons/circle-play';
+import Share from '@lucide/icons/icons/share';
+import TrendingUp from '@lucide/icons/icons/trending-up';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '../../components/common/BackHeader';

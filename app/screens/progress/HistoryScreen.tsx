@@ -1,8 +1,8 @@
 import type { LocalDate } from '@ironweek/core/dates/local-date';
 import type { SessionSummary } from '@ironweek/core/sessions/session-summary';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import List from 'lucide-react-native/icons/list';
+import CalendarDays from '@lucide/icons/icons/calendar-days';
+import CalendarPlus from '@lucide/icons/icons/calendar-plus';
+import List from '@lucide/icons/icons/list';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

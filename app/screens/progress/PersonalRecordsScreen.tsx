@@ -1,4 +1,4 @@
-import Trophy from 'lucide-react-native/icons/trophy';
+import Trophy from '@lucide/icons/icons/trophy';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '../../components/common/BackHeader';
 import { EmptyState } from '../../components/common/EmptyState';

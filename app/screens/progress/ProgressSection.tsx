@@ -1,6 +1,6 @@
 import { getWeekStart } from '@ironweek/core/dates/local-date';
 import { sumSessionsByWeek } from '@ironweek/core/progress/session-totals';
-import TrendingUp from 'lucide-react-native/icons/trending-up';
+import TrendingUp from '@lucide/icons/icons/trending-up';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';

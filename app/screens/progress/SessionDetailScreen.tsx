@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import Repeat from 'lucide-react-native/icons/repeat';
+import Repeat from '@lucide/icons/icons/repeat';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '../../components/common/BackHeader';

@@ -1,10 +1,10 @@
 import { noop } from 'es-toolkit/function';
 import { useNavigation } from '@react-navigation/native';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
-import UsersRound from 'lucide-react-native/icons/users-round';
+import ClipboardList from '@lucide/icons/icons/clipboard-list';
+import Ellipsis from '@lucide/icons/icons/ellipsis';
+import Pencil from '@lucide/icons/icons/pencil';
+import Trash from '@lucide/icons/icons/trash';
+import UsersRound from '@lucide/icons/icons/users-round';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '../../components/common/ActionSheet';

@@ -1,7 +1,7 @@
 import { createItemsFromSession } from '@ironweek/core/routines/routine-from-session';
 import { createUniqueName } from '@ironweek/core/routines/routine-name';
 import { prescribeExercise } from '@ironweek/core/suggestions/prescription';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import ClipboardList from '@lucide/icons/icons/clipboard-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '../../components/common/BackHeader';

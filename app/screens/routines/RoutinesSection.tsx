@@ -2,13 +2,13 @@ import { findRoutineInjuryWarning } from '@ironweek/core/planner/plan-warnings';
 import { listRoutineEntries, type RoutineListEntry } from '@ironweek/core/routines/routine-list';
 import type { RoutineFields } from '@ironweek/core/routines/schemas';
 import { useNavigation } from '@react-navigation/native';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import Copy from 'lucide-react-native/icons/copy';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Play from 'lucide-react-native/icons/play';
-import Sparkles from 'lucide-react-native/icons/sparkles';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import CalendarPlus from '@lucide/icons/icons/calendar-plus';
+import ClipboardList from '@lucide/icons/icons/clipboard-list';
+import Copy from '@lucide/icons/icons/copy';
+import Pencil from '@lucide/icons/icons/pencil';
+import Play from '@lucide/icons/icons/play';
+import Sparkles from '@lucide/icons/icons/sparkles';
+import Trash from '@lucide/icons/icons/trash';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -143,7 +143,7 @@ export function RoutinesSection() {
             { label: t('routines.duplicate'), icon: Copy, onPress: () => void duplicateRoutine(menuRoutine) },
             {
               label: t('common.delete'),
-              icon: Trash2,
+              icon: Trash,
               isDestructive: true,
               onPress: () => void requestRoutineDeletion(menuRoutine),
             },

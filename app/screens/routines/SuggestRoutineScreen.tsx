@@ -2,8 +2,8 @@ import { CATALOG_EXERCISES } from '@ironweek/catalog/exercises/exercise-catalog'
 import { createUniqueName } from '@ironweek/core/routines/routine-name';
 import { ROUTINE_FOCUSES, type RoutineFocus } from '@ironweek/core/suggestions/routine-templates';
 import { suggestRoutine } from '@ironweek/core/suggestions/suggest-routine';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import SearchX from 'lucide-react-native/icons/search-x';
+import RefreshCw from '@lucide/icons/icons/refresh-cw';
+import SearchX from '@lucide/icons/icons/search-x';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -1,5 +1,5 @@
 import { getDeviceDate } from '@ironweek/core/dates/local-date';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import RefreshCw from '@lucide/icons/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '../../components/common/BackHeader';
 import { Button } from '../../components/common/Button';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import CalendarCog from 'lucide-react-native/icons/calendar-cog';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import Plus from 'lucide-react-native/icons/plus';
+import CalendarCog from '@lucide/icons/icons/calendar-cog';
+import CalendarPlus from '@lucide/icons/icons/calendar-plus';
+import Plus from '@lucide/icons/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/common/IconButton';
 import { useCustomExerciseEditor } from '../../components/exercises/custom/use-custom-exercise-editor';

@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
-import Archive from 'lucide-react-native/icons/archive';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import Share from 'lucide-react-native/icons/share';
+import Archive from '@lucide/icons/icons/archive';
+import CloudUpload from '@lucide/icons/icons/cloud-upload';
+import FileSpreadsheet from '@lucide/icons/icons/file-spreadsheet';
+import Share from '@lucide/icons/icons/share';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '../../components/common/BackHeader';
 import { Banner } from '../../components/common/Banner';

@@ -1,6 +1,6 @@
 import type { ImportReport } from '@ironweek/core/transfer/schemas';
 import { useNavigation } from '@react-navigation/native';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleCheck from '@lucide/icons/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '../../components/common/BackHeader';
 import { Banner } from '../../components/common/Banner';

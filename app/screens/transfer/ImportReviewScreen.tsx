@@ -1,5 +1,5 @@
 import type { ImportOptions } from '@ironweek/core/transfer/schemas';
-import FileX from 'lucide-react-native/icons/file-x';
+import FileX from '@lucide/icons/icons/file-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '../../components/common/BackHeader';

@@ -1,5 +1,5 @@
 import { MAX_IMPORT_MB } from '@ironweek/core/transfer/schemas';
-import FolderOpen from 'lucide-react-native/icons/folder-open';
+import FolderOpen from '@lucide/icons/icons/folder-open';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '../../components/common/BackHeader';
 import { Button } from '../../components/common/Button';

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import Share from 'lucide-react-native/icons/share';
-import UsersRound from 'lucide-react-native/icons/users-round';
+import ClipboardList from '@lucide/icons/icons/clipboard-list';
+import Share from '@lucide/icons/icons/share';
+import UsersRound from '@lucide/icons/icons/users-round';
 import { useDeferredValue, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';

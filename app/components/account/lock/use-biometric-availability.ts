@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
-import ScanFace from 'lucide-react-native/icons/scan-face';
+import FingerprintPattern from '@lucide/icons/icons/fingerprint-pattern';
+import ScanFace from '@lucide/icons/icons/scan-face';
 import type { BiometricAvailability } from '../../../platform/biometrics';
 import { usePlatform } from '../../../platform/PlatformProvider';
 

@@ -1,5 +1,5 @@
 import { FREE_SCANS_PER_DAY } from '@ironweek/core/nutrition/scan';
-import Check from 'lucide-react-native/icons/check';
+import Check from '@lucide/icons/icons/check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ColorName } from '../../../theme/themes';

@@ -1,6 +1,6 @@
 import { PREMIUM_PRODUCT_ID } from '@ironweek/core/accounts/premium';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudOff from '@lucide/icons/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 import type { Billing } from '../../../platform/billing';
 import { getErrorMessage } from '../../../services/api/error-message';

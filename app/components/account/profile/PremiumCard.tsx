@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import Crown from 'lucide-react-native/icons/crown';
+import Crown from '@lucide/icons/icons/crown';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '../../../store/account';
 import { Card } from '../../common/Card';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import type { LucideIcon } from 'lucide-react-native';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import Flame from 'lucide-react-native/icons/flame';
-import Trophy from 'lucide-react-native/icons/trophy';
+import type { LucideIconData } from '@lucide/icons';
+import Dumbbell from '@lucide/icons/icons/dumbbell';
+import Flame from '@lucide/icons/icons/flame';
+import Trophy from '@lucide/icons/icons/trophy';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePersonalRecords } from '../../../hooks/use-personal-records';
@@ -19,7 +19,7 @@ import { Text } from '../../common/Text';
 import { ActivityGrid } from './ActivityGrid';
 
 interface TotalButtonProps {
-  icon: LucideIcon;
+  icon: LucideIconData;
   tone: Tone;
   count: number;
   label: string;

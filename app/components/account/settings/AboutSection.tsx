@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Constants from 'expo-constants';
-import BookOpen from 'lucide-react-native/icons/book-open';
-import Info from 'lucide-react-native/icons/info';
-import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import BookOpen from '@lucide/icons/icons/book-open';
+import Info from '@lucide/icons/icons/info';
+import Stethoscope from '@lucide/icons/icons/stethoscope';
 import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../common/ListGroup';
 import { ListRow } from '../../common/ListRow';

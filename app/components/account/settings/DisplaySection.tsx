@@ -1,6 +1,6 @@
-import Moon from 'lucide-react-native/icons/moon';
-import Smartphone from 'lucide-react-native/icons/smartphone';
-import Sun from 'lucide-react-native/icons/sun';
+import Moon from '@lucide/icons/icons/moon';
+import Smartphone from '@lucide/icons/icons/smartphone';
+import Sun from '@lucide/icons/icons/sun';
 import { useTranslation } from 'react-i18next';
 import { updateProfile, useUser } from '../../../store/account';
 import { setThemePreference, themePreferenceSchema, useThemePreference } from '../../../theme/theme-preference';

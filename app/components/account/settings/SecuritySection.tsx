@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import KeyRound from 'lucide-react-native/icons/key-round';
-import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
+import KeyRound from '@lucide/icons/icons/key-round';
+import MonitorSmartphone from '@lucide/icons/icons/monitor-smartphone';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { signOutOtherDevices } from '../../../services/api/account';

@@ -1,9 +1,9 @@
 import { findEquipmentPreset } from '@ironweek/core/accounts/equipment-presets';
 import type { ProfileUpdate } from '@ironweek/core/accounts/user';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import ChartNoAxesColumnIncreasing from 'lucide-react-native/icons/chart-no-axes-column-increasing';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import Target from 'lucide-react-native/icons/target';
+import CalendarDays from '@lucide/icons/icons/calendar-days';
+import ChartNoAxesColumnIncreasing from '@lucide/icons/icons/chart-no-axes-column-increasing';
+import Dumbbell from '@lucide/icons/icons/dumbbell';
+import Target from '@lucide/icons/icons/target';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatNumber } from '../../../locales/number-formats';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import Users from 'lucide-react-native/icons/users';
+import Users from '@lucide/icons/icons/users';
 import { useTranslation } from 'react-i18next';
 import { useRefetchOnReturn } from '../../../hooks/use-refetch-on-return';
 import { useClientsQuery } from '../../../services/api/coach-clients';

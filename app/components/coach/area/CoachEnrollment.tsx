@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import Ticket from 'lucide-react-native/icons/ticket';
-import TrendingUp from 'lucide-react-native/icons/trending-up';
-import Users from 'lucide-react-native/icons/users';
+import ClipboardList from '@lucide/icons/icons/clipboard-list';
+import Ticket from '@lucide/icons/icons/ticket';
+import TrendingUp from '@lucide/icons/icons/trending-up';
+import Users from '@lucide/icons/icons/users';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { enrollAsCoach } from '../../../services/api/coach-area';

@@ -1,5 +1,5 @@
 import { formatInviteCode, type InviteCode } from '@ironweek/core/coach/invite-codes';
-import Share from 'lucide-react-native/icons/share';
+import Share from '@lucide/icons/icons/share';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatInstantDate, formatTime } from '../../../locales/date-formats';

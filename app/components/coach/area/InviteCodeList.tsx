@@ -1,5 +1,5 @@
 import { INVITE_CODE_LIFETIME_DAYS } from '@ironweek/core/coach/invite-codes';
-import Ticket from 'lucide-react-native/icons/ticket';
+import Ticket from '@lucide/icons/icons/ticket';
 import { useTranslation } from 'react-i18next';
 import { useInviteCodesQuery } from '../../../services/api/coach-area';
 import { EmptyState } from '../../common/EmptyState';

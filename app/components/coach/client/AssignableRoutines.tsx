@@ -3,7 +3,7 @@ import { findRoutineInjuryWarning } from '@ironweek/core/planner/plan-warnings';
 import { sortRoutines } from '@ironweek/core/routines/routine-name';
 import type { Routine } from '@ironweek/core/routines/schemas';
 import { partition } from 'es-toolkit/array';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import ClipboardList from '@lucide/icons/icons/clipboard-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useExerciseLookup } from '../../../hooks/use-exercise-lookup';

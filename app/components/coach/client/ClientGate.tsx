@@ -1,7 +1,7 @@
 import type { Client } from '@ironweek/core/coach/clients';
 import type { CoachScope } from '@ironweek/core/coach/links';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import UserX from 'lucide-react-native/icons/user-x';
+import UserX from '@lucide/icons/icons/user-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RootNavigation } from '../../../navigation/param-lists';

@@ -1,6 +1,6 @@
 import type { Client } from '@ironweek/core/coach/clients';
 import { sortInjuries } from '@ironweek/core/injuries/injury-order';
-import Bandage from 'lucide-react-native/icons/bandage';
+import Bandage from '@lucide/icons/icons/bandage';
 import { useTranslation } from 'react-i18next';
 import { useClientInjuriesQuery } from '../../../services/api/coach-client-data';
 import { EmptyState } from '../../common/EmptyState';

@@ -1,8 +1,8 @@
 import type { Client } from '@ironweek/core/coach/clients';
 import { useNavigation } from '@react-navigation/native';
-import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import UserMinus from 'lucide-react-native/icons/user-minus';
+import CircleUserRound from '@lucide/icons/icons/circle-user-round';
+import Ellipsis from '@lucide/icons/icons/ellipsis';
+import UserMinus from '@lucide/icons/icons/user-minus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RootNavigation } from '../../../navigation/param-lists';

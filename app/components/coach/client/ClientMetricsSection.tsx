@@ -2,7 +2,7 @@ import type { Client } from '@ironweek/core/coach/clients';
 import { addDays } from '@ironweek/core/dates/local-date';
 import { AVERAGE_DAY_COUNT, hasMetricValues } from '@ironweek/core/metrics/trends';
 import { DAY_COUNT_BY_PERIOD } from '@ironweek/core/progress/exercise-history';
-import Activity from 'lucide-react-native/icons/activity';
+import Activity from '@lucide/icons/icons/activity';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWeightFormat } from '../../../hooks/use-weight-format';

@@ -2,7 +2,7 @@ import { getCatalogExercise } from '@ironweek/catalog/exercises/exercise-catalog
 import type { Client, ClientTraining } from '@ironweek/core/coach/clients';
 import { EMPTY_RECORD_HISTORY, updateRecordHistory } from '@ironweek/core/records/record-history';
 import { useNavigation } from '@react-navigation/native';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Dumbbell from '@lucide/icons/icons/dumbbell';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -1,6 +1,6 @@
 import type { Client } from '@ironweek/core/coach/clients';
 import type { CoachScope } from '@ironweek/core/coach/links';
-import Lock from 'lucide-react-native/icons/lock';
+import Lock from '@lucide/icons/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../common/EmptyState';
 import { getFirstName } from '../coach-text';

@@ -1,4 +1,4 @@
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import ShieldCheck from '@lucide/icons/icons/shield-check';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../../theme/tokens';
 import { Icon } from '../../common/Icon';

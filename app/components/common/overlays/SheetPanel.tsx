@@ -1,5 +1,5 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import X from 'lucide-react-native/icons/x';
+import X from '@lucide/icons/icons/x';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';

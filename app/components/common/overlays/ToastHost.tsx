@@ -1,5 +1,5 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleExclamationPoint from '@lucide/icons/icons/circle-exclamation-point';
+import CircleCheck from '@lucide/icons/icons/circle-check';
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -24,7 +24,7 @@ function ToastView({ toast }: { toast: Toast }) {
   const {
     message,
     tone,
-    icon = tone && (tone === 'error' || tone === 'warning' ? CircleAlert : CircleCheck),
+    icon = tone && (tone === 'error' || tone === 'warning' ? CircleExclamationPoint : CircleCheck),
     action,
   } = toast;
   const styles = useStyles();

@@ -1,4 +1,4 @@
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import GripVertical from '@lucide/icons/icons/grip-vertical';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -1,5 +1,5 @@
 import { isExerciseNameTaken } from '@ironweek/core/exercises/custom-exercise';
-import SearchX from 'lucide-react-native/icons/search-x';
+import SearchX from '@lucide/icons/icons/search-x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

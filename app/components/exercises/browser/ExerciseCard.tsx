@@ -1,5 +1,5 @@
 import { clamp } from 'es-toolkit/math';
-import Star from 'lucide-react-native/icons/star';
+import Star from '@lucide/icons/icons/star';
 import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 

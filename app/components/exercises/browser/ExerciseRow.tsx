@@ -1,6 +1,6 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Info from 'lucide-react-native/icons/info';
-import Star from 'lucide-react-native/icons/star';
+import CircleCheck from '@lucide/icons/icons/circle-check';
+import Info from '@lucide/icons/icons/info';
+import Star from '@lucide/icons/icons/star';
 import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 

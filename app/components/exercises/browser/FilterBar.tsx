@@ -1,7 +1,7 @@
 import { EQUIPMENT_OPTIONS } from '@ironweek/core/exercises/exercise-filter';
 import { xor } from 'es-toolkit/array';
-import Check from 'lucide-react-native/icons/check';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Check from '@lucide/icons/icons/check';
+import ChevronDown from '@lucide/icons/icons/chevron-down';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';

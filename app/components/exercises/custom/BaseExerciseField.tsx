@@ -1,7 +1,7 @@
 import { getCatalogExercise } from '@ironweek/catalog/exercises/exercise-catalog';
 import { applyBaseExercise, removeBaseExercise } from '@ironweek/core/exercises/custom-exercise';
 import type { ExerciseAttributes } from '@ironweek/core/exercises/schemas';
-import X from 'lucide-react-native/icons/x';
+import X from '@lucide/icons/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -1,10 +1,10 @@
 import type { CatalogExercise } from '@ironweek/catalog/exercises/catalog-exercise';
 import type { ExerciseAssets } from '@ironweek/catalog/exercises/exercise-assets';
-import Check from 'lucide-react-native/icons/check';
-import Gauge from 'lucide-react-native/icons/gauge';
-import Pause from 'lucide-react-native/icons/pause';
-import Play from 'lucide-react-native/icons/play';
-import SwitchCamera from 'lucide-react-native/icons/switch-camera';
+import Check from '@lucide/icons/icons/check';
+import Gauge from '@lucide/icons/icons/gauge';
+import Pause from '@lucide/icons/icons/pause';
+import Play from '@lucide/icons/icons/play';
+import SwitchCamera from '@lucide/icons/icons/switch-camera';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 

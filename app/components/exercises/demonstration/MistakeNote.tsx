@@ -1,6 +1,6 @@
 import type { ExerciseMistake } from '@ironweek/catalog/exercises/catalog-exercise';
-import Check from 'lucide-react-native/icons/check';
-import X from 'lucide-react-native/icons/x';
+import Check from '@lucide/icons/icons/check';
+import X from '@lucide/icons/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 

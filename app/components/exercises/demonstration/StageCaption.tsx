@@ -1,5 +1,5 @@
 import type { Muscle } from '@ironweek/core/exercises/taxonomy';
-import X from 'lucide-react-native/icons/x';
+import X from '@lucide/icons/icons/x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 

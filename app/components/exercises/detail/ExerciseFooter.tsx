@@ -1,5 +1,5 @@
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import Plus from 'lucide-react-native/icons/plus';
+import ArchiveArrowUp from '@lucide/icons/icons/archive-arrow-up';
+import Plus from '@lucide/icons/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -19,7 +19,7 @@ export function ExerciseFooter({ exercise }: { exercise: Exercise }) {
   if (isCustomExercise(exercise) && exercise.archived) {
     return (
       <Button
-        icon={ArchiveRestore}
+        icon={ArchiveArrowUp}
         label={t('exercises.detail.restore')}
         onPress={() => void setExerciseArchived(exercise, false)}
       />

@@ -1,8 +1,8 @@
 import { applyBaseExercise, createCustomExerciseInput } from '@ironweek/core/exercises/custom-exercise';
-import Archive from 'lucide-react-native/icons/archive';
-import CopyPlus from 'lucide-react-native/icons/copy-plus';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Pencil from 'lucide-react-native/icons/pencil';
+import Archive from '@lucide/icons/icons/archive';
+import CopyPlus from '@lucide/icons/icons/copy-plus';
+import Ellipsis from '@lucide/icons/icons/ellipsis';
+import Pencil from '@lucide/icons/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 

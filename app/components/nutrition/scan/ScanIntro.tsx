@@ -1,10 +1,10 @@
 import { getDeviceDate } from '@ironweek/core/dates/local-date';
 import { FREE_SCANS_PER_DAY } from '@ironweek/core/nutrition/scan';
 import { useNavigation } from '@react-navigation/native';
-import Camera from 'lucide-react-native/icons/camera';
-import CameraOff from 'lucide-react-native/icons/camera-off';
-import Crown from 'lucide-react-native/icons/crown';
-import Images from 'lucide-react-native/icons/images';
+import Camera from '@lucide/icons/icons/camera';
+import CameraOff from '@lucide/icons/icons/camera-off';
+import Crown from '@lucide/icons/icons/crown';
+import Images from '@lucide/icons/icons/images';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet } from 'react-native';

@@ -3,9 +3,9 @@ import type { FoodSnapshot, MealSlot } from '@ironweek/core/nutrition/meal-entri
 import type { ScanResult } from '@ironweek/core/nutrition/scan';
 import { useNavigation } from '@react-navigation/native';
 import { upperFirst } from 'es-toolkit/string';
-import Plus from 'lucide-react-native/icons/plus';
-import Sparkles from 'lucide-react-native/icons/sparkles';
-import X from 'lucide-react-native/icons/x';
+import Plus from '@lucide/icons/icons/plus';
+import Sparkles from '@lucide/icons/icons/sparkles';
+import X from '@lucide/icons/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUnsavedChangesGuard } from '../../../hooks/use-unsaved-changes-guard';

@@ -1,7 +1,7 @@
 import type { MealType } from '@ironweek/core/nutrition/schemas';
-import ChefHat from 'lucide-react-native/icons/chef-hat';
-import Plus from 'lucide-react-native/icons/plus';
-import Search from 'lucide-react-native/icons/search';
+import ChefHat from '@lucide/icons/icons/chef-hat';
+import Plus from '@lucide/icons/icons/plus';
+import Search from '@lucide/icons/icons/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

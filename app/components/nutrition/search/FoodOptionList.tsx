@@ -1,5 +1,5 @@
 import { createSnapshot, getOptionKey, type FoodOption } from '@ironweek/core/nutrition/meal-entries';
-import Plus from 'lucide-react-native/icons/plus';
+import Plus from '@lucide/icons/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

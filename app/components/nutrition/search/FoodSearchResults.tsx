@@ -1,7 +1,7 @@
 import { listFoodTerms, matchesFoodName } from '@ironweek/core/nutrition/food-terms';
 import { createOptionFromFood, getOptionKey, type FoodOption } from '@ironweek/core/nutrition/meal-entries';
 import { differenceBy, uniqBy } from 'es-toolkit/array';
-import SearchX from 'lucide-react-native/icons/search-x';
+import SearchX from '@lucide/icons/icons/search-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebouncedValue } from '../../../hooks/use-debounced-value';

@@ -2,7 +2,7 @@ import type { ExerciseEntry } from '@ironweek/core/progress/exercise-history';
 import { computeRepMaxes, type RepMax } from '@ironweek/core/progress/rep-maxes';
 import { MAX_ESTIMATE_REPS } from '@ironweek/core/records/one-rep-max';
 import { compact, maxBy } from 'es-toolkit/array';
-import Trophy from 'lucide-react-native/icons/trophy';
+import Trophy from '@lucide/icons/icons/trophy';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDate, formatRelativeDate } from '../../../locales/date-formats';

@@ -1,7 +1,7 @@
 import { getMonth, type LocalDate } from '@ironweek/core/dates/local-date';
 import type { RecordHistory } from '@ironweek/core/records/record-history';
 import { sumBy } from 'es-toolkit/math';
-import Plus from 'lucide-react-native/icons/plus';
+import Plus from '@lucide/icons/icons/plus';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

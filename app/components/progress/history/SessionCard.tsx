@@ -1,6 +1,6 @@
 import type { PersonalRecord } from '@ironweek/core/records/schemas';
 import type { SessionSummary } from '@ironweek/core/sessions/session-summary';
-import Trophy from 'lucide-react-native/icons/trophy';
+import Trophy from '@lucide/icons/icons/trophy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

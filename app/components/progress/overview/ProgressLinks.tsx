@@ -1,8 +1,8 @@
 import type { RecordHistory } from '@ironweek/core/records/record-history';
 import { useNavigation } from '@react-navigation/native';
-import Award from 'lucide-react-native/icons/award';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Trophy from 'lucide-react-native/icons/trophy';
+import Award from '@lucide/icons/icons/award';
+import CalendarDays from '@lucide/icons/icons/calendar-days';
+import Trophy from '@lucide/icons/icons/trophy';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { AchievementStatus } from '../../../hooks/use-achievements';

@@ -2,7 +2,7 @@ import { addDays } from '@ironweek/core/dates/local-date';
 import type { WeekTotals } from '@ironweek/core/progress/session-totals';
 import type { Streak } from '@ironweek/core/streak/schemas';
 import type { WeightUnit } from '@ironweek/core/units/weight';
-import Flame from 'lucide-react-native/icons/flame';
+import Flame from '@lucide/icons/icons/flame';
 import { useTranslation } from 'react-i18next';
 import { formatDateRange } from '../../../locales/date-formats';
 import { Card } from '../../common/Card';

@@ -1,7 +1,7 @@
 import { splitWords } from '@ironweek/catalog/exercises/name-terms';
 import { listLatestEntries } from '@ironweek/core/progress/exercise-history';
 import { sortBy } from 'es-toolkit/array';
-import SearchX from 'lucide-react-native/icons/search-x';
+import SearchX from '@lucide/icons/icons/search-x';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';

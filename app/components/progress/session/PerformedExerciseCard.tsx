@@ -1,7 +1,7 @@
 import type { AnnotatedExercise, AnnotatedSet } from '@ironweek/core/progress/session-detail';
 import type { WeightUnit } from '@ironweek/core/units/weight';
 import { compact } from 'es-toolkit/array';
-import Trophy from 'lucide-react-native/icons/trophy';
+import Trophy from '@lucide/icons/icons/trophy';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatNumber } from '../../../locales/number-formats';

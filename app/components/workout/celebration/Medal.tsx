@@ -1,5 +1,5 @@
-import Check from 'lucide-react-native/icons/check';
-import Trophy from 'lucide-react-native/icons/trophy';
+import Check from '@lucide/icons/icons/check';
+import Trophy from '@lucide/icons/icons/trophy';
 import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import Animated, { cubicBezier, useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';

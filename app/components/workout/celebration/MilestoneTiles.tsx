@@ -1,7 +1,7 @@
 import { ACHIEVEMENT_DEFINITIONS } from '@ironweek/core/achievements/achievements';
 import { useNavigation } from '@react-navigation/native';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import Flame from 'lucide-react-native/icons/flame';
+import Dumbbell from '@lucide/icons/icons/dumbbell';
+import Flame from '@lucide/icons/icons/flame';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

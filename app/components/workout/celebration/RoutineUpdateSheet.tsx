@@ -1,10 +1,10 @@
 import type { RoutineChange, RoutineUpdate } from '@ironweek/core/workout/routine-update';
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import Layers from 'lucide-react-native/icons/layers';
-import Link from 'lucide-react-native/icons/link';
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
-import Timer from 'lucide-react-native/icons/timer';
+import ArrowUpDown from '@lucide/icons/icons/arrow-up-down';
+import Layers from '@lucide/icons/icons/layers';
+import Link from '@lucide/icons/icons/link';
+import Minus from '@lucide/icons/icons/minus';
+import Plus from '@lucide/icons/icons/plus';
+import Timer from '@lucide/icons/icons/timer';
 import { useTranslation } from 'react-i18next';
 import { i18n } from '../../../locales/i18n';
 import { Button } from '../../common/Button';

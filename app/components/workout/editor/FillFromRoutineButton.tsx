@@ -2,7 +2,7 @@ import type { Routine } from '@ironweek/core/routines/schemas';
 import { planRoutine } from '@ironweek/core/workout/create-draft';
 import { appendExercises } from '@ironweek/core/workout/exercise-edits';
 import { sortBy } from 'es-toolkit/array';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import ClipboardList from '@lucide/icons/icons/clipboard-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEntities } from '../../../store/entities';

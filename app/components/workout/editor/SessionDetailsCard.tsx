@@ -1,7 +1,7 @@
 import { getDeviceClockTime, getDeviceInstant, type LocalDate } from '@ironweek/core/dates/local-date';
 import { MAX_SESSION_DURATION_MIN, MS_PER_MINUTE } from '@ironweek/core/workout/session-timing';
 import { pick } from 'es-toolkit/object';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import NotebookPen from '@lucide/icons/icons/notebook-pen';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useIsBefore } from '../../../hooks/use-clock';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import NotebookPen from '@lucide/icons/icons/notebook-pen';
+import SlidersHorizontal from '@lucide/icons/icons/sliders-horizontal';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../common/Button';
 import { Row } from '../../common/Stack';

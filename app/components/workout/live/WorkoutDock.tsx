@@ -1,5 +1,5 @@
 import { countSets, type WorkoutDraft } from '@ironweek/core/workout/draft';
-import Flag from 'lucide-react-native/icons/flag';
+import Flag from '@lucide/icons/icons/flag';
 import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -1,7 +1,7 @@
 import { countSets } from '@ironweek/core/workout/draft';
 import { useNavigation } from '@react-navigation/native';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import Timer from 'lucide-react-native/icons/timer';
+import ChevronDown from '@lucide/icons/icons/chevron-down';
+import Timer from '@lucide/icons/icons/timer';
 import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,8 +1,8 @@
 import { getSupersetLabel } from '@ironweek/core/workout/exercise-edits';
 import { appendSet } from '@ironweek/core/workout/set-edits';
 import { compact } from 'es-toolkit/array';
-import Plus from 'lucide-react-native/icons/plus';
-import StickyNote from 'lucide-react-native/icons/sticky-note';
+import Plus from '@lucide/icons/icons/plus';
+import StickyNote from '@lucide/icons/icons/sticky-note';
 import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

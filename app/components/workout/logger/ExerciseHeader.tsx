@@ -3,8 +3,8 @@ import { countSets, isMainSet, type DraftExercise } from '@ironweek/core/workout
 import { getSupersetLabel, updateExercises } from '@ironweek/core/workout/exercise-edits';
 import { compact } from 'es-toolkit/array';
 import { pick } from 'es-toolkit/object';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import ChevronDown from '@lucide/icons/icons/chevron-down';
+import Ellipsis from '@lucide/icons/icons/ellipsis';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useExerciseLookup } from '../../../hooks/use-exercise-lookup';

@@ -1,5 +1,5 @@
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import Plus from 'lucide-react-native/icons/plus';
+import Dumbbell from '@lucide/icons/icons/dumbbell';
+import Plus from '@lucide/icons/icons/plus';
 import { type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';

@@ -7,8 +7,8 @@ import {
   type PadKey,
 } from '@ironweek/core/workout/field-input';
 import { useIsFocused } from '@react-navigation/native';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import Delete from 'lucide-react-native/icons/delete';
+import ChevronDown from '@lucide/icons/icons/chevron-down';
+import Delete from '@lucide/icons/icons/delete';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,8 +1,8 @@
 import { getPreviousSet, type SetLocation } from '@ironweek/core/workout/draft';
 import { getFieldUnits, MAX_VALUE_BY_FIELD } from '@ironweek/core/workout/field-input';
 import type { LoadingSetup } from '@ironweek/core/workout/loadable-weight';
-import Square from 'lucide-react-native/icons/square';
-import Timer from 'lucide-react-native/icons/timer';
+import Square from '@lucide/icons/icons/square';
+import Timer from '@lucide/icons/icons/timer';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useElapsedSec } from '../../../hooks/use-clock';

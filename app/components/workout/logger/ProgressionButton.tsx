@@ -2,7 +2,7 @@ import { findExercise, type DraftExercise } from '@ironweek/core/workout/draft';
 import type { LoadingSetup } from '@ironweek/core/workout/loadable-weight';
 import { findCoachTargetOffer, findProgressionOffer, type TargetOffer } from '@ironweek/core/workout/progression';
 import { updateSets } from '@ironweek/core/workout/set-edits';
-import TrendingUp from 'lucide-react-native/icons/trending-up';
+import TrendingUp from '@lucide/icons/icons/trending-up';
 import { View } from 'react-native';
 import { useExerciseLookup } from '../../../hooks/use-exercise-lookup';
 import { useInjuryWarning } from '../../../hooks/use-injury-warning';

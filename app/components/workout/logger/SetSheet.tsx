@@ -1,9 +1,9 @@
 import { setTypeSchema } from '@ironweek/core/sessions/schemas';
 import { findSet } from '@ironweek/core/workout/draft';
 import { moveSet, updateSets } from '@ironweek/core/workout/set-edits';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import Trash from 'lucide-react-native/icons/trash';
+import ArrowDown from '@lucide/icons/icons/arrow-down';
+import ArrowUp from '@lucide/icons/icons/arrow-up';
+import Trash from '@lucide/icons/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { useWorkoutPreferences } from '../../../store/workout-preferences';
 import { Button } from '../../common/Button';

@@ -1,6 +1,6 @@
 import { findExercise } from '@ironweek/core/workout/draft';
 import { pick } from 'es-toolkit/object';
-import Check from 'lucide-react-native/icons/check';
+import Check from '@lucide/icons/icons/check';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextStyle } from 'react-native';
