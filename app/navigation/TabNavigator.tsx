@@ -12,6 +12,7 @@ import { NutritionScreen } from '../screens/nutrition/NutritionScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
 import { TrainScreen } from '../screens/train/TrainScreen';
 import type { TabParamList } from './param-lists';
+import { PrerenderedTab } from './PrerenderedTab';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -24,13 +25,18 @@ export function TabNavigator() {
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
+      screenOptions={{ headerShown: false, lazy: false }}
+      screenLayout={({ children }) => (
+        <PrerenderedTab>
+          <ErrorBoundary>{children}</ErrorBoundary>
+        </PrerenderedTab>
+      )}
     >
       <Tab.Screen name="Today" getComponent={() => TodayScreen} />
       <Tab.Screen name="Train" getComponent={() => TrainScreen} />
       <Tab.Screen name="Nutrition" getComponent={() => NutritionScreen} />
-      <Tab.Screen name="Community" getComponent={() => CommunityScreen} />
+      {/* Its content comes from the server, so there is nothing to prerender. */}
+      <Tab.Screen name="Community" getComponent={() => CommunityScreen} options={{ lazy: true }} />
       <Tab.Screen name="Profile" getComponent={() => ProfileScreen} />
     </Tab.Navigator>
   );

@@ -16,7 +16,8 @@ export function getToday(): LocalDate {
 
 /** The phone's calendar date; re-renders at midnight. */
 export function useToday(): LocalDate {
-  return useTodayStore();
+  // `PrerenderedTab` requires the inline selector.
+  return useTodayStore((today) => today);
 }
 
 /** Returns `unsubscribe`. */
