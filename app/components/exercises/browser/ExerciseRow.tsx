@@ -1,8 +1,9 @@
 import CircleCheck from '@lucide/icons/icons/circle-check';
 import Info from '@lucide/icons/icons/info';
 import Star from '@lucide/icons/icons/star';
-import { memo, useDeferredValue } from 'react';
+import { createContext, memo, type ReactNode, use, useDeferredValue } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import type { Exercise } from '../../../hooks/use-exercise-lookup';
 import { useInjuryWarning } from '../../../hooks/use-injury-warning';
@@ -39,25 +40,32 @@ const PreviewButton = memo(function PreviewButton({ exercise, onPreview }: Previ
   );
 });
 
-/** The button looks the same for every exercise, so it updates after the row is painted. */
+/** Mounts while the sheet slides in, and updates after the row is painted, since it looks the same for every exercise. */
 function DeferredPreviewButton({ exercise, onPreview }: PreviewButtonProps) {
-  return <PreviewButton exercise={useDeferredValue(exercise)} onPreview={onPreview} />;
+  const styles = useStyles();
+  const deferredExercise = useDeferredValue<Exercise | null>(exercise, null);
+  return deferredExercise ? (
+    <PreviewButton exercise={deferredExercise} onPreview={onPreview} />
+  ) : (
+    <View style={styles.preview} />
+  );
 }
 
-const SelectionMark = memo(function SelectionMark({ isSelected }: { isSelected: boolean }) {
-  const styles = useStyles();
-  return isSelected ? <Icon icon={CircleCheck} color="accent" size={24} /> : <View style={styles.circle} />;
-});
+type SlotName = 'thumbnail' | 'text' | 'action';
 
-export const ExerciseRow = memo(function ExerciseRow({
-  exercise,
+const SlotContext = createContext<Partial<Record<SlotName, ReactNode>>>({});
+
+function Slot({ name }: { name: SlotName }) {
+  return use(SlotContext)[name];
+}
+
+/** Does not render again when a keystroke gives the row another exercise. */
+const RowFrame = memo(function RowFrame({
   isFavorite,
   isSelected,
   onPress,
-  onPreview,
-}: ExerciseRowProps) {
+}: Pick<ExerciseRowProps, 'isFavorite' | 'isSelected'> & { onPress: () => void }) {
   const styles = useStyles();
-  const warning = useInjuryWarning(exercise);
   const isCheckbox = isSelected !== undefined;
 
   return (
@@ -65,21 +73,42 @@ export const ExerciseRow = memo(function ExerciseRow({
       <FlatPressable
         role={isCheckbox ? 'checkbox' : 'button'}
         aria-checked={isSelected}
-        onPress={() => onPress(exercise.id)}
+        onPress={onPress}
         style={styles.choice}
       >
-        <ExerciseThumbnail exerciseId={exercise.id} size={60} />
+        <Slot name="thumbnail" />
         <View style={styles.text}>
-          <Text variant="heading" weight="medium" numberOfLines={2}>
-            {exercise.name}
-          </Text>
-          <ExerciseCaption exercise={exercise} warning={warning} />
+          <Slot name="text" />
         </View>
         {isFavorite && <Icon icon={Star} color="accent" size={sizes.iconSmall} isFilled />}
-        {isCheckbox && <SelectionMark isSelected={isSelected} />}
+        {isCheckbox &&
+          (isSelected ? <Icon icon={CircleCheck} color="accent" size={24} /> : <View style={styles.circle} />)}
       </FlatPressable>
-      {onPreview && <DeferredPreviewButton exercise={exercise} onPreview={onPreview} />}
+      <Slot name="action" />
     </View>
+  );
+});
+
+export const ExerciseRow = memo(function ExerciseRow({ exercise, onPress, onPreview, ...props }: ExerciseRowProps) {
+  const warning = useInjuryWarning(exercise);
+  const handlePress = useLatestCallback(() => onPress(exercise.id));
+  const slots = {
+    thumbnail: <ExerciseThumbnail exerciseId={exercise.id} size={60} />,
+    text: (
+      <>
+        <Text variant="heading" weight="medium" numberOfLines={2}>
+          {exercise.name}
+        </Text>
+        <ExerciseCaption exercise={exercise} warning={warning} />
+      </>
+    ),
+    action: onPreview && <DeferredPreviewButton exercise={exercise} onPreview={onPreview} />,
+  };
+
+  return (
+    <SlotContext value={slots}>
+      <RowFrame onPress={handlePress} {...props} />
+    </SlotContext>
   );
 });
 
