@@ -38,7 +38,9 @@ function BottomPanel({ logger, dock }: Pick<LoggerBodyProps, 'logger' | 'dock'>)
 export function LoggerBody({ logger, header, intro, actions, dock }: LoggerBodyProps) {
   const { t } = useTranslation();
   const exerciseKeys = useDraftSelector(logger, (draft) => draft.exercises.map(({ key }) => key));
-  const viewportHeight = useWindowDimensions().height - MIN_HEADER_HEIGHT - (intro ? MIN_INTRO_HEIGHT : 0);
+  // The live logger slides up, so its lower half is off screen at first.
+  const initialHeight = useWindowDimensions().height / (logger.isLive ? 2 : 1);
+  const viewportHeight = initialHeight - MIN_HEADER_HEIGHT - (intro ? MIN_INTRO_HEIGHT : 0);
   // Whatever starts below the viewport mounts after the first paint.
   const isPainted = useDeferredValue(true, false);
   const rowLimits = isPainted ? null : countVisibleRows(getDraft(logger)?.exercises ?? [], viewportHeight);
