@@ -48,6 +48,12 @@ const getTimeFormat = once(() => {
   return new Intl.DateTimeFormat(getDeviceLocale(), { hour: 'numeric', minute: '2-digit', hourCycle, timeZone: 'UTC' });
 });
 
+/** Creates every date and time format, which is far slower than using one. */
+export function preloadDateFormats(): void {
+  for (const style of Object.keys(DATE_STYLES)) getDateFormat(style as DateStyle);
+  getTimeFormat();
+}
+
 export function formatDate(date: LocalDate, style: DateStyle = 'short'): string {
   return getDateFormat(style).format(new Date(date));
 }

@@ -1,5 +1,6 @@
 // Hermes has no Intl.PluralRules.
 import 'intl-pluralrules';
+import { once } from 'es-toolkit/function';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { getDeviceLocale } from './device-locale';
@@ -23,6 +24,8 @@ void i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
+const getCountFormat = once(() => new Intl.NumberFormat(getDeviceLocale()));
+
 // The built-in `{{count, number}}` follows `lng`, not the device.
-i18n.services.formatter?.add('number', (value: number) => value.toLocaleString(getDeviceLocale()));
+i18n.services.formatter?.add('number', (value: number) => getCountFormat().format(value));
 i18n.services.formatter?.add('short', (name: string) => shortenName(name));

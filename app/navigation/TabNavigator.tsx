@@ -6,6 +6,7 @@ import { useAppForm } from '../components/common/form/use-app-form';
 import { loadPickerModules } from '../components/exercises/picker-modules';
 import { loadLoggerModules } from '../components/workout/logger/logger-modules';
 import { useModulePreload } from '../hooks/use-module-preload';
+import { preloadDateFormats } from '../locales/date-formats';
 import { ProfileScreen } from '../screens/account/ProfileScreen';
 import { CommunityScreen } from '../screens/community/CommunityScreen';
 import { NutritionScreen } from '../screens/nutrition/NutritionScreen';
@@ -17,8 +18,15 @@ import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
-/** The logger, which Today's main action opens, the slowest libraries that Today does not use, and the picker. */
-const MODULE_LOADERS = [loadLoggerModules, () => FlashList, () => BottomSheet, () => useAppForm, loadPickerModules];
+/** The logger, which Today's main action opens, the slowest libraries that Today does not use, the picker and dates. */
+const MODULE_LOADERS = [
+  loadLoggerModules,
+  () => FlashList,
+  () => BottomSheet,
+  () => useAppForm,
+  loadPickerModules,
+  preloadDateFormats,
+];
 
 export function TabNavigator() {
   useModulePreload(MODULE_LOADERS);

@@ -44,8 +44,7 @@ export function useLoadedEntity<Type extends EntityType>(
     () => (store && key && getEntityDefinition(type).isMonthly ? () => store.load(type, key) : null),
     [store, type, key],
   );
-  const { isLoading, error, retry } = useStorageLoad(load);
-  return { entity, isLoading: isLoading && !entity, error, retry };
+  return { entity, ...useStorageLoad(load, entity !== undefined) };
 }
 
 export function useEntity<Type extends EntityType>(

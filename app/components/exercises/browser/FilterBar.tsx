@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { spacing } from '../../../theme/tokens';
+import { BelowFold } from '../../common/BelowFold';
 import { ChoicePills } from '../../common/ChoicePills';
 import { Pill } from '../../common/Pill';
 import { ChoiceSheet } from '../ChoiceSheet';
@@ -84,14 +85,18 @@ const FilterPills = memo(function FilterPills({
         selectedLabels={filter.equipment.map(getEquipmentLabel)}
         onPress={() => onOpenMenu('equipment')}
       />
-      {EXERCISE_COLLECTIONS.filter((collection) => collection !== 'custom' || hasCustomCollection).map((collection) => (
-        <TogglePill
-          key={collection}
-          label={t(`exercises.filter.${collection}`)}
-          isSelected={filter.collection === collection}
-          onPress={() => onChange({ collection: filter.collection === collection ? 'all' : collection })}
-        />
-      ))}
+      <BelowFold>
+        {EXERCISE_COLLECTIONS.filter((collection) => collection !== 'custom' || hasCustomCollection).map(
+          (collection) => (
+            <TogglePill
+              key={collection}
+              label={t(`exercises.filter.${collection}`)}
+              isSelected={filter.collection === collection}
+              onPress={() => onChange({ collection: filter.collection === collection ? 'all' : collection })}
+            />
+          ),
+        )}
+      </BelowFold>
     </ScrollView>
   );
 });

@@ -44,15 +44,16 @@ export function FoodBrowser({ meal, query, onChangeQuery, onCreateFood, ...handl
       style={styles.create}
     />
   );
-  const emptyState = (
-    <StorageLoadState load={ownFoods.load} skeletonShape="row">
-      <EmptyState
-        icon={EMPTY_ICONS[listName]}
-        title={t(`nutrition.search.${listName}.empty`)}
-        message={t(`nutrition.search.${listName}.emptyMessage`)}
-      />
-    </StorageLoadState>
-  );
+  const emptyState =
+    options.length > 0 ? undefined : (
+      <StorageLoadState load={ownFoods.load} skeletonShape="row">
+        <EmptyState
+          icon={EMPTY_ICONS[listName]}
+          title={t(`nutrition.search.${listName}.empty`)}
+          message={t(`nutrition.search.${listName}.emptyMessage`)}
+        />
+      </StorageLoadState>
+    );
 
   return (
     <>
@@ -78,12 +79,7 @@ export function FoodBrowser({ meal, query, onChangeQuery, onCreateFood, ...handl
             </Row>
             {createButton}
           </Row>
-          <FoodOptionList
-            {...handlers}
-            key={listName}
-            rows={options}
-            footer={options.length === 0 ? emptyState : undefined}
-          />
+          <FoodOptionList {...handlers} key={listName} rows={options} footer={emptyState} />
         </>
       ) : (
         <FoodSearchResults {...handlers} query={query.trim()} ownFoods={ownFoods} createButton={createButton} />

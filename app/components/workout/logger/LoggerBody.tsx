@@ -38,10 +38,9 @@ function BottomPanel({ logger, dock }: Pick<LoggerBodyProps, 'logger' | 'dock'>)
 export function LoggerBody({ logger, header, intro, actions, dock }: LoggerBodyProps) {
   const { t } = useTranslation();
   const exerciseKeys = useDraftSelector(logger, (draft) => draft.exercises.map(({ key }) => key));
-  // The live logger slides up, so its lower half is off screen at first.
-  const initialHeight = useWindowDimensions().height / (logger.isLive ? 2 : 1);
-  const viewportHeight = initialHeight - MIN_HEADER_HEIGHT - (intro ? MIN_INTRO_HEIGHT : 0);
-  // Whatever starts below the viewport mounts after the first paint.
+  const { height } = useWindowDimensions();
+  // The screen slides up, so half a screen of exercises is enough for its first paint.
+  const viewportHeight = Math.min(height - (intro ? MIN_INTRO_HEIGHT : 0), height / 2) - MIN_HEADER_HEIGHT;
   const isPainted = useDeferredValue(true, false);
   const rowLimits = isPainted ? null : countVisibleRows(getDraft(logger)?.exercises ?? [], viewportHeight);
   if (!exerciseKeys) return null;
