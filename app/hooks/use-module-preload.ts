@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 export type ModuleLoader = () => unknown;
 
 const INITIAL_DELAY_MS = 150;
-const INTERVAL_MS = 100;
+const INTERVAL_MS = 40;
 
 /** Runs `loaders` after the caller has mounted, one per task, so that a later screen does not wait for its modules. */
 export function useModulePreload(loaders: readonly ModuleLoader[]): void {

@@ -4,6 +4,7 @@ import type { Routine } from '@ironweek/core/routines/schemas';
 import { createRepeatDraft, createRoutineDraft } from '@ironweek/core/workout/create-draft';
 import { createEmptyDraft, type WorkoutDraft } from '@ironweek/core/workout/draft';
 import { useNavigation } from '@react-navigation/native';
+import { noop } from 'es-toolkit/function';
 import { useCallback } from 'react';
 import { requestChoice } from '../components/common/choice-request';
 import { showFailureToast } from '../components/common/failure-toast';
@@ -30,6 +31,11 @@ async function createDraft({ routine, repeatSessionId }: WorkoutTemplate): Promi
   if (!session) return createEmptyDraft(identity);
   const sessionRoutine = getEntity('routine', session.routineId);
   return createRepeatDraft(identity, session, await loadPrefillSource(session.sets), sessionRoutine);
+}
+
+/** Builds and drops a draft of `routine`, so that starting it waits for neither the storage nor the modules. */
+export function prefetchWorkout(routine: WorkoutTemplate['routine']): void {
+  createDraft({ routine }).catch(noop);
 }
 
 /** Resolves to null when the user dismisses the question. */

@@ -1,6 +1,8 @@
 import type { InjuryWarningDetails } from '@ironweek/core/injuries/injury-warning';
 import Info from '@lucide/icons/icons/info';
 import TriangleExclamationPoint from '@lucide/icons/icons/triangle-exclamation-point';
+import { isEqual } from 'es-toolkit/predicate';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Stack';
@@ -8,7 +10,7 @@ import { Text } from '../common/Text';
 import { formatInjuryWarning } from './injury-text';
 
 /** One line such as "Loads injured knee". A recovering injury is shown in a neutral colour. */
-export function InjuryWarning({ warning }: { warning: InjuryWarningDetails | null }) {
+export const InjuryWarning = memo(function InjuryWarning({ warning }: { warning: InjuryWarningDetails | null }) {
   if (!warning) return null;
   const isActive = warning.status === 'active';
   const color = isActive ? 'warning' : 'textSecondary';
@@ -20,6 +22,6 @@ export function InjuryWarning({ warning }: { warning: InjuryWarningDetails | nul
       </Text>
     </Row>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({ text: { flexShrink: 1 } });

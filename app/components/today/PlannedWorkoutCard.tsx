@@ -4,9 +4,8 @@ import Play from '@lucide/icons/icons/play';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useExerciseLookup } from '../../hooks/use-exercise-lookup';
-import { useStartWorkout } from '../../hooks/use-start-workout';
+import { prefetchWorkout, useStartWorkout } from '../../hooks/use-start-workout';
 import { useEntities } from '../../store/entities';
-import { loadPrefillSource } from '../../store/prefill-source';
 import { Button } from '../common/Button';
 import { InjuryWarning } from '../injuries/InjuryWarning';
 import { formatRoutineTotals } from '../routines/routine-text';
@@ -19,8 +18,7 @@ export function PlannedWorkoutCard({ routine, onOpenMenu }: { routine: RoutineFi
   const startWorkout = useStartWorkout();
   const startRoutine = () => startWorkout({ routine });
   const warning = findRoutineInjuryWarning(routine.items, useEntities('injury'), useExerciseLookup());
-  // The sessions that prefill the logger then stay in memory, so Start does not wait for the storage.
-  useEffect(() => void loadPrefillSource(routine.items), [routine.items]);
+  useEffect(() => prefetchWorkout(routine), [routine]);
   return (
     <HeroCard
       overline={t('today.planned.overline')}
