@@ -75,7 +75,7 @@ function ExerciseProgress({ logger }: { logger: Logger }) {
       return doneCount / Math.max(1, totalCount);
     }),
   );
-  const fractions = useDeferredValue(currentFractions);
+  const fractions = useDeferredValue(currentFractions, []);
   return (
     <View aria-hidden style={styles.progress}>
       {fractions?.map((fraction, exerciseIndex) => (

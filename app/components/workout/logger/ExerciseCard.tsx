@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createStyles } from '../../../theme/create-styles';
 import { radii, sizes, spacing } from '../../../theme/tokens';
+import { BelowFold } from '../../common/BelowFold';
 import { Button } from '../../common/Button';
 import { Card } from '../../common/Card';
 import { FlatPressable } from '../../common/FlatPressable';
@@ -63,7 +64,11 @@ export const ExerciseCard = memo(function ExerciseCard({ rowLimit, ...props }: S
                 onPress={() => editDraft(logger, (draft) => appendSet(draft, exerciseKey))}
                 style={styles.fill}
               />
-              {logger.isLive && <ProgressionButton {...props} />}
+              {logger.isLive && (
+                <BelowFold>
+                  <ProgressionButton {...props} />
+                </BelowFold>
+              )}
             </Row>
           )}
         </>

@@ -7,11 +7,14 @@ import { findNextSet } from '@ironweek/core/workout/set-sequence';
 import { randomUUID } from 'expo-crypto';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { formatNumber } from '../../../locales/number-formats';
+import { FlatPressable } from '../../common/FlatPressable';
 import { RecordNotice } from '../live/RecordNotice';
 import { WorkoutDock } from '../live/WorkoutDock';
 import { WorkoutHeader } from '../live/WorkoutHeader';
 import { ExerciseCard } from './ExerciseCard';
 import { ExerciseHeader } from './ExerciseHeader';
+import { createLogger } from './logger';
 import { LoggerBody } from './LoggerBody';
 import { LoggerScrollView } from './LoggerScrollView';
 import { LoggerSheets } from './LoggerSheets';
@@ -28,5 +31,6 @@ export function loadLoggerModules(): unknown[] {
     [LoggerBody, LoggerScrollView, LoggerSheets, WorkoutHeader, WorkoutDock, RecordNotice],
     [ExerciseCard, ExerciseHeader, ProgressionButton, SetTable, SetRow, ValueCell],
     [SwipeToDelete, Gesture, GestureDetector, randomUUID, activateKeepAwakeAsync],
+    [createLogger, FlatPressable, formatNumber(0)],
   ];
 }
