@@ -16,9 +16,6 @@ import { ResultsFooter } from './ResultsFooter';
 import { type ExerciseResultsOptions, useExerciseResults } from './use-exercise-results';
 import { useLibraryFilter } from './use-library-filter';
 
-/** A sheet slides up, so its lower rows are off screen at first. */
-const SHEET_INITIAL_ROW_COUNT = 5;
-
 interface ExerciseBrowserProps extends ExerciseResultsOptions {
   columnCount?: number;
   renderExercise: (exercise: Exercise, isFavorite: boolean) => ReactElement;
@@ -62,7 +59,6 @@ export function ExerciseBrowser({ columnCount = 1, renderExercise, onCreate, ...
       <ResultList
         exercises={exercises}
         columnCount={columnCount}
-        initialCellLimit={options.scope === 'library' ? undefined : SHEET_INITIAL_ROW_COUNT}
         scrollResetKey={JSON.stringify([query, filter])}
         renderExercise={(exercise) => renderExercise(exercise, favoriteIds.has(exercise.id))}
         footer={

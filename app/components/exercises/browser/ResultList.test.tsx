@@ -6,11 +6,10 @@ import type { Exercise } from '../../../hooks/use-exercise-lookup';
 import { RecyclingList } from '../../common/RecyclingList';
 import { ResultList } from './ResultList';
 
-function NameList({ exercises, initialCellLimit }: { exercises: Exercise[]; initialCellLimit?: number }) {
+function NameList({ exercises }: { exercises: Exercise[] }) {
   return (
     <ResultList
       exercises={exercises}
-      initialCellLimit={initialCellLimit}
       columnCount={1}
       scrollResetKey=""
       renderExercise={({ name }) => <Text role="heading">{name}</Text>}
@@ -35,14 +34,6 @@ test('shows only the new results before the list has shrunk', () => {
   expect(screen.getByText('2 results')).toBeOnTheScreen();
   act(() => jest.advanceTimersByTime(100));
   expect(getCellCount()).toBe(2);
-});
-
-test('lifts the initial cell limit', () => {
-  render(<NameList exercises={CATALOG_EXERCISES.slice(0, 100)} initialCellLimit={5} />);
-
-  expect(getCellCount()).toBe(5);
-  act(() => jest.advanceTimersByTime(100));
-  expect(getCellCount()).toBe(100);
 });
 
 test('fills the viewport before the list has grown', () => {

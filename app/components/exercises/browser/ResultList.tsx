@@ -67,25 +67,17 @@ interface ResultListProps extends ResultContent {
   columnCount: number;
   /** The list scrolls to its top when this value changes. */
   scrollResetKey: string;
-  /** Limits the cells of the first paint. */
-  initialCellLimit?: number;
 }
 
 /**
  * The cells read their exercises from a context, so a keystroke paints its results without rendering or measuring the
  * list. The list takes its new length afterwards.
  */
-export function ResultList({ columnCount, scrollResetKey, initialCellLimit = Infinity, ...content }: ResultListProps) {
+export function ResultList({ columnCount, scrollResetKey, ...content }: ResultListProps) {
   const listRef = useRef<FlashListRef<string>>(null);
   const resultCount = content.exercises.length;
   // Not `useDeferredValue`: FlashList changes its layouts while rendering, so that render must not be interrupted.
   const cellCount = Math.max(useDebouncedValue(resultCount, RESIZE_DELAY_MS), Math.min(resultCount, FIRST_PAGE_SIZE));
-  const [cellLimit, setCellLimit] = useState(initialCellLimit);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setCellLimit(Infinity), RESIZE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   useEffect(() => {
     const list = listRef.current;
@@ -94,7 +86,7 @@ export function ResultList({ columnCount, scrollResetKey, initialCellLimit = Inf
 
   return (
     <ResultContext value={content}>
-      <CellList ref={listRef} cellCount={Math.min(cellCount, cellLimit)} columnCount={columnCount} />
+      <CellList ref={listRef} cellCount={cellCount} columnCount={columnCount} />
     </ResultContext>
   );
 }
