@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useExerciseAlternatives } from '../../hooks/use-exercise-alternatives';
 import { type Exercise, useExerciseLookup } from '../../hooks/use-exercise-lookup';
+import { BelowFold } from '../common/BelowFold';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { Sheet } from '../common/Sheet';
@@ -51,7 +52,11 @@ function PickerSheet({ onClose, onSelect, isMultiple = false, alternativesFor }:
         layout="full"
         title={isMultiple ? t('exercises.picker.addTitle') : singleTitle}
         subtitle={replacedExercise && t('exercises.picker.replaceSubtitle', { name: replacedExercise.name })}
-        headerAction={<IconButton icon={Plus} label={t('exercises.create')} onPress={() => editor.createExercise()} />}
+        headerAction={
+          <BelowFold>
+            <IconButton icon={Plus} label={t('exercises.create')} onPress={() => editor.createExercise()} />
+          </BelowFold>
+        }
         footer={
           isMultiple && (
             <Button

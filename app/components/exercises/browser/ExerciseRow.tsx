@@ -42,13 +42,8 @@ const PreviewButton = memo(function PreviewButton({ exercise, onPreview }: Previ
 
 /** Mounts while the sheet slides in, and updates after the row is painted, since it looks the same for every exercise. */
 function DeferredPreviewButton({ exercise, onPreview }: PreviewButtonProps) {
-  const styles = useStyles();
   const deferredExercise = useDeferredValue<Exercise | null>(exercise, null);
-  return deferredExercise ? (
-    <PreviewButton exercise={deferredExercise} onPreview={onPreview} />
-  ) : (
-    <View style={styles.preview} />
-  );
+  return deferredExercise && <PreviewButton exercise={deferredExercise} onPreview={onPreview} />;
 }
 
 type SlotName = 'thumbnail' | 'text' | 'action';
@@ -113,7 +108,7 @@ export const ExerciseRow = memo(function ExerciseRow({ exercise, onPress, onPrev
 });
 
 const useStyles = createStyles(({ colors, tints }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm + sizes.touchTarget },
   choice: {
     flex: 1,
     flexDirection: 'row',
@@ -124,7 +119,15 @@ const useStyles = createStyles(({ colors, tints }) => ({
     paddingVertical: 6,
   },
   text: { flex: 1, gap: spacing.xxs },
-  preview: { width: sizes.touchTarget, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  preview: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    right: spacing.sm,
+    width: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   // The outline of `CircleCheck`. A view mounts faster than an SVG.
   circle: { width: 22, height: 22, margin: 1, borderRadius: radii.pill, borderWidth: 2, borderColor: colors.textMuted },
   selected: { backgroundColor: tints.accent },

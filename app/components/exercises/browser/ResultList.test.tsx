@@ -26,6 +26,8 @@ afterEach(() => jest.useRealTimers());
 
 test('shows only the new results before the list has shrunk', () => {
   render(<NameList exercises={CATALOG_EXERCISES.slice(0, 100)} />);
+  act(() => jest.advanceTimersByTime(100));
+  expect(getCellCount()).toBe(100);
   const results = CATALOG_EXERCISES.slice(150, 152);
 
   screen.rerender(<NameList exercises={results} />);

@@ -76,8 +76,9 @@ interface ResultListProps extends ResultContent {
 export function ResultList({ columnCount, scrollResetKey, ...content }: ResultListProps) {
   const listRef = useRef<FlashListRef<string>>(null);
   const resultCount = content.exercises.length;
+  const firstPageCount = Math.min(resultCount, FIRST_PAGE_SIZE);
   // Not `useDeferredValue`: FlashList changes its layouts while rendering, so that render must not be interrupted.
-  const cellCount = Math.max(useDebouncedValue(resultCount, RESIZE_DELAY_MS), Math.min(resultCount, FIRST_PAGE_SIZE));
+  const cellCount = Math.max(useDebouncedValue(resultCount, RESIZE_DELAY_MS, firstPageCount), firstPageCount);
 
   useEffect(() => {
     const list = listRef.current;
